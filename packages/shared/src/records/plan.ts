@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { dateField, idField, instantField, nameField, noteField, wholeField } from './fields';
+import { workoutSchema } from './workout';
+
+export const plannedWorkoutSchema = z.object({
+  id: idField,
+  athleteId: idField,
+  assignedBy: idField.optional(),
+  templateSnapshot: workoutSchema,
+  date: dateField,
+  /** A person sets only `planned` and `skipped`; the rest follows from Sessions, the date and adaptation. */
+  status: z.enum(['planned', 'adapted', 'completed', 'skipped', 'missed']),
+  skipReason: noteField.optional(),
+  adaptedReason: noteField.optional(),
+  originalSnapshot: workoutSchema.optional(),
+  /** An adaptation that waits for an answer. */
+  proposal: z.object({ workout: workoutSchema, reason: noteField }).optional(),
+  adaptationDeclined: z.boolean().optional(),
+  sessionId: idField.optional(),
+  /** All the Sessions, in order, where separately recorded legs complete one triathlon. */
+  legSessionIds: z.array(idField).max(20).optional(),
+  /** Shared by the workouts that one scheduling of a Program put on the calendar. */
+  programId: idField.optional(),
+  programTitle: nameField.optional(),
+});
+export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
+export type PlanStatus = PlannedWorkout['status'];
+
+export const programSchema = z.object({
+  id: idField,
+  ownerId: idField,
+  title: nameField.min(1, 'Give the program a name.'),
+  note: noteField.optional(),
+  days: z.array(z.object({ dayOffset: wholeField(0, 730), workout: workoutSchema })).max(1000),
+});
+export type Program = z.infer<typeof programSchema>;
+
+export const commentSchema = z.object({
+  id: idField,
+  athleteId: idField,
+  authorId: idField,
+  plannedWorkoutId: idField.optional(),
+  sessionId: idField.optional(),
+  text: noteField.min(1, 'Write a comment first.'),
+  createdAt: instantField,
+});
+export type Comment = z.infer<typeof commentSchema>;

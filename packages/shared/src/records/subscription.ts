@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { idField, instantField } from './fields';
+
+export const PRODUCTS = ['athlete_monthly', 'athlete_yearly', 'coach_monthly', 'coach_yearly'] as const;
+
+export const subscriptionSchema = z.object({
+  /** The user's id, since an account has one Subscription. */
+  id: idField,
+  userId: idField,
+  product: z.enum(PRODUCTS),
+  state: z.enum(['trial', 'active', 'grace', 'expired']),
+  expiresAt: instantField,
+});
+export type Subscription = z.infer<typeof subscriptionSchema>;

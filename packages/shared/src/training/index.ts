@@ -1,0 +1,3 @@
+export * from './load';
+export * from './matching';
+export * from './session-date';
