@@ -1,0 +1,2 @@
+export * from './allowances';
+export * from './products';
