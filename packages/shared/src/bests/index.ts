@@ -1,0 +1,5 @@
+export * from './efforts';
+export * from './history';
+export * from './lifts';
+export * from './mark';
+export * from './scores';
