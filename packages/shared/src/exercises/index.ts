@@ -1,3 +1,6 @@
 export * from './catalog';
 export * from './facts';
+export * from './filter';
 export * from './lookup';
+export * from './match-name';
+export * from './search';
