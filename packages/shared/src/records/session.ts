@@ -155,6 +155,8 @@ export const sessionSchema = z
     externalId: textField(200).optional(),
     activityType: textField(80).optional(),
     routeId: idField.optional(),
+    /** Sessions that overlap this one and that the athlete chose not to merge with it. */
+    keptApartFrom: z.array(idField).max(100).optional(),
     notes: noteField.optional(),
     /** The plan that this was started from or linked to by hand. Automatic links live on the plan. */
     plannedWorkoutId: idField.optional(),

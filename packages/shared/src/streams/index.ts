@@ -1,0 +1,4 @@
+export * from './geo';
+export * from './series';
+export * from './splits';
+export * from './summary';
