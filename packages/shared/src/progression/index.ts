@@ -1,0 +1,4 @@
+export * from './history';
+export * from './learned-rest';
+export * from './overload';
+export * from './plates';
