@@ -67,6 +67,8 @@ export const lapSchema = z.object({
   avgCadence: amount.optional(),
   strokes: amount.optional(),
   calories: amount.optional(),
+  /** Nobody timed it: `durationSec` is the plan's estimate, so it is no evidence of a pace. */
+  estimated: z.boolean().optional(),
 });
 export type Lap = z.infer<typeof lapSchema>;
 
