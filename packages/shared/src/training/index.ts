@@ -1,3 +1,5 @@
+export * from './compliance';
+export * from './linking';
 export * from './load';
 export * from './matching';
 export * from './session-date';

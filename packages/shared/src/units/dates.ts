@@ -45,11 +45,12 @@ export function wallClockAt(instantMs: number, timeZone = 'UTC'): string {
 export const localDateAt = (instantMs: number, timeZone?: string): LocalDate =>
   wallClockAt(instantMs, timeZone).slice(0, 10);
 
-/** When a zone's clocks read `time` (`HH:mm` or `HH:mm:ss`) on a date. */
+/** When a zone's clocks read `time` (`HH:mm` or `HH:mm:ss`) on a date. A time that a clock change skips moves forward. */
 export function instantMsAt(date: LocalDate, time: string, timeZone?: string): number {
   const asUtcMs = Date.parse(`${date}T${time}Z`);
   const offsetMsAt = (instantMs: number): number =>
     Date.parse(`${wallClockAt(instantMs, timeZone)}Z`) - instantMs;
   // The first guess can lie across a clock change, so the offset is read again there.
-  return asUtcMs - offsetMsAt(asUtcMs - offsetMsAt(asUtcMs));
+  const guessMs = asUtcMs - offsetMsAt(asUtcMs - offsetMsAt(asUtcMs));
+  return Math.max(guessMs, asUtcMs - offsetMsAt(guessMs));
 }

@@ -52,7 +52,7 @@ export interface DistanceContext {
 /** A pool's own unit wins over the user's, and track distances are metres everywhere. */
 export function lengthUnitFor(distanceM: number, { units, sport, pool }: DistanceContext): LengthUnit {
   if (sport === 'swim') return pool?.unit ?? (units === 'imperial' ? 'yd' : 'm');
-  return distanceM > 0 && distanceM < (units === 'imperial' ? 1601 : 1000) ? 'm' : roadUnitOf(units);
+  return distanceM > 0 && distanceM < (units === 'imperial' ? 1601 : 999.5) ? 'm' : roadUnitOf(units);
 }
 
 export function distanceQuantity(distanceM: number, context: DistanceContext = {}): Quantity {

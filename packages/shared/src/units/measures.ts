@@ -10,7 +10,8 @@ export type LengthUnit = keyof typeof METRES_PER;
 
 export function roundTo(value: number, decimals: number): number {
   const scale = 10 ** decimals;
-  return Math.round(value * scale) / scale;
+  // 1.005 × 100 is a hair under 100.5 in floating point.
+  return Math.round(value * scale * (1 + Number.EPSILON)) / scale;
 }
 
 export const loadUnitOf = (units: Units | undefined): LoadUnit => (units === 'imperial' ? 'lb' : 'kg');

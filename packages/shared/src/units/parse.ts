@@ -3,12 +3,22 @@ const COMMA_GROUPS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const DOT_GROUPS = /^[1-9]\d{0,2}((\.\d{3})+,\d*|(\.\d{3}){2,})$/;
 const SPACE_GROUPS = /^[1-9]\d{0,2}([\s']\d{3})+([.,]\d*)?$/;
 
+/** Phone keyboards curl quotes, and some type their own script's digits. */
+const plainCharacters = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
+    .replace(/[‘’′]/g, "'")
+    .replace(/[“”]/g, '"')
+    .trim();
+
 /**
  * Reads a number as people type it: `72.5`, `72,5`, `72,` (unfinished), `1,500`, `1 500`, `1.500,5`. A comma
  * before exactly three digits groups thousands, unless `commaIsDecimal` says that no value here is that large.
  */
 export function parseDecimal(text: string, { commaIsDecimal = false } = {}): number | undefined {
-  const [, minus, digits = ''] = /^([-−]?)\+?\s*(.*)$/s.exec(text.normalize('NFKC').trim()) ?? [];
+  const [, minus, digits = ''] = /^(?:([-−])|\+)?\s*(.*)$/s.exec(plainCharacters(text)) ?? [];
   let plain: string;
   if (!commaIsDecimal && COMMA_GROUPS.test(digits)) plain = digits.replaceAll(',', '');
   else if (DOT_GROUPS.test(digits)) plain = digits.replaceAll('.', '');
@@ -30,13 +40,12 @@ const CLOCK = /^(?:(\d+):(?=[0-5]?\d:))?(\d+):([0-5]\d(?:[.,]\d+)?)$|^:([0-5]\d)
  * Reads `45`, `45:00`, `1:05:30`, `1h 5m`, `1h30` or `90 s` as whole seconds. A bare number is in `bareUnit`.
  */
 export function parseDuration(text: string, bareUnit: 'min' | 's' = 'min'): number | undefined {
-  const tidy = text
-    .normalize('NFKC')
-    .trim()
+  const tidy = plainCharacters(text)
     .toLowerCase()
+    .replace(/([a-z])[.,]|\band\b/g, '$1 ')
     .replace(/\s+/g, ' ')
-    .replace(/[’′]/g, "'")
-    .replace(/”/g, '"');
+    .replace(/ ?: ?/g, ':')
+    .trim();
   const amount = (part: string | undefined): number => Number(part?.replace(',', '.') ?? 0);
 
   const bare = parseDecimal(tidy);

@@ -45,7 +45,8 @@ export const typicalOn = (basis: ZoneBasis, zone: number): number =>
 const DEFAULT_MAX_HR = 190;
 
 export function maxHrOf(athlete: Athlete, year: number): number {
-  return athlete.maxHr ?? (athlete.birthYear ? 220 - (year - athlete.birthYear) : DEFAULT_MAX_HR);
+  const age = athlete.birthYear && Math.min(100, Math.max(0, year - athlete.birthYear));
+  return athlete.maxHr ?? (age === undefined ? DEFAULT_MAX_HR : 220 - age);
 }
 
 /** What a Session keeps of its day, so that a later threshold never rewrites it. */
