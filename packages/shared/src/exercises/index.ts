@@ -4,3 +4,4 @@ export * from './filter';
 export * from './lookup';
 export * from './match-name';
 export * from './search';
+export { plainWords } from './words';

@@ -2,4 +2,5 @@ export * from './compliance';
 export * from './linking';
 export * from './load';
 export * from './matching';
+export * from './power-stress';
 export * from './session-date';
