@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { HealthController } from './http/health.controller';
+import { RoutesModule } from './routes/routes.module';
+import { SyncModule } from './sync/sync.module';
+
+@Module({
+  imports: [
+    // One module a folder.
+    AuthModule,
+    SyncModule,
+    RoutesModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {}

@@ -1,0 +1,59 @@
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+
+const flag = z.stringbool('Use true or false.');
+const count = z.coerce.number('Use a whole number.').int().min(1);
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const webUrl = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address.' });
+
+/** Every setting, under its name in the environment. Each has a row in docs/hosting.md. */
+const settingsSchema = z.object({
+  PORT: z.coerce.number('Use a port from 0 to 65535.').int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address.')
+    .optional(),
+  WEB_DIR: z.string().default(fileURLToPath(new URL('../../../mobile/dist/web', import.meta.url))),
+  SECRET: z.string().min(32, 'Use at least 32 characters.').optional(),
+  TRUSTED_PROXIES: commaList.optional(),
+  CORS_ORIGINS: commaList.optional(),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address.' }).optional(),
+  MAIL_FROM: z.string().default('Multisport <multisport@localhost>'),
+  ALLOW_CONSOLE_MAIL: flag.default(false),
+  SIGNIN_CODES_PER_ADDRESS: count.default(10),
+  SIGNIN_CALLS_PER_CALLER: count.default(300),
+
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_WEB_CLIENT_ID: z.string().optional(),
+  APPLE_KEYS_URL: webUrl.default('https://appleid.apple.com/auth/keys'),
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
+  GOOGLE_KEYS_URL: webUrl.default('https://www.googleapis.com/oauth2/v3/certs'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export const SETTINGS = Symbol('settings');
+
+/** A fault that the operator can mend, shown without a stack. */
+export class StartupError extends Error {}
+
+const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new StartupError(error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join('\n'));
+  }
+  if (!LOOPBACK.test(settings.HOST) && !settings.SMTP_URL && !settings.ALLOW_CONSOLE_MAIL) {
+    throw new StartupError(
+      `HOST: ${settings.HOST} can be reached from other machines, but sign-in codes would only be printed here. ` +
+        'Set SMTP_URL, or ALLOW_CONSOLE_MAIL=true if that is what you want.',
+    );
+  }
+  return settings;
+}

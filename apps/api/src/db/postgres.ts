@@ -1,0 +1,61 @@
+import { Logger } from '@nestjs/common';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { StartupError } from '../core/settings';
+import type { Database, Db } from './database';
+import { moduleMigrations } from './migrations';
+
+const RELISTEN_MS = 1000;
+const logger = new Logger('PostgreSQL');
+const logLostConnection = (error: Error): void => logger.warn(`Lost a connection: ${error.message}`);
+
+async function migrateAlone(config: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(config);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`DATABASE_URL: Could not connect (${error.message || error.code}).`);
+  });
+  try {
+    // Processes that start together take turns. Ending the connection frees the lock.
+    await client.query("select pg_advisory_lock(hashtext('multisport migrations'))");
+    for (const migrations of moduleMigrations()) await migrate(drizzle(client), migrations);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  await migrateAlone(config);
+
+  const pool = new pg.Pool(config);
+  // An error that nothing listens for would end the process, whether the connection is idle or lent out.
+  pool.on('connect', (client) => client.on('error', logLostConnection)).on('error', () => undefined);
+  const listeners = new Set<pg.Client>();
+  let isClosed = false;
+
+  const listen: Database['listen'] = async (channel, onPayload, onGap) => {
+    if (isClosed) return;
+    const client = new pg.Client(config);
+    listeners.add(client);
+    client.on('error', logLostConnection).on('notification', ({ payload = '' }) => onPayload(payload));
+    client.once('end', () => {
+      listeners.delete(client);
+      // A failed attempt ends its client too, and so leads to the next.
+      setTimeout(() => listen(channel, onPayload, onGap).then(onGap, logLostConnection), RELISTEN_MS).unref();
+    });
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+  };
+
+  return {
+    db: drizzle(pool) as unknown as Db,
+    isEmbedded: false,
+    jobConnection: { connectionString, max: 3 },
+    listen,
+    async close() {
+      isClosed = true;
+      await Promise.all([pool, ...listeners].map((connection) => connection.end()));
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, Logger } from '@nestjs/common';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import { ApiError } from './api-error';
+
+const CODES: Record<number, string> = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_type',
+};
+/** PostgreSQL's class for a value that it cannot take, such as a malformed UUID. */
+const DATA_EXCEPTION = /^22/;
+const logger = new Logger('HTTP');
+
+function toApiError(error: unknown, bodyLimit: number): ApiError {
+  if (error instanceof ApiError) return error;
+  // A failed query's own message lists its parameters, which are users' data and stay out of the log.
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  const { statusCode = 500, code = '', message = '' } = Object(cause) as Record<string, never>;
+  const status = error instanceof HttpException ? error.getStatus() : statusCode;
+  if (status === 413) {
+    return new ApiError(
+      413,
+      'too_large',
+      `The request is over this route's ${bodyLimit / 2 ** 20} MB limit.`,
+    );
+  }
+  if (status < 500) return new ApiError(status, CODES[status] ?? 'invalid', message);
+  logger.error(cause);
+  if (DATA_EXCEPTION.test(code)) return new ApiError(400, 'invalid', `A value cannot be stored: ${message}`);
+  return new ApiError(500, 'internal', 'The server could not do that. Try again.');
+}
+
+export function sendError(error: unknown, reply: FastifyReply): void {
+  const { status, code, message, headers } = toApiError(error, reply.request.routeOptions.bodyLimit);
+  if (reply.raw.headersSent) reply.raw.destroy();
+  else {
+    reply.status(status).headers({ ...headers, 'cache-control': 'no-store' });
+    void reply.type('application/json').send({ error: { code, message } });
+  }
+}
+
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    sendError(error, host.switchToHttp().getResponse<FastifyReply>());
+  }
+}

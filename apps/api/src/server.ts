@@ -1,0 +1,76 @@
+import 'reflect-metadata';
+import type { AddressInfo } from 'node:net';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { AppModule } from './app.module';
+import { Tokens } from './auth/tokens';
+import { CoreModule, type Surroundings } from './core/core.module';
+import { StartupError } from './core/settings';
+import { API_BASE, enforceEndpoints } from './http/endpoint';
+import { ErrorFilter, sendError } from './http/error-filter';
+import { serveOpenApi } from './http/openapi';
+import { serveWebApp } from './http/web-app';
+import { Jobs } from './jobs/jobs';
+import { ChangeFeed } from './sync/change-feed';
+
+export interface Server {
+  url: string;
+  app: NestFastifyApplication;
+  /** Lets requests under way finish, then closes the database too. */
+  close(): Promise<void>;
+}
+
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+const DRAIN_MS = 2000;
+
+/** `addHooks` may put hooks in front of the server's own. */
+export async function startServer(
+  surroundings: Surroundings,
+  addHooks?: (fastify: FastifyInstance) => void,
+): Promise<Server> {
+  const { settings, database } = surroundings;
+  const adapter = new FastifyAdapter({
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Dropping the key lets the rest of a push land.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    frameworkErrors: (error: Error, _: FastifyRequest, reply: FastifyReply) => sendError(error, reply),
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: AppModule, imports: [CoreModule.from(surroundings)] },
+    adapter,
+    { logger: ['error', 'warn'], abortOnError: false, bodyParser: false },
+  );
+  app.setGlobalPrefix(API_BASE).useGlobalFilters(new ErrorFilter());
+  if (settings.CORS_ORIGINS) {
+    app.enableCors({ origin: settings.CORS_ORIGINS, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  }
+
+  const fastify = adapter.getInstance<FastifyInstance>();
+  addHooks?.(fastify);
+  app.get(Tokens).guard(fastify);
+  enforceEndpoints(fastify);
+  serveOpenApi(fastify);
+  await app.init();
+  await serveWebApp(fastify, settings.WEB_DIR);
+  await app.get(Jobs).start();
+
+  async function close(): Promise<void> {
+    const jobs = app.get(Jobs);
+    app.get(ChangeFeed).endStreams();
+    const cutOff = setTimeout(() => fastify.server.closeAllConnections(), DRAIN_MS);
+    await Promise.all([jobs.stop(), app.close()]);
+    clearTimeout(cutOff);
+    await database.close();
+  }
+
+  await app.listen(settings.PORT, settings.HOST).catch(async (error: Error) => {
+    await close();
+    throw new StartupError(`Could not listen (${error.message}). Set another PORT or HOST.`);
+  });
+  const { port } = fastify.server.address() as AddressInfo;
+  const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
+  return { url: `http://${host.replace(/^(0\.0\.0\.0|\[::\])$/, 'localhost')}:${port}`, app, close };
+}
