@@ -33,7 +33,9 @@ export function enduranceMarks(session: Session): Mark[] {
     for (const [metres, seconds] of measured) marks.push(...timedMarks(sport, Number(metres), seconds));
     // The duration of a workout with rests in it is not a time for its distance.
     const hasRests = session.laps?.some((lap) => lap.stepKey !== undefined) && session.laps.length > 1;
-    if (measured.length === 0 && !hasRests) marks.push(...timedMarks(sport, distanceM, durationSec));
+    const isGuess = session.laps?.some((lap) => lap.estimated && lap.durationSec === durationSec);
+    if (measured.length === 0 && !hasRests && !isGuess)
+      marks.push(...timedMarks(sport, distanceM, durationSec));
     if (sport !== 'bike') continue;
     for (const windowSec of POWER_WINDOWS_SEC) {
       const watts = metrics?.bestWatts?.[windowSec];
@@ -41,8 +43,9 @@ export function enduranceMarks(session: Session): Mark[] {
     }
   }
   for (const lap of session.laps ?? []) {
-    const isOtherStroke = lap.exerciseId !== undefined && lap.exerciseId !== 'freestyle';
-    if (!isOtherStroke) marks.push(...timedMarks(lap.sport ?? session.sport, lap.distanceM, lap.durationSec));
+    const isOtherStroke = ![undefined, 'freestyle', 'running'].includes(lap.exerciseId);
+    if (!isOtherStroke && !lap.estimated)
+      marks.push(...timedMarks(lap.sport ?? session.sport, lap.distanceM, lap.durationSec));
   }
   return marks;
 }
@@ -91,7 +94,7 @@ export function stationEfforts(session: Session): StationEffort[] {
       efforts.push({
         station,
         raceShare: raceShareOf(station, bout),
-        durationSec: bout.durationSec,
+        durationSec: 'estimated' in bout && bout.estimated ? undefined : bout.durationSec,
         loadKg: 'loadKg' in bout ? bout.loadKg : undefined,
         isWork: isWorkStep(bout),
       });

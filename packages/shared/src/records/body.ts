@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateField, idField, textField } from './fields';
+import { dateField, idField, nameField, textField } from './fields';
 
 export const goalSchema = z.object({
   id: idField,
@@ -7,7 +7,12 @@ export const goalSchema = z.object({
   metric: textField(120).min(1, 'Choose what to aim for.'),
   target: z.number('Enter a target.'),
   dueDate: dateField,
+  /** Read it with `goalProgress`, which follows the log and the date. */
   status: z.enum(['active', 'met', 'expired']),
+  /** A race's name. */
+  title: nameField.optional(),
+  /** Only what is logged from this date on can meet it. */
+  startDate: dateField.optional(),
 });
 export type Goal = z.infer<typeof goalSchema>;
 

@@ -93,7 +93,7 @@ function matchDay(
   }
 }
 
-function groupByDate<T>(items: readonly T[], dateOf: (item: T) => LocalDate): Map<LocalDate, T[]> {
+export function groupByDate<T>(items: readonly T[], dateOf: (item: T) => LocalDate): Map<LocalDate, T[]> {
   const groups = new Map<LocalDate, T[]>();
   for (const item of items) {
     const date = dateOf(item);

@@ -1,0 +1,3 @@
+export * from './measurements';
+export * from './metric';
+export * from './progress';

@@ -1,0 +1,134 @@
+import { markKey, scalingOf, type DatedMark } from '../bests';
+import { MODALITIES, modalityOf, type Modality } from '../exercises';
+import type { BlockResult, Session } from '../records';
+import { isWorkStep } from '../workout';
+import { baseOf, WORKOUTS, type Gauge, type WeekBase } from './figure';
+import { daysOf, spanOf, talliesOf, type Day, type Entry, type Tally, type WeekDates } from './span';
+import { addTo, type Amounts } from './sums';
+import { marksUnder, recordsSetIn, type TrainingLog } from './training-log';
+
+export const TIME_DOMAINS = ['short', 'medium', 'long'] as const;
+export type TimeDomain = (typeof TIME_DOMAINS)[number];
+
+export interface BoardLine extends Entry {
+  /** Nothing for a workout that was logged without a score. */
+  result?: BlockResult;
+  /** The scored block's name, where the Session has several. */
+  blockName?: string;
+  /** Exercise ids in the order met. A run is `running`. */
+  movements: string[];
+  isRecord: boolean;
+  /** The attempt before this one, at the same benchmark and scaling. */
+  lastAttempt?: DatedMark;
+}
+
+export interface CrossfitWeek extends WeekBase {
+  view: 'crossfit';
+  days: Day<'seconds'>[];
+  board: BoardLine[];
+  /** Each movement counts once in a workout. */
+  modalities: Tally<Modality>[];
+  timeDomains: Tally<TimeDomain>[];
+}
+
+const SHORT_UNDER_SEC = 8 * 60;
+const LONG_OVER_SEC = 20 * 60;
+const ENGINE_OF_SPORT: Partial<Record<string, string>> = {
+  run: 'running',
+  bike: 'cycling',
+  swim: 'freestyle',
+};
+
+export const isCrossfit = (session: Session): boolean => session.sport === 'crossfit';
+
+function movementsOf(session: Session, blockIndexes?: readonly number[]): string[] {
+  const isWanted = ({ stepKey }: { stepKey?: string }): boolean =>
+    !blockIndexes || !stepKey || blockIndexes.includes(parseInt(stepKey));
+  const ids = [
+    ...session.setsLogged.filter((set) => isWorkStep(set) && isWanted(set)).map((set) => set.exerciseId),
+    ...(session.laps ?? [])
+      .filter((lap) => isWorkStep(lap) && isWanted(lap))
+      .map((lap) => lap.exerciseId ?? ENGINE_OF_SPORT[lap.sport ?? '']),
+  ];
+  return [...new Set(ids.filter((id) => id !== undefined))];
+}
+
+/** A scored block, and those that its clock runs on through. */
+function blocksOnClock({ performed }: Session, blockIndex: number): number[] {
+  const indexes = [blockIndex];
+  while (performed?.blocks[blockIndex + indexes.length]?.joined) indexes.push(blockIndex + indexes.length);
+  return indexes;
+}
+
+function movementsByModality(session: Session, log: TrainingLog): Amounts<Modality> {
+  const counts: Amounts<Modality> = {};
+  for (const id of movementsOf(session)) {
+    const exercise = log.exerciseOf(id, session);
+    if (exercise && exercise.pattern !== 'mobility') addTo(counts, modalityOf(exercise), 1);
+  }
+  return counts;
+}
+
+/** A Session's length stands in only when nothing scored says how long the clock ran. */
+function clockTimesSec(session: Session): number[] {
+  const { performed, results = [], durationSec } = session;
+  const timed = results.filter(({ score }) => score !== 'load');
+  if (timed.length === 0) return results.length > 0 ? [] : [durationSec];
+  return timed.map(({ blockIndex, timeSec }) => {
+    const block = performed?.blocks[blockIndex];
+    return timeSec ?? block?.capSec ?? (block?.everySec ? block.everySec * block.repeats : durationSec);
+  });
+}
+
+function piecesByTimeDomain(session: Session): Amounts<TimeDomain> {
+  const counts: Amounts<TimeDomain> = {};
+  for (const seconds of clockTimesSec(session)) {
+    addTo(counts, seconds < SHORT_UNDER_SEC ? 'short' : seconds > LONG_OVER_SEC ? 'long' : 'medium', 1);
+  }
+  return counts;
+}
+
+function boardLinesOf(entry: Entry, log: TrainingLog): BoardLine[] {
+  const { session } = entry;
+  const { results = [], benchmarkId } = session;
+  if (results.length === 0) return [{ ...entry, movements: movementsOf(session), isRecord: false }];
+  return results.map((result, index) => {
+    const attempts =
+      benchmarkId && index === 0 ? marksUnder(markKey('score', benchmarkId, scalingOf(result)), log) : [];
+    return {
+      ...entry,
+      result,
+      blockName: results.length > 1 ? session.performed?.blocks[result.blockIndex]?.name : undefined,
+      movements: movementsOf(session, blocksOnClock(session, result.blockIndex)),
+      isRecord: recordsSetIn(session, log).some(({ mark }) => mark.result === result),
+      lastAttempt: attempts[attempts.findIndex(({ sessionId }) => sessionId === session.id) - 1],
+    };
+  });
+}
+
+const statedScalings = ({ results = [] }: Session): BlockResult[] =>
+  results.filter(({ rx }) => rx !== undefined);
+
+export const RX_SHARE: Gauge = {
+  id: 'rxShare',
+  of: (session) => statedScalings(session).filter(({ rx }) => rx).length,
+  per: (session) => statedScalings(session).length,
+  isUnplanned: true,
+};
+const WOD_RECORDS: Gauge = {
+  id: 'wodRecords',
+  of: (session, log) => recordsSetIn(session, log).length,
+  isUnplanned: true,
+};
+
+export function crossfitWeek(log: TrainingLog, week: WeekDates): CrossfitWeek {
+  const span = spanOf(log, week, isCrossfit);
+  return {
+    ...baseOf(span, [WORKOUTS, RX_SHARE, WOD_RECORDS]),
+    view: 'crossfit',
+    days: daysOf(span, (session) => ({ seconds: session.durationSec })),
+    board: span.done.flatMap((entry) => boardLinesOf(entry, log)),
+    modalities: talliesOf(span, MODALITIES, movementsByModality),
+    timeDomains: talliesOf(span, TIME_DOMAINS, piecesByTimeDomain),
+  };
+}

@@ -1,0 +1,105 @@
+import { beats, marksOfSession, type DatedMark, type MarkKind } from '../bests';
+import { MUSCLES, type Muscle, type Session, type SetLog } from '../records';
+import { sessionTotals } from '../review';
+import { baseOf, type Gauge, type WeekBase } from './figure';
+import {
+  daysOf,
+  entriesOn,
+  isUsed,
+  spanOf,
+  talliesOf,
+  type Day,
+  type Tally,
+  type WeekDates,
+  type WeekSpan,
+} from './span';
+import { addTo, largestOf, type Amounts } from './sums';
+import { marksUnder, recordsSetIn, type TrainingLog } from './training-log';
+
+export interface TopSet {
+  mark: DatedMark;
+  isRecord: boolean;
+  /** The same kind of mark from the last time before this week. */
+  previous?: DatedMark;
+}
+
+export interface GymWeek extends WeekBase {
+  view: 'gym';
+  days: Day<'sets'>[];
+  muscles: Tally<Muscle>[];
+  /** One for each lift, the heaviest first. A CrossFit day's strength sets count too. */
+  topSets: TopSet[];
+  sessionsWithoutSets: number;
+}
+
+const INDIRECT_SET = 0.5;
+const TOP_SET_KINDS: readonly MarkKind[] = ['estimatedMax', 'mostReps', 'heaviest'];
+
+export const isGym = (session: Session): boolean => session.sport === 'gym';
+const isHardSet = (set: SetLog): boolean => set.role === undefined;
+const setTotal =
+  (name: 'hardSets' | 'tonnageKg'): Gauge['of'] =>
+  (session, log) =>
+    session.setsLogged.length > 0 ? sessionTotals(session, log.exercises)[name] : undefined;
+
+export const HARD_SETS: Gauge = { id: 'hardSets', of: setTotal('hardSets') };
+export const TONNAGE: Gauge = { id: 'tonnage', of: setTotal('tonnageKg') };
+const LIFT_RECORDS: Gauge = {
+  id: 'liftRecords',
+  of: (session, log) => recordsSetIn(session, log).filter(({ mark }) => mark.set).length,
+  isUnplanned: true,
+};
+
+function setsByMuscle(session: Session, log: TrainingLog): Amounts<string> {
+  const sets: Amounts<string> = {};
+  for (const set of session.setsLogged.filter(isHardSet)) {
+    const exercise = log.exerciseOf(set.exerciseId, session);
+    if (!exercise || exercise.pattern === 'mobility' || exercise.pattern === 'engine') continue;
+    for (const muscle of exercise.muscleGroups) addTo(sets, muscle, 1);
+    for (const muscle of exercise.secondaryMuscles ?? []) {
+      if (!exercise.muscleGroups.includes(muscle)) addTo(sets, muscle, INDIRECT_SET);
+    }
+  }
+  return sets;
+}
+
+function topSetsOf({ log, dates, weekStart }: WeekSpan): TopSet[] {
+  const tops = new Map<string, DatedMark>();
+  const recordLifts = new Set<string>();
+  const precedence = (mark: DatedMark): number => TOP_SET_KINDS.indexOf(mark.kind);
+  for (const { session } of entriesOn(dates, log, () => true)) {
+    for (const { mark } of recordsSetIn(session, log)) recordLifts.add(mark.subject);
+    for (const mark of marksOfSession(session, log.bestsContext)) {
+      if (!mark.set || !(isGym(session) || (mark.kind === 'estimatedMax' && session.sport === 'crossfit')))
+        continue;
+      const held = tops.get(mark.subject);
+      const isTop =
+        !held || precedence(mark) < precedence(held) || (mark.kind === held.kind && beats(mark, held));
+      if (isTop) tops.set(mark.subject, mark);
+    }
+  }
+  return [...tops.values()]
+    .sort((a, b) => precedence(a) - precedence(b) || b.value - a.value)
+    .map((mark) => {
+      const before = marksUnder(mark.key, log).filter(({ date }) => date < weekStart);
+      const lastDate = before.at(-1)?.date;
+      const previous = largestOf(before, ({ date, value }) => (date === lastDate ? value : undefined));
+      return { mark, isRecord: recordLifts.has(mark.subject), previous };
+    });
+}
+
+export function gymWeek(log: TrainingLog, week: WeekDates): GymWeek {
+  const span = spanOf(log, week, isGym);
+  return {
+    ...baseOf(span, [HARD_SETS, TONNAGE, LIFT_RECORDS]),
+    view: 'gym',
+    days: daysOf(span, (session) =>
+      session.setsLogged.length > 0 ? { sets: HARD_SETS.of(session, log) } : undefined,
+    ),
+    muscles: talliesOf<Muscle>(span, MUSCLES, setsByMuscle)
+      .filter(isUsed)
+      .sort((a, b) => b.done + b.stillPlanned - (a.done + a.stillPlanned)),
+    topSets: topSetsOf(span),
+    sessionsWithoutSets: span.done.filter(({ session }) => session.setsLogged.length === 0).length,
+  };
+}
