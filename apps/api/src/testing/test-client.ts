@@ -67,10 +67,13 @@ export class TestClient {
 
   /** Every page from the cursor on, as one reply. */
   async pull(cursor = 0): Promise<PullReply> {
-    const page = bodyOf(await this.request<PullReply>('GET', `/sync/pull?cursor=${cursor}`));
-    if (!page.hasMore) return page;
-    const rest = await this.pull(page.cursor);
-    return { ...rest, changes: [...page.changes, ...rest.changes] };
+    const changes: Change[] = [];
+    for (let from = cursor; ;) {
+      const page = bodyOf(await this.request<PullReply>('GET', `/sync/pull?cursor=${from}`));
+      changes.push(...page.changes);
+      if (!page.hasMore) return { ...page, changes };
+      from = page.cursor;
+    }
   }
 
   /** A change stamped later than any before it from this device. Without data it deletes. */
