@@ -50,7 +50,9 @@ const experienceOf = (athlete: Athlete): Experience => athlete.experience ?? 'in
 
 export const sidesOf = (exercise: { perSide?: boolean } | undefined): number => (exercise?.perSide ? 2 : 1);
 
-function secPerMetre({ step, sport, exercise }: UnrolledStep, athlete: Athlete): number {
+type Estimable = Pick<UnrolledStep, 'step' | 'sport' | 'exercise' | 'scored'>;
+
+function secPerMetre({ step, sport, exercise }: Estimable, athlete: Athlete): number {
   const usual = USUAL[experienceOf(athlete)];
   const pace = targetOf(step, 'paceSecPerKm');
   if (pace) return midpointOf(pace) / 1000;
@@ -77,7 +79,7 @@ function secPerMetre({ step, sport, exercise }: UnrolledStep, athlete: Athlete):
 }
 
 /** How long the work of one step takes, without its rest or the wait for a send-off. */
-export function estimateWorkSec(played: UnrolledStep, athlete: Athlete, previous?: UnrolledStep): number {
+export function estimateWorkSec(played: Estimable, athlete: Athlete, previous?: Estimable): number {
   const { step, exercise, scored } = played;
   const usual = USUAL[experienceOf(athlete)];
   const sides = sidesOf(exercise);

@@ -1,0 +1,22 @@
+export * from './alerts';
+export { clockSecAt, instantOfClockMs, isPaused } from './clock';
+export { isRoxzone } from './edits';
+export * from './events';
+export { isTimed } from './faces';
+export { capEndSec, currentSlot, deadlineSec, groupFrom } from './flow';
+export * from './readouts';
+export { endsByGps, playerAt, reducePlayer, restorePlayer, startPlayer } from './reducer';
+export {
+  extraRepsLimit,
+  isDone,
+  resultOfClock,
+  roundsOnClock,
+  roundSplitsSec,
+  slotsOnClock,
+  spanSec,
+} from './results';
+export * from './sensors';
+export * from './session';
+export type * from './state';
+export * from './threshold-tests';
+export { hasLiveFix, liveReading, liveSecPerM } from './track';

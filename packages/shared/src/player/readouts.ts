@@ -1,0 +1,116 @@
+import type { Sport, Thresholds } from '../records';
+import {
+  isWorkStep,
+  midpointOf,
+  stepEffort,
+  tonnageOfSetKg,
+  zoneEffort,
+  ZONES,
+  type Effort,
+} from '../workout';
+import { currentSlot } from './flow';
+import { isDone, roundSplitsSec, slotsOnClock, spanSec } from './results';
+import type { Progress, Slot } from './state';
+
+export function setCounts({ slots }: Progress): { done: number; total: number; tonnageKg: number } {
+  const sets = slots.filter(({ step }) => step.kind === 'exercise');
+  const done = sets.filter(isDone);
+  const tonnageKg = done.reduce((sum, { step, exercise }) => sum + tonnageOfSetKg(step, exercise), 0);
+  return { done: done.length, total: sets.length, tonnageKg };
+}
+
+/** Which repeat of its line a slot is, from 1. */
+export function repeatOf({ slots }: Progress, slot: Slot): { number: number; count: number } {
+  const line = slots.filter(({ lineId }) => lineId === slot.lineId);
+  return { number: line.findIndex(({ id }) => id === slot.id) + 1, count: line.length };
+}
+
+/** What to hold in a slot, with the rider's change of intensity applied to power. */
+export function slotEffort(slot: Slot, thresholds: Thresholds, intensityPercent = 100): Effort | undefined {
+  const effort = stepEffort(slot.step, slot.sport, thresholds);
+  if (effort?.kind !== 'watts') return effort;
+  const scaled = (watts: number): number => Math.round((watts * intensityPercent) / 100);
+  return { ...effort, low: scaled(effort.low), high: scaled(effort.high) };
+}
+
+export interface LastRepeat {
+  slot: Slot;
+  durationSec: number;
+  secPerM?: number;
+  /** Against a pace target: seconds slower than it over the repeat, negative when faster, 0 inside it. */
+  offSec?: number;
+}
+
+export function lastRepeat(progress: Progress, thresholds: Thresholds): LastRepeat | undefined {
+  const slot = progress.slots
+    .slice(0, progress.cursor)
+    .filter(
+      (slot) =>
+        isDone(slot) && slot.step.kind === 'interval' && isWorkStep(slot.step) && !slot.outcome?.untimed,
+    )
+    .at(-1);
+  if (!slot) return undefined;
+  const durationSec = spanSec(slot);
+  const distanceM = slot.outcome?.distanceM ?? slot.step.distanceM;
+  const effort = slotEffort(slot, thresholds);
+  if (!distanceM) return { slot, durationSec };
+  const secPerM = durationSec / distanceM;
+  if (effort?.kind !== 'secPerM') return { slot, durationSec, secPerM };
+  const nearestSec = Math.min(effort.high, Math.max(effort.low, secPerM)) * distanceM;
+  return { slot, durationSec, secPerM, offSec: Math.round(durationSec - nearestSec) + 0 };
+}
+
+/** How wide a zone is taken to be, as a share of the target, where no threshold says. */
+const ASSUMED_ZONE_WIDTH = 0.08;
+
+/** Where a live value stands on a dial of five zones, from 0 to 5. */
+export function dialPosition(
+  live: { kind: Effort['kind']; value: number },
+  sport: Sport,
+  thresholds: Thresholds,
+  target?: { effort: Effort; zone: number },
+): number | undefined {
+  const direction = live.kind === 'secPerM' ? -1 : 1;
+  const scale = live.kind === 'bpm' ? { maxHr: thresholds.maxHr } : thresholds;
+  const zones = ZONES.map((zone) => zoneEffort(zone, sport, scale));
+  if (zones[0]?.kind === live.kind) {
+    return zones.reduce((position, { low, high }) => {
+      const share = (direction > 0 ? live.value - low : high - live.value) / (high - low);
+      return position + Math.min(1, Math.max(0, share));
+    }, 0);
+  }
+  if (target?.effort.kind !== live.kind) return undefined;
+  const zonesOff = (direction * (live.value / midpointOf(target.effort) - 1)) / ASSUMED_ZONE_WIDTH;
+  return Math.min(5, Math.max(0, target.zone - 0.5 + zonesOff));
+}
+
+/** The rounds that an AMRAP will reach at its pace so far. */
+export function projectedRounds(progress: Progress, clockId: string): number | undefined {
+  const splitsSec = roundSplitsSec(progress, clockId);
+  const capSec = progress.clocks[clockId]?.capSec;
+  if (!capSec || splitsSec.length === 0) return undefined;
+  return Math.floor((capSec * splitsSec.length) / splitsSec.reduce((sum, sec) => sum + sec));
+}
+
+export interface RaceStanding {
+  /** Negative when ahead of the estimate. */
+  behindSec: number;
+  projectedSec: number;
+}
+
+/** A leg in hand counts only once it has overrun its estimate. The legs to come are taken at theirs. */
+export function raceStanding(progress: Progress, clockId: string, clockSec: number): RaceStanding {
+  const slots = slotsOnClock(progress, clockId).filter(({ outcome }) => outcome?.status !== 'skipped');
+  const inHand = progress.phase === 'work' ? currentSlot(progress) : undefined;
+  const behindSec = slots.reduce((sum, slot) => {
+    if (slot.outcome) return sum + spanSec(slot) - slot.estimateSec;
+    return slot === inHand ? sum + Math.max(0, clockSec - progress.phaseStartSec - slot.estimateSec) : sum;
+  }, 0);
+  const restsSec = slots
+    .slice(0, -1)
+    .reduce((sum, { restSec }) => sum + (restSec < Infinity ? restSec : 0), 0);
+  return {
+    behindSec,
+    projectedSec: slots.reduce((sum, slot) => sum + slot.estimateSec, restsSec + behindSec),
+  };
+}
