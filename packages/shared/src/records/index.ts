@@ -5,6 +5,7 @@ export * from './coaching';
 export * from './collections';
 export * from './exercise';
 export * from './fields';
+export * from './imports';
 export * from './limits';
 export * from './plan';
 export * from './recovery';

@@ -84,6 +84,8 @@ export const metricsSchema = z.object({
   workKj: amount.optional(),
   avgCadence: amount.optional(),
   lengths: amount.optional(),
+  /** The route has GPS points, so it can be replayed. */
+  hasPositions: z.boolean().optional(),
   roxzoneSec: seconds.optional(),
   hrZoneSec: byZone,
   powerZoneSec: byZone,

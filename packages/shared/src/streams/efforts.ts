@@ -1,5 +1,6 @@
 import type { Sport } from '../records';
 import { isEnduranceSport, type EnduranceSport } from '../workout';
+import { hasPosition } from './geo';
 import type { Sample } from './samples';
 
 /** `topMPerSec` is beyond any world record, so a faster stretch is a GPS jump or a car. */
@@ -28,6 +29,8 @@ function fastestSec(samples: readonly Sample[], distanceM: number, floorSec: num
 
 export function bestEffortsSec(samples: readonly Sample[], sport: Sport): Record<string, number> | undefined {
   if (!isEnduranceSport(sport)) return undefined;
+  // In open water the watch is under the surface half the time, and its position jumps.
+  if (sport === 'swim' && samples.some(({ point }) => hasPosition(point))) return undefined;
   const { distancesM, topMPerSec } = EFFORTS[sport];
   const efforts = distancesM
     .map((distanceM) => [distanceM, Math.round(fastestSec(samples, distanceM, distanceM / topMPerSec))])

@@ -2,6 +2,7 @@ import type { RoutePoint, SessionMetrics, Sport, Thresholds } from '../records';
 import { roundTo } from '../units';
 import { zoneOn, type Zone } from '../workout';
 import { bestEffortsSec } from './efforts';
+import { hasPosition } from './geo';
 import { powerMetrics } from './power';
 import { meanOf, peakOf, readingOf, rounded, samplesOf, smoothSpeeds, type Sample } from './samples';
 
@@ -96,6 +97,7 @@ export function summarizeRecording(
     maxHr: rounded(peakOf(samples, 'hr')),
     metrics: withoutUnknowns({
       ...power,
+      hasPositions: points.some(hasPosition) || undefined,
       elevationGainM: sport === 'swim' ? undefined : elevationGainM(samples),
       avgCadence: rounded(meanOf(samples, 'cadence')),
       hrZoneSec: sumByZone(samples, heartZones, timeOf),

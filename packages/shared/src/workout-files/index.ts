@@ -1,0 +1,2 @@
+export * from './export-workout';
+export type { ExportLoss } from './file-steps';
