@@ -4,6 +4,7 @@ import { idField, instantField, textField } from './fields';
 export const coachLinkSchema = z.object({
   id: idField,
   coachId: idField,
+  coachName: textField(320).optional(),
   athleteId: idField.optional(),
   inviteCode: z.string().length(8),
   inviteEmail: textField(320).optional(),

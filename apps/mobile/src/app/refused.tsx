@@ -1,0 +1,1 @@
+export { RefusedScreen as default } from '@/features/shell';

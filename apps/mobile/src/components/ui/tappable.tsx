@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.85 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
+
+/** The base of every control: a button by default, which shows that it is pressed. */
+export function Tappable({ style, disabled, ...props }: TappableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...props}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { SESSION_DETAIL_FIELDS, type Change } from '@multisport/shared/records';
+import type { DiskQueue } from './disk-queue';
+import type { SqlValue } from './driver';
+import type { OutboxEntry } from './statements';
+
+const PAGE_ROWS = 500;
+const SUMMARY = `json_remove(data, ${SESSION_DETAIL_FIELDS.map((field) => `'$.${field}'`).join(', ')})`;
+
+/** Rows leave SQLite as one JSON text, which crosses to JavaScript far faster than a row at a time. */
+async function readJson<T>(
+  disk: DiskQueue,
+  element: string,
+  source: string,
+  params: SqlValue[],
+): Promise<T[]> {
+  const [row] = await disk.read<{ list: string | null }>(
+    `SELECT group_concat(${element}, ',') AS list FROM (${source})`,
+    params,
+  );
+  return JSON.parse(`[${row?.list ?? ''}]`) as T[];
+}
+
+const asChange = (data = 'data'): string =>
+  `'{"collection":' || json_quote(collection) || ',"id":' || json_quote(id) || ',"updatedAt":' || updated_at ||
+   coalesce(',"data":' || ${data}, ',"deleted":true') || '}'`;
+
+export function readRecords(disk: DiskQueue, where: string, params: SqlValue[] = []): Promise<Change[]> {
+  return readJson(disk, asChange(), `SELECT * FROM records WHERE ${where}`, params);
+}
+
+/** A dated collection from `from` up to but not including `until`, in pages, so that no step blocks the screen. */
+export async function readDated(
+  disk: DiskQueue,
+  collection: string,
+  from: string,
+  until: string,
+  shape: 'whole' | 'summary',
+): Promise<Change[]> {
+  const changes: Change[] = [];
+  let after = [from, ''];
+  for (;;) {
+    const page = await readJson<[date: string, change: Change]>(
+      disk,
+      `'[' || json_quote(date) || ',' || ${asChange(shape === 'summary' ? SUMMARY : 'data')} || ']'`,
+      `SELECT * FROM records WHERE collection = ? AND (date, id) > (?, ?) AND date < ? ORDER BY date, id LIMIT ${PAGE_ROWS}`,
+      [collection, ...after, until],
+    );
+    for (const [, change] of page) changes.push(change);
+    const last = page[PAGE_ROWS - 1];
+    if (!last) return changes;
+    after = [last[0], last[1].id];
+  }
+}
+
+export async function readOutboxEntries(disk: DiskQueue): Promise<OutboxEntry[]> {
+  const rows = await readJson<[Change, string | null, Change | null]>(
+    disk,
+    `'[' || ${asChange()} || ',' || json_quote(refusal) || ',' || coalesce(server_copy, 'null') || ']'`,
+    'SELECT * FROM outbox JOIN records USING (collection, id) ORDER BY outbox.rowid',
+    [],
+  );
+  return rows.map(([change, refusal, serverCopy]) => ({
+    change,
+    refusal: refusal ?? undefined,
+    serverCopy: serverCopy ?? undefined,
+  }));
+}
+
+export async function readDeviceValues(disk: DiskQueue): Promise<Record<string, unknown>> {
+  const pairs = await readJson<[string, unknown]>(
+    disk,
+    `'[' || json_quote(key) || ',' || value || ']'`,
+    'SELECT * FROM device_values',
+    [],
+  );
+  return Object.fromEntries(pairs);
+}
+
+export function readJournalEntries<Entry>(disk: DiskQueue, name: string): Promise<Entry[]> {
+  return readJson(disk, 'entry', 'SELECT entry FROM journal WHERE name = ? ORDER BY seq', [name]);
+}
+
+export async function hasJournalEntries(disk: DiskQueue): Promise<boolean> {
+  return (await disk.read('SELECT 1 FROM journal LIMIT 1')).length > 0;
+}

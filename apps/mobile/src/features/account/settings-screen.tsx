@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
+import { joinParts, sportName } from '@/features/workout-view';
+import { accountText as t } from '@/i18n/en/account';
+import { signOut, updateUser, useReplicaState, useUser } from '@/store';
+import { useAppearance } from '@/theme';
+import { deviceTimeZone, optionsOf } from './profile-fields';
+
+export function SettingsScreen(): ReactNode {
+  const user = useUser();
+  const { appearance } = useAppearance();
+  const unsentCount = useReplicaState((state) => state.outbox.size);
+  const zoneHere = deviceTimeZone();
+  const weekStarts = [
+    { value: 1, label: t('monday') },
+    { value: 6, label: t('saturday') },
+    { value: 0, label: t('sunday') },
+  ];
+  const switchZone = user.timeZone !== zoneHere && (
+    <Button
+      kind="link"
+      label={t('useDeviceZone', { zone: zoneHere })}
+      onPress={() => updateUser({ timeZone: zoneHere })}
+    />
+  );
+
+  const leave = (): void => {
+    router.dismissTo('/');
+    signOut();
+  };
+
+  return (
+    <Screen width="form" title={t('settings')} subtitle={user.email}>
+      <Section title={t('training')}>
+        <Card flush>
+          <Item
+            icon="account-outline"
+            title={t('profile')}
+            detail={joinParts(t(user.role), user.sports.map(sportName).join(', '), t(user.units))}
+            onPress={() => router.push('/profile')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('weekStart')}>
+        <Segments
+          label={t('weekStart')}
+          options={weekStarts}
+          value={user.weekStartsOn ?? 1}
+          onChange={(weekStartsOn) => updateUser({ weekStartsOn })}
+        />
+      </Section>
+      <Section title={t('appearance')}>
+        <Segments
+          label={t('appearance')}
+          options={optionsOf(['system', 'dark', 'light'])}
+          value={appearance}
+          onChange={(chosen) => useAppearance.setState({ appearance: chosen })}
+        />
+      </Section>
+      <Section title={t('account')}>
+        <Card flush>
+          <Item icon="earth" title={t('timeZone')} detail={user.timeZone} trailing={switchZone} />
+        </Card>
+        <Button kind="danger" label={t('signOut')} onPress={leave} />
+        {unsentCount > 0 && <Text kind="caption">{t('signOutUnsent', { count: unsentCount })}</Text>}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { usePathname } from 'expo-router';
+import { openTab, type IconName } from '@/components/ui';
+import { shellText } from '@/i18n/en/shell';
+
+export interface Destination {
+  href: string;
+  label: string;
+  icon: IconName;
+  isCurrent: boolean;
+  open: () => void;
+}
+
+const TABS = [
+  { href: '/', name: 'today', icon: 'white-balance-sunny' },
+  { href: '/calendar', name: 'calendar', icon: 'calendar-blank-outline' },
+  { href: '/workouts', name: 'workouts', icon: 'view-agenda-outline' },
+  { href: '/progress', name: 'progress', icon: 'chart-bar' },
+] as const;
+
+export function useDestinations(): Destination[] {
+  const pathname = usePathname();
+  return TABS.map(({ href, name, icon }) => ({
+    href,
+    icon,
+    label: shellText(name),
+    isCurrent: pathname === href,
+    open: () => openTab(href),
+  }));
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Tappable, Text } from '@/components/ui';
+import { shellText } from '@/i18n/en/shell';
+import { radii, space, TARGET_SIZE, themedStyles } from '@/theme';
+import { useDestinations } from './destinations';
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tabLabel: { fontSize: 11, lineHeight: 14 },
+  rail: {
+    width: 200,
+    padding: space.md,
+    backgroundColor: palette.canvas,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  railItem: {
+    minHeight: TARGET_SIZE,
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: radii.sm,
+  },
+  railCurrent: { backgroundColor: palette.card },
+}));
+
+/** Bottom tabs, or on a wide window a rail down the side. */
+export function NavigationBar({ shape }: { shape: 'tabs' | 'rail' }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isRail = shape === 'rail';
+  return (
+    <View role="navigation">
+      <View
+        role="tablist"
+        aria-label={shellText('navigation')}
+        style={
+          isRail
+            ? [styles.rail, { height: '100%', paddingTop: insets.top + space.lg }]
+            : [styles.bar, { paddingBottom: insets.bottom }]
+        }
+      >
+        {useDestinations().map(({ href, label, icon, isCurrent, open }) => {
+          const tone = isCurrent ? 'accent' : 'faintInk';
+          return (
+            <Tappable
+              key={href}
+              role="tab"
+              aria-selected={isCurrent}
+              onPress={open}
+              style={isRail ? [styles.railItem, isCurrent && styles.railCurrent] : styles.tab}
+            >
+              <Icon name={icon} size={24} tone={tone} />
+              <Text kind="strong" tone={tone} maxFontSizeMultiplier={1.3} style={!isRail && styles.tabLabel}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

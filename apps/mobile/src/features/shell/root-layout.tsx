@@ -1,0 +1,58 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { preloadSheets, ToastHost } from '@/components/ui';
+import { AccountGate } from '@/features/account';
+import { i18n } from '@/i18n';
+import { keepAppFiles } from '@/platform/app-files';
+import { deferSharedChunk } from '@/platform/shared-chunk';
+import { themedStyles, ThemeProvider, useSurroundings } from '@/theme';
+import { NavigationBar } from './navigation-bars';
+import { WithSyncBanner } from './sync-banner';
+
+deferSharedChunk();
+
+/** Long enough for the first screen to settle before the rest of the app is fetched behind it. */
+const SETTLE_MS = 1000;
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: palette.canvas },
+  content: { flex: 1, backgroundColor: palette.canvas },
+}));
+
+function SignedInFrame(): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useSurroundings();
+  return (
+    <View style={styles.frame}>
+      {isWide && <NavigationBar shape="rail" />}
+      <View style={styles.content}>
+        <WithSyncBanner>
+          <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
+        </WithSyncBanner>
+      </View>
+    </View>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  // Text functions are plain calls, so a change of language draws the app anew.
+  const { language } = useTranslation(undefined, { i18n, useSuspense: false }).i18n;
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      keepAppFiles();
+      preloadSheets().catch(() => undefined);
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ThemeProvider key={language}>
+      <AccountGate>
+        <SignedInFrame />
+      </AccountGate>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Athlete } from '@multisport/shared/records';
+import { zoneOfStep, type TimedStep } from '@multisport/shared/workout';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { workoutText } from '@/i18n/en/workout-view';
+import { usePalette, zoneTone, type Tone } from '@/theme';
+
+interface Bar {
+  tone: Tone;
+  /** From 0 to 1. */
+  level: number;
+  sec: number;
+  stepIndex: number;
+}
+
+const REST_LEVEL = 0.14;
+const levelOfZone = (zone: number): number => 0.2 + 0.16 * zone;
+
+/** A step with no zone takes its sport's colour, and stands higher the heavier it is for that exercise. */
+function barsOf(steps: readonly TimedStep[], athlete: Athlete): Bar[] {
+  const heaviestKg = new Map<string | undefined, number>();
+  for (const { step } of steps)
+    heaviestKg.set(step.exerciseId, Math.max(heaviestKg.get(step.exerciseId) ?? 0, step.loadKg ?? 0));
+
+  return steps.flatMap(({ step, sport, workSec, waitSec }, stepIndex): Bar[] => {
+    const zone = zoneOfStep(step, athlete);
+    const isEasy = step.kind === 'rest' || step.role === 'transition';
+    const rest = { tone: 'zone1' as const, level: REST_LEVEL, stepIndex };
+    if (isEasy) return [{ ...rest, sec: workSec + waitSec }];
+    const share =
+      step.loadKg && step.loadKg > 0
+        ? step.loadKg / (heaviestKg.get(step.exerciseId) ?? step.loadKg)
+        : step.role
+          ? 0.3
+          : 0.7;
+    // A set is brief beside its rest, so its bar takes in both.
+    if (!zone) return [{ tone: sport, level: 0.25 + 0.6 * share, sec: workSec + waitSec, stepIndex }];
+    return [
+      { tone: zoneTone(zone), level: levelOfZone(zone), sec: workSec, stepIndex },
+      ...(waitSec > 0 ? [{ ...rest, sec: waitSec }] : []),
+    ];
+  });
+}
+
+/** One path for each colour, however many steps there are. */
+function pathsOf(
+  bars: readonly Bar[],
+  width: number,
+  height: number,
+  currentIndex: number | undefined,
+): Map<string, { tone: Tone; isDim: boolean; d: string }> {
+  const gap = Math.min(2, width / bars.length / 4);
+  const narrowest = Math.min(3, width / bars.length / 2);
+  const totalSec = bars.reduce((sum, bar) => sum + bar.sec, 0) || 1;
+  const spare = width - bars.length * narrowest - (bars.length - 1) * gap;
+  const paths = new Map<string, { tone: Tone; isDim: boolean; d: string }>();
+  let left = 0;
+  for (const { tone, level, sec, stepIndex } of bars) {
+    const wide = narrowest + (spare * sec) / totalSec;
+    const [x, w, r, h] = [left, wide, Math.min(3, wide / 2, (level * height) / 2), level * height].map(
+      (value) => Math.round(value * 100) / 100,
+    ) as [number, number, number, number];
+    const isDim = currentIndex !== undefined && stepIndex !== currentIndex;
+    const path = paths.get(`${tone}${isDim}`) ?? { tone, isDim, d: '' };
+    path.d += `M${x} ${height}v${r - h}q0 ${-r} ${r} ${-r}h${w - 2 * r}q${r} 0 ${r} ${r}V${height}z`;
+    paths.set(`${tone}${isDim}`, path);
+    left += wide + gap;
+  }
+  return paths;
+}
+
+interface ZoneProfileProps {
+  steps: readonly TimedStep[];
+  athlete: Athlete;
+  height?: number;
+  /** Measured when left out. */
+  width?: number;
+  /** Dims every step but this one. */
+  currentIndex?: number;
+}
+
+/** A workout's picture: time across, intensity up. */
+export function ZoneProfile({
+  steps,
+  athlete,
+  height = 48,
+  width,
+  currentIndex,
+}: ZoneProfileProps): ReactNode {
+  const palette = usePalette();
+  const [measured, setMeasured] = useState(320);
+  const drawnWidth = width ?? measured;
+  return (
+    <View
+      role="img"
+      aria-label={workoutText('profile')}
+      style={{ height, width }}
+      onLayout={
+        width ? undefined : ({ nativeEvent }) => setMeasured((last) => nativeEvent.layout.width || last)
+      }
+    >
+      <Svg width="100%" height={height} viewBox={`0 0 ${drawnWidth} ${height}`} preserveAspectRatio="none">
+        {[...pathsOf(barsOf(steps, athlete), drawnWidth, height, currentIndex)].map(
+          ([key, { tone, isDim, d }]) => (
+            <Path key={key} d={d} fill={palette[tone]} opacity={isDim ? 0.35 : 1} />
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { defineText } from '../define-text';
+
+export const shellText = defineText('shell', {
+  navigation: 'Main',
+  today: 'Today',
+  calendar: 'Calendar',
+  workouts: 'Workouts',
+  progress: 'Progress',
+  roster: 'Roster',
+  settings: 'Settings',
+  unsent_one: '{{count}} unsent change',
+  unsent_other: '{{count}} unsent changes',
+  diskFailure: 'Could not save to this device. Free some space; nothing is lost while the app stays open.',
+  refused_one: 'The server refused {{count}} change',
+  refused_other: 'The server refused {{count}} changes',
+  review: 'Review',
+  refusedTitle: 'Refused changes',
+  refusedDetail: 'These are kept on this device only. Edit one to send it again, or discard the change.',
+  noneRefused: 'Nothing has been refused.',
+  fix: 'Fix',
+  discard: 'Discard',
+  record: 'Record',
+  notFound: 'Not found',
+  notFoundDetail: 'There is nothing at this address.',
+  toToday: 'Go to Today',
+});

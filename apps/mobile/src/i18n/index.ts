@@ -1,0 +1,3 @@
+export * from './dates';
+export * from './define-text';
+export * from './en/common';

@@ -1,0 +1,8 @@
+export type StorageClaim = 'granted' | 'otherTab' | 'insecurePage';
+
+/** A phone runs one copy of the app, so its storage is always its own. */
+export async function claimStorage(_beforeRelease: () => Promise<void>): Promise<StorageClaim> {
+  return 'granted';
+}
+
+export const takeOverStorage = claimStorage;

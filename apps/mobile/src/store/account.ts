@@ -1,0 +1,132 @@
+import type { SignInReply } from '@multisport/shared/records';
+import { create } from 'zustand';
+import { deleteAccountFile, openAccountFile } from '@/db/account-file';
+import { hasJournalEntries } from '@/db/queries';
+import { credentialVault } from '@/platform/credentials';
+import { newId } from '@/platform/ids';
+import { claimStorage, takeOverStorage, type StorageClaim } from '@/platform/storage-claim';
+import { api, authorization, useConnection, watchForRefusal, type Credentials } from './api';
+import { Replica } from './replica';
+import { emptyReplicaState } from './replica-state';
+import { SyncLoop } from './sync-loop';
+import { startSyncTriggers } from './sync-triggers';
+
+export const useReplicaState = create(emptyReplicaState);
+
+export type AccountPhase =
+  | { name: 'launching' }
+  | { name: Exclude<StorageClaim, 'granted'> }
+  | { name: 'unreadable'; reason: string }
+  | { name: 'signedOut'; hasExpired?: boolean }
+  | { name: 'signedIn'; userId: string };
+
+export const useAccountPhase = create<AccountPhase>(() => ({ name: 'launching' }));
+const enter = (phase: AccountPhase): void => useAccountPhase.setState(phase, true);
+
+interface OpenAccount {
+  userId: string;
+  replica: Replica;
+  sync: SyncLoop;
+  stopTriggers: () => void;
+  requests: AbortController;
+}
+let current: OpenAccount | undefined;
+let closing: Promise<void> = Promise.resolve();
+
+export function openAccount(): Pick<OpenAccount, 'userId' | 'replica' | 'sync'> {
+  if (!current) throw new Error('No account is open.');
+  return current;
+}
+
+const closeListeners = new Set<() => void>();
+
+/** A feature that holds an account's data in memory of its own clears it here, so the next account sees none of it. */
+export function onAccountClose(listener: () => void): void {
+  closeListeners.add(listener);
+}
+
+async function open({ token, userId, serverUrl }: Credentials, user?: SignInReply['user']): Promise<void> {
+  const replica = await Replica.open(await openAccountFile(userId), useReplicaState, () => Date.now());
+  if (user && !replica.state.records.user.has(userId))
+    replica.adoptPulled([{ collection: 'user', id: userId, updatedAt: 0, data: user }], replica.position);
+  const deviceId = (replica.state.deviceValues.deviceId as string | undefined) ?? newId();
+  if (deviceId !== replica.state.deviceValues.deviceId) replica.setDeviceValue('deviceId', deviceId);
+  useConnection.setState({ serverUrl, token }, true);
+
+  // This account's own client, so that no request of its outbox can ever go out under another's token.
+  const requests = new AbortController();
+  const http = api.create({ baseURL: `${serverUrl}/api`, headers: authorization(), signal: requests.signal });
+  watchForRefusal(http);
+  const sync = new SyncLoop({ replica, http, deviceId });
+  current = {
+    userId,
+    replica,
+    sync,
+    requests,
+    stopTriggers: startSyncTriggers(userId, () => void sync.request()),
+  };
+  enter({ name: 'signedIn', userId });
+}
+
+async function close(account: OpenAccount, isLeaving: boolean): Promise<void> {
+  const { replica, userId } = account;
+  account.stopTriggers();
+  account.requests.abort();
+  for (const listener of closeListeners) listener();
+  await credentialVault.clear();
+  await account.sync.stop();
+  // Unsent writes and a workout in progress wait on this device for the account's return.
+  const isDisposable =
+    isLeaving && replica.state.outbox.size === 0 && !(await hasJournalEntries(replica.disk));
+  current = undefined;
+  await replica.disk.close();
+  if (isDisposable) await deleteAccountFile(userId);
+}
+
+function endSignIn(hasExpired: boolean): void {
+  if (!current || useAccountPhase.getState().name !== 'signedIn') return;
+  enter({ name: 'signedOut', hasExpired });
+  useConnection.setState({ token: undefined, isRefused: false });
+  closing = close(current, !hasExpired).catch(() => undefined);
+}
+
+useConnection.subscribe(({ isRefused }) => isRefused && endSignIn(true));
+
+const flushDisk = async (): Promise<void> => void (await current?.replica.disk.flush());
+
+async function resume(claim: StorageClaim): Promise<void> {
+  if (claim !== 'granted') return enter({ name: claim });
+  try {
+    const stored = await credentialVault.read();
+    if (!stored) return enter({ name: 'signedOut' });
+    await open(JSON.parse(stored) as Credentials);
+  } catch (error) {
+    enter({ name: 'unreadable', reason: error instanceof Error ? error.message : String(error) });
+  }
+}
+
+let launched: Promise<void> | undefined;
+
+/** Opens the account that was signed in. A background task awaits this before it writes. */
+export const launchAccount = (): Promise<void> => (launched ??= claimStorage(flushDisk).then(resume));
+
+export const retryLaunch = (): Promise<void> => resume('granted');
+
+export const launchInThisTab = (): Promise<void> => takeOverStorage(flushDisk).then(resume);
+
+export async function completeSignIn({ token, user }: SignInReply): Promise<void> {
+  const credentials = { token, userId: user.id, serverUrl: useConnection.getState().serverUrl };
+  try {
+    await closing;
+    await credentialVault.write(JSON.stringify(credentials));
+    await open(credentials, user);
+  } catch (error) {
+    enter({ name: 'unreadable', reason: error instanceof Error ? error.message : String(error) });
+  }
+}
+
+export function signOut(): void {
+  // Offline, the token is forgotten here and lapses on the server by itself.
+  api.post('/auth/signout').catch(() => undefined);
+  endSignIn(false);
+}

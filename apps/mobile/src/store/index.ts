@@ -1,0 +1,18 @@
+export {
+  completeSignIn,
+  launchAccount,
+  launchInThisTab,
+  onAccountClose,
+  retryLaunch,
+  signOut,
+  useAccountPhase,
+  useReplicaState,
+} from './account';
+export { api, serverUrlOf, useConnection } from './api';
+export * from './api-error';
+export * from './event-stream';
+export * from './history';
+export * from './hooks';
+export { onOwnerChange } from './sync-triggers';
+export * from './today';
+export * from './writes';

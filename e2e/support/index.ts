@@ -1,0 +1,54 @@
+import { startTestServer, type TestClient, type TestServer } from '@multisport/api/testing';
+import type { User } from '@multisport/shared/records';
+import { test as base, expect } from '@playwright/test';
+import { WEB_DIR } from '../../tools/paths';
+import { newAthlete, openAppAs } from './account';
+
+export * from './account';
+export { expect };
+
+/** A Wednesday morning. The server and the page both start each test here, and their clocks run on. */
+export const TEST_NOW = '2027-01-06T09:00:00Z';
+
+interface TestFixtures {
+  /** Fields of the athlete's User: `test.use({ profile: { units: 'imperial' } })`. */
+  profile: Partial<User>;
+  /** The API as a new, onboarded account, to seed records and to read what the server holds. */
+  athlete: TestClient;
+  /** Opens a path in `page`, signed in as `athlete`. */
+  openApp: (path?: string) => Promise<void>;
+}
+
+interface WorkerFixtures {
+  serverSettings: Record<string, string>;
+  server: TestServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverSettings: [{}, { scope: 'worker', option: true }],
+  server: [
+    async ({ serverSettings }, provide) => {
+      const server = await startTestServer({ webDir: WEB_DIR, settings: serverSettings });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: async ({ server }, provide) => {
+    server.clock.set(Date.parse(TEST_NOW));
+    await provide(server.url);
+    server.faults.clear();
+  },
+  context: async ({ context }, provide) => {
+    const crashes: string[] = [];
+    context.on('weberror', (webError) => crashes.push(webError.error().stack ?? ''));
+    await context.clock.install({ time: TEST_NOW });
+    await provide(context);
+    expect(crashes, 'uncaught errors in the page').toEqual([]);
+  },
+  profile: [{}, { option: true }],
+  athlete: async ({ server, profile, baseURL: _afterClockIsSet }, provide) =>
+    provide(await newAthlete(server, profile)),
+  openApp: async ({ page, server, athlete }, provide) =>
+    provide((path) => openAppAs(page, server, athlete, path)),
+});
