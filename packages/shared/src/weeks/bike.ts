@@ -1,5 +1,6 @@
 import { bodyweightKgOn, markKey, POWER_WINDOWS_SEC } from '../bests';
 import type { Session } from '../records';
+import { powerStressOf } from '../training';
 import { zoneOn, ZONES, type Zone } from '../workout';
 import { hasDiscipline, secondsOf, stintsOf, thresholdsFor, type Stint } from './disciplines';
 import { baseOf, type Gauge, type WeekBase } from './figure';
@@ -53,10 +54,10 @@ export const RIDE_TIME: Gauge = { id: 'rideTime', of: secondsOf('bike') };
 export const STRESS: Gauge = {
   id: 'stress',
   of: (session, log) => {
-    const { ftpW } = thresholdsFor(session, log);
+    const thresholds = thresholdsFor(session, log);
     return knownSumOf(stintsOf(session, 'bike'), (stint) => {
-      const watts = weightedWattsOf(stint);
-      return ftpW && watts !== undefined ? 100 * (stint.durationSec / 3600) * (watts / ftpW) ** 2 : undefined;
+      const metrics = { weightedWatts: weightedWattsOf(stint) };
+      return powerStressOf({ durationSec: stint.durationSec, metrics, thresholds })?.stress;
     });
   },
 };
