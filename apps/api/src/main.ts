@@ -1,6 +1,6 @@
 import { Clock } from './core/clock';
 import { createMailer } from './core/mailer';
-import { readSettings, StartupError } from './core/settings';
+import { exitWithComplaint, readSettings } from './core/settings';
 import { openDatabase } from './db/open-database';
 import { Jobs } from './jobs/jobs';
 import { startServer } from './server';
@@ -23,6 +23,5 @@ try {
   }
   console.log(`Ready at ${server.url}`);
 } catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
+  exitWithComplaint(error);
 }

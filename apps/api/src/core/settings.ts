@@ -4,6 +4,7 @@ import { z } from 'zod';
 const flag = z.stringbool('Use true or false.');
 const count = z.coerce.number('Use a whole number.').int().min(1);
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const ipOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Use IP addresses or CIDR ranges.');
 const webUrl = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address.' });
 
 /** Every setting, under its name in the environment. Each has a row in docs/hosting.md. */
@@ -17,7 +18,7 @@ const settingsSchema = z.object({
     .optional(),
   WEB_DIR: z.string().default(fileURLToPath(new URL('../../../mobile/dist/web', import.meta.url))),
   SECRET: z.string().min(32, 'Use at least 32 characters.').optional(),
-  TRUSTED_PROXIES: commaList.optional(),
+  TRUSTED_PROXIES: commaList.pipe(z.array(ipOrRange)).optional(),
   CORS_ORIGINS: commaList.optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address.' }).optional(),
@@ -41,13 +42,20 @@ export const SETTINGS = Symbol('settings');
 /** A fault that the operator can mend, shown without a stack. */
 export class StartupError extends Error {}
 
+export function exitWithComplaint(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
+
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (error) {
-    throw new StartupError(error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join('\n'));
+    throw new StartupError(
+      error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`).join('\n'),
+    );
   }
   if (!LOOPBACK.test(settings.HOST) && !settings.SMTP_URL && !settings.ALLOW_CONSOLE_MAIL) {
     throw new StartupError(
