@@ -6,3 +6,4 @@ export * from './timeline';
 export * from './totals';
 export * from './unroll';
 export * from './zones';
+export * from './exercise-copies';

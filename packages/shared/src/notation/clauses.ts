@@ -1,0 +1,154 @@
+import { parseDecimal } from '../units';
+import { FIRST_QUOTE, LENGTH_UNIT, LOAD_UNIT, MAX_QUOTES, QUOTE } from './lexicon';
+import { Unreadable } from './problems';
+
+const r = String.raw;
+const MAX_NESTING = 4;
+const MAX_LINE_CHARS = 6000;
+const BULLET =
+  /^(?:(?:[-*•·●◦▪‣–—>]\s+|[•·●◦▪‣]|[-*](?=[a-z]|\d+\s*[a-z×])|\d{1,2}[.)]\s+|[a-h][.)]\s+)\s*)+/i;
+/** A `"` straight after a digit is seconds or inches. */
+const QUOTED = /(?<![\d\\])"((?:[^"\\]|\\.)*)"|“([^“”]*)”|\{([^{}]*)\}|(?:^|\s)\/\/\s*(.*)$/g;
+const AFTER_DECIMAL = new RegExp(r`^ ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|%|pood|h(?:ours?|rs?)?\b|/)`, 'i');
+
+export function unescaped(quoted: string): string {
+  try {
+    return JSON.parse(`"${quoted}"`) as string;
+  } catch {
+    return quoted;
+  }
+}
+
+/** Whether the comma in `before,digits after` is part of a number, and not the end of a step. */
+function isInsideNumber(before: string, digits: string, after: string): boolean {
+  if (/(?:\b(?:z|zone ?|t)|:|[a-z]z)\d+$/i.test(before)) return false;
+  if (digits.length === 3)
+    return /(?<!\d)\d{1,3}$/.test(before) && !/(?:rpe|rir|x ?\d+ ?-) ?\d+$/i.test(before);
+  if (digits.length > 3) return false;
+  const isFraction = /^(?:5|25|75)$/.test(digits);
+  if (/(?:rpe|rir|@) ?\d+$/i.test(before) && isFraction && /^(?: ?(?:[,;)]|$|rest))/i.test(after))
+    return true;
+  if (/^ ?min/i.test(after)) return isFraction;
+  return AFTER_DECIMAL.test(after) && (isFraction || !/^ ?m\b/i.test(after));
+}
+
+function settleCommas(text: string): string {
+  return text.replace(/(?<![\d.])(\d{1,9}),(\d+)/g, (number, whole: string, digits: string, at: number) => {
+    const after = text.slice(at + number.length, at + number.length + 14);
+    if (!isInsideNumber(text.slice(Math.max(0, at - 8), at) + whole, digits, after)) return number;
+    return String(parseDecimal(number, { commaIsDecimal: /^ ?(?:k|mi)/i.test(after) }));
+  });
+}
+
+export interface Line {
+  /** A bullet counts as indentation. */
+  indent: number;
+  text: string;
+}
+
+/** One spelling for what keyboards, mail programs and languages write in many ways. */
+export function tidyLine(line: string, quotes: string[]): Line {
+  const trimmed = line.trim();
+  const bullet = BULLET.exec(trimmed)?.[0] ?? '';
+  const hold = (text: string): string => {
+    if (quotes.length >= MAX_QUOTES)
+      throw new Unreadable(`A workout holds at most ${MAX_QUOTES} notes.`, 'Remove some of them.');
+    return String.fromCharCode(FIRST_QUOTE + quotes.push(text) - 1);
+  };
+  const text = trimmed
+    .slice(bullet.length)
+    .replace(QUOTED, (_, straight?: string, curly?: string, braced?: string, comment?: string) =>
+      braced === undefined
+        ? ` ${hold(straight === undefined ? (curly ?? comment ?? '') : unescaped(straight))} `
+        : ` {${hold(braced.trim())}} `,
+    )
+    .replace(
+      /(\d?) ?([¼½¾])/g,
+      (_, whole: string, part: string) => ` ${+whole + ('¼½¾'.indexOf(part) + 1) / 4}`,
+    )
+    .normalize('NFKC')
+    .replace(/\*\*|__|[\u200b-\u200d\ufe0f]/g, '')
+    .replace(/[×✕✖]|(?<=[\d)] ?)\*/g, 'x')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[’‘′]/g, "'")
+    .replace(/”/g, '"')
+    .replace(/->|→|=>/g, ' then ')
+    .replace(/\[/g, '(')
+    .replace(/\]/g, ')')
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\d ?(?:m|km|k|mi|min|s|yd|h))(?=z\d)/gi, ' ')
+    .replace(/(?<![\d:.])(\d{1,2}) (000|500)(?= ?(?:m|yd)\b)/gi, '$1$2')
+    .replace(
+      /\b(rest|cap|tc|rpe|rir|zone|weight|tempo|pace|cadence) ?: (?=\S)/gi,
+      (whole, word: string, at: number) =>
+        at === 0 && /^(?:tempo|pace|cadence)$/i.test(word) ? whole : `${word} `,
+    );
+  if (text.length > MAX_LINE_CHARS)
+    throw new Unreadable('A line is at most 6,000 characters.', 'Give each block a line of its own.');
+  return {
+    indent: line.length - line.trimStart().length + (bullet ? 2 : 0),
+    text: settleCommas(text).trim(),
+  };
+}
+
+/** A tidied line, or a part of one, with its quoted text back in place. */
+export const withQuotes = (text: string, quotes: readonly string[]): string =>
+  text.replace(new RegExp(`(\\{?)(${QUOTE})`, 'g'), (mark, brace: string, held: string) => {
+    const quote = quotes[held.charCodeAt(0) - FIRST_QUOTE];
+    return quote === undefined ? mark : brace ? `{${quote}` : JSON.stringify(quote);
+  });
+
+/** What stands before a clause. `then` keeps it apart from the step before; `with` ties it to that step. */
+export type Joint = 'start' | 'comma' | 'then' | 'with' | 'slash' | 'colon';
+
+export interface Clause {
+  text: string;
+  joint: Joint;
+  isLabel: boolean;
+}
+
+const SEPARATOR = new RegExp(
+  [
+    r`[()]`,
+    r`(?<comma>[,;|]|\.(?= |$)|(?<!css) \+ |(?<=[a-z])(?<!css)\+(?= ?\d+ ?[a-z]{3}))`,
+    r`(?<then>\b(?:and then|then|followed by|straight into|into)\b)`,
+    r`(?<with>\bwith\b|\bw/)`,
+    r`(?<slash>(?<!\d ?)/(?! ?(?:km|k|mi|mile|100 ?(?:m|yd?s?)|100|500 ?m|500|side|leg|arm|hand)\b)|/(?! ?[\d.]+ ?(?:${LOAD_UNIT}|/|"|in\b|cm|cal|pood|\)|,|$))(?<= /)|/(?= ?[a-z]{4}))`,
+    r`(?<colon>:(?!\d\d(?!\d))|(?<=(?:amrap|mom) ?\d\d?):(?=\d+ ?[a-z]{3})|(?<=[a-z]{2}|\dx):(?<!\b(?:on|rest):))`,
+    r`(?<tail> (?=for (?:time|load)\b|emom ?x? ?\d+ ?(?:min\w*)?$))`,
+  ].join('|'),
+  'gi',
+);
+
+/** Splits at the separators that are outside brackets. */
+export function splitClauses(text: string): Clause[] {
+  const clauses: Clause[] = [];
+  let depth = 0;
+  let start = 0;
+  let joint: Joint = 'start';
+  const close = (end: number, next: Joint): void => {
+    const clause = text.slice(start, end).trim();
+    if (clause) clauses.push({ text: clause, joint, isLabel: next === 'colon' });
+    if (clause || next !== 'comma') joint = next;
+  };
+
+  for (const { 0: found, index, groups = {} } of text.matchAll(SEPARATOR)) {
+    if (found === '(' || found === ')') depth += found === '(' ? 1 : -1;
+    if (depth > MAX_NESTING)
+      throw new Unreadable(
+        `Brackets go at most ${MAX_NESTING} deep.`,
+        'Write the inner repeats as their own lines.',
+      );
+    if (depth < 0) throw new Unreadable('This “)” closes nothing.', 'Remove it, or open it with “(”.');
+    if (depth > 0 || found === ')') continue;
+    close(index, (['then', 'with', 'slash', 'colon'] as const).find((name) => groups[name]) ?? 'comma');
+    start = index + found.length;
+  }
+  if (depth > 0)
+    throw new Unreadable('A “(” is never closed.', 'Add “)” after the last repeated step.', {
+      wrong: text,
+      right: text + ')'.repeat(depth),
+    });
+  close(text.length, 'comma');
+  return clauses;
+}

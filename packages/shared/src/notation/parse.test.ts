@@ -1,0 +1,129 @@
+import { describe, expect, it } from 'vitest';
+import { knownWorkout } from '../fixtures';
+import type { Block, Sport } from '../records';
+import { workoutTotals } from '../workout';
+import { formatBlocks, parseWorkout, type NotationOptions, type NotationProblem } from '.';
+import spellings from './spellings.json';
+
+function blocksOf(text: string, sport: Sport, options: Partial<NotationOptions> = {}): Block[] {
+  const { template, problems } = parseWorkout(text, { sport, ...options });
+  expect(problems).toEqual([]);
+  return template.blocks;
+}
+const problemsOf = (text: string, sport: Sport = 'run'): NotationProblem[] =>
+  parseWorkout(text, { sport }).problems;
+
+describe('the notation', () => {
+  it.each([
+    ['R1', 0, '5x(400m z4, 90s rest)'],
+    ['R3', 1, '3x(4x(400m z5, 200m jog), 400m jog)'],
+    ['B2', 1, '2x20min @88-94% ftp, 5min easy between'],
+    ['S2', 1, '10x100yd @css on 1:40'],
+    ['C2', 0, 'Cindy: AMRAP 20: 5 pull-ups, 10 push-ups, 15 air squats'],
+    ['F3', 0, 'EMOM 20: 15 kettlebell swings 24kg / 10 burpees'],
+    ['F1', 0, 'Tabata air squats'],
+    ['F4', 0, 'Ladder: death by burpees'],
+    ['T1', 0, 'Brick: bike 90min z2, T2, run 20min z3'],
+  ])('reads block %s.%i from “%s”', (id, index, text) => {
+    const { sport, blocks } = knownWorkout(id);
+    for (const spelling of [text, text.replaceAll('x', '×'), text.replace(/[(),@]/g, ' $& ')])
+      expect(blocksOf(spelling, sport)).toEqual([blocks[index]]);
+    expect(blocksOf(text.toUpperCase(), sport)).toEqual([{ ...blocks[index], name: expect.any(String) }]);
+  });
+
+  it('reads lifts', () => {
+    expect(
+      blocksOf('Back squat 5x5 @102,5kg rest 3min\nBench press 3x8-12 @70% rir 2', 'gym')[0]?.steps,
+    ).toEqual([
+      { kind: 'exercise', exerciseId: 'back-squat', sets: 5, reps: 5, loadKg: 102.5, restSec: 180 },
+      {
+        kind: 'exercise',
+        exerciseId: 'bench-press',
+        sets: 3,
+        reps: 8,
+        repsMax: 12,
+        targets: [
+          { metric: 'pct1rm', low: 70 },
+          { metric: 'rir', low: 2 },
+        ],
+      },
+    ]);
+  });
+
+  it('reads Fran with both Rx loads in pounds', () => {
+    const blocks = blocksOf('Fran: 21-15-9 for time, cap 10min: thrusters 95/65lb, pull-ups', 'crossfit');
+    expect(blocks).toMatchObject(knownWorkout('C1').blocks);
+    expect(blocks[0]?.steps[0]?.loadUnit).toBe('lb');
+  });
+
+  it('takes a yard pool from a set in yards', () => {
+    const { template } = parseWorkout('10x100yd @css on 1:40', { sport: 'swim' });
+    expect(workoutTotals(template)).toMatchObject({
+      distanceM: { swim: 914.4 },
+      lengths: 40,
+      durationSec: 1000,
+    });
+  });
+
+  it('reads a load, pace or pulse in the writer’s own terms', () => {
+    const athlete = { units: 'imperial', maxHr: 200 } as const;
+    expect(blocksOf('Squat 5x5 @135', 'gym', { athlete })[0]?.steps[0]?.loadKg).toBe(61.235);
+    expect(blocksOf('Squat 5x5 20kg', 'gym', { athlete })[0]?.steps[0]?.loadUnit).toBe('kg');
+    expect(
+      blocksOf('5mi @8:00, 10min 140-150bpm', 'run', { athlete })[0]?.steps.map(({ targets }) => targets),
+    ).toEqual([[{ metric: 'paceSecPerKm', low: 298.26 }], [{ metric: 'pctMaxHr', low: 70, high: 75 }]]);
+  });
+
+  it('case 8: 1,500m is 1,500 m', () => {
+    expect(blocksOf('1,500m z3', 'run')[0]?.steps[0]?.distanceM).toBe(1500);
+  });
+
+  it('case 14: 5 x (400 m at 4:00 /km, 90 s rest) lasts 930 s', () => {
+    const { template } = parseWorkout('5 x (400 m at 4:00 /km, 90 s rest)', { sport: 'run' });
+    expect(workoutTotals(template).durationSec).toBe(930);
+  });
+
+  it.each(spellings)('reads $written', ({ sport, written, plain }) => {
+    expect(formatBlocks({ ...parseWorkout(written, { sport: sport as Sport }).template })).toBe(plain);
+    expect(problemsOf(written, sport as Sport)).toEqual([]);
+  });
+});
+
+describe('what cannot be read', () => {
+  it('is marked at its line with a repair, and the rest is kept', () => {
+    const { template, problems } = parseWorkout('Bench 3x8\n\nBakc squat 5x5\nDips 3x10', { sport: 'gym' });
+    expect(problems).toEqual([
+      {
+        line: 3,
+        message: 'No exercise is called “Bakc squat”.',
+        suggestion: 'Did you mean Back squat?',
+        fixedLine: 'Back squat 5x5',
+      },
+    ]);
+    expect(template.blocks.flatMap(({ steps }) => steps.map((step) => step.exerciseId))).toEqual([
+      'bench-press',
+      'dip',
+    ]);
+  });
+
+  it.each([
+    ['51x(400m z4)', /1 to 50 repeats/],
+    ['51x400m', /1 to 50 repeats/],
+    ['13h z2', /1 s to 12 h/],
+    ['0s z2', /1 s to 12 h/],
+    ['400m z7', /zone from 1 to 5/],
+    ['10 easy', /no unit/],
+    ['20min @80%', /percentage/],
+    ['4x400m rest 2m', /metres/],
+    ['6x(800m z4', /never closed/],
+    ['20min tempo but chat away', /Could not read/],
+    ['EMOM 10: 5 burpees / 5 dips / 5 lunges', /whole number/],
+    ['50x(50x(1min z4, 1min z3, 1min z2))', /5,000 steps/],
+    ['A: 1min z2\n'.repeat(51), /50 blocks/],
+    ['1min z2\n'.repeat(201), /200 steps/],
+    ['2x('.repeat(1000) + '400m' + ')'.repeat(1000), /at most 4 deep/],
+    ['400m z4, '.repeat(120_000), /100,000 characters/],
+  ])('names the cause (%#)', (text, message) => {
+    expect(problemsOf(text)[0]?.message).toMatch(message);
+  });
+});

@@ -1,0 +1,145 @@
+import {
+  countUnrolledSteps,
+  LIMITS,
+  poolSchema,
+  SPORTS,
+  workoutSchema,
+  type Athlete,
+  type Block,
+  type Exercise,
+  type Pool,
+  type Sport,
+  type Workout,
+} from '../records';
+import { parseDecimal } from '../units';
+import { withExerciseCopies } from '../workout';
+import { SectionReader, type PlacedBlock } from './blocks';
+import { tidyLine, unescaped, withQuotes, type Line } from './clauses';
+import type { ReadingContext } from './lexicon';
+import { isSectionName, Outline } from './outline';
+import { checked, Unreadable, type Attempt, type NotationProblem } from './problems';
+
+export const MAX_TEXT_CHARS = 100_000;
+const MAX_LINES = 1000;
+const MAX_PROBLEMS = 50;
+const FACT = /^(?:(#{1,3})\s+|#(?=[a-z])|(title|sport|pool|benchmark|notes?)\s*:\s*)(.*)$/i;
+const IN_YARDS = /\d ?(?:yards?|yds?|y)\b/i;
+
+export interface NotationOptions {
+  sport: Sport;
+  /** The pool that a number without a unit is counted in, unless the text names one. */
+  pool?: Pool;
+  /** The writer: their units for a load or pace without one, and their max heart rate for bpm. */
+  athlete?: Athlete;
+  /** The writer's own exercises. Those that the text names are copied into the template. */
+  exercises?: readonly Exercise[];
+}
+
+export interface ParsedWorkout {
+  /** Always a valid workout, made of everything that could be read. */
+  template: Workout;
+  problems: NotationProblem[];
+}
+
+function poolNamed(text: string): Pool {
+  const known = { scy: '25 yd', scm: '25 m', lcm: '50 m' }[text.toLowerCase()];
+  const [, amount = '', unit = ''] = /^([\d.,]{1,20}) ?(m|y)?[a-z]*$/i.exec(known ?? text) ?? [];
+  const length = parseDecimal(amount, { commaIsDecimal: true });
+  if (length === undefined)
+    throw new Unreadable(`“${text}” is not a pool length.`, 'Write it like 25 m or 25 yd.');
+  return checked(poolSchema, { length, unit: /y/i.test(unit) ? 'yd' : 'm' });
+}
+
+function factOf(name: string, written: string, known: Workout): Partial<Workout> {
+  const text = /^".*"$/.test(written) ? unescaped(written.slice(1, -1)) : written;
+  const { shape } = workoutSchema;
+  if (name === 'title') return { title: checked(shape.title, text) };
+  if (name === 'pool') return { pool: poolNamed(text) };
+  if (name === 'benchmark') return { benchmarkId: checked(shape.benchmarkId, text) };
+  if (name !== 'sport')
+    return { note: checked(shape.note, known.note === undefined ? text : `${known.note}\n${text}`) };
+  const sport = SPORTS.find((each) => each === text.toLowerCase());
+  if (!sport) throw new Unreadable(`“${text}” is not one of the sports.`, `Use one of ${SPORTS.join(', ')}.`);
+  return { sport };
+}
+
+function withinLimits(placed: readonly PlacedBlock[], attempt: Attempt): Block[] {
+  const blocks: Block[] = [];
+  let stepCount = 0;
+  for (const { line, block } of placed) {
+    stepCount += block.steps.length;
+    const isOver =
+      blocks.push(block) > LIMITS.blocks ||
+      stepCount > LIMITS.authoredSteps ||
+      countUnrolledSteps(blocks) > LIMITS.unrolledSteps;
+    if (!isOver) continue;
+    attempt(line, () => checked(workoutSchema.shape.blocks, blocks));
+    return blocks.slice(0, -1);
+  }
+  return blocks;
+}
+
+/** Reads a workout as people write one. What it cannot read is reported at its line, never guessed or dropped. */
+export function parseWorkout(text: string, options: NotationOptions): ParsedWorkout {
+  const { sport, athlete = {}, exercises = [] } = options;
+  let template: Workout = { sport, title: '', blocks: [] };
+  const written = text.length > MAX_TEXT_CHARS ? [] : text.split(/\r\n|[\n\r]/);
+  if (written.length === 0 || written.length > MAX_LINES) {
+    const message = 'A workout is at most 100,000 characters on 1,000 lines.';
+    return { template, problems: [{ line: 1, message, suggestion: 'Paste one workout at a time.' }] };
+  }
+
+  const problems: NotationProblem[] = [];
+  const quotes: string[] = [];
+  const lines = new Map<number, Line>();
+  const attempt: Attempt = (line, read) => {
+    if (problems.length >= MAX_PROBLEMS) return undefined;
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof Unreadable)) throw error;
+      const { indent = 0, text: tidied = '' } = lines.get(line) ?? {};
+      const fixed = error.repair && tidied.replace(error.repair.wrong, () => error.repair?.right ?? '');
+      const fixedLine = fixed && fixed !== tidied && ' '.repeat(indent) + withQuotes(fixed, quotes);
+      problems.push({
+        line,
+        message: withQuotes(error.message, quotes),
+        suggestion: error.suggestion,
+        ...(fixedLine && { fixedLine }),
+      });
+      return undefined;
+    }
+  };
+
+  written.forEach((line, index) =>
+    attempt(index + 1, () => {
+      const [fact, , name = 'title', value = ''] = FACT.exec(line.trim()) ?? [];
+      const isHeading = fact?.startsWith('#') && (template.title !== '' || isSectionName(value));
+      if (fact && !isHeading) template = { ...template, ...factOf(name.toLowerCase(), value, template) };
+      else lines.set(index + 1, tidyLine(isHeading ? `${value}:` : line, quotes));
+    }),
+  );
+
+  const isSwimInYards =
+    template.sport === 'swim' && [...lines.values()].some((line) => IN_YARDS.test(line.text));
+  const pool =
+    template.pool ??
+    (isSwimInYards && options.pool?.unit !== 'yd' ? { length: 25, unit: 'yd' } : options.pool);
+  const context: ReadingContext = { sport: template.sport, pool, athlete, exercises, quotes };
+  const outline = new Outline(context, attempt);
+  lines.forEach((line, number) => attempt(number, () => outline.addLine(number, line)));
+
+  const blocks = withinLimits(
+    outline.sections.flatMap((section) => new SectionReader(section, context, attempt).read()),
+    attempt,
+  );
+  const remarks = outline.sections.flatMap(({ children, name, head }) =>
+    children.length === 0 && name === undefined && head.note !== undefined ? [head.note] : [],
+  );
+  for (const remark of remarks)
+    attempt(1, () => (template = { ...template, ...factOf('note', remark, template) }));
+  return {
+    template: withExerciseCopies({ ...template, blocks, ...(pool && { pool }) }, exercises),
+    problems: problems.sort((a, b) => a.line - b.line),
+  };
+}
