@@ -67,7 +67,7 @@ export function tidyLine(line: string, quotes: string[]): Line {
       (_, whole: string, part: string) => ` ${+whole + ('¼½¾'.indexOf(part) + 1) / 4}`,
     )
     .normalize('NFKC')
-    .replace(/\*\*|__|[\u200b-\u200d\ufe0f]/g, '')
+    .replace(/\*\*|__|[\u200b\u200c]|\u200d|\ufe0f/g, '')
     .replace(/[×✕✖]|(?<=[\d)] ?)\*/g, 'x')
     .replace(/[‐-―−]/g, '-')
     .replace(/[’‘′]/g, "'")

@@ -2,3 +2,4 @@ export { BLOCK_NAMES } from './blocks';
 export { formatBlocks, formatWorkout } from './format';
 export { parseWorkout, type NotationOptions, type ParsedWorkout } from './parse';
 export type { NotationProblem } from './problems';
+export { isWayToMove } from './settle-step';

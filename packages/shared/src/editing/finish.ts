@@ -1,0 +1,43 @@
+import { findExercise } from '../exercises';
+import type { Athlete, Block, Exercise, Step, Workout } from '../records';
+import { formatDistance, formatDuration } from '../units';
+import { isWorkStep, sportOfStep, withExerciseCopies, workoutTotals } from '../workout';
+
+const MAX_NAMES = 2;
+
+function intervalTitle(step: Step, block: Block, workout: Workout, { units }: Athlete): string {
+  const times = block.repeats * (block.sets ?? 1) * (step.sets ?? 1);
+  const context = { units, sport: sportOfStep(step, workout.sport), pool: workout.pool };
+  const amount = step.distanceM
+    ? formatDistance(step.distanceM, context)
+    : formatDuration(step.durationSec ?? 0);
+  return times > 1 ? `${times} × ${amount}` : amount;
+}
+
+/** A name from the main work, for a workout that was given none: `6 × 800 m`, `Back squat, Bench press +2`. */
+export function titleFromContent(workout: Workout, athlete: Athlete): string | undefined {
+  const work = workout.blocks.flatMap((block) =>
+    block.steps.filter(isWorkStep).map((step) => ({ step, block })),
+  );
+  const names = new Set(
+    work.flatMap(
+      ({ step }) =>
+        (step.kind === 'exercise' && findExercise(step.exerciseId, workout.exercises)?.name) || [],
+    ),
+  );
+  const more = names.size - MAX_NAMES;
+  if (names.size > 0)
+    return [...names].slice(0, MAX_NAMES).join(', ').slice(0, 100) + (more > 0 ? ` +${more}` : '');
+  const measured = work.filter(({ step }) => step.distanceM ?? step.durationSec);
+  const main =
+    measured.find(({ step, block }) => block.repeats > 1 || (block.sets ?? step.sets)) ?? measured[0];
+  const isOneSport = new Set(measured.map(({ step }) => step.sport)).size === 1;
+  return main && isOneSport ? intervalTitle(main.step, main.block, workout, athlete) : undefined;
+}
+
+/** The workout as it is saved: without empty blocks, with its estimate, and standing alone. */
+export function finishedWorkout(workout: Workout, athlete: Athlete, custom: readonly Exercise[]): Workout {
+  const blocks = workout.blocks.filter(({ steps }) => steps.length > 0);
+  const alone = withExerciseCopies({ ...workout, blocks }, custom);
+  return { ...alone, estDurationSec: workoutTotals(alone, athlete).durationSec };
+}

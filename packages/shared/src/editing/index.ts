@@ -1,0 +1,5 @@
+export * from './edits';
+export * from './finish';
+export * from './new-steps';
+export * from './starting-blocks';
+export * from './step-options';

@@ -1,0 +1,1 @@
+export { STARTER_WORKOUTS, type StarterWorkout } from './workouts';
