@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '@/components/ui';
+import { chartText } from '@/i18n/en/charts';
+import { space, usePalette, type Tone } from '@/theme';
+import { usePlanOutline } from './meter';
+
+const styles = StyleSheet.create({
+  legend: { columnGap: space.md },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});
+
+export interface LegendEntry {
+  label: string;
+  tone: Tone;
+}
+
+export function Legend({
+  entries,
+  hasPlan,
+}: {
+  entries: readonly LegendEntry[];
+  hasPlan?: boolean;
+}): ReactNode {
+  const palette = usePalette();
+  const outline = usePlanOutline();
+  const swatches = entries.map(({ label, tone }) => ({ label, style: { backgroundColor: palette[tone] } }));
+  return (
+    <Row wrap gap="xs" aria-hidden style={styles.legend}>
+      {[...swatches, ...(hasPlan ? [{ label: chartText('planned'), style: outline }] : [])].map(
+        ({ label, style }) => (
+          <Row key={label} gap="xs">
+            <View style={[styles.swatch, style]} />
+            <Text kind="caption">{label}</Text>
+          </Row>
+        ),
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View, type DimensionValue, type ViewStyle } from 'react-native';
+import { radii, themedStyles, usePalette, type Tone } from '@/theme';
+
+const useStyles = themedStyles((palette) => ({
+  outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
+  meter: { height: 12, borderRadius: radii.pill },
+  track: { backgroundColor: palette.field },
+  bar: { position: 'absolute', left: 0, top: 0, bottom: 0, minWidth: 6, borderRadius: radii.pill },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginLeft: -1,
+    borderRadius: 1,
+    backgroundColor: palette.ink,
+  },
+}));
+
+/** In every chart a plan is this outline, and what was done is a fill. */
+export const usePlanOutline = (): ViewStyle => useStyles().outline;
+
+export const percentOf = (value: number, whole: number): DimensionValue =>
+  `${whole > 0 ? Math.min(100, (100 * value) / whole) : 0}%`;
+
+interface MeterProps {
+  value: number;
+  planned?: number;
+  /** The value at the far end. */
+  max: number;
+  /** A line across, such as a race's distance. */
+  mark?: number;
+  tone: Tone;
+  hasTrack?: boolean;
+}
+
+/** A horizontal bar. It is decoration: put its numbers in text beside it. */
+export function Meter({ value, planned = 0, max, mark, tone, hasTrack }: MeterProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.meter, hasTrack && styles.track]}>
+      {planned > 0 && <View style={[styles.bar, styles.outline, { width: percentOf(planned, max) }]} />}
+      {value > 0 && (
+        <View style={[styles.bar, { width: percentOf(value, max), backgroundColor: palette[tone] }]} />
+      )}
+      {mark !== undefined && <View style={[styles.mark, { left: percentOf(mark, max) }]} />}
+    </View>
+  );
+}
