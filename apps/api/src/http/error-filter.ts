@@ -37,6 +37,8 @@ export function sendError(error: unknown, reply: FastifyReply): void {
   const { status, code, message, headers } = toApiError(error, reply.request.routeOptions.bodyLimit);
   if (reply.raw.headersSent) reply.raw.destroy();
   else {
+    // Fastify would hang up on a body that it refuses, and a client that is still sending would never see why.
+    reply.removeHeader('connection');
     reply.status(status).headers({ ...headers, 'cache-control': 'no-store' });
     void reply.type('application/json').send({ error: { code, message } });
   }

@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Database } from '../db/database';
+import { startTestServer, type TestClient, type TestServer } from '../testing';
+import { aMeasurement } from '../testing/sample-records';
+import { ChangeFeed } from './change-feed';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function watch({ url, token }: TestClient) {
+  const response = await fetch(`${url}/api/events`, { headers: { authorization: `Bearer ${token}` } });
+  expect(response.headers.get('content-type')).toContain('text/event-stream');
+  let text = '';
+  const ended = response.body
+    ?.pipeThrough(new TextDecoderStream())
+    .pipeTo(new WritableStream({ write: (chunk) => void (text += chunk) }))
+    .catch(() => undefined);
+  const owners = () =>
+    [...text.matchAll(/^event: change\ndata: (.*)\n\n/gm)].map(([, data = '']) => JSON.parse(data).ownerId);
+  return { owners, ended };
+}
+
+const SOON = { timeout: 20_000 };
+
+test('a write is announced to its owner and its audience, and to no one else', async () => {
+  const [athlete, coach, stranger] = [await server.signIn(), await server.signIn(), await server.signIn()];
+  server.get(ChangeFeed).addAudience(async (ownerId) => (ownerId === athlete.user.id ? [coach.user.id] : []));
+  const [own, coaches, strangers] = [await watch(athlete), await watch(coach), await watch(stranger)];
+
+  await athlete.save('measurement', aMeasurement());
+  await expect.poll(own.owners, SOON).toContain(athlete.user.id);
+  await expect.poll(coaches.owners, SOON).toContain(athlete.user.id);
+  await stranger.save('measurement', aMeasurement());
+  await expect.poll(strangers.owners, SOON).toContain(stranger.user.id);
+  expect(strangers.owners()).not.toContain(athlete.user.id);
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'events go on after PostgreSQL drops every connection',
+  async () => {
+    const client = await server.signIn();
+    const earlier = await watch(client);
+    await server.get(Database).db.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+    await earlier.ended;
+
+    const { owners } = await watch(client);
+    await client.save('measurement', aMeasurement());
+    await expect.poll(owners, SOON).toContain(client.user.id);
+  },
+);
