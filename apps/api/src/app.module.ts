@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { HealthController } from './http/health.controller';
+import { ImportsModule } from './imports/imports.module';
+import { MapModule } from './map/map.module';
 import { RoutesModule } from './routes/routes.module';
 import { SyncModule } from './sync/sync.module';
 
@@ -10,6 +12,8 @@ import { SyncModule } from './sync/sync.module';
     AuthModule,
     SyncModule,
     RoutesModule,
+    ImportsModule,
+    MapModule,
   ],
   controllers: [HealthController],
 })

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { applyDecorators, createParamDecorator, HttpCode } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -12,7 +13,7 @@ export interface EndpointSpec {
   public?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
-  /** A schema for JSON, or `bytes` for `application/octet-stream`, which arrives as a Buffer. */
+  /** A schema for JSON, or `bytes` for `application/octet-stream`, which arrives as a stream to be limited by the route. */
   body?: z.ZodType | 'bytes';
   /** 1 unless given. */
   bodyLimitMb?: number;
@@ -49,9 +50,7 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unkn
 }
 
 export function enforceEndpoints(fastify: FastifyInstance): void {
-  fastify.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
-    done(null, bytes),
-  );
+  fastify.addContentTypeParser('application/octet-stream', (_, stream, done) => done(null, stream));
   fastify.addHook('onRoute', (route) => {
     const limitMb = route.config?.endpoint?.bodyLimitMb;
     if (limitMb) route.bodyLimit = limitMb * 2 ** 20;
@@ -62,7 +61,7 @@ export function enforceEndpoints(fastify: FastifyInstance): void {
     if (query) request.query = parseInput(query, request.query);
     if (!body) return;
     if (body !== 'bytes') request.body = parseInput(body, request.body);
-    else if (!Buffer.isBuffer(request.body)) {
+    else if (!(request.body instanceof Readable)) {
       throw new ApiError(415, 'unsupported_type', 'Send the file as application/octet-stream.');
     }
   });

@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import { IMPORT_LIMITS } from '@multisport/shared/records';
 import { openPromise, type ZipFile } from 'yauzl';
 import type { FileSource } from './file-source';
@@ -18,15 +17,6 @@ export interface Archive {
 
 export const startsAsZip = (head: Buffer): boolean =>
   ['PK\x03\x04', 'PK\x05\x06'].includes(head.toString('latin1', 0, 4));
-
-export async function isZip(path: string): Promise<boolean> {
-  const file = await open(path);
-  try {
-    return startsAsZip((await file.read(Buffer.alloc(4))).buffer);
-  } finally {
-    await file.close();
-  }
-}
 
 async function trainingFilesIn(zip: ZipFile, path: string): Promise<FileSource[]> {
   if (zip.entryCount > IMPORT_LIMITS.zipEntries) {

@@ -1,5 +1,7 @@
 import {
+  describeFault,
   LIMITS,
+  sessionSchema,
   type Athlete,
   type Leg,
   type RoutePoint,
@@ -11,6 +13,7 @@ import { summarizeRecording, withoutUnknowns } from '@multisport/shared/streams'
 import { sessionLoad } from '@multisport/shared/training';
 import { localDateAt, roundTo } from '@multisport/shared/units';
 import { thresholdsOf } from '@multisport/shared/workout';
+import { NIL } from 'uuid';
 import type { DeviceActivity, NamedSet } from './device-activity';
 
 /** All of a Session that can be worked out without the database. */
@@ -22,10 +25,16 @@ export interface SessionDraft {
 }
 
 /** Devices leave control bytes in their strings, and cutting a long one can halve an emoji. */
-export function tidyText(text: string | undefined, maxChars: number): string | undefined {
+function tidyText(text: string | undefined, maxChars: number): string | undefined {
   const cut = text?.replace(/\r\n?/g, '\n').normalize().trim().slice(0, maxChars);
   return cut?.replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, '') || undefined;
 }
+
+const tidySet = (set: NamedSet): NamedSet =>
+  withoutUnknowns({
+    ...set,
+    exerciseName: tidyText(set.exerciseName.replace(/\s+/g, ' '), LIMITS.nameChars) ?? '?',
+  });
 
 /** Devices write 0 for a strap that was not worn. */
 const heartRate = (bpm: number | undefined): number | undefined =>
@@ -89,5 +98,16 @@ export function draftSession(activity: DeviceActivity, athlete: Athlete): Sessio
     metrics: Object.keys(metrics).length > 0 ? metrics : undefined,
     thresholds,
   };
-  return { session: withoutUnknowns({ ...session, ...sessionLoad(session, athlete) }), sets, points };
+  return {
+    session: withoutUnknowns({ ...session, ...sessionLoad(session, athlete) }),
+    sets: sets.map(tidySet),
+    points,
+  };
+}
+
+/** Why the draft could not be stored, such as a distance beyond any workout. */
+export function faultOfDraft({ session, sets, points }: SessionDraft): string | undefined {
+  if (points.length > LIMITS.routePoints) return 'points: There are too many.';
+  const setsLogged = sets.map((set) => ({ restTakenSec: 0, ...set, exerciseId: NIL, setNo: 1 }));
+  return describeFault(sessionSchema, { ...session, id: NIL, athleteId: NIL, setsLogged });
 }

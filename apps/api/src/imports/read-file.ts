@@ -7,7 +7,7 @@ import {
 } from '@multisport/shared/records';
 import { startsAsZip } from './archive';
 import type { DeviceActivity, Recording } from './device-activity';
-import { draftSession, type SessionDraft } from './draft-session';
+import { draftSession, faultOfDraft, type SessionDraft } from './draft-session';
 import { openFile, type FileSource, type OpenedFile } from './file-source';
 import { findHeader, readCsvTable } from './formats/csv-table';
 import { readFit } from './formats/fit';
@@ -91,9 +91,19 @@ async function readActivities(file: OpenedFile, task: ReadTask): Promise<DeviceA
   throw new ImportProblem('unknown_format', `This is not ${FORMATS}.`);
 }
 
+function soundDraft(activity: DeviceActivity, athlete: Athlete): SessionDraft {
+  const draft = draftSession(activity, athlete);
+  const fault = faultOfDraft(draft);
+  if (!fault) return draft;
+  throw new ImportProblem(
+    'damaged_file',
+    `The workout of ${draft.session.localDate} has an impossible value (${fault})`,
+  );
+}
+
 async function readDrafts(task: ReadTask): Promise<ReadResult> {
   const file = await openFile(task.source);
-  const draft = (activity: DeviceActivity): SessionDraft => draftSession(activity, task.athlete);
+  const draft = (activity: DeviceActivity): SessionDraft => soundDraft(activity, task.athlete);
   if (task.isIndex) {
     const table = readCsvTable(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isStravaHeader);
     const index = table && readStravaIndex(table);

@@ -2,3 +2,4 @@ export { type ServerProcess, startServerProcess } from './server-process';
 export type { TestClient } from './test-client';
 export { createScratchDatabase } from './test-database';
 export { startTestServer, type TestServer } from './test-server';
+export { fitActivity, gpxActivity, strongLog } from '../imports/testing/files';

@@ -57,18 +57,22 @@ export function mergeSessions(device: Session, own: Session, athlete: Athlete): 
   return withLoad({ ...combine(device, own), sport: own.sport, routeId: device.routeId }, athlete);
 }
 
-/** Compared from the left: a whole race beats one of its legs, and streams beat a summary. */
-const detailOf = (session: Session): number[] => [
+/** A copy that is shorter by more than this stopped early. */
+const FRAGMENT_RATIO = 1.25;
+
+/** Compared from the left: a race beats one of its legs, streams beat a summary, and the whole beats a fragment. */
+const detailOf = (session: Session, other: Session): number[] => [
   session.legs?.length ?? 0,
   Number(!isLiftingLog(session.provider)),
   Number(session.routeId !== undefined),
+  Number(session.durationSec > FRAGMENT_RATIO * other.durationSec),
   Number(session.metrics?.avgWatts !== undefined) + Number(session.avgHr !== undefined),
   session.laps?.length ?? 0,
 ];
 
 export function isMoreDetailed(session: Session, than: Session): boolean {
-  const other = detailOf(than);
-  const leads = detailOf(session).map((detail, index) => detail - (other[index] ?? 0));
+  const other = detailOf(than, session);
+  const leads = detailOf(session, than).map((detail, index) => detail - (other[index] ?? 0));
   return (leads.find((lead) => lead !== 0) ?? 0) > 0;
 }
 

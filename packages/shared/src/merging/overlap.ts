@@ -9,7 +9,7 @@ export type TimedSession = Pick<
 >;
 
 /** Apps in which the athlete writes sets down, as opposed to devices that measure. */
-export const LIFTING_LOGS = ['strong', 'hevy'] as const;
+const LIFTING_LOGS = ['strong', 'hevy'] as const;
 export const isLiftingLog = (provider: string | undefined): boolean =>
   LIFTING_LOGS.some((log) => log === provider);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { exerciseSchema } from './exercise';
-import { loadUnitField, sportField, textField } from './fields';
+import { loadUnitField, sportField, textField, type LoadUnit, type Sport } from './fields';
 import { sessionSchema } from './session';
 
 const MB = 1024 * 1024;
@@ -21,18 +21,24 @@ export const IMPORT_LIMITS = {
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** What a file may leave unsaid. An answer never overrides what a file does say. */
-const importAnswersSchema = z.object({
-  sport: sportField.optional(),
-  weightUnit: loadUnitField.optional(),
-  dateOrder: z.enum(DATE_ORDERS).optional(),
-});
-export type ImportAnswers = z.infer<typeof importAnswersSchema>;
+/** `?sport=` is no answer. */
+const unlessBlank = <Field extends z.ZodType>(field: Field): z.ZodType<z.output<Field>> =>
+  z.preprocess((value) => (value === '' ? undefined : value), field);
 
-export const importQuerySchema = importAnswersSchema.extend({
+export const importQuerySchema = z.object({
   name: textField(500).optional(),
-  preview: z.stringbool().optional(),
+  sport: unlessBlank(sportField.optional()),
+  weightUnit: unlessBlank(loadUnitField.optional()),
+  dateOrder: unlessBlank(z.enum(DATE_ORDERS).optional()),
+  preview: unlessBlank(z.stringbool().optional()),
 });
+
+/** What a file may leave unsaid. An answer never overrides what a file does say. */
+export interface ImportAnswers {
+  sport?: Sport;
+  weightUnit?: LoadUnit;
+  dateOrder?: DateOrder;
+}
 
 /** The error code that asks for each answer. */
 export const IMPORT_QUESTIONS = {

@@ -26,3 +26,7 @@ export const routeSchema = z.object({
   points: z.array(routePointSchema).max(LIMITS.routePoints, 'A route holds at most 200,000 points.'),
 });
 export type Route = z.infer<typeof routeSchema>;
+
+/** `GET /map`. Without a style, a replay is drawn over a plain grid. */
+export const mapSettingsSchema = z.object({ styleUrl: z.string().optional() });
+export type MapSettings = z.infer<typeof mapSettingsSchema>;

@@ -1,0 +1,42 @@
+import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { Piscina } from 'piscina';
+import type { ReadResult, ReadTask } from './read-file';
+
+const THREADS = 2;
+/** Long enough to stay warm between a preview and its import. */
+const IDLE_MS = 60_000;
+const HEAP_MB = 512;
+
+/** Reads files on worker threads, whose memory is capped, so that no file can stall or exhaust the server. */
+@Injectable()
+export class FileReader implements OnModuleDestroy {
+  private pool: Piscina<ReadTask, ReadResult> | undefined;
+
+  async read(task: ReadTask): Promise<ReadResult> {
+    this.pool ??= new Piscina({
+      filename: new URL('read-file.worker.js', import.meta.url).href,
+      minThreads: 0,
+      maxThreads: THREADS,
+      idleTimeout: IDLE_MS,
+      resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: 32 },
+      execArgv: [],
+    });
+    try {
+      return await this.pool.run(task);
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
+        const message = `This file is too large: reading it takes more than the limit of ${HEAP_MB} MB.`;
+        return { drafts: [], problem: { code: 'too_large', message } };
+      }
+      new Logger('Imports').error(error);
+      return {
+        drafts: [],
+        problem: { code: 'damaged_file', message: 'This file is damaged in a way that cannot be read.' },
+      };
+    }
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.pool?.destroy();
+  }
+}
