@@ -1,7 +1,7 @@
 import { findExercise } from '../exercises';
 import type { Athlete, Block, Exercise, Step, Workout } from '../records';
 import { formatDistance, formatDuration } from '../units';
-import { isWorkStep, sportOfStep, withExerciseCopies, workoutTotals } from '../workout';
+import { isWorkStep, resolveStep, sportOfStep, withExerciseCopies, workoutTotals } from '../workout';
 
 const MAX_NAMES = 2;
 
@@ -32,7 +32,9 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
   const main =
     measured.find(({ step, block }) => block.repeats > 1 || (block.sets ?? step.sets)) ?? measured[0];
   const isOneSport = new Set(measured.map(({ step }) => step.sport)).size === 1;
-  return main && isOneSport ? intervalTitle(main.step, main.block, workout, athlete) : undefined;
+  return main && isOneSport
+    ? intervalTitle(resolveStep(main.step, workout, athlete), main.block, workout, athlete)
+    : undefined;
 }
 
 /** The workout as it is saved: without empty blocks, with its estimate, and standing alone. */

@@ -46,7 +46,7 @@ export const GYM: StarterText[] = [
   ],
   [
     'Upper body supersets',
-    'A push and a pull take turns, so it fits in 40 minutes.',
+    'A push and a pull take turns, so it fits in half an hour.',
     `A: superset: Dumbbell bench press 4x8-12 rest 30s, Chest-supported row 4x8-12 rest 90s
     B: superset: Dumbbell shoulder press 3x8-12 rest 30s, Lat pulldown 3x8-12 rest 90s
     C: superset: Dumbbell curl 3x10-15 rest 0s, Dip 3x8-12 rest 1min`,
