@@ -55,7 +55,7 @@ export function marksOfSession(session: Session, context: BestsContext = {}): re
   for (const mark of stationMarks(session, context.division)) keepBetter(bests, mark);
   const result = session.results?.[0];
   const score = session.benchmarkId && result && markOfScore(session.benchmarkId, result);
-  if (score) keepBetter(bests, score);
+  if (score) keepBetter(bests, { ...score, title: session.performed?.title || session.title });
 
   const marks = Array.from(bests.values(), (mark) => Object.assign(mark, { sessionId: session.id, date }));
   known.set(session, { inputs, marks });

@@ -32,6 +32,8 @@ export interface Mark {
   scaling?: Scaling;
   set?: MarkedSet;
   result?: BlockResult;
+  /** A benchmark's name. */
+  title?: string;
 }
 
 export type MarkedSet = Pick<SetLog, 'exerciseId' | 'reps' | 'loadKg'> &

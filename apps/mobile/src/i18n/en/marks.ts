@@ -1,0 +1,27 @@
+import { defineText } from '../define-text';
+
+export const markText = defineText('marks', {
+  estimatedMax: 'Estimated max',
+  heaviest: 'Heaviest set',
+  leastAssistance: 'Least assistance',
+  mostReps: 'Most reps',
+  rx: 'Rx',
+  scaled: 'Scaled',
+  runEffort: 'Fastest run',
+  swimEffort: 'Fastest swim',
+  power: 'Best power',
+  longest: 'Distance',
+  station: 'Race volume',
+  longestrun: 'Longest run',
+  longestbike: 'Longest ride',
+  longestswim: 'Longest swim',
+  mile: '1 mile',
+  halfMarathon: 'Half marathon',
+  marathon: 'Marathon',
+  bodyweight: 'Bodyweight',
+  capped: 'Cap',
+  repsUnit: 'reps',
+  roundsUnit: 'rounds',
+  wattsUnit: 'W',
+  set: '{{load}} × {{reps}}',
+});
