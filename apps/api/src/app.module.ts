@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { ExercisesModule } from './exercises/exercises.module';
 import { HealthController } from './http/health.controller';
 import { ImportsModule } from './imports/imports.module';
 import { MapModule } from './map/map.module';
@@ -14,6 +15,7 @@ import { SyncModule } from './sync/sync.module';
     RoutesModule,
     ImportsModule,
     MapModule,
+    ExercisesModule,
   ],
   controllers: [HealthController],
 })

@@ -1,11 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { sessionOn, setOf } from '../fixtures';
 import { MUSCLES, SPORTS } from '../records';
 import {
   BUILT_IN_EXERCISES,
   EQUIPMENT,
   canDoWith,
+  countSessionsByExercise,
+  entriesOfExercise,
   filterExercises,
+  findNamesake,
+  orderLibrary,
   matchExerciseName,
   modalityOf,
   searchExercises,
@@ -144,5 +149,47 @@ describe('filters', () => {
     expect(modalityOf(own('Yoke', { measure: 'loadDistance' }))).toBe('weightlifting');
     expect(modalityOf(own('Pegboard', { measure: 'reps' }))).toBe('gymnastics');
     expect(modalityOf(own('Stairs', { measure: 'distance' }))).toBe('engine');
+  });
+});
+
+describe('findNamesake', () => {
+  it('finds the same name in any spelling, and leaves an alias free', () => {
+    expect(findNamesake('BACK squats', [])?.id).toBe('back-squat');
+    expect(findNamesake('yoke-carry', [own('Yoke carry')])?.id).toBe('own Yoke carry');
+    expect(findNamesake('Low-bar squat', [])).toBeUndefined();
+  });
+});
+
+describe('usage', () => {
+  const sessions = [
+    sessionOn('2026-03-02', 'gym', {
+      setsLogged: [setOf('dip', 8, 0), setOf('dip', 8, 0), setOf('dip', 6, 0), setOf('plank', 0, 0)],
+    }),
+    sessionOn('2026-03-03', 'gym', { setsLogged: [setOf('plank', 0, 0)] }),
+    sessionOn('2026-03-04', 'swim', {
+      laps: [{ durationSec: 50, exerciseId: 'backstroke' }, { durationSec: 20 }],
+    }),
+  ];
+  const counts = countSessionsByExercise(sessions);
+
+  it('lists what is done in most Sessions first, then the user’s own', () => {
+    expect(
+      orderLibrary([own('yoke'), own('Atlas')], counts)
+        .slice(0, 6)
+        .map(({ name }) => name),
+    ).toEqual(['Plank', 'Dip', 'Backstroke', 'Atlas', 'yoke', 'Back squat']);
+  });
+
+  it('puts a sport’s exercises ahead of the rest', () => {
+    expect(
+      orderLibrary([], counts, 'swim')
+        .slice(0, 2)
+        .map(({ id }) => id),
+    ).toEqual(['plank', 'backstroke']);
+  });
+
+  it('finds an exercise in sets and in laps', () => {
+    expect(entriesOfExercise('dip', sessions).map(({ sets }) => sets.length)).toEqual([3]);
+    expect(entriesOfExercise('backstroke', sessions).map(({ laps }) => laps.length)).toEqual([1]);
   });
 });

@@ -5,3 +5,4 @@ export * from './lookup';
 export * from './match-name';
 export * from './search';
 export { plainWords } from './words';
+export * from './usage';

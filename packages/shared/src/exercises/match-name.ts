@@ -53,3 +53,10 @@ export function matchExerciseName(
   const own = findIn(custom);
   return own && !own.archived ? own : (findIn(BUILT_IN_EXERCISES) ?? own);
 }
+
+/** The exercise that a new one of this name could not be told from. A built-in one's aliases are free to take. */
+export function findNamesake(name: string, custom: readonly ExerciseFacts[]): ExerciseFacts | undefined {
+  const match = matchExerciseName(name, custom);
+  const keys = keysOf(name);
+  return match && keysOf(match.name).some((key) => keys.includes(key)) ? match : undefined;
+}

@@ -1,0 +1,122 @@
+import {
+  filterExercises,
+  searchExercises,
+  type ExerciseFacts,
+  type ExerciseFilters,
+} from '@multisport/shared/exercises';
+import type { Sport } from '@multisport/shared/records';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button, Chip, Column, EmptyState, IconButton, Row, SearchField, Text } from '@/components/ui';
+import { joinParts } from '@/features/workout-view';
+import { libraryText as t } from '@/i18n/en/library';
+import { ExerciseForm } from './exercise-form';
+import { ExerciseRow } from './exercise-row';
+import { FilterBar, FilterSheet } from './filter-bar';
+import { useLibrary } from './use-library';
+
+interface ExerciseListProps {
+  /** Its exercises come first. */
+  sport?: Sport;
+  /** Makes the rows checkboxes. */
+  chosen?: readonly ExerciseFacts[];
+  offersArchived?: boolean;
+  /** Also called with an exercise that the user has just created. */
+  onPress: (exercise: ExerciseFacts) => void;
+}
+
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** Search, filters and rows. It fills its parent and scrolls itself. */
+export function ExerciseList({ sport, chosen, offersArchived, onPress }: ExerciseListProps): ReactNode {
+  const { active, archived, isOrderedByUse } = useLibrary(sport);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<ExerciseFilters>({});
+  const [wantsArchived, setWantsArchived] = useState(false);
+  const [sheet, setSheet] = useState<keyof ExerciseFilters | 'create'>();
+  const list = useRef<FlashListRef<ExerciseFacts>>(null);
+
+  const showsArchived = wantsArchived && archived.length > 0;
+  const matches = filterExercises(searchExercises(showsArchived ? archived : active, query), filters);
+  const hasFilters = Object.values(filters).some((tags: string[]) => tags.length > 0);
+  const typed = query.trim();
+
+  const scrollToTop = (): void => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  };
+  const search = (text: string): void => {
+    setQuery(text);
+    scrollToTop();
+  };
+  const filter = (next: ExerciseFilters): void => {
+    setFilters(next);
+    scrollToTop();
+  };
+  const closeSheet = (): void => setSheet(undefined);
+
+  return (
+    <Column gap="xs" grow>
+      <Row>
+        <Column grow>
+          <SearchField label={t('search')} value={query} onChange={search} />
+        </Column>
+        <IconButton icon="plus" fill="field" label={t('create')} onPress={() => setSheet('create')} />
+      </Row>
+      <FilterBar filters={filters} onOpen={setSheet}>
+        {offersArchived && archived.length > 0 && (
+          <Chip
+            role="checkbox"
+            label={t('archived')}
+            selected={showsArchived}
+            onPress={() => setWantsArchived(!showsArchived)}
+          />
+        )}
+        {hasFilters && <Chip icon="close" tone="softInk" label={t('clear')} onPress={() => filter({})} />}
+      </FilterBar>
+      <Text kind="caption" role="status">
+        {joinParts(t('count', { count: matches.length }), isOrderedByUse && !typed && t('mostUsedFirst'))}
+      </Text>
+      <FlashList
+        ref={list}
+        role="group"
+        aria-label={t('exercises')}
+        data={matches}
+        drawDistance={120}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item }) => (
+          <ExerciseRow
+            exercise={item}
+            isChosen={chosen?.some(({ id }) => id === item.id)}
+            onPress={onPress}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title={t('noMatch')} detail={t('noMatchDetail')}>
+            {hasFilters && <Button label={t('clearFilters')} onPress={() => filter({})} />}
+            <Button
+              icon="plus"
+              label={typed ? t('createNamed', { name: typed }) : t('create')}
+              onPress={() => setSheet('create')}
+            />
+          </EmptyState>
+        }
+      />
+      {sheet === 'create' ? (
+        <ExerciseForm name={typed} sport={sport} onSaved={onPress} onClose={closeSheet} />
+      ) : (
+        sheet && (
+          <FilterSheet
+            kind={sheet}
+            filters={filters}
+            matchCount={matches.length}
+            onChange={filter}
+            onClose={closeSheet}
+          />
+        )
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ExerciseFacts } from '@multisport/shared/exercises';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Notice, Row, Text } from '@/components/ui';
+import { commonText } from '@/i18n';
+import { libraryText as t } from '@/i18n/en/library';
+import { serverUrlOf } from '@/store';
+import { space } from '@/theme';
+import { ExercisePicture } from './exercise-picture';
+import { ExerciseVideo } from './exercise-video';
+import { useGuides } from './use-guides';
+
+const styles = StyleSheet.create({
+  // Twice the pictures' column and the gap between them, so that the two sides are of one height.
+  video: { flexGrow: 2, flexBasis: space.sm },
+  pictures: { flexGrow: 1, flexBasis: 0 },
+  half: { flex: 1 },
+  moment: { position: 'absolute', top: 6, left: space.sm },
+});
+
+export function ExerciseMedia({ exercise: { id, name } }: { exercise: ExerciseFacts }): ReactNode {
+  const guides = useGuides();
+  const [hasVideoFailed, setVideoFailed] = useState(false);
+  const pictures = (['start', 'end'] as const).map((moment) => (
+    <View key={moment} style={hasVideoFailed && styles.half}>
+      <ExercisePicture exerciseId={id} moment={moment} label={t(`${moment}Picture`, { name })} />
+      <Text kind="label" aria-hidden style={styles.moment}>
+        {t(moment)}
+      </Text>
+    </View>
+  ));
+
+  if (hasVideoFailed) {
+    return (
+      <Column gap="sm">
+        <Row>{pictures}</Row>
+        <Notice
+          icon="wifi-off"
+          text={t('videoUnavailable')}
+          action={{ label: commonText('retry'), onPress: () => setVideoFailed(false) }}
+        />
+      </Column>
+    );
+  }
+  return (
+    <Row top>
+      <View style={styles.video}>
+        {guides && (
+          <ExerciseVideo
+            url={serverUrlOf(guides.videoPathOf(id))}
+            label={t('video', { name })}
+            onFail={() => setVideoFailed(true)}
+          />
+        )}
+      </View>
+      <Column gap="sm" style={styles.pictures}>
+        {pictures}
+      </Column>
+    </Row>
+  );
+}

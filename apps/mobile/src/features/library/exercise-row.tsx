@@ -1,0 +1,54 @@
+import type { ExerciseFacts } from '@multisport/shared/exercises';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Tappable, Text } from '@/components/ui';
+import { space } from '@/theme';
+import { ExercisePicture } from './exercise-picture';
+import { exerciseCaption } from './wording';
+
+const PICTURE_SIZE = 60;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
+});
+
+interface ExerciseRowProps {
+  exercise: ExerciseFacts;
+  /** Makes the row a checkbox. */
+  isChosen?: boolean;
+  onPress: (exercise: ExerciseFacts) => void;
+}
+
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise,
+  isChosen,
+  onPress,
+}: ExerciseRowProps): ReactNode {
+  const caption = exerciseCaption(exercise);
+  const isCheckbox = isChosen !== undefined;
+  return (
+    <Tappable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-label={exercise.name}
+      aria-checked={isChosen}
+      accessibilityHint={caption}
+      onPress={() => onPress(exercise)}
+      style={styles.row}
+    >
+      <ExercisePicture exerciseId={exercise.id} size={PICTURE_SIZE} />
+      <Column gap="none" grow>
+        <Text kind="strong">{exercise.name}</Text>
+        <Text kind="caption">{caption}</Text>
+      </Column>
+      {isCheckbox ? (
+        <Icon
+          name={isChosen ? 'check-circle' : 'circle-outline'}
+          size={24}
+          tone={isChosen ? 'accent' : 'faintInk'}
+        />
+      ) : (
+        <Icon name="chevron-right" tone="faintInk" />
+      )}
+    </Tappable>
+  );
+});

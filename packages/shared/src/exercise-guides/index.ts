@@ -1,0 +1,3 @@
+export type { ExerciseGuide } from './guide';
+export * from './media';
+export * from './texts';
