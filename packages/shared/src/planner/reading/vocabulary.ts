@@ -1,0 +1,136 @@
+import type { Equipment } from '../../exercises';
+import type { Aim, Experience, Sport } from '../../records';
+import type { Focus, Style } from '../brief';
+import { WEEKDAY_WORDS } from './dates';
+
+/** What a word or phrase says. One can say several things: "brick" is a sport and a style. */
+export interface Meaning {
+  sport?: Sport;
+  equipment?: Equipment[];
+  /** The equipment is a guess at what a place has, which anything named replaces. */
+  isPlace?: boolean;
+  /** "Equipment" in general, which matters only when refused. */
+  isAnyEquipment?: boolean;
+  focus?: Focus;
+  style?: Style;
+  aim?: Aim;
+  experience?: Experience;
+  weekdays?: number[];
+  /** Parts of the ids of the exercises meant. */
+  movement?: string[];
+  /** The exercise meant, when asked for by this word alone. */
+  exerciseId?: string;
+}
+
+const movement = (words: string, stem: string, exerciseId: string): [string, Meaning] => [words, { movement: [stem], exerciseId }];
+
+/** Where two entries match at one place, the earlier wins. */
+export const VOCABULARY: readonly [words: string, Meaning][] = [
+  ['(?:full|commercial|proper|normal) gym|all (?:the )?equipment', { equipment: [], isPlace: true }],
+  ['hotel gym', { equipment: ['dumbbell', 'bench'], isPlace: true }],
+  ['(?:home|garage) gym', { equipment: ['barbell', 'dumbbell', 'bench', 'pull-up-bar'], isPlace: true }],
+  ['(?:at )?home|hotel(?: room)?|travel+ing|travel|living room|in the park|on (?:holiday|vacation)', { equipment: ['bodyweight'], isPlace: true }],
+  ['body ?weight|calisthenics|bw', { equipment: ['bodyweight'] }],
+  ['equipment|gear|kit', { isAnyEquipment: true }],
+  ['free weights', { equipment: ['barbell', 'dumbbell', 'bench'] }],
+  ['dumb ?bells?|dbs?', { equipment: ['dumbbell'] }],
+  ['kettle ?bells?|kbs?', { equipment: ['kettlebell'] }],
+  ['barbells?|(?:squat|power) rack', { equipment: ['barbell'] }],
+  ['(?:resistance )?bands?', { equipment: ['band'] }],
+  ['(?:pull|chin) ?up bar', { equipment: ['pull-up-bar'] }],
+  ['rowing(?: machine)?|rower|ergs?|ski ?erg|(?:air|assault) bike', { equipment: ['erg'] }],
+  ['cables?(?: machines?)?', { equipment: ['cable'] }],
+  ['machines?', { equipment: ['machine'] }],
+  ['(?:jump|skipping) rope', { equipment: ['jump-rope'] }],
+  ['(?:med|medicine|slam) balls?', { equipment: ['ball'] }],
+  ['sandbags?', { equipment: ['sandbag'] }],
+  ['sleds?', { equipment: ['sled'] }],
+  ['rings|trx', { equipment: ['rings'] }],
+  ['(?:a|plyo) box(?! jump)', { equipment: ['box'] }],
+  ['(?<=(?:a|no|and|with|without|the) )bench(?! ?press)', { equipment: ['bench'] }],
+
+  movement('bench(?: ?press(?:ing)?)?|benching', 'bench-press', 'bench-press'),
+  movement('front squats?', 'front-squat', 'front-squat'),
+  movement('(?:back )?squat(?:s|ting)?', 'squat', 'back-squat'),
+  movement('rdls?|romanian deadlifts?', 'romanian', 'romanian-deadlift'),
+  movement('dead ?lift(?:s|ing)?', 'deadlift', 'deadlift'),
+  ['overhead(?: press(?:es|ing)?| work)?|ohp|(?:shoulder|military) press', { movement: ['overhead', 'shoulder-press', 'kettlebell-press', 'push-press', 'thruster', 'snatch', 'pike'], exerciseId: 'overhead-press' }],
+  movement('pull ?ups?', 'pull-up', 'pull-up'),
+  movement('chin ?ups?', 'chin-up', 'chin-up'),
+  movement('(?:push|press) ?ups?', 'push-up', 'push-up'),
+  movement('hip thrusts?', 'hip-thrust', 'hip-thrust'),
+  movement('leg press', 'leg-press', 'leg-press'),
+  movement('wall ?balls?', 'wall-ball', 'wall-ball'),
+  movement('box jumps?', 'box-jump', 'box-jump'),
+  movement('lunges?', 'lunge', 'reverse-lunge'),
+  movement('burpees?', 'burpee', 'burpee'),
+  movement('planks?', 'plank', 'plank'),
+  movement('dips', 'dip', 'dip'),
+  movement('rows', '-row', 'barbell-row'),
+  movement('curls?', 'curl', 'dumbbell-curl'),
+  movement('swings', 'swing', 'kettlebell-swing'),
+  movement('thrusters?', 'thruster', 'thruster'),
+  ['jumping|jumps|impact|plyo(?:metric)?s?', { movement: ['jump', 'burpee', 'under', 'high-knees'] }],
+
+  ['push(?:,|/| )+pull(?:,|/| |and)+legs?|ppl|upper(?:/| )lower|split', { sport: 'gym' }],
+  ['(?:full|whole|total) ?body', { focus: 'full' }],
+  ['upper(?: ?body)?', { focus: 'upper' }],
+  ['lower back', { focus: 'core' }],
+  ['lower(?: ?body)?(?! (?:the|it|volume|intensity))|legs?|quads?|hamstrings?|calves', { focus: 'lower' }],
+  ['push(?! (?:me|it|myself))', { focus: 'push' }],
+  ['pull', { focus: 'pull' }],
+  ['chest|pecs?', { focus: 'chest' }],
+  ['(?<!(?:get|getting|come|coming|go|going|ease|easing|cut|im|am|it|dial|scale) )back(?! (?:in|into|to|from|off|after|on)\\b)|lats', { focus: 'back' }],
+  ['shoulders?|delts?', { focus: 'shoulders' }],
+  ['arms?|biceps?|triceps?|bis|tris', { focus: 'arms' }],
+  ['glutes?|butt|booty', { focus: 'glutes' }],
+  ['core|abs?|abdominals?|6 pack', { focus: 'core' }],
+  ['mobility|stretch(?:es|ing)?|flexibility|yoga|loosen up', { focus: 'mobility' }],
+
+  ['bricks?', { sport: 'triathlon', style: 'brick' }],
+  ['amraps?', { style: 'amrap' }],
+  ['emoms?', { style: 'emom' }],
+  ['for time|chipper', { style: 'forTime' }],
+  ['tabata', { style: 'tabata' }],
+  ['sim(?:ulation)?', { style: 'simulation' }],
+  ['stations?', { style: 'stations' }],
+  ['ftp test', { sport: 'bike', style: 'test' }],
+  ['css test', { sport: 'swim', style: 'test' }],
+  ['(?:threshold|fitness) test|time trial', { style: 'test' }],
+  ['sweet ?spot', { sport: 'bike', style: 'tempo' }],
+  ['tempo|steady|zone ?3|z3', { style: 'tempo' }],
+  ['ftp', { sport: 'bike', style: 'threshold' }],
+  ['css', { sport: 'swim', style: 'threshold' }],
+  ['threshold|zone ?4|z4', { style: 'threshold' }],
+  ['hills?|hilly|climbing', { style: 'hills' }],
+  ['track|fartlek', { sport: 'run', style: 'intervals' }],
+  ['intervals?|speed(?: ?work)?|vo2(?: ?max)?|sprints?|repeats|zone ?5|z5', { style: 'intervals' }],
+  ['technique|drills?', { style: 'technique' }],
+  ['recovery|shake ?out|zone ?1|z1', { style: 'recovery' }],
+  ['easy|zone ?2|z2|aerobic|conversational|gentle|light|slow|relaxed|chill', { style: 'easy' }],
+  ['(?<!(?:too|how|as|so|;) +)long', { style: 'long' }],
+
+  ['triathlons?|triathlete|tri', { sport: 'triathlon' }],
+  ['hyrox', { sport: 'hyrox' }],
+  ['cross ?fit|wods?|metcons?', { sport: 'crossfit' }],
+  ['functional|circuits?|hiit|boot ?camp|conditioning', { sport: 'functional' }],
+  ['run(?:s|ning|ner)?|jog(?:s|ging)?|treadmill', { sport: 'run' }],
+  ['bik(?:e|es|ing)|cycl(?:e|ing|ist)|rid(?:e|es|ing)|spin(?:ning)?|turbo|zwift|peloton|indoor trainer', { sport: 'bike' }],
+  ['swim(?:s|ming|mer)?|pool|freestyle|open water|laps', { sport: 'swim' }],
+  ['hypertrophy|body ?building|muscles?|bulk(?:ing)?|get big(?:ger)?|mass|pump|tone|toning', { aim: 'muscle' }],
+  ['power ?lifting|stronger|get strong|heavy|5 ?x ?5', { aim: 'strength' }],
+  ['gym', { sport: 'gym', isAnyEquipment: true }],
+  ['weights', { sport: 'gym', isAnyEquipment: true }],
+  ['strength|lift(?:s|ing)?|weight ?(?:training|lifting)|resistance', { sport: 'gym' }],
+  ['(?:lose|losing|burn|drop) (?:some |belly )?(?:weight|fat|\\d+ ?(?:kg|lbs?|pounds|kilos))|(?:weight|fat) loss|slim(?:ming)?', { aim: 'weightLoss' }],
+  ['cardio|endurance|stamina', { aim: 'endurance' }],
+  ['get(?:ting)? (?:fit(?:ter)?|(?:back )?in(?:to)? shape)|healthy?|general fitness|stay (?:fit|active)', { aim: 'health' }],
+  ['beginners?|novice|newbie|(?<=im )new|new to|just starting|out of shape|unfit', { experience: 'beginner' }],
+  ['intermediate', { experience: 'intermediate' }],
+  ['advanced|experienced|elite', { experience: 'advanced' }],
+
+  ['weekends?', { weekdays: [6, 0] }],
+  ['weekdays|mon(?:day)? (?:to|through) fri(?:day)?', { weekdays: [1, 2, 3, 4, 5] }],
+  ['mwf', { weekdays: [1, 3, 5] }],
+  ...WEEKDAY_WORDS.map((words, day): [string, Meaning] => [words, { weekdays: [day] }]),
+];
