@@ -1,4 +1,5 @@
 import { MINUTES_RANGE, type Brief } from '../brief';
+import { clamp, nearestFive } from '../numbers';
 import type { Stated } from './read-brief';
 
 /** The last thing that was written, for a follow-up to change. */
@@ -37,15 +38,14 @@ export function isFollowUp(text: string, { brief }: Stated, earlier: Earlier): b
   return !/\b(?:plan|give me an?|what should)\b/.test(text) || asksForChange(text);
 }
 
-const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 const joined = <T>(a: T[] = [], b: T[] = []): T[] => [...new Set([...a, ...b])];
 
 function revisedMinutes(text: string, stated: Stated, earlier: Earlier): number | undefined {
   const share = /\bhalf (?:as|the)\b/.test(text) ? 0.5 : /\b(?:bit|little|slightly)\b/.test(text) ? 0.15 : 0.25;
-  const step = Math.max(5, Math.round((earlier.minutes * share) / 5) * 5);
+  const step = Math.max(5, nearestFive(earlier.minutes * share));
   const change = stated.minutesChange ?? (SHORTER.test(text) || share === 0.5 ? -step : LONGER.test(text) ? step : 0);
   if (change === 0) return undefined;
-  return clamp(Math.round((earlier.minutes + change) / 5) * 5, MINUTES_RANGE.min, MINUTES_RANGE.max);
+  return clamp(nearestFive(earlier.minutes + change), MINUTES_RANGE.min, MINUTES_RANGE.max);
 }
 
 export function revise(text: string, stated: Stated, earlier: Earlier): Brief {

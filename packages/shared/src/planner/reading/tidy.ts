@@ -1,4 +1,4 @@
-import leven from 'leven';
+import { distance } from 'fastest-levenshtein';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
@@ -17,7 +17,7 @@ function respell(word: string): string {
   const isSlipFor = (known: string): boolean =>
     known[0] === word[0] &&
     Math.abs(known.length - word.length) <= 1 &&
-    leven(known, word) <= (letters(known) === letters(word) ? 2 : 1);
+    distance(known, word) <= (letters(known) === letters(word) ? 2 : 1);
   return SPELLINGS.find(isSlipFor) ?? word;
 }
 

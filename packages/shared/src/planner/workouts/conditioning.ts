@@ -1,0 +1,121 @@
+import { findExercise } from '../../exercises';
+import type { Block, Step } from '../../records';
+import { clamp, inTurn } from '../numbers';
+import { mainPartSec, withBookends } from './bookends';
+import { fromTheLog, progressed } from './loads';
+import { byLevel, once, secondsOf, type Draft, type Recipe, type Setting } from './recipe';
+
+/** An exercise, its reps (calories on an erg) for an intermediate athlete, and the lowest level that is given it. */
+type Move = readonly [exerciseId: string, amount: number, fromLevel?: 1 | 2];
+
+/** A metcon takes one from each list. Each list leads with what a box would use and ends in what needs nothing. */
+const METCON: readonly (readonly Move[])[] = [
+  [['row-erg', 12], ['double-under', 30, 1], ['air-bike', 10], ['single-under', 50], ['burpee', 8], ['mountain-climber', 24], ['jumping-jack', 30]],
+  [['wall-ball', 12], ['kettlebell-swing', 15], ['dumbbell-snatch', 10], ['thruster', 9, 1], ['dumbbell-thruster', 10], ['power-clean', 6, 1], ['goblet-squat', 12], ['air-squat', 15], ['reverse-lunge', 14], ['glute-bridge', 15]],
+  [['pull-up', 6, 1], ['toes-to-bar', 8, 1], ['ring-row', 10], ['push-up', 10, 1], ['handstand-push-up', 6, 2], ['sit-up', 15], ['knee-push-up', 10]],
+];
+const CROSSFIT_LIFTS = ['back-squat', 'push-press', 'deadlift', 'front-squat', 'overhead-press', 'goblet-squat', 'dumbbell-shoulder-press', 'dumbbell-romanian-deadlift'];
+
+/** A circuit visits each pattern once. */
+const CIRCUIT: readonly (readonly [region: 'lower' | 'upper' | 'core', readonly Move[]])[] = [
+  ['lower', [['goblet-squat', 0], ['dumbbell-squat', 0], ['wall-ball', 0], ['air-squat', 0], ['wall-sit', 0]]],
+  ['upper', [['push-up', 0, 1], ['dumbbell-shoulder-press', 0], ['dumbbell-floor-press', 0], ['knee-push-up', 0]]],
+  ['lower', [['kettlebell-swing', 0, 1], ['dumbbell-romanian-deadlift', 0], ['kettlebell-deadlift', 0], ['glute-bridge', 0]]],
+  ['upper', [['bent-over-dumbbell-row', 0], ['ring-row', 0], ['kettlebell-row', 0], ['band-pull-apart', 0], ['superman', 0]]],
+  ['lower', [['dumbbell-lunge', 0, 1], ['reverse-lunge', 0], ['lateral-lunge', 0]]],
+  ['core', [['farmers-carry', 0], ['plank', 0], ['dead-bug', 0]]],
+  ['core', [['mountain-climber', 0], ['bicycle-crunch', 0], ['bird-dog', 0]]],
+];
+
+function pick(moves: readonly Move[], turn: number, setting: Setting): Move | undefined {
+  const rank = byLevel(setting.level, [0, 1, 2]);
+  const usable = moves.filter(([id, , fromLevel = 0]) => fromLevel <= rank && setting.canUse(id));
+  const asked = moves.find(([id]) => setting.brief.include?.includes(id) && setting.canUse(id));
+  const withGear = usable.filter(([id]) => findExercise(id)?.equipment.some((item) => item !== 'bodyweight'));
+  const options = withGear.length > 0 && setting.brief.equipment?.length ? withGear : usable.slice(0, Math.max(2, usable.length - 2));
+  return asked ?? (options.length > 0 ? inTurn(options, turn + setting.variant) : undefined);
+}
+
+function metconSteps(turn: number, setting: Setting): Step[] {
+  const scale = byLevel(setting.level, [0.7, 1, 1.25]) * (1 + 0.15 * setting.effort);
+  return METCON.flatMap((moves) => {
+    const [exerciseId, usual = 0] = pick(moves, turn, setting) ?? [];
+    const amount = usual * scale > 20 ? 5 * Math.round((usual * scale) / 5) : 2 * Math.round((usual * scale) / 2);
+    const isErg = findExercise(exerciseId)?.equipment.includes('erg');
+    return exerciseId ? { kind: 'exercise' as const, exerciseId, ...(isErg ? { calories: amount } : { reps: amount }) } : [];
+  });
+}
+
+const withRpe = (steps: Step[], low: number): Step[] => steps.map((step) => ({ ...step, targets: [{ metric: 'rpe', low }] }));
+
+function metcon(style: Recipe['style'], minutes: number, steps: Step[], setting: Setting): Block {
+  if (style === 'amrap') return { name: `AMRAP ${minutes}`, repeats: 1, steps, score: 'roundsReps', capSec: minutes * 60 };
+  if (style === 'forTime') {
+    const roundSec = secondsOf([{ ...once('', ...steps), score: 'time' }], 'crossfit', setting);
+    const repeats = clamp(Math.floor((minutes * 60) / roundSec), 1, 8);
+    return { name: `${repeats} rounds for time`, repeats, steps, score: 'time', capSec: 60 * Math.ceil((repeats * roundSec * 1.25) / 60) };
+  }
+  const repeats = Math.max(1, Math.floor(minutes / steps.length));
+  return { name: `EMOM ${repeats * steps.length}`, repeats, steps: steps.map((step) => ({ ...step, everySec: 60 })) };
+}
+
+export function writeCrossfit(recipe: Recipe, setting: Setting): Draft {
+  const { minutes, stage, isLight } = recipe;
+  const turn = recipe.turn + stage;
+  const isEasy = recipe.style === 'easy' || recipe.style === 'recovery';
+  const named = (['amrap', 'emom', 'forTime'] as const).find((style) => style === recipe.style);
+  const style = isEasy ? 'emom' : (named ?? inTurn(['amrap', 'forTime', 'emom'] as const, turn + setting.variant));
+
+  const lifts = CROSSFIT_LIFTS.filter(setting.canUse).slice(0, 5);
+  const hasLift = minutes >= 40 && lifts.length > 0 && recipe.sport === 'crossfit';
+  const exerciseId = hasLift ? inTurn(lifts, recipe.turn + setting.variant) : undefined;
+  const isBarbell = findExercise(exerciseId)?.equipment[0] === 'barbell';
+  const lift = fromTheLog({ kind: 'exercise', exerciseId, sets: isLight || minutes < 50 ? 3 : byLevel(setting.level, [4, 5, 5]), reps: isBarbell ? 5 : 10, everySec: 180, targets: [{ metric: 'rir', low: isEasy || isLight ? 4 : 2 }] }, setting);
+  const blocks = hasLift
+    ? [once('Strength', { kind: 'exercise', exerciseId, role: 'warmup', sets: 2, reps: 5, restSec: 75, note: 'Build to your working load' }, progressed(lift.step, recipe, setting), { kind: 'rest', durationSec: 120 })]
+    : [];
+
+  const roomMin = (): number => Math.floor((mainPartSec(minutes) - secondsOf(blocks, recipe.sport, setting)) / 60);
+  const mostMin = (byLevel(setting.level, [12, 15, 18]) + Math.min(4, stage) + (hasLift && !isEasy ? 0 : 8)) * (isLight ? 0.7 : 1);
+  const rpe = isEasy ? 5 : clamp(byLevel(setting.level, [7, 8, 8]) + setting.effort - Number(Boolean(isLight)), 5, 9);
+  const main = metcon(style, Math.min(roomMin(), Math.round(mostMin)), withRpe(metconSteps(turn, setting), rpe), setting);
+  blocks.push(main);
+  const trunkRounds = Math.min(3, Math.floor((roomMin() - 4) / 2));
+  if (trunkRounds >= 2) {
+    blocks.push({ name: 'Trunk', repeats: trunkRounds, steps: [{ kind: 'exercise', exerciseId: 'dead-bug', reps: 10, restSec: 15 }, { kind: 'exercise', exerciseId: 'superman', reps: 10, restSec: 45 }] });
+  }
+  const name = isEasy ? `easy ${main.name}` : main.name;
+  return {
+    title: hasLift ? `${findExercise(exerciseId)?.name} and ${name}` : name.charAt(0).toUpperCase() + name.slice(1),
+    blocks: withBookends(blocks, recipe, setting),
+    note: `${isEasy ? 'Move well and keep your breathing under control.' : 'Start at a pace that you can hold to the end.'} Use loads that you could lift 15 times when fresh.`,
+    overloadNotes: stage === 0 && lift.note ? [lift.note] : [],
+  };
+}
+
+export function writeCircuit(recipe: Recipe, setting: Setting): Draft {
+  const { minutes, stage, isLight, focus = [], style } = recipe;
+  const wantsOnly = (['lower', 'upper', 'core'] as const).find((region) => focus.includes(region));
+  const ids = CIRCUIT.filter(([region]) => (!wantsOnly || region === wantsOnly || region === 'core') && !setting.brief.avoidFocus?.includes(region))
+    .flatMap(([, moves]) => pick(moves, recipe.turn, setting)?.[0] ?? [])
+    .slice(0, minutes < 15 ? 3 : minutes < 25 ? 5 : 6);
+  const isTabata = style === 'tabata';
+  const isGentle = isLight || style === 'easy' || style === 'recovery';
+  const workSec = isTabata ? 20 : clamp(byLevel(setting.level, [30, 40, 45]) + 5 * (setting.effort + Math.min(2, Math.floor(stage / 3)) - (isGentle ? 2 : 0)), 20, 50);
+  const steps = withRpe(
+    (ids.length > 0 ? ids : ['jumping-jack']).map((exerciseId): Step => ({
+      kind: 'exercise',
+      exerciseId,
+      durationSec: findExercise(exerciseId)?.perSide ? 5 * Math.round(workSec / 10) : workSec,
+      restSec: (isTabata ? 30 : 60) - workSec,
+    })),
+    isGentle ? 4 : isTabata ? 8 : 6,
+  );
+  const round: Block = once(isTabata ? 'Tabata' : 'Circuit', ...steps, { kind: 'rest', durationSec: minutes < 15 ? 30 : 60 });
+  const repeats = clamp(Math.floor(mainPartSec(minutes) / secondsOf([round], 'functional', setting)), 1, byLevel(setting.level, [4, 5, 6]) + (isTabata ? 2 : 0));
+  return {
+    title: `${isTabata ? 'Tabata' : wantsOnly === 'core' ? 'Core' : wantsOnly ? `${wantsOnly === 'upper' ? 'Upper' : 'Lower'}-body` : 'Full-body'} circuit`,
+    blocks: withBookends([{ ...round, repeats }], recipe, setting),
+    note: 'Smooth, steady reps for the whole interval. Slow down before your form does.',
+  };
+}
