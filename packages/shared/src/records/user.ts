@@ -58,6 +58,8 @@ export const userSchema = thresholdsSchema.extend({
   weekStartsOn: wholeField(0, 6).optional(),
   birthYear: wholeField(1900, 2100).optional(),
   division: z.enum(DIVISIONS).optional(),
+  /** Whether a language model may read this user's profile and training. Unset until they are asked. */
+  allowsLanguageModel: z.boolean().optional(),
   liftMaxes: z.record(exerciseIdField, z.object({ oneRepMaxKg: maxKg, trainingMaxKg: maxKg })).optional(),
 });
 export type User = z.infer<typeof userSchema>;

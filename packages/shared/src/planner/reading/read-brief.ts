@@ -67,8 +67,8 @@ const WEEK_WORDS = /\b(?:week|weekly|weeks)\b/;
 const ONE_WORKOUT_WORDS = /\b(?:workout|session|wod|sim|simulation|pace|brick|today|tonight|tomorrow)\b/;
 
 function raceOf(sports: Sport[] | undefined, distanceM: number | undefined, athlete: Athlete): RaceId | undefined {
-  if (sports?.includes('hyrox')) return 'hyrox';
-  if (sports?.includes('triathlon')) return athlete.experience === 'beginner' ? 'sprint' : 'olympic';
+  if (sports?.includes('hyrox')) return 'hyrox-full';
+  if (sports?.includes('triathlon')) return athlete.experience === 'beginner' ? 'tri-sprint' : 'tri-olympic';
   if (!distanceM) return undefined;
   return nearestRace(sports?.find(isEnduranceSport) ?? (distanceM > 60_000 ? 'bike' : 'run'), distanceM);
 }
@@ -94,7 +94,7 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
   const aimsAtRace = RACE_WORDS.test(text) || /\bin \d+ (?:weeks|months)/.test(text) || (isAhead && distanceM !== undefined && !(calendar && !weeks && daysBetween(today, calendar.date) < 14)) || (calendar !== undefined && !startsOnDate && daysBetween(today, calendar.date) >= 14);
   const race = isOneWorkout ? undefined : (namedRace ?? (aimsAtRace ? raceOf(sportsNamed, distanceM, athlete) : undefined));
   const goalSec = race && takeGoalSec(unread, usualFinishSec(RACES[race]));
-  if (race && !namedRace && race !== 'hyrox') {
+  if (race && !namedRace && race !== 'hyrox-full') {
     const { legsM, sport, name } = RACES[race] as Race;
     const raceM = isEnduranceSport(sport) ? legsM[sport] : undefined;
     if (!raceM || !distanceM || Math.abs(raceM / distanceM - 1) > 0.02) notes.push(`the race is planned as a ${name}`);

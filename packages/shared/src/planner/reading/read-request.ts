@@ -7,7 +7,7 @@ import { tidy } from './tidy';
 import { isHealthTopic, topicOf, type Topic } from './topic';
 
 export type Request =
-  | { kind: 'training'; brief: Brief; notes: string[]; isFollowUp: boolean }
+  | { kind: 'training'; brief: Brief; notes: string[] }
   | { kind: 'topic'; topic: Topic; text: string }
   | { kind: 'problem'; problem: string }
   | { kind: 'unknown' };
@@ -26,12 +26,12 @@ const OUT_OF_RANGE: Partial<Record<keyof Brief, string>> = {
   repeats: 'I write up to 50 repeats, each of 25 m to 20 km or 10 seconds to an hour. Which do you want?',
 };
 
-function checked(brief: Brief, notes: string[], followsUp: boolean, today: LocalDate): Request {
+function checked(brief: Brief, notes: string[], today: LocalDate): Request {
   const field = briefSchema.safeParse(brief).error?.issues[0]?.path[0] as keyof Brief | undefined;
   const isTooFar = brief.raceDate !== undefined && daysBetween(today, brief.raceDate) > 7 * PLAN_WEEKS_MAX;
   if (isTooFar) return { kind: 'problem', problem: `That race is more than ${PLAN_WEEKS_MAX} weeks away. Ask for a general plan now, and for the race plan nearer the day.` };
   if (field) return { kind: 'problem', problem: OUT_OF_RANGE[field] ?? 'One of those numbers is beyond what I can plan for. Could you check it?' };
-  return { kind: 'training', brief, notes, isFollowUp: followsUp };
+  return { kind: 'training', brief, notes };
 }
 
 /** Understands one message, in the light of the last thing that was written. */
@@ -57,11 +57,11 @@ export function readRequest(message: string, athlete: Athlete, today: LocalDate,
   const changes = asksForChange(text) || stated.minutesChange !== undefined || /\bhalf (?:as|the)\b/.test(text);
   const movesDay = brief.date !== undefined && /\b(?:move|start|make|instead|do it|put)\b/.test(text);
   if (earlier && (saysSomething || changes || movesDay) && isFollowUp(text, stated, earlier)) {
-    return checked(revise(text, stated, earlier), notes, true, today);
+    return checked(revise(text, stated, earlier), notes, today);
   }
   if (saysSomething || ASKS_FOR_TRAINING.test(text)) {
     const minutes = brief.minutes ?? (/\b(?:quick|short)\b/.test(text) && !brief.distanceM && !brief.race ? 20 : undefined);
-    return checked({ ...brief, ...(minutes && { minutes }), ...(effortIn(text) && { effort: effortIn(text) }) }, notes, false, today);
+    return checked({ ...brief, ...(minutes && { minutes }), ...(effortIn(text) && { effort: effortIn(text) }) }, notes, today);
   }
   return changes ? { kind: 'topic', topic: 'adjustToday', text } : { kind: 'unknown' };
 }

@@ -1,4 +1,4 @@
-import { MINUTES_RANGE, type Brief } from '../brief';
+import { MINUTES_RANGE, type Brief, type Focus } from '../brief';
 import { clamp, nearestFive } from '../numbers';
 import type { Stated } from './read-brief';
 
@@ -61,7 +61,7 @@ export function revise(text: string, stated: Stated, earlier: Earlier): Brief {
   }
   if (ADDS.test(text)) {
     if (said.sports && next.scope !== 'workout') next.sports = joined(was.sports, said.sports);
-    if (said.focus) next.focus = joined(was.focus ?? ['full'], said.focus).slice(-4);
+    if (said.focus) next.focus = joined<Focus>(was.focus ?? ['full'], said.focus).slice(-4);
     if (said.equipment && was.equipment) next.equipment = joined(was.equipment, said.equipment);
   }
   if (said.sports) next.avoidSports = next.avoidSports?.filter((sport) => !said.sports?.includes(sport));

@@ -26,7 +26,7 @@ const movement = (words: string, stem: string, exerciseId: string): [string, Mea
 
 /** Where two entries match at one place, the earlier wins. */
 export const VOCABULARY: readonly [words: string, Meaning][] = [
-  ['(?:full|commercial|proper|normal) gym|all (?:the )?equipment', { equipment: [], isPlace: true }],
+  ['(?:full|commercial|proper|normal) gym|(?:at|in) (?:the|a|my) gym|all (?:the )?equipment', { equipment: [], isPlace: true }],
   ['hotel gym', { equipment: ['dumbbell', 'bench'], isPlace: true }],
   ['(?:home|garage) gym', { equipment: ['barbell', 'dumbbell', 'bench', 'pull-up-bar'], isPlace: true }],
   ['(?:at )?home|hotel(?: room)?|travel+ing|travel|living room|in the park|on (?:holiday|vacation)', { equipment: ['bodyweight'], isPlace: true }],

@@ -32,7 +32,7 @@ export function spanOf({ brief, athlete, today }: Setting, race: Race | undefine
   if (race && brief.raceDate) {
     return { firstDay, firstWeekStart, weeks: Math.min(PLAN_WEEKS_MAX + 1, 1 + daysBetween(firstWeekStart, weekOf(brief.raceDate)) / 7), raceDay: brief.raceDate };
   }
-  const weeks = brief.weeks ?? race?.usualWeeks ?? USUAL_PLAN_WEEKS;
+  const weeks = brief.weeks ?? (race?.usualWeeks ?? USUAL_PLAN_WEEKS) + (brief.fromScratch ? 2 : 0);
   const lastDay = shiftDate(firstWeekStart, 7 * weeks - 1);
   // Races are held at the weekend.
   const raceDay = weekdayOf(lastDay) === 6 ? lastDay : shiftDate(lastDay, -weekdayOf(lastDay));
@@ -63,7 +63,9 @@ export function daysPerWeekOf(sports: readonly Sport[], { brief, level }: Settin
   const byProfile = byLevel(level, [3, 4, 5]);
   const usual = habits.daysPerWeek ? Math.round(habits.daysPerWeek) : byProfile + Number(daysNeededBy(sports) >= byProfile || sports.includes('triathlon'));
   const forRace = race ? (race.taperWeeks >= 3 ? 4 : 3) : 2;
-  return clamp(usual, forRace, 6);
+  // Days freed by leaving a sport out are not all handed to the others.
+  const inKeptSports = sumOf(sports.map((sport) => (habits.bySport[sport]?.timesPerWeek ?? 2) + 1));
+  return clamp(Math.min(usual, brief.avoidSports ? Math.round(inKeptSports) : 7), forRace, 6);
 }
 
 export const plannedWithin = ({ planned }: Trainee, { firstDay, firstWeekStart, weeks }: Span): PlannedWorkout[] =>

@@ -45,7 +45,11 @@ export function layOutWeek(slots: readonly Slot[], layout: Layout): number[] {
   const place = (cost: number): void => {
     const slot = slots[days.length];
     if (!slot) {
-      if (cost < best.cost) best = { cost, days: [...days] };
+      if (cost >= best.cost) return;
+      const sportOn = (day: number): string | undefined => slots[days.indexOf(day % 7)]?.sport;
+      const threeInARow = days.filter((day) => sportOn(day) === sportOn(day + 1) && sportOn(day) === sportOn(day + 2));
+      const total = cost + 5 * threeInARow.length;
+      if (total < best.cost) best = { cost: total, days: [...days] };
       return;
     }
     for (const day of layout.weekdays) {

@@ -23,10 +23,13 @@ const MOBILITY_MIN = 20;
 const SHORTEST_MIN = 20;
 const RETURNING_SHARE = 0.75;
 
-/** A building week adds at most this share of the one before, or `LEAST_GROWTH_MIN` where that is more. */
+/** A building week adds this share of the one before, to the nearest five minutes, or `LEAST_GROWTH_MIN` where that is more. */
 export const WEEKLY_GROWTH = 0.1;
 export const LEAST_GROWTH_MIN = 10;
 export const LONG_STEP_MIN: Record<EnduranceSport, number> = { run: 15, bike: 25, swim: 5 };
+
+/** The most of a week's running that the long run may take, by the number of runs. */
+const LONG_RUN_SHARE = [1, 0.68, 0.58, 0.52];
 
 export function usualMinutes(slot: Pick<Slot, 'sport' | 'kind'>, { level }: Setting, habits: Habits): number {
   if (slot.kind === 'mobility') return MOBILITY_MIN;
@@ -111,26 +114,34 @@ export function buildMinutes(slots: readonly Slot[], starts: number[], stages: n
     if (!isEnduranceSport(slot.sport)) return start;
     const longPeak = peakLongMin(race, slot.sport, setting);
     const usual = Math.min(Math.max(start * 1.35, usualMinutes(slot, setting, habits) * 1.2, minutes ?? 0), { run: 150, bike: 300, swim: 90 }[slot.sport]);
-    const wanted = slot.kind === 'long' ? (longPeak ?? usual) : Math.min(Math.max(usual, (longPeak ?? 0) * 0.3), (longPeak ?? Infinity) * 0.8);
+    const wanted = slot.kind === 'long' ? (longPeak ?? usual) : Math.min(Math.max(usual, (longPeak ?? 0) * 0.37), (longPeak ?? Infinity) * 0.8);
     return Math.max(start, Math.min(limitOf(slot, setting), slot.style === 'recovery' ? start : nearestFive(wanted)));
   });
-  const longFirst = slots.map((_, index) => index).sort((a, b) => Number(slots[b]?.kind === 'long') - Number(slots[a]?.kind === 'long'));
 
   const table = [starts];
   for (let stage = 1; stage < stages; stage++) {
-    const next = [...(table.at(-1) ?? [])];
-    const room = new Map<Sport, number>();
-    for (const [index, { sport }] of slots.entries()) room.set(sport, (room.get(sport) ?? 0) + (next[index] ?? 0) * WEEKLY_GROWTH);
-    for (const [sport, growth] of room) room.set(sport, Math.max(LEAST_GROWTH_MIN, growth));
-    for (const index of longFirst) {
-      const { sport, kind } = slots[index] as Slot;
-      if (!isEnduranceSport(sport)) continue;
-      const [now = 0, start = 0, peak = 0] = [next[index], starts[index], peaks[index]];
-      const onSchedule = Math.min(peak, nearestFive(start + ((peak - start) * stage) / (stages - 1)));
-      const allowed = Math.min(room.get(sport) ?? 0, weeklyMinutes - sumOf(next), kind === 'long' ? LONG_STEP_MIN[sport] : 10);
-      const added = clamp(onSchedule - now, 0, Math.max(0, 5 * Math.floor(allowed / 5)));
-      next[index] = now + added;
-      room.set(sport, (room.get(sport) ?? 0) - added);
+    const before = table.at(-1) ?? [];
+    const next = [...before];
+    const at = (list: number[], index: number): number => list[index] ?? 0;
+    for (const sport of new Set(slots.map((slot) => slot.sport).filter(isEnduranceSport))) {
+      const own = slots.flatMap((slot, index) => (slot.sport === sport ? index : []));
+      const totalOf = (list: number[]): number => sumOf(own.map((index) => at(list, index)));
+      const ceiling = totalOf(before) + nearestFive(Math.max(LEAST_GROWTH_MIN, totalOf(before) * WEEKLY_GROWTH));
+      const mayGrow = (index: number): boolean => {
+        const isLong = slots[index]?.kind === 'long';
+        // Before a race the long workout peaks a week early, so that it is done twice.
+        const progress = Math.min(1, stage / Math.max(1, stages - (isLong && race && stages > 8 ? 2 : 1)));
+        const onSchedule = nearestFive(at(starts, index) + (at(peaks, index) - at(starts, index)) * progress);
+        const grown = at(next, index) + 5;
+        const share = isLong && sport === 'run' ? (LONG_RUN_SHARE[own.length - 1] ?? 0.47) : 1;
+        return grown <= Math.min(onSchedule, at(peaks, index), at(before, index) + (isLong ? LONG_STEP_MIN[sport] : 10), share * (totalOf(next) + 5));
+      };
+      const urgency = (index: number): number => (slots[index]?.kind === 'long' ? 0 : at(next, index) / at(peaks, index));
+      while (totalOf(next) + 5 <= ceiling && sumOf(next) + 5 <= weeklyMinutes) {
+        const [index] = own.filter(mayGrow).sort((a, b) => urgency(a) - urgency(b));
+        if (index === undefined) break;
+        next[index] = at(next, index) + 5;
+      }
     }
     table.push(next);
   }

@@ -3,7 +3,8 @@ import { datesFrom, daysBetween, shiftDate, weekdayOf, type LocalDate } from '..
 import { impliedRpe, isEnduranceSport, workoutTimeline } from '../../workout';
 import { RACES, type Race } from '../races';
 import { habitsOf, sessionsBetween, type Habits, type Trainee } from '../trainee';
-import { writeRaceDay, writeWorkout, type Setting, type Written } from '../workouts';
+import { clamp } from '../numbers';
+import { RUN_WALK_RUNGS, writeRaceDay, writeWorkout, type Setting, type Written } from '../workouts';
 import { daysPerWeekOf, plannedWithin, spanOf, sportsOf, type Span } from './frame';
 import { layOutWeek, type Layout } from './layout';
 import { isBuilding, phasesOf, type PlanWeek } from './phases';
@@ -48,16 +49,16 @@ export function firstRunWalkRung({ brief, level }: Setting, habits: Habits, race
   const raceIsLong = (race?.legsM.run ?? 0) > 10_000 || race?.sport === 'hyrox';
   const hasRun = (habits.bySport.run?.longestMin ?? 0) >= 35 || brief.currentWeeklyM !== undefined || brief.goalSec !== undefined;
   if (level !== 'beginner' || hasRun || raceIsLong) return undefined;
-  return (habits.bySport.run ? 4 : 2) + 2 * (brief.effort ?? 0) + (race?.legsM.run === 10_000 ? 2 : 0);
+  return Math.max(0, (habits.bySport.run ? 4 : 2) + 2 * (brief.effort ?? 0) + (race?.legsM.run === 10_000 ? 2 : 0));
 }
 
-function aimingOf(setting: Setting, habits: Habits, race: Race | undefined): Aiming {
+function aimingOf(setting: Setting, habits: Habits, race: Race | undefined, stages: number): Aiming {
+  const runWalkRung = firstRunWalkRung(setting, habits, race);
   const { goalSec } = setting.brief;
   const { thresholdPaceSecPerKm } = setting.athlete;
   const raceM = race?.sport === 'run' ? race.legsM.run : undefined;
   const isBelievable = raceM && goalSec && (!thresholdPaceSecPerKm || goalSec >= predictedRunSec(raceM, thresholdPaceSecPerKm) * BELIEVABLE_GAIN);
-  const rung = firstRunWalkRung(setting, habits, race);
-  return { race, racePaceSecPerKm: isBelievable ? Math.round((1000 * goalSec) / raceM) : undefined, runWalkRung: rung && Math.max(0, rung) };
+  return { race, racePaceSecPerKm: isBelievable ? Math.round((1000 * goalSec) / raceM) : undefined, runWalkRung, rungsPerStage: race ? clamp((RUN_WALK_RUNGS - 2 - (runWalkRung ?? 0)) / stages, 1, 1.25) : 1 };
 }
 
 const isHardWorkout = (workout: Workout, { athlete }: Setting): boolean =>
@@ -105,7 +106,10 @@ export function writePlan(setting: Setting, trainee: Trainee): Plan {
   const habits = habitsOf(trainee);
   const span = spanOf(setting, race);
   const sports = sportsOf(setting, habits, race);
-  const aiming = aimingOf(setting, habits, race);
+  const raceIsEarly = span.raceDay !== undefined && daysBetween(span.firstWeekStart, span.raceDay) % 7 < 3;
+  const phases = phasesOf(span.weeks, race ? race.taperWeeks + Number(raceIsEarly) : 0);
+  const stages = phases.filter(isBuilding).length;
+  const aiming = aimingOf(setting, habits, race, Math.max(1, stages - 1));
   const { taken, hardDates } = weekSurroundings(trainee, span, setting);
 
   const named = brief.weekdays?.length && brief.weekdays.length >= (brief.daysPerWeek ?? 0) ? brief.weekdays : undefined;
@@ -117,9 +121,8 @@ export function writePlan(setting: Setting, trainee: Trainee): Plan {
   const days = Math.min(openDays, statesDays ? wantedDays : Math.max(1, wantedDays - taken.length));
   const slots = slotsFor(sports, days, setting, habits, aiming.runWalkRung !== undefined);
 
-  const raceIsEarly = span.raceDay !== undefined && daysBetween(span.firstWeekStart, span.raceDay) % 7 < 3;
-  const phases = phasesOf(span.weeks, race ? race.taperWeeks + Number(raceIsEarly) : 0);
-  const table = buildMinutes(slots, startingMinutes(slots, setting, habits, race), phases.filter(isBuilding).length, setting, habits, race);
+  
+  const table = buildMinutes(slots, startingMinutes(slots, setting, habits, race), stages, setting, habits, race);
 
   const layouts = new Map<string, number[]>();
   const placed = phases.flatMap((week, weekIndex): Placed[] => {

@@ -3,6 +3,8 @@ import { clamp } from '../numbers';
 import { once, secondsOf, type Draft, type Recipe, type Setting } from './recipe';
 
 const STRETCHES = ['hip-flexor-stretch', 'hamstring-stretch', 'childs-pose', 'pigeon-stretch', 'calf-stretch', 'cobra-stretch', 'quad-stretch', 'downward-dog'];
+const UPPER_BODY = ['upper', 'push', 'pull', 'chest', 'back', 'shoulders', 'arms'];
+const UPPER_BODY_STRETCHES = ['childs-pose', 'downward-dog', 'cobra-stretch'];
 const MOBILITY_DRILLS = ['cat-cow', 'worlds-greatest-stretch', 'leg-swing', 'inchworm'];
 const LEAST_WARM_UP_SEC = 120;
 const LEAST_CARDIO_SEC = 300;
@@ -18,10 +20,10 @@ function asManyAsFit(steps: Step[], roomSec: number, sport: Sport, setting: Sett
 const stretch = (exerciseId: string, fields: Partial<Step> = {}): Step => ({ kind: 'exercise', exerciseId, durationSec: 30, ...fields });
 
 /** Adds a warm-up, and makes up the time with easy work and stretches rather than with more hard sets. */
-export function withBookends(main: Block[], { sport, minutes }: Recipe, setting: Setting): Block[] {
+export function withBookends(main: Block[], { sport, minutes, focus }: Recipe, setting: Setting): Block[] {
   const spareSec = minutes * 60 - secondsOf(main, sport, setting);
   const afterSec = spareSec - (minutes * 60 - mainPartSec(minutes));
-  const stretches = asManyAsFit(STRETCHES.slice(0, 5).map((id) => stretch(id, { role: 'cooldown' })), afterSec, sport, setting);
+  const stretches = asManyAsFit((focus?.every((name) => UPPER_BODY.includes(name)) ? UPPER_BODY_STRETCHES : STRETCHES.slice(0, 5)).map((id) => stretch(id, { role: 'cooldown' })), afterSec, sport, setting);
   const coolDown = stretches.length > 1 ? [once('Cool-down', ...stretches)] : [];
   const stretchSec = secondsOf(coolDown, sport, setting);
   const cardioSec = afterSec - stretchSec >= LEAST_CARDIO_SEC ? 60 * Math.floor((afterSec - stretchSec) / 60) : 0;

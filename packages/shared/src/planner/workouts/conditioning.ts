@@ -12,7 +12,7 @@ type Move = readonly [exerciseId: string, amount: number, fromLevel?: 1 | 2];
 const METCON: readonly (readonly Move[])[] = [
   [['row-erg', 12], ['double-under', 30, 1], ['air-bike', 10], ['single-under', 50], ['burpee', 8], ['mountain-climber', 24], ['jumping-jack', 30]],
   [['wall-ball', 12], ['kettlebell-swing', 15], ['dumbbell-snatch', 10], ['thruster', 9, 1], ['dumbbell-thruster', 10], ['power-clean', 6, 1], ['goblet-squat', 12], ['air-squat', 15], ['reverse-lunge', 14], ['glute-bridge', 15]],
-  [['pull-up', 6, 1], ['toes-to-bar', 8, 1], ['ring-row', 10], ['push-up', 10, 1], ['handstand-push-up', 6, 2], ['sit-up', 15], ['knee-push-up', 10]],
+  [['pull-up', 6, 1], ['toes-to-bar', 8, 1], ['push-up', 10, 1], ['handstand-push-up', 6, 2], ['sit-up', 15], ['ring-row', 10], ['knee-push-up', 10]],
 ];
 const CROSSFIT_LIFTS = ['back-squat', 'push-press', 'deadlift', 'front-squat', 'overhead-press', 'goblet-squat', 'dumbbell-shoulder-press', 'dumbbell-romanian-deadlift'];
 
@@ -36,8 +36,8 @@ function pick(moves: readonly Move[], turn: number, setting: Setting): Move | un
   return asked ?? (options.length > 0 ? inTurn(options, turn + setting.variant) : undefined);
 }
 
-function metconSteps(turn: number, setting: Setting): Step[] {
-  const scale = byLevel(setting.level, [0.7, 1, 1.25]) * (1 + 0.15 * setting.effort);
+function metconSteps(turn: number, isEasy: boolean, setting: Setting): Step[] {
+  const scale = byLevel(setting.level, [0.7, 1, 1.25]) * (isEasy ? 0.7 : 1 + 0.15 * setting.effort);
   return METCON.flatMap((moves) => {
     const [exerciseId, usual = 0] = pick(moves, turn, setting) ?? [];
     const amount = usual * scale > 20 ? 5 * Math.round((usual * scale) / 5) : 2 * Math.round((usual * scale) / 2);
@@ -67,26 +67,26 @@ export function writeCrossfit(recipe: Recipe, setting: Setting): Draft {
   const style = isEasy ? 'emom' : (named ?? inTurn(['amrap', 'forTime', 'emom'] as const, turn + setting.variant));
 
   const lifts = CROSSFIT_LIFTS.filter(setting.canUse).slice(0, 5);
-  const hasLift = minutes >= 40 && lifts.length > 0 && recipe.sport === 'crossfit';
+  const hasLift = minutes >= 40 && !isEasy && lifts.length > 0 && recipe.sport === 'crossfit';
   const exerciseId = hasLift ? inTurn(lifts, recipe.turn + setting.variant) : undefined;
   const isBarbell = findExercise(exerciseId)?.equipment[0] === 'barbell';
-  const lift = fromTheLog({ kind: 'exercise', exerciseId, sets: isLight || minutes < 50 ? 3 : byLevel(setting.level, [4, 5, 5]), reps: isBarbell ? 5 : 10, everySec: 180, targets: [{ metric: 'rir', low: isEasy || isLight ? 4 : 2 }] }, setting);
+  const lift = fromTheLog({ kind: 'exercise', exerciseId, sets: isLight || minutes < 50 ? 3 : byLevel(setting.level, [4, 5, 5]), reps: isBarbell ? 5 : 10, everySec: 180, targets: [{ metric: 'rir', low: isLight ? 4 : 2 }] }, setting);
   const blocks = hasLift
     ? [once('Strength', { kind: 'exercise', exerciseId, role: 'warmup', sets: 2, reps: 5, restSec: 75, note: 'Build to your working load' }, progressed(lift.step, recipe, setting), { kind: 'rest', durationSec: 120 })]
     : [];
 
   const roomMin = (): number => Math.floor((mainPartSec(minutes) - secondsOf(blocks, recipe.sport, setting)) / 60);
-  const mostMin = (byLevel(setting.level, [12, 15, 18]) + Math.min(4, stage) + (hasLift && !isEasy ? 0 : 8)) * (isLight ? 0.7 : 1);
+  const mostMin = (byLevel(setting.level, [12, 15, 18]) + Math.min(4, stage) + (hasLift ? 0 : 8)) * (isLight ? 0.7 : 1);
   const rpe = isEasy ? 5 : clamp(byLevel(setting.level, [7, 8, 8]) + setting.effort - Number(Boolean(isLight)), 5, 9);
-  const main = metcon(style, Math.min(roomMin(), Math.round(mostMin)), withRpe(metconSteps(turn, setting), rpe), setting);
+  const main = metcon(style, Math.min(roomMin(), Math.round(mostMin)), withRpe(metconSteps(turn, isEasy, setting), rpe), setting);
   blocks.push(main);
   const trunkRounds = Math.min(3, Math.floor((roomMin() - 4) / 2));
   if (trunkRounds >= 2) {
     blocks.push({ name: 'Trunk', repeats: trunkRounds, steps: [{ kind: 'exercise', exerciseId: 'dead-bug', reps: 10, restSec: 15 }, { kind: 'exercise', exerciseId: 'superman', reps: 10, restSec: 45 }] });
   }
-  const name = isEasy ? `easy ${main.name}` : main.name;
+  
   return {
-    title: hasLift ? `${findExercise(exerciseId)?.name} and ${name}` : name.charAt(0).toUpperCase() + name.slice(1),
+    title: hasLift ? `${findExercise(exerciseId)?.name} and ${main.name}` : `${isEasy ? 'Easy ' : ''}${main.name}`,
     blocks: withBookends(blocks, recipe, setting),
     note: `${isEasy ? 'Move well and keep your breathing under control.' : 'Start at a pace that you can hold to the end.'} Use loads that you could lift 15 times when fresh.`,
     overloadNotes: stage === 0 && lift.note ? [lift.note] : [],

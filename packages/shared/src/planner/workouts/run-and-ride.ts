@@ -29,7 +29,7 @@ const MOST_WORK_SHARE = 0.45;
 const MOST_REPEATS = 12;
 
 /** Seconds of running, then of walking. Past the last rung the run is unbroken. */
-const RUN_WALK_LADDER = [[60, 120], [90, 90], [120, 90], [180, 90], [300, 120], [480, 120], [720, 120]] as const;
+const RUN_WALK_LADDER = [[60, 120], [90, 90], [120, 90], [180, 90], [300, 120], [480, 120], [720, 120], [1200, 120], [1500, 120], [1800, 120]] as const;
 export const RUN_WALK_RUNGS = RUN_WALK_LADDER.length;
 
 const timed = (durationSec: number, zone: number, fields: Partial<Step> = {}): Step => ({ kind: 'interval', durationSec, zone, ...fields });
@@ -84,11 +84,11 @@ function runWalk(recipe: Recipe, rung: number): Draft {
   const totalSec = recipe.minutes * 60;
   const warmSec = recipe.minutes >= 20 ? 300 : 120;
   const roomSec = Math.min(totalSec - warmSec - 60, 1200 + 180 * rung + (recipe.style === 'long' ? 480 : 0));
-  const [runSec, walkSec] = RUN_WALK_LADDER.slice(0, rung + 1).findLast(([run, walk]) => 2 * (run + walk) <= roomSec + walk) ?? RUN_WALK_LADDER[0];
+  const [runSec, walkSec] = RUN_WALK_LADDER.slice(0, rung + 1).findLast(([run, walk]) => (run > 720 ? run : 2 * run + walk) <= roomSec - walk + 60) ?? RUN_WALK_LADDER[0];
   const repeats = Math.max(1, Math.floor((roomSec + 60) / (runSec + walkSec)));
   const lastWalkSec = totalSec - warmSec - repeats * (runSec + walkSec);
   return {
-    title: `Run-walk ${repeats} × ${formatDuration(runSec)}`,
+    title: repeats > 1 ? `Run-walk ${repeats} × ${formatDuration(runSec)}` : `Run ${formatDuration(runSec)} without stopping`,
     note: 'Run slowly enough to talk. If it feels too much, repeat the week before moving on.',
     blocks: [
       once('Warm-up', timed(warmSec, 1, { role: 'warmup', note: 'Brisk walk' })),
