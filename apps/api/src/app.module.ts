@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { ExercisesModule } from './exercises/exercises.module';
+import { BillingModule } from './billing/billing.module';
 import { HealthController } from './http/health.controller';
 import { ImportsModule } from './imports/imports.module';
 import { MapModule } from './map/map.module';
@@ -12,6 +13,7 @@ import { SyncModule } from './sync/sync.module';
     // One module a folder.
     AuthModule,
     SyncModule,
+    BillingModule,
     RoutesModule,
     ImportsModule,
     MapModule,

@@ -1,3 +1,6 @@
+import { takeOrders } from './billing/order-box';
+import { carryOut } from './billing/orders';
+import { Subscriptions } from './billing/subscriptions';
 import { Clock } from './core/clock';
 import { createMailer } from './core/mailer';
 import { exitWithComplaint, readSettings } from './core/settings';
@@ -15,6 +18,13 @@ try {
     mailer: createMailer(settings),
   });
   await server.app.get(Jobs).startTimetable();
+  if (database.isEmbedded) {
+    await takeOrders(settings.DATA_DIR, async (order) => {
+      const outcome = await carryOut(database.db, order, Date.now());
+      await server.app.get(Subscriptions).publishDue();
+      return outcome;
+    });
+  }
 
   // Ctrl-C arrives twice when a parent process passes it on.
   let closing: Promise<void> | undefined;

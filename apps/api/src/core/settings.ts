@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const flag = z.stringbool('Use true or false.');
 const count = z.coerce.number('Use a whole number.').int().min(1);
+const price = z.coerce.number('Use a price such as 9.99.').min(0);
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const ipOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Use IP addresses or CIDR ranges.');
 const webUrl = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address.' });
@@ -27,6 +28,20 @@ const settingsSchema = z.object({
   ALLOW_CONSOLE_MAIL: flag.default(false),
   SIGNIN_CODES_PER_ADDRESS: count.default(10),
   SIGNIN_CALLS_PER_CALLER: count.default(300),
+
+  PRICE_ATHLETE_MONTHLY: price.default(9.99),
+  PRICE_COACH_MONTHLY: price.default(24.99),
+  PRICE_CURRENCY: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as EUR.')
+    .default('USD'),
+  OPERATOR_CONTACT: z.string().max(200).optional(),
+
+  AI_BASE_URL: webUrl.optional(),
+  AI_MODEL: z.string().optional(),
+  AI_API_KEY: z.string().optional(),
+  AI_TIMEOUT_SEC: z.coerce.number('Use a number of seconds.').positive().max(3600).default(60),
 
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_WEB_CLIENT_ID: z.string().optional(),
@@ -63,6 +78,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
       `HOST: ${settings.HOST} can be reached from other machines, but sign-in codes would only be printed here. ` +
         'Set SMTP_URL, or ALLOW_CONSOLE_MAIL=true if that is what you want.',
     );
+  }
+  if (Boolean(settings.AI_BASE_URL) !== Boolean(settings.AI_MODEL)) {
+    throw new StartupError('AI_BASE_URL and AI_MODEL: set both, or neither.');
   }
   return settings;
 }

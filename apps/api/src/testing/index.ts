@@ -1,3 +1,4 @@
+export { Subscriptions } from '../billing/subscriptions';
 export { type ServerProcess, startServerProcess } from './server-process';
 export type { TestClient } from './test-client';
 export { createScratchDatabase } from './test-database';

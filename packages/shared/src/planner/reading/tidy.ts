@@ -1,11 +1,18 @@
 import { distance } from 'fastest-levenshtein';
 
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const NUMBER_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${NUMBER_WORDS.slice(1, 10).join('|')}))?|(${NUMBER_WORDS.slice(1).join('|')}))\\b`, 'g');
+const NUMBER_WORD = new RegExp(
+  `\\b(?:(${TENS.join('|')})(?: (${NUMBER_WORDS.slice(1, 10).join('|')}))?|(${NUMBER_WORDS.slice(1).join('|')}))\\b`,
+  'g',
+);
 
 /** Long enough, and far enough from other English, that a near miss can only be a slip. */
-const SPELLINGS = `marathon triathlon dumbbell dumbbells kettlebell kettlebells barbell bodyweight workout workouts
+const SPELLINGS =
+  `marathon triathlon dumbbell dumbbells kettlebell kettlebells barbell bodyweight workout workouts
   running swimming slimming cycling crossfit functional strength interval intervals threshold beginner intermediate
   advanced minutes minute shorter shorten easier tomorrow equipment recovery mobility shoulder shoulders program
   programme schedule training trailing ironman olympic tuesday wednesday thursday saturday hypertrophy endurance
@@ -39,6 +46,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bw\/o\b/g, 'without'],
   [/\bw\//g, 'with '],
   [/\bwork out\b/g, 'workout'],
+  [/\bzone ?([1-5])\b/g, 'z$1'],
   [/\bdo not\b/g, 'dont'],
   [/\bcan ?not\b/g, 'cant'],
   [/\b(?:tmrw?|tmw)\b/g, 'tomorrow'],

@@ -22,14 +22,23 @@ export interface Meaning {
   exerciseId?: string;
 }
 
-const movement = (words: string, stem: string, exerciseId: string): [string, Meaning] => [words, { movement: [stem], exerciseId }];
+const movement = (words: string, stem: string, exerciseId: string): [string, Meaning] => [
+  words,
+  { movement: [stem], exerciseId },
+];
 
 /** Where two entries match at one place, the earlier wins. */
 export const VOCABULARY: readonly [words: string, Meaning][] = [
-  ['(?:full|commercial|proper|normal) gym|(?:at|in) (?:the|a|my) gym|all (?:the )?equipment', { equipment: [], isPlace: true }],
+  [
+    '(?:full|commercial|proper|normal) gym|(?:at|in) (?:the|a|my) gym|all (?:the )?equipment',
+    { equipment: [], isPlace: true },
+  ],
   ['hotel gym', { equipment: ['dumbbell', 'bench'], isPlace: true }],
   ['(?:home|garage) gym', { equipment: ['barbell', 'dumbbell', 'bench', 'pull-up-bar'], isPlace: true }],
-  ['(?:at )?home|hotel(?: room)?|travel+ing|travel|living room|in the park|on (?:holiday|vacation)', { equipment: ['bodyweight'], isPlace: true }],
+  [
+    '(?:at )?home|hotel(?: room)?|travel+ing|travel|living room|in the park|on (?:holiday|vacation)',
+    { equipment: ['bodyweight'], isPlace: true },
+  ],
   ['body ?weight|calisthenics|bw', { equipment: ['bodyweight'] }],
   ['equipment|gear|kit', { isAnyEquipment: true }],
   ['free weights', { equipment: ['barbell', 'dumbbell', 'bench'] }],
@@ -54,7 +63,21 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   movement('(?:back )?squat(?:s|ting)?', 'squat', 'back-squat'),
   movement('rdls?|romanian deadlifts?', 'romanian', 'romanian-deadlift'),
   movement('dead ?lift(?:s|ing)?', 'deadlift', 'deadlift'),
-  ['overhead(?: press(?:es|ing)?| work)?|ohp|(?:shoulder|military) press', { movement: ['overhead', 'shoulder-press', 'kettlebell-press', 'push-press', 'thruster', 'snatch', 'pike'], exerciseId: 'overhead-press' }],
+  [
+    'overhead(?: press(?:es|ing)?| work)?|ohp|(?:shoulder|military) press',
+    {
+      movement: [
+        'overhead',
+        'shoulder-press',
+        'kettlebell-press',
+        'push-press',
+        'thruster',
+        'snatch',
+        'pike',
+      ],
+      exerciseId: 'overhead-press',
+    },
+  ],
   movement('pull ?ups?', 'pull-up', 'pull-up'),
   movement('chin ?ups?', 'chin-up', 'chin-up'),
   movement('(?:push|press) ?ups?', 'push-up', 'push-up'),
@@ -80,7 +103,10 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['push(?! (?:me|it|myself))', { focus: 'push' }],
   ['pull', { focus: 'pull' }],
   ['chest|pecs?', { focus: 'chest' }],
-  ['(?<!(?:get|getting|come|coming|go|going|ease|easing|cut|im|am|it|dial|scale) )back(?! (?:in|into|to|from|off|after|on)\\b)|lats', { focus: 'back' }],
+  [
+    '(?<!(?:get|getting|come|coming|go|going|ease|easing|cut|im|am|it|dial|scale) )back(?! (?:in|into|to|from|off|after|on)\\b)|lats',
+    { focus: 'back' },
+  ],
   ['shoulders?|delts?', { focus: 'shoulders' }],
   ['arms?|biceps?|triceps?|bis|tris', { focus: 'arms' }],
   ['glutes?|butt|booty', { focus: 'glutes' }],
@@ -98,34 +124,49 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['css test', { sport: 'swim', style: 'test' }],
   ['(?:threshold|fitness) test|time trial', { style: 'test' }],
   ['sweet ?spot', { sport: 'bike', style: 'tempo' }],
-  ['tempo|steady|zone ?3|z3', { style: 'tempo' }],
+  ['tempo|steady|z3', { style: 'tempo' }],
   ['ftp', { sport: 'bike', style: 'threshold' }],
   ['css', { sport: 'swim', style: 'threshold' }],
-  ['threshold|zone ?4|z4', { style: 'threshold' }],
+  ['threshold|z4', { style: 'threshold' }],
   ['hills?|hilly|climbing', { style: 'hills' }],
   ['track|fartlek', { sport: 'run', style: 'intervals' }],
-  ['intervals?|speed(?: ?work)?|vo2(?: ?max)?|sprints?|repeats|zone ?5|z5', { style: 'intervals' }],
+  ['intervals?|speed(?: ?work)?|vo2(?: ?max)?|sprints?|repeats|z5', { style: 'intervals' }],
   ['technique|drills?', { style: 'technique' }],
-  ['recovery|shake ?out|zone ?1|z1', { style: 'recovery' }],
-  ['easy|zone ?2|z2|aerobic|conversational|gentle|light|slow|relaxed|chill', { style: 'easy' }],
-  ['(?<!(?:too|how|as|so|;) +)long', { style: 'long' }],
+  ['recovery|shake ?out|z1', { style: 'recovery' }],
+  ['easy|z2|aerobic|conversational|gentle|light|slow|relaxed|chill', { style: 'easy' }],
+  ['(?<!(?:too|how|as|so) )long', { style: 'long' }],
 
   ['triathlons?|triathlete|tri', { sport: 'triathlon' }],
   ['hyrox', { sport: 'hyrox' }],
   ['cross ?fit|wods?|metcons?', { sport: 'crossfit' }],
   ['functional|circuits?|hiit|boot ?camp|conditioning', { sport: 'functional' }],
   ['run(?:s|ning|ner)?|jog(?:s|ging)?|treadmill', { sport: 'run' }],
-  ['bik(?:e|es|ing)|cycl(?:e|ing|ist)|rid(?:e|es|ing)|spin(?:ning)?|turbo|zwift|peloton|indoor trainer', { sport: 'bike' }],
+  [
+    'bik(?:e|es|ing)|cycl(?:e|ing|ist)|rid(?:e|es|ing)|spin(?:ning)?|turbo|zwift|peloton|indoor trainer',
+    { sport: 'bike' },
+  ],
   ['swim(?:s|ming|mer)?|pool|freestyle|open water|laps', { sport: 'swim' }],
-  ['hypertrophy|body ?building|muscles?|bulk(?:ing)?|get big(?:ger)?|mass|pump|tone|toning', { aim: 'muscle' }],
+  [
+    'hypertrophy|body ?building|muscles?|bulk(?:ing)?|get big(?:ger)?|mass|pump|tone|toning',
+    { aim: 'muscle' },
+  ],
   ['power ?lifting|stronger|get strong|heavy|5 ?x ?5', { aim: 'strength' }],
   ['gym', { sport: 'gym', isAnyEquipment: true }],
   ['weights', { sport: 'gym', isAnyEquipment: true }],
   ['strength|lift(?:s|ing)?|weight ?(?:training|lifting)|resistance', { sport: 'gym' }],
-  ['(?:lose|losing|burn|drop) (?:some |belly )?(?:weight|fat|\\d+ ?(?:kg|lbs?|pounds|kilos))|(?:weight|fat) loss|slim(?:ming)?', { aim: 'weightLoss' }],
+  [
+    '(?:lose|losing|burn|drop) (?:some |belly )?(?:weight|fat|\\d+ ?(?:kg|lbs?|pounds|kilos))|(?:weight|fat) loss|slim(?:ming)?',
+    { aim: 'weightLoss' },
+  ],
   ['cardio|endurance|stamina', { aim: 'endurance' }],
-  ['get(?:ting)? (?:fit(?:ter)?|(?:back )?in(?:to)? shape)|healthy?|general fitness|stay (?:fit|active)', { aim: 'health' }],
-  ['beginners?|novice|newbie|(?<=im )new|new to|just starting|out of shape|unfit', { experience: 'beginner' }],
+  [
+    'get(?:ting)? (?:fit(?:ter)?|(?:back )?in(?:to)? shape)|healthy?|general fitness|stay (?:fit|active)',
+    { aim: 'health' },
+  ],
+  [
+    'beginners?|novice|newbie|(?<=im )new|new to|just starting|out of shape|unfit',
+    { experience: 'beginner' },
+  ],
   ['intermediate', { experience: 'intermediate' }],
   ['advanced|experienced|elite', { experience: 'advanced' }],
 
