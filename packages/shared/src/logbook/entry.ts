@@ -1,10 +1,22 @@
 import { scoreRank } from '../bests';
-import type { Athlete, Lap, RoutePoint, Session, SetLog, Sport } from '../records';
-import { legsOfLaps } from '../review';
+import { plainWords } from '../exercises';
+import type {
+  Athlete,
+  BlockResult,
+  Lap,
+  PlannedWorkout,
+  RoutePoint,
+  Session,
+  SetLog,
+  Sport,
+  Workout,
+} from '../records';
+import { legsOfLaps, sessionAsPlanned } from '../review';
 import { summarizeRecording, withoutUnknowns } from '../streams';
 import { sessionDate, sessionLoad } from '../training';
 import { instantMsAt, poolLengthM, wallClockAt, type LocalDate } from '../units';
 import { thresholdsOf } from '../workout';
+import { unscoredResults } from './entry-parts';
 import { impliedDurationSec, type Entry } from './entry-schema';
 
 /** Far from both midnights, so a Session with no start time keeps its date in any view. */
@@ -29,6 +41,39 @@ export function unwrittenSession(
     setsLogged: [],
     source: 'manual',
   };
+}
+
+/** What "Log as done" starts from: the plan as written, on its day or today if that is still ahead. */
+export function sessionToConfirm(
+  id: string,
+  plan: PlannedWorkout,
+  athlete: Athlete & { id: string },
+  today: LocalDate,
+): Session {
+  const workout = plan.templateSnapshot;
+  const {
+    durationSec: _,
+    setsLogged: _none,
+    ...occasion
+  } = unwrittenSession(id, athlete, workout.sport, plan.date < today ? plan.date : today);
+  const results = unscoredResults(workout);
+  const session = sessionAsPlanned(workout, athlete, { ...occasion, plannedWorkoutId: plan.id, results });
+  // The plan's estimate is no finish time: left blank, the duration follows the score or the splits.
+  const isOneClock = workout.blocks.every(({ score, joined }, at) => (at === 0 ? score === 'time' : joined));
+  return isOneClock ? { ...session, durationSec: 0 } : session;
+}
+
+/** A score under the title of a known benchmark counts as an attempt at it. */
+export function withBenchmark(session: Session, known: readonly Workout[]): Session {
+  if (session.performed) return session;
+  const titled = (title = ''): string => plainWords(title).join('');
+  const benchmarkId = known.find(
+    ({ title, benchmarkId: id, blocks }) =>
+      id &&
+      titled(title) === titled(session.title) &&
+      blocks.some(({ score }) => score && score === session.results?.[0]?.score),
+  )?.benchmarkId;
+  return withoutUnknowns({ ...session, benchmarkId });
 }
 
 const startTimeOf = (session: Session, athlete: Athlete): string | null =>
@@ -95,6 +140,14 @@ function lapsOf(entry: Entry, before: Entry, durationSec: number): Lap[] {
   return [withoutUnknowns({ ...entry.laps[0], ...whole, durationSec, estimated: undefined })];
 }
 
+/** Where the whole workout is one clock, its duration is its score. Other blank scores are left out. */
+function scoresOf({ results }: Entry, base: Session, durationSec: number): BlockResult[] {
+  const isTheScore = base.durationSec === 0 && base.performed !== undefined;
+  return results
+    .map((result) => (isTheScore ? { ...result, timeSec: result.timeSec ?? durationSec } : result))
+    .filter((result) => scoreRank(result) !== undefined);
+}
+
 function startOf(entry: Entry, before: Entry, athlete: Athlete): Partial<Session> {
   if (entry.date === before.date && entry.startTime === before.startTime) return {};
   return {
@@ -150,7 +203,7 @@ export function sessionFromEntry(entry: Entry, base: Session, athlete: Athlete):
       setsLogged: isSame(entry.sets, base.setsLogged) ? base.setsLogged : numberedSets(entry.sets),
       laps: filled(laps),
       legs: isRace ? filled(legs) : undefined,
-      results: filled(entry.results.filter((result) => scoreRank(result) !== undefined)),
+      results: filled(scoresOf(entry, base, durationSec)),
       metrics: Object.keys(metrics).length > 0 ? metrics : undefined,
       thresholds: base.thresholds ?? thresholdsOf(athlete, Number(entry.date.slice(0, 4))),
     },

@@ -1,8 +1,8 @@
 import { stationEfforts } from '../bests';
 import type { ExerciseFacts } from '../exercises';
-import type { Lap, Session, Sport, Units } from '../records';
+import type { Session, Sport, Units } from '../records';
 import { driftPercent, sessionTotals } from '../review';
-import { powerStressOf } from '../training';
+import { isTimedLap, lapsSecPerM, powerStressOf, sessionSecPerM } from '../training';
 import {
   distanceQuantity,
   formatClock,
@@ -35,22 +35,6 @@ export const climbQuantity = (metres: number, units: Units | undefined): Quantit
     ? { value: formatDecimal(metres / M_PER_FOOT), unit: 'ft' }
     : { value: formatDecimal(metres), unit: 'm' };
 
-const isTimed = (lap: Lap): boolean => !lap.estimated && lap.durationSec > 0 && Boolean(lap.distanceM);
-const secPerMOf = (laps: readonly Lap[]): Maybe =>
-  laps.length > 0 ? sumOf(laps, (lap) => lap.durationSec) / sumOf(laps, (lap) => lap.distanceM) : undefined;
-
-/** Seconds per metre over the time spent moving. A swim's rests at the wall are left out where its laps tell them. */
-export function sessionSecPerM({
-  sport,
-  laps = [],
-  durationSec,
-  distanceM,
-}: Pick<Session, 'sport' | 'laps' | 'durationSec' | 'distanceM'>): Maybe {
-  if (!distanceM) return undefined;
-  const swum = sport === 'swim' ? laps.filter(isTimed) : [];
-  return sumOf(swum, (lap) => lap.distanceM) >= 0.95 * distanceM ? secPerMOf(swum) : durationSec / distanceM;
-}
-
 function readings(session: Session, units: Units | undefined, custom: readonly ExerciseFacts[]) {
   const { sport, pool, durationSec, distanceM, laps = [], metrics = {}, thresholds = {} } = session;
   const context = { units, sport, pool };
@@ -60,9 +44,9 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
   const rated = session.setsLogged.filter((set) => set.rir !== undefined);
   const stroked = laps.filter((lap) => lap.strokes && lap.distanceM);
   const runs = laps.filter(
-    (lap) => isTimed(lap) && isWorkStep(lap) && (lap.sport ?? 'run') === 'run' && !lap.exerciseId,
+    (lap) => isTimedLap(lap) && isWorkStep(lap) && (lap.sport ?? 'run') === 'run' && !lap.exerciseId,
   );
-  const runSecPerM = secPerMOf(runs);
+  const runSecPerM = lapsSecPerM(runs);
   const runSec = sumOf(runs, (lap) => lap.durationSec);
   const stations = stationEfforts(session);
   const stationSec = sumOf(stations, (station) => station.durationSec);
@@ -114,7 +98,7 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
     runTime: clock(runSec),
     stationTime: clock(stationSec),
     roxzone: clock(metrics.roxzoneSec ?? (isFullyTimed ? Math.max(0, durationSec - runSec - stationSec) : 0)),
-    runFade: signed(driftPercent(runs.map((lap) => secPerMOf([lap]) ?? 0)), '%'),
+    runFade: signed(driftPercent(runs.map((lap) => lapsSecPerM([lap]) ?? 0)), '%'),
   };
 }
 

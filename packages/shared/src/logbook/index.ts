@@ -1,3 +1,4 @@
+export * from './attempts';
 export * from './entry';
 export * from './entry-parts';
 export * from './entry-schema';

@@ -106,6 +106,17 @@ function mainMeasure(
   return { kind: 'time', planned, actual: session.durationSec };
 }
 
+function sendOffsOf(steps: readonly StepReview[]): PlanReview['sendOffs'] {
+  const spareSec = steps.flatMap(({ planned: { step, sport }, actual }) =>
+    sport === 'swim' && step.everySec && actual?.durationSec && !actual.estimated
+      ? step.everySec - actual.durationSec
+      : [],
+  );
+  return spareSec.length > 0
+    ? { made: spareSec.filter((sec) => sec >= 0).length, timed: spareSec.length }
+    : undefined;
+}
+
 function adherenceOf({ planned, actual }: MainMeasure, workDone: number, workPlanned: number): Adherence {
   const off = planned > 0 ? (actual - planned) / planned : 0;
   const isOutside = Math.abs(off) > MEASURE_TOLERANCE + 1e-9;
@@ -138,8 +149,11 @@ export function compareToPlan(workout: Workout, session: Session, athlete: Athle
   const repeats = largestSeries(steps);
   const results = session.results ?? [];
 
+  const { maxHr, thresholdPaceSecPerKm, ftpW, cssSecPer100m } = then;
+
   return {
     workout,
+    thresholds: { maxHr, thresholdPaceSecPerKm, ftpW, cssSecPer100m },
     basis: hasSteps ? 'steps' : 'totals',
     adherence: adherenceOf(measure, workDone, workPlanned),
     measure,
@@ -149,6 +163,7 @@ export function compareToPlan(workout: Workout, session: Session, athlete: Athle
     workDone,
     repeats,
     fadePercent: fadeOfRepeats(repeats) ?? fadeOfRounds(results, workout),
+    sendOffs: sendOffsOf(steps),
     results,
     rpe: session.rpe,
     plannedRpe: impliedRpe(timeline, then),

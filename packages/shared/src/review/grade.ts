@@ -92,9 +92,11 @@ export function gradeStep(
 
   const isSwapped = Boolean(step.exerciseId && actual.exerciseId && actual.exerciseId !== step.exerciseId);
   const share = amountShare(planned, actual) ?? 1;
+  // In a scored block, more than the listed amount is the aim.
+  const isOpen = step.open === true || planned.scored;
   const outcomes: Outcome[] = [
-    share < 1 - AMOUNT_SLACK ? 'under' : share > 1 + 2 * AMOUNT_SLACK && !step.open ? 'over' : 'met',
-    setOutcome(step, actual, isSwapped),
+    share < 1 - AMOUNT_SLACK ? 'under' : share > 1 + 2 * AMOUNT_SLACK && !isOpen ? 'over' : 'met',
+    setOutcome({ ...step, open: isOpen }, actual, isSwapped),
     target && held !== undefined ? effortOutcome(target, held) : 'met',
   ];
   const isEmptySet = Boolean(step.reps) && actual.reps === 0;

@@ -1,4 +1,4 @@
-import type { BlockResult, Lap, SetLog, Workout } from '../records';
+import type { BlockResult, Lap, SetLog, Thresholds, Workout } from '../records';
 import type { Effort, TimedStep } from '../workout';
 
 /** What was recorded of one set or one interval. */
@@ -33,6 +33,8 @@ export interface MainMeasure {
 
 export interface PlanReview {
   workout: Workout;
+  /** Those of the Session's day. */
+  thresholds: Thresholds;
   /** With `totals` nothing could be tied to a step: `steps` is empty, and the reader must be told. */
   basis: 'steps' | 'totals';
   adherence: Adherence;
@@ -47,6 +49,8 @@ export interface PlanReview {
   repeats: StepReview[];
   /** How much slower or weaker the second half of the repeats or rounds was. Negative is a strong finish. */
   fadePercent?: number;
+  /** Of the swims that left on a send-off and were timed, how many were in before the next. */
+  sendOffs?: { made: number; timed: number };
   results: BlockResult[];
   rpe?: number;
   plannedRpe?: number;

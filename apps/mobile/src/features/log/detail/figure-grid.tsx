@@ -1,0 +1,66 @@
+import type { SessionFigure } from '@multisport/shared/logbook';
+import type { Session } from '@multisport/shared/records';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Figure, Row, Text } from '@/components/ui';
+import { logText as t } from '@/i18n/en/log';
+import { space } from '@/theme';
+
+const HEADLINE_COUNT = 3;
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', flexGrow: 1, flexBasis: 104 },
+  grid: { rowGap: space.md },
+  cell: { width: '33.3%', minWidth: 96, paddingRight: space.xs },
+});
+
+export function HeadlineFigures({
+  figures,
+  session,
+}: {
+  figures: readonly SessionFigure[];
+  session: Session;
+}): ReactNode {
+  return (
+    <Row top wrap>
+      {figures.slice(0, HEADLINE_COUNT).map(({ name, ...quantity }) => (
+        <View key={name} style={styles.headline}>
+          <Figure label={labelOf(name, figures, session)} {...quantity} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function labelOf(name: SessionFigure['name'], figures: readonly SessionFigure[], session: Session): string {
+  if (name === 'time' && figures.some((figure) => figure.name === 'elapsed')) return t('movingTime');
+  return t(name === 'load' && session.loadEstimated ? 'estimatedLoad' : name);
+}
+
+export function OtherFigures({
+  figures,
+  session,
+}: {
+  figures: readonly SessionFigure[];
+  session: Session;
+}): ReactNode {
+  if (figures.length <= HEADLINE_COUNT) return null;
+  return (
+    <Card>
+      <Row top wrap gap="none" style={styles.grid}>
+        {figures.slice(HEADLINE_COUNT).map(({ name, value, unit }) => {
+          const label = labelOf(name, figures, session);
+          return (
+            <View key={name} role="group" aria-label={label} style={styles.cell}>
+              <Text kind="caption">{label}</Text>
+              <Text kind="lead">
+                {value}
+                {unit ? <Text kind="caption">{` ${unit}`}</Text> : null}
+              </Text>
+            </View>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}

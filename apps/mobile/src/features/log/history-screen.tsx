@@ -1,0 +1,171 @@
+import {
+  historyItems,
+  historyRows,
+  historySearch,
+  type HistoryWeek,
+  type ListedSession,
+} from '@multisport/shared/logbook';
+import { mergeQuestions } from '@multisport/shared/merging';
+import type { Sport } from '@multisport/shared/records';
+import {
+  daysBetween,
+  durationQuantity,
+  formatDecimal,
+  formatDistance,
+  quantityText,
+  shiftDate,
+} from '@multisport/shared/units';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
+import { joinParts, SportChips, sportName } from '@/features/workout-view';
+import { dateRangeText } from '@/i18n';
+import { logText as t } from '@/i18n/en/log';
+import {
+  readWholeHistory,
+  useHasCaughtUp,
+  useIsOffline,
+  useRecords,
+  useSessionSummaries,
+  useToday,
+  useUser,
+} from '@/store';
+import { radii, space, themedStyles } from '@/theme';
+import { MergeCard } from './merge-card';
+import { SessionRow } from './session-row';
+import { sessionTitle } from './wording';
+
+const useStyles = themedStyles((palette) => ({
+  week: { paddingTop: space.lg, paddingBottom: space.sm, rowGap: 0 },
+  row: { backgroundColor: palette.card, paddingVertical: 2 },
+  first: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md, paddingTop: 6 },
+  last: { borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md, paddingBottom: 6 },
+  content: { paddingBottom: space.xl },
+}));
+
+const NEAR_WEEKS = ['thisWeek', 'lastWeek'] as const;
+const NOT_ANCHORED = { disabled: true };
+
+function WeekHeading({ week, sport }: { week: HistoryWeek; sport: Sport | undefined }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const { units } = useUser();
+  const near = NEAR_WEEKS[Math.floor(daysBetween(week.start, today) / 7)];
+  const end = shiftDate(week.start, 6);
+  const year = end.slice(0, 4) === today.slice(0, 4) ? '' : ` ${end.slice(0, 4)}`;
+  return (
+    <Row spread wrap style={styles.week}>
+      <Text kind="label" tone="ink" role="heading" aria-level={2}>
+        {near ? t(near) : dateRangeText(week.start, end) + year}
+      </Text>
+      <Text kind="caption">
+        {joinParts(
+          t('sessions', { count: week.count, total: formatDecimal(week.count) }),
+          quantityText(durationQuantity(week.durationSec)),
+          // Kilometres of different sports do not add up to anything.
+          sport && week.distanceM > 0
+            ? formatDistance(week.distanceM, { sport, units })
+            : t('weekLoad', { load: formatDecimal(week.load) }),
+        )}
+      </Text>
+    </Row>
+  );
+}
+
+const labelOf = ({ sport, activityType = '' }: ListedSession): string =>
+  `${sportName(sport)} ${sessionTitle({ sport })} ${activityType}`;
+
+export function HistoryScreen(): ReactNode {
+  const styles = useStyles();
+  const user = useUser();
+  const exercises = useRecords('exercise');
+  const { sessions, isComplete } = useSessionSummaries();
+  const hasCaughtUp = useHasCaughtUp();
+  const isOffline = useIsOffline();
+  const [sport, setSport] = useState<Sport>();
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  // A summary holds no sets, and a search looks at the exercises too.
+  useEffect(() => {
+    if (isSearching) void readWholeHistory();
+  }, [isSearching]);
+
+  const rows = useMemo(() => historyRows(sessions, user.timeZone), [sessions, user.timeZone]);
+  const search = useMemo(() => historySearch(labelOf, exercises), [exercises]);
+  const questions = useMemo(() => mergeQuestions(sessions), [sessions]);
+  const items = historyItems(rows, { sport, matches: isSearching ? search(query) : undefined }, user);
+  const log = (): void => router.push({ pathname: '/log', params: sport && { sport } });
+  const showEverything = (): void => {
+    setSport(undefined);
+    setQuery('');
+  };
+  const actions = (
+    <>
+      <IconButton icon="tray-arrow-down" label={t('import')} onPress={() => router.push('/import')} />
+      <IconButton icon="plus" label={t('log')} onPress={log} />
+    </>
+  );
+
+  if (sessions.length === 0) {
+    return (
+      <Screen title={t('history')}>
+        {isComplete && (hasCaughtUp || isOffline) && (
+          <EmptyState icon="history" title={t('noSessions')} detail={t('noSessionsDetail')}>
+            <Button kind="main" icon="plus" label={t('log')} onPress={log} />
+            <Button kind="link" label={t('import')} onPress={() => router.push('/import')} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('history')} scroll={false} actions={actions}>
+      <View>
+        <SearchField label={t('search')} value={query} onChange={setQuery} />
+      </View>
+      <SportChips value={sport} onChange={setSport} onAll={() => setSport(undefined)} />
+      <FlashList
+        // A new filter starts at the top.
+        key={sport}
+        data={items}
+        maintainVisibleContentPosition={NOT_ANCHORED}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        keyExtractor={(item) => (item.kind === 'week' ? item.start : item.session.id)}
+        getItemType={(item) => item.kind}
+        ListHeaderComponent={
+          questions[0] && !isSearching ? (
+            <MergeCard question={questions[0]} othersCount={questions.length - 1} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title={t('noMatch')}>
+            <Button label={t('showEverything')} onPress={showEverything} />
+          </EmptyState>
+        }
+        renderItem={({ item, index }) =>
+          item.kind === 'week' ? (
+            <WeekHeading week={item} sport={sport} />
+          ) : (
+            <View
+              style={[
+                styles.row,
+                items[index - 1]?.kind === 'week' && styles.first,
+                items[index + 1]?.kind !== 'session' && styles.last,
+              ]}
+            >
+              <SessionRow
+                session={item.session}
+                athlete={user}
+                onPress={() => router.push(`/session/${item.session.id}`)}
+              />
+            </View>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { defineText } from '../define-text';
+
+/** The words for a Session wherever it is listed or judged. The log's own screens are in `log.ts`. */
+export const sessionText = defineText('session', {
+  untitled_gym: 'Gym session',
+  untitled_run: 'Run',
+  untitled_bike: 'Ride',
+  untitled_swim: 'Swim',
+  untitled_crossfit: 'CrossFit workout',
+  untitled_hyrox: 'HYROX workout',
+  untitled_functional: 'Functional workout',
+  untitled_triathlon: 'Triathlon',
+  rpe: 'RPE {{rpe}}',
+  sets_one: '{{count}} set',
+  sets_other: '{{count}} sets',
+  rx: '{{score}} Rx',
+  scaled: '{{score}} scaled',
+  onPlan: 'On plan',
+  partial: 'Partial',
+  over: 'Over',
+  repeatsDone: '{{done}} of {{planned}} repeats',
+  setsDone: '{{done}} of {{planned}} sets',
+  stepsDone: '{{done}} of {{planned}} steps',
+  measure: '{{actual}} of {{planned}}',
+  under: '{{count}} under target',
+  swapped_one: '{{count}} exercise swapped',
+  swapped_other: '{{count}} exercises swapped',
+  added_one: '{{count}} set added',
+  added_other: '{{count}} sets added',
+  fade: 'faded {{percent}}%',
+  rpeAgainst: 'RPE {{actual}} against {{planned}}',
+  totalsOnly: 'totals only',
+});
