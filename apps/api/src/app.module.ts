@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { ExercisesModule } from './exercises/exercises.module';
 import { BillingModule } from './billing/billing.module';
@@ -14,6 +15,7 @@ import { SyncModule } from './sync/sync.module';
     AuthModule,
     SyncModule,
     BillingModule,
+    AssistantModule,
     RoutesModule,
     ImportsModule,
     MapModule,

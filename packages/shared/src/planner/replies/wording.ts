@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { Equipment } from '../../exercises';
 import type { ChatCard, PlanOutline, Sport } from '../../records';
 import { daysBetween, type LocalDate } from '../../units';

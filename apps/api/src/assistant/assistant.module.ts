@@ -1,0 +1,10 @@
+import { Global, Module } from '@nestjs/common';
+import { Assistant } from './assistant';
+import { AssistantController } from './assistant.controller';
+import { LanguageModel } from './language-model';
+import { MessageCap } from './message-cap';
+import { Trainees } from './trainees';
+
+@Global()
+@Module({ controllers: [AssistantController], providers: [Assistant, LanguageModel, MessageCap, Trainees], exports: [Assistant, LanguageModel] })
+export class AssistantModule {}
