@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -14,6 +14,7 @@ const SOURCE_FILES = [
   'apps/mobile/metro.config.js',
   'tools/web-build.ts',
 ];
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const STAMP_FILE = join(APP_DIR, 'dist/web.stamp');
 
 async function filesUnder(folder: string): Promise<string[]> {
@@ -89,6 +90,11 @@ export async function buildWebIfStale(): Promise<void> {
   const unfinished = `${WEB_DIR}-next`;
   await runExpo(['export', '--platform', 'web', '--output-dir', unfinished]);
   await deferSharedChunk(unfinished);
+  // Metro cannot bundle a worker.
+  await copyFile(
+    new URL(import.meta.resolve(`maplibre-gl/dist/${MAP_WORKER}`)),
+    join(unfinished, MAP_WORKER),
+  );
   await writeServiceWorker(unfinished);
   await precompress(unfinished);
   await rm(WEB_DIR, { recursive: true, force: true });

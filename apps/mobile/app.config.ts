@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
+    '@maplibre/maplibre-react-native',
     'expo-sqlite',
     'expo-secure-store',
     'expo-font',

@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const http = require('node:http');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -21,6 +22,10 @@ config.resolver.resolveRequest = (context, name, platform) =>
 const apiPort = process.env.DEV_API_PORT;
 if (apiPort) {
   config.server.enhanceMiddleware = (metro) => (request, response, next) => {
+    if (request.url === '/maplibre-gl-worker.mjs') {
+      const worker = readFileSync(require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));
+      return response.writeHead(200, { 'content-type': 'text/javascript' }).end(worker);
+    }
     if (!request.url.startsWith('/api/')) return metro(request, response, next);
     const { url: path, method, headers } = request;
     const upstream = http.request({ host: '127.0.0.1', port: apiPort, path, method, headers }, (reply) =>

@@ -1,15 +1,18 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { importQuerySchema, importReplySchema, type ImportReply } from '@multisport/shared/records';
-import { Body, Controller, Headers, Inject, Post, Query } from '@nestjs/common';
+import { Body, Controller, Headers, Inject, Post, Query, type StreamableFile } from '@nestjs/common';
 import { ApiError } from '../http/api-error';
 import { Endpoint, UserId } from '../http/endpoint';
 import { RecordStore } from '../sync/record-store';
 import { ImportProblem } from './import-problem';
 import { Importer, type ImportRequest } from './importer';
+import { replyWhenDone } from './slow-reply';
 import { receiveUpload } from './upload';
+
+function refuse(error: unknown): never {
+  if (!(error instanceof ImportProblem)) throw error;
+  throw new ApiError(error.code === 'too_large' ? 413 : 422, error.code, error.message);
+}
 
 @Controller('imports')
 export class ImportsController {
@@ -30,19 +33,12 @@ export class ImportsController {
     @Query() request: ImportRequest,
     @Headers('content-length') declaredBytes: string | undefined,
     @Body() body: Readable,
-  ): Promise<ImportReply> {
+  ): Promise<ImportReply | StreamableFile> {
     const user = await this.store.get(userId, 'user', userId);
     if (!user) throw new ApiError(401, 'unauthorized', 'Sign in again.');
-    const folder = await mkdtemp(join(tmpdir(), 'multisport-import-'));
-    try {
-      const upload = await receiveUpload(body, Number(declaredBytes ?? 0), join(folder, 'upload'));
-      return await this.importer.import(user, upload, request);
-    } catch (error) {
-      if (body.errored) throw new ApiError(400, 'invalid', 'The upload was broken off.');
-      if (!(error instanceof ImportProblem)) throw error;
-      throw new ApiError(error.code === 'too_large' ? 413 : 422, error.code, error.message);
-    } finally {
-      await rm(folder, { recursive: true });
-    }
+    const upload = await receiveUpload(body, Number(declaredBytes ?? 0)).catch((error: unknown) =>
+      refuse(body.errored ? new ApiError(400, 'invalid', 'The upload was broken off.') : error),
+    );
+    return replyWhenDone(this.importer.import(user, upload, request).catch(refuse).finally(upload.discard));
   }
 }

@@ -1,0 +1,108 @@
+import type { ImportedFile, ImportReply, Session } from '@multisport/shared/records';
+import { sessionDate } from '@multisport/shared/training';
+import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, Column, Item, Notice, Text } from '@/components/ui';
+import { joinParts, SportIcon, workoutTitle } from '@/features/workout-view';
+import { dateText } from '@/i18n';
+import { importText as t } from '@/i18n/en/imports';
+import { useUser } from '@/store';
+
+const SESSIONS_SHOWN = 3;
+const NAMES_SHOWN = 8;
+const FILES_PER_PAGE = 50;
+
+export const countsText = (added: number, duplicates: number, isImported: boolean): string =>
+  joinParts(
+    added && t(isImported ? 'imported' : 'fresh', { count: added }),
+    duplicates && t('duplicates', { count: duplicates }),
+  );
+
+function SessionLine({ session, isStored }: { session: Session; isStored: boolean }): ReactNode {
+  const { units } = useUser();
+  const { id, sport, pool, distanceM, durationSec, setsLogged } = session;
+  const detail = joinParts(
+    dateText(sessionDate(session), 'd MMM yyyy'),
+    quantityText(durationQuantity(durationSec)),
+    distanceM && formatDistance(distanceM, { units, sport, pool }),
+    setsLogged.length && t('sets', { count: setsLogged.length }),
+  );
+  const open = isStored ? () => router.push(`/session/${id}`) : undefined;
+  return (
+    <Item
+      bare
+      leading={<SportIcon sport={sport} size={22} />}
+      title={workoutTitle(session)}
+      detail={detail}
+      onPress={open}
+    />
+  );
+}
+
+/** The files of a ZIP, those with a problem first. */
+function ArchiveResults({
+  files,
+  isImported,
+}: {
+  files: readonly ImportedFile[];
+  isImported: boolean;
+}): ReactNode {
+  const [shownCount, setShownCount] = useState(0);
+  const unread = files.filter(({ problem }) => problem);
+  const shown = [...unread, ...files.filter(({ problem }) => !problem)].slice(0, shownCount);
+  return (
+    <Column gap="xs">
+      {unread.length > 0 && <Notice tone="caution" text={t('unread', { count: unread.length })} />}
+      {shown.map(({ name, added, duplicates, problem }, index) => (
+        <Item
+          key={index}
+          bare
+          icon={problem ? 'alert-circle-outline' : 'check'}
+          iconTone={problem ? 'caution' : 'good'}
+          title={name}
+          detail={problem?.message ?? countsText(added, duplicates, isImported)}
+        />
+      ))}
+      {shownCount < files.length && (
+        <Button
+          kind="link"
+          label={shownCount === 0 ? t('showFiles', { count: files.length }) : t('showMoreFiles')}
+          onPress={() => setShownCount(shownCount + FILES_PER_PAGE)}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function ImportContents({
+  reply,
+  isImported,
+}: {
+  reply: ImportReply;
+  isImported: boolean;
+}): ReactNode {
+  const { sessions, exercises, files } = reply;
+  const newest = [...sessions].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)).slice(0, SESSIONS_SHOWN);
+  const names =
+    exercises
+      .slice(0, NAMES_SHOWN)
+      .map(({ name }) => name)
+      .join(', ') + (exercises.length > NAMES_SHOWN ? '…' : '');
+  return (
+    <>
+      {newest.length > 0 && (
+        <Column gap="none">
+          {newest.map((session) => (
+            <SessionLine key={session.id} session={session} isStored={isImported} />
+          ))}
+          {sessions.length > newest.length && (
+            <Text kind="caption">{t('more', { count: sessions.length - newest.length })}</Text>
+          )}
+        </Column>
+      )}
+      {exercises.length > 0 && <Notice text={t('ownExercises', { count: exercises.length, names })} />}
+      {files.length > 1 && <ArchiveResults files={files} isImported={isImported} />}
+    </>
+  );
+}

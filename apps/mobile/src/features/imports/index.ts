@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/ui';
+
+export const ImportScreen = onDemand(async () => (await import('./import-screen')).ImportScreen);

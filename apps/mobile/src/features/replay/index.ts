@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/ui';
+
+export const ReplayScreen = onDemand(async () => (await import('./replay-screen')).ReplayScreen);

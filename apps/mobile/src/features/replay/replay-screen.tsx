@@ -1,0 +1,35 @@
+import { sessionDate } from '@multisport/shared/training';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EmptyState, Notice, Screen } from '@/components/ui';
+import { joinParts, workoutTitle } from '@/features/workout-view';
+import { commonText, dateText } from '@/i18n';
+import { replayText as t } from '@/i18n/en/replay';
+import { useSession } from '@/store';
+import { Replay } from './replay';
+import { useScenery } from './use-scenery';
+
+export function ReplayScreen(): ReactNode {
+  const session = useSession(useLocalSearchParams<{ sessionId: string }>().sessionId);
+  const { scenery, retry } = useScenery(session?.routeId);
+  const subtitle = session
+    ? joinParts(workoutTitle(session), dateText(sessionDate(session), 'EEE d MMM yyyy'))
+    : undefined;
+
+  let content: ReactNode = (
+    <EmptyState icon="map-marker-off-outline" title={t('noRoute')} detail={t('noRouteDetail')} />
+  );
+  if (session === undefined || (session?.routeId && !scenery)) content = <Notice text={t('loading')} />;
+  else if (scenery?.failure)
+    content = (
+      <Notice tone="bad" text={scenery.failure} action={{ label: commonText('retry'), onPress: retry }} />
+    );
+  else if (session && scenery?.track)
+    content = <Replay session={session} track={scenery.track} styleUrl={scenery.styleUrl} />;
+
+  return (
+    <Screen title={t('title')} subtitle={subtitle} width="full" scroll={false}>
+      {content}
+    </Screen>
+  );
+}

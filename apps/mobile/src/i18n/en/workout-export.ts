@@ -1,0 +1,25 @@
+import { defineText } from '../define-text';
+
+export const exportText = defineText('workoutExport', {
+  title: 'Send to a watch or trainer',
+  fit: 'FIT workout',
+  fitHint: 'For Garmin and other watches and bike computers. Copy it to the NewFiles folder of a Garmin.',
+  fitSave: 'Save FIT file',
+  zwo: 'ZWO workout',
+  zwoHint: 'For Zwift and other trainer apps. Copy it to Documents/Zwift/Workouts.',
+  zwoSave: 'Save ZWO file',
+  whole: 'Every step and target is carried over.',
+  failed: 'The file could not be saved. Try again.',
+  exercises: 'Exercises go as named steps. Loads are left out, and the device counts no reps.',
+  otherSports: 'Steps of another sport are recorded as this one.',
+  scoring: 'Scores, time caps and open-ended rounds are left out.',
+  sendOffs: 'Start-to-start times become a fixed rest, estimated from your pace.',
+  rpe: 'RPE targets are left out. Such a step keeps only its zone.',
+  deviceZones: 'You have set no thresholds, so zones follow the settings on the device.',
+  swimPace: 'Paces from CSS are left out until you set your CSS.',
+  manySteps: 'It has more than 50 steps, which some watches refuse.',
+  estimatedTime: 'ZWO steps are timed, so distances and open steps become an estimated time.',
+  notPower: 'Heart rate, pace and RPE targets become the usual power of their zone.',
+  ranges: 'A power range becomes its midpoint.',
+  wattsWithoutFtp: 'ZWO counts in percent of FTP, so targets in watts are left out until you set your FTP.',
+});
