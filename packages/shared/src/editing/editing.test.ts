@@ -124,7 +124,7 @@ describe('edits', () => {
 describe('saving', () => {
   it('sets the estimate and drops empty blocks', () => {
     const workout = addStartingBlock(knownWorkout('R1'), 'empty');
-    expect(finishedWorkout(workout, {}, [])).toEqual({ ...knownWorkout('R1'), estDurationSec: 1062 });
+    expect(finishedWorkout(workout, {})).toEqual({ ...knownWorkout('R1'), estDurationSec: 1062 });
   });
 
   it.each([

@@ -1,5 +1,6 @@
-import { workoutSchema, type Block, type Sport, type Step, type Workout } from '../records';
-import { isEnduranceSport } from '../workout';
+import { workoutSchema, type Block, type Pool, type Sport, type Step, type Units, type Workout } from '../records';
+import { METRES_PER } from '../units';
+import { isEnduranceSport, resolveStep, sportOfStep } from '../workout';
 
 /** A step's place. `SET_REST` as `step` is the block's step between sets. */
 export interface StepPlace {
@@ -105,8 +106,13 @@ export function withRepeats(block: Block, repeats: number): Block {
   };
 }
 
+const usualPool = (units: Units | undefined): Pool => ({ length: 25, unit: units === 'imperial' ? 'yd' : 'm' });
+
+const withEachStep = (blocks: readonly Block[], change: (step: Step) => Step): Block[] =>
+  blocks.map((block) => patched(block, { steps: block.steps.map(change), setRest: block.setRest && change(block.setRest) }));
+
 /** Intervals become the new endurance sport's own, and stay what they were in a mixed one. */
-export function changeSport(workout: Workout, sport: Sport, units?: 'metric' | 'imperial'): Workout {
+export function changeSport(workout: Workout, sport: Sport, units?: Units): Workout {
   if (sport === workout.sport) return workout;
   const keepsOwnSport = isEnduranceSport(workout.sport) && !isEnduranceSport(sport);
   const carried = (step: Step): Step => {
@@ -118,16 +124,37 @@ export function changeSport(workout: Workout, sport: Sport, units?: 'metric' | '
   return patched(workout, {
     sport,
     benchmarkId: undefined,
-    pool:
-      sport === 'swim'
-        ? (workout.pool ?? { length: 25, unit: units === 'imperial' ? 'yd' : 'm' })
-        : undefined,
-    blocks: workout.blocks.map((block) =>
-      patched(block, { steps: block.steps.map(carried), setRest: block.setRest && carried(block.setRest) }),
-    ),
+    pool: sport === 'swim' ? (workout.pool ?? usualPool(units)) : undefined,
+    blocks: withEachStep(workout.blocks, carried),
   });
 }
 
 /** The message that names the limit which these blocks pass, if they pass one. */
 export const passedLimit = ({ blocks }: Workout): string | undefined =>
   workoutSchema.shape.blocks.safeParse(blocks).error?.issues[0]?.message;
+
+const USUAL_REPS = 10;
+
+/** A scheme takes over the rounds and the exercises' reps, and gives them back when it is taken off. */
+export function withRepScheme(block: Block, repScheme: number[] | undefined): Block {
+  const counted = (step: Step): Step => {
+    const isByReps = step.kind === 'exercise' && (step.durationSec ?? step.distanceM ?? step.calories) === undefined;
+    if (!isByReps || step.open || Boolean(repScheme) === Boolean(block.repScheme)) return step;
+    return patched(step, repScheme ? { reps: undefined, repsMax: undefined } : { reps: step.reps ?? USUAL_REPS });
+  };
+  return patched(block, { repScheme, repeats: repScheme?.length ?? block.repeats, steps: block.steps.map(counted) });
+}
+
+export const blankWorkout = (sport: Sport, units?: Units): Workout =>
+  patched<Workout>({ sport, title: '', blocks: [] }, { pool: sport === 'swim' ? usualPool(units) : undefined });
+
+/** Swimmers write the same set for a pool of either unit, so 100 m becomes 100 yd. */
+export function changePool(workout: Workout, pool: Pool | undefined): Workout {
+  const [from, to] = [workout.pool?.unit ?? 'm', pool?.unit ?? 'm'];
+  const renumbered = (step: Step): Step => {
+    const swumM = resolveStep(step, workout, {}).distanceM;
+    if (from === to || !swumM || sportOfStep(step, workout.sport) !== 'swim') return step;
+    return { ...step, distanceM: Math.round((swumM / METRES_PER[from]) * METRES_PER[to]) };
+  };
+  return patched(workout, { pool, blocks: withEachStep(workout.blocks, renumbered) });
+}

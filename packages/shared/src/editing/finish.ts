@@ -1,7 +1,7 @@
 import { findExercise } from '../exercises';
-import type { Athlete, Block, Exercise, Step, Workout } from '../records';
+import type { Athlete, Block, Step, Workout } from '../records';
 import { formatDistance, formatDuration } from '../units';
-import { isWorkStep, resolveStep, sportOfStep, withExerciseCopies, workoutTotals } from '../workout';
+import { isWorkStep, resolveStep, sportOfStep, workoutTotals } from '../workout';
 
 const MAX_NAMES = 2;
 
@@ -37,9 +37,8 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
     : undefined;
 }
 
-/** The workout as it is saved: without empty blocks, with its estimate, and standing alone. */
-export function finishedWorkout(workout: Workout, athlete: Athlete, custom: readonly Exercise[]): Workout {
-  const blocks = workout.blocks.filter(({ steps }) => steps.length > 0);
-  const alone = withExerciseCopies({ ...workout, blocks }, custom);
-  return { ...alone, estDurationSec: workoutTotals(alone, athlete).durationSec };
+/** The workout as it is saved: without empty blocks, and with its estimate. */
+export function finishedWorkout(workout: Workout, athlete: Athlete): Workout & { estDurationSec: number } {
+  const filled = { ...workout, blocks: workout.blocks.filter(({ steps }) => steps.length > 0) };
+  return { ...filled, estDurationSec: workoutTotals(filled, athlete).durationSec };
 }

@@ -2,7 +2,7 @@ import type { ExerciseFacts } from '../exercises';
 import { BLOCK_NAMES, isWayToMove } from '../notation';
 import type { Block, Sport, Step, Workout } from '../records';
 import { METRES_PER } from '../units';
-import { HYROX_STATIONS, isEnduranceSport } from '../workout';
+import { HYROX_STATIONS, isEnduranceSport, type EnduranceSport } from '../workout';
 import { addBlocks, insertSteps, patched } from './edits';
 
 type Setting = Pick<Workout, 'sport' | 'pool'>;
@@ -66,7 +66,7 @@ export function newExerciseStep(exercise: ExerciseFacts, setting: Setting, block
   return { ...named, ...amount, ...STRAIGHT_SETS, ...(isHeavy && { restSec: HEAVY_REST_SEC }) };
 }
 
-export function newInterval(setting: Setting, legSport?: Sport, block?: BlockShape): Step {
+function newInterval(setting: Setting, legSport?: Sport, block?: BlockShape): Step {
   const sport = legSport ?? (isEnduranceSport(setting.sport) ? setting.sport : 'run');
   const own = sport === setting.sport ? {} : { sport };
   const isLeg = setting.sport === 'triathlon';
@@ -78,13 +78,33 @@ export function newInterval(setting: Setting, legSport?: Sport, block?: BlockSha
   return inStepWith({ kind: 'interval', distanceM, zone: setting.sport === 'run' ? 3 : 4, ...own }, block);
 }
 
-export const newRest = ({ sport }: Setting, block?: BlockShape): Step =>
+const newRest = ({ sport }: Setting, block?: BlockShape): Step =>
   inStepWith({ kind: 'rest', durationSec: sport === 'swim' ? 30 : 60 }, block);
 
 /** T1 after a swim, T2 after anything else. */
-export function newTransition(block?: BlockShape): Step {
+function newTransition(block?: BlockShape): Step {
   const note = block?.steps.at(-1)?.sport === 'swim' ? 'T1' : 'T2';
   return { kind: 'interval', role: 'transition', open: true, note };
+}
+
+export type StepAddition = 'exercise' | 'interval' | 'rest' | 'transition' | EnduranceSport;
+
+/** The kinds of step that each sport offers. */
+export const STEP_ADDITIONS: Record<Sport, readonly StepAddition[]> = {
+  gym: ['exercise', 'rest'],
+  run: ['interval', 'rest'],
+  bike: ['interval', 'rest'],
+  swim: ['interval', 'rest'],
+  crossfit: ['exercise', 'run', 'rest'],
+  hyrox: ['exercise', 'run', 'rest'],
+  functional: ['exercise', 'run', 'rest'],
+  triathlon: ['swim', 'bike', 'run', 'transition', 'rest'],
+};
+
+export function stepToAdd(addition: Exclude<StepAddition, 'exercise'>, setting: Setting, block: Block): Step {
+  if (addition === 'rest') return newRest(setting, block);
+  if (addition === 'transition') return newTransition(block);
+  return newInterval(setting, addition === 'interval' ? undefined : addition, block);
 }
 
 export function newSetRest(setting: Setting): Step {

@@ -59,24 +59,8 @@ function race(id: string, title: string, [swim, bike, run]: string[], zone: numb
   return { ...written(`Race: for time: ${legs}`), benchmark: { id, title } };
 }
 
-const RECIPES = {
-  warmUp: written('Warm-up: 10min z1'),
-  coolDown: written('Cool-down: 10min z1'),
-  runRepeats: written('6x(400m z4, 90s rest)'),
-  runSets: written('3x(4x(400m z5, 200m jog), 400m jog)'),
-  tempo: written('20min z3'),
-  easyRun: written('40min z2'),
-  strides: written('Strides: 6x(20s z5, 1min jog)'),
-  enduranceRide: written('60min z2'),
-  sweetSpot: written('2x20min @88-94% ftp, 5min easy between'),
-  bikeRepeats: written('5x(3min @115% ftp, 3min easy)'),
-  overUnders: written('3x(4x(2min @95% ftp, 1min @108% ftp), 5min easy)'),
-  swimWarmUp: written('Warm-up: 300 z1'),
-  cssSet: written('8x100 free @css on 2:00'),
-  swimSteady: written('3x400 free z2 rest 30s'),
-  swimSprints: written('8x50 free z5 rest 30s'),
-  kickAndPull: written('Kick and pull: 4x50 kick z2 rest 20s, 4x100 pull z2 rest 20s'),
-  swimCoolDown: written('Cool-down: 200 z1'),
+/** These have no steps until the user picks or adds them. */
+const FILLED_BY_USER = {
   straightSets: around({}),
   superset: around({ name: 'Superset', alternate: true }, (step, index, all) =>
     index < all.length - 1 ? { ...step, restSec: 0 } : step,
@@ -117,17 +101,38 @@ const RECIPES = {
     ]),
   ),
   ladder: around({ repeats: 3, repScheme: [21, 15, 9], score: 'time' }),
-  fullSimulation: simulation(1, 'hyrox-full', 'Full simulation'),
-  halfSimulation: simulation(0.5, 'hyrox-half', 'Half simulation'),
   runAndStation: around({ score: 'time' }, (step) => [raceRun(1000), step]),
   stations: around({}),
+  empty: { build: () => [{ name: BLOCK_NAMES.main, repeats: 1, steps: [] }] },
+} satisfies Record<string, Recipe>;
+
+const RECIPES = {
+  ...FILLED_BY_USER,
+  warmUp: written('Warm-up: 10min z1'),
+  coolDown: written('Cool-down: 10min z1'),
+  runRepeats: written('6x(400m z4, 90s rest)'),
+  runSets: written('3x(4x(400m z5, 200m jog), 400m jog)'),
+  tempo: written('20min z3'),
+  easyRun: written('40min z2'),
+  strides: written('Strides: 6x(20s z5, 1min jog)'),
+  enduranceRide: written('60min z2'),
+  sweetSpot: written('2x20min @88-94% ftp, 5min easy between'),
+  bikeRepeats: written('5x(3min @115% ftp, 3min easy)'),
+  overUnders: written('3x(4x(2min @95% ftp, 1min @108% ftp), 5min easy)'),
+  swimWarmUp: written('Warm-up: 300 z1'),
+  cssSet: written('8x100 free @css on 2:00'),
+  swimSteady: written('3x400 free z2 rest 30s'),
+  swimSprints: written('8x50 free z5 rest 30s'),
+  kickAndPull: written('Kick and pull: 4x50 kick z2 rest 20s, 4x100 pull z2 rest 20s'),
+  swimCoolDown: written('Cool-down: 200 z1'),
+  fullSimulation: simulation(1, 'hyrox-full', 'Full simulation'),
+  halfSimulation: simulation(0.5, 'hyrox-half', 'Half simulation'),
   brick: written('Brick: bike 60min z2, T2, run 20min z3'),
   superSprint: race('tri-super-sprint', 'Super sprint', ['400m', '10km', '2.5km'], 4),
   sprint: race('tri-sprint', 'Sprint triathlon', ['750m', '20km', '5km'], 4),
   olympic: race('tri-olympic', 'Olympic triathlon', ['1500m', '40km', '10km'], 3),
   halfDistance: race('tri-half', 'Half-distance triathlon', ['1900m', '90km', '21.1km'], 3),
   fullDistance: race('tri-full', 'Full-distance triathlon', ['3800m', '180km', '42.195km'], 2),
-  empty: { build: () => [{ name: BLOCK_NAMES.main, repeats: 1, steps: [] }] },
 } satisfies Record<string, Recipe>;
 export type StartingBlock = keyof typeof RECIPES;
 
@@ -152,6 +157,8 @@ export const STARTING_BLOCKS: Record<Sport, readonly StartingBlock[]> = {
   functional: ['circuit', 'straightSets', ...SCORED, 'empty'],
   triathlon: ['brick', 'superSprint', 'sprint', 'olympic', 'halfDistance', 'fullDistance', 'empty'],
 };
+
+export const isFilledByUser = (name: StartingBlock): name is keyof typeof FILLED_BY_USER => name in FILLED_BY_USER;
 
 export const picksExercises = (name: StartingBlock): boolean => 'picksExercises' in RECIPES[name];
 

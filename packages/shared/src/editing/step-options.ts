@@ -1,4 +1,4 @@
-import type { Sport, Step, StepRole, TargetMetric, Workout } from '../records';
+import { SCORE_KINDS, type Block, type ScoreKind, type Sport, type Step, type StepRole, type TargetMetric, type Workout } from '../records';
 import { isEnduranceSport, sportOfStep } from '../workout';
 
 export type AmountField = 'reps' | 'durationSec' | 'distanceM' | 'calories';
@@ -16,6 +16,8 @@ export interface StepOptions {
   hasLoad: boolean;
   hasDivisionLoads: boolean;
   hasSendOff: boolean;
+  /** Sets, and a rest after each. */
+  hasRest: boolean;
 }
 
 interface SportOptions {
@@ -43,7 +45,9 @@ const including = <Item>(usual: readonly Item[], present: readonly (Item | undef
 export const amountsOf = (step: Step): AmountField[] =>
   AMOUNT_FIELDS.filter((field) => step[field] !== undefined);
 
-export function stepOptions(step: Step, workout: Pick<Workout, 'sport'>): StepOptions {
+/** `opened` is the step before this edit, whose fields stay on offer while they are empty. */
+export function stepOptions(edited: Step, workout: Pick<Workout, 'sport'>, opened = edited): StepOptions {
+  const step = { ...opened, ...edited };
   const sport = sportOfStep(step, workout.sport);
   const { isWhiteboard } = SPORT_OPTIONS[workout.sport];
   const isExercise = step.kind === 'exercise';
@@ -70,9 +74,29 @@ export function stepOptions(step: Step, workout: Pick<Workout, 'sport'>): StepOp
     legs: including<Sport>(isInterval && !isEnduranceSport(workout.sport) ? ['swim', 'bike', 'run'] : [], [
       step.sport,
     ]),
+    hasRest: isExercise || isInterval || (step.sets ?? step.restSec ?? step.everySec) !== undefined,
     hasZone: isInterval || step.zone !== undefined,
     hasLoad: isExercise || step.loadKg !== undefined,
     hasDivisionLoads: (isExercise && isWhiteboard) || step.loadKgBy !== undefined,
     hasSendOff: (step.kind !== 'rest' && (isWhiteboard || sport === 'swim')) || step.everySec !== undefined,
+  };
+}
+
+export interface BlockOptions {
+  scores: ScoreKind[];
+  /** A cap, a round on the minute, a clock shared with the block before. */
+  hasClock: boolean;
+  hasRepScheme: boolean;
+  hasSuperset: boolean;
+}
+
+export function blockOptions(block: Block, { sport }: Pick<Workout, 'sport'>): BlockOptions {
+  const { isWhiteboard } = SPORT_OPTIONS[sport];
+  const isLifting = isWhiteboard || sport === 'gym';
+  return {
+    scores: including<ScoreKind>(isWhiteboard ? SCORE_KINDS : [sport === 'gym' ? 'load' : 'time'], [block.score]),
+    hasClock: isWhiteboard || (block.capSec ?? block.everySec) !== undefined,
+    hasRepScheme: isLifting || block.repScheme !== undefined,
+    hasSuperset: isLifting || block.alternate === true,
   };
 }

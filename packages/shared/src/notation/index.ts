@@ -3,3 +3,4 @@ export { formatBlocks, formatWorkout } from './format';
 export { parseWorkout, type NotationOptions, type ParsedWorkout } from './parse';
 export type { NotationProblem } from './problems';
 export { isWayToMove } from './settle-step';
+export { NOTATION_EXAMPLES } from './examples';

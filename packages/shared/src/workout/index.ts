@@ -7,3 +7,4 @@ export * from './totals';
 export * from './unroll';
 export * from './zones';
 export * from './exercise-copies';
+export * from './thresholds';

@@ -1,0 +1,102 @@
+import { amountsOf, measuredBy, type AmountField } from '@multisport/shared/editing';
+import { lengthUnitFor, METRES_PER, poolLengthM, roundTo, type LengthUnit } from '@multisport/shared/units';
+import { resolveStep } from '@multisport/shared/workout';
+import { useState, type ReactNode } from 'react';
+import { DistanceField, DurationField, NumberField, Row, Segments, SwitchRow } from '@/components/ui';
+import { builderText as t } from '@/i18n/en/builder';
+import { useUser } from '@/store';
+import { bindNumber, type StepFieldsProps } from './form-fields';
+import { UnitToggle } from './unit-toggle';
+
+const ROAD_UNITS: readonly LengthUnit[] = ['m', 'km', 'mi'];
+const WATER_UNITS: readonly LengthUnit[] = ['m', 'yd'];
+
+function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): ReactNode {
+  const { units } = useUser();
+  const { distanceM } = form.value;
+  const pool = sport === 'swim' ? setting.pool : undefined;
+  const isTrack = distanceM !== undefined && distanceM <= 2000 && distanceM % 100 === 0 && sport !== 'swim';
+  const [chosenUnit, setUnit] = useState(isTrack ? 'm' : lengthUnitFor(distanceM ?? 0, { units, sport, pool }));
+  const unit = pool?.unit ?? chosenUnit;
+  const [typedM, setTypedM] = useState<number>();
+
+  // Yards and miles are kept as whole metres, and a pool snaps those back to its lengths.
+  const stored = (metres: number | undefined, from = unit): number | undefined =>
+    metres && (from === 'yd' || from === 'mi') ? Math.round(metres) : metres;
+  const swumM = resolveStep(form.value, setting, {}).distanceM;
+  const shownM = Object.is(stored(typedM), distanceM) ? typedM : stored(swumM) === distanceM ? swumM : distanceM;
+  const enter = (metres: number | undefined, from = unit): void => {
+    setTypedM(metres);
+    form.change({ distanceM: stored(metres, from) });
+  };
+  const changeUnit = (next: LengthUnit): void => {
+    setUnit(next);
+    // The number stays while it was typed by hand, since the unit is then being corrected.
+    if (typedM) enter(roundTo((typedM / METRES_PER[unit]) * METRES_PER[next], 3), next);
+  };
+
+  return (
+    <DistanceField
+      grow
+      label={t('distanceM')}
+      lengthUnit={unit}
+      value={shownM}
+      error={form.errorAt('distanceM')}
+      hint={pool && swumM ? t('lengths', { count: Math.round(swumM / poolLengthM(pool)) }) : undefined}
+      onChange={enter}
+      {...(!pool && {
+        unit: undefined,
+        trailing: <UnitToggle units={sport === 'swim' ? WATER_UNITS : ROAD_UNITS} value={unit} onChange={changeUnit} />,
+      })}
+    />
+  );
+}
+
+export function AmountFields({ hasScheme, hasSets, ...props }: StepFieldsProps & { hasScheme: boolean; hasSets: boolean }): ReactNode {
+  const { form, options, setting } = props;
+  const { value } = form;
+  // A field stays while it is empty, as it is for a moment between two numbers.
+  const [shown, setShown] = useState(() => [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1));
+  const isExercise = value.kind === 'exercise';
+  const measure = (field: AmountField): void => {
+    setShown([field]);
+    form.set(measuredBy(value, field, setting));
+  };
+
+  return (
+    <>
+      {options.amounts.length > 1 && (
+        <Segments
+          label={t('measure')}
+          options={options.amounts.map((field) => ({ value: field, label: t(field) }))}
+          value={shown[0]}
+          onChange={measure}
+        />
+      )}
+      <Row top>
+        {hasSets && <NumberField label={t(isExercise ? 'sets' : 'stepRepeats')} placeholder="1" {...bindNumber(form, 'sets')} />}
+        {shown.includes('reps') && (
+          <>
+            <NumberField label={t('reps')} placeholder={hasScheme ? t('byScheme') : undefined} {...bindNumber(form, 'reps')} />
+            <NumberField label={t('repsMax')} {...bindNumber(form, 'repsMax')} />
+          </>
+        )}
+        {shown.includes('distanceM') && <StepDistance {...props} />}
+        {shown.includes('durationSec') && (
+          <DurationField
+            label={t('durationSec')}
+            bareUnit={value.kind === 'interval' ? 'min' : 's'}
+            hint={t(value.kind === 'interval' ? 'minutesHint' : 'secondsHint')}
+            {...bindNumber(form, 'durationSec')}
+          />
+        )}
+        {shown.includes('calories') && <NumberField label={t('calories')} {...bindNumber(form, 'calories')} />}
+      </Row>
+      <SwitchRow
+        label={t(isExercise ? 'maxReps' : 'endsOnTap')}
+        value={value.open === true}
+        onChange={(open) => form.change({ open: open || undefined })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Button, Row } from '@/components/ui';
+import { builderText as t } from '@/i18n/en/builder';
+import { useEditor } from './editor';
+import { readyWorkout, type Purpose } from './saving';
+
+/** Each action takes its workout from `readyWorkout`, which says what is missing when there is none. */
+export function BottomBar({ purpose }: { purpose: Purpose }): ReactNode {
+  const editor = useEditor();
+  const isOwnToPlace = !purpose.plan && !purpose.isLent;
+  return (
+    <Row>
+      <Button grow icon="plus" label={t('block')} aria-label={t('addMore')} onPress={() => editor.open({ kind: 'startingBlocks' })} />
+      {isOwnToPlace && (
+        <Button
+          grow
+          icon="calendar-outline"
+          label={t('schedule')}
+          onPress={() => readyWorkout(editor) && editor.open({ kind: 'schedule' })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import { blankWorkout } from '@multisport/shared/editing';
+import { dateField, sportField, type PlannedWorkout } from '@multisport/shared/records';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { builderText as t } from '@/i18n/en/builder';
+import { useHasCaughtUp, usePlan, useRecord, useUser } from '@/store';
+import { Builder } from './builder';
+import { readDraft, type DraftKey } from './drafts';
+import { lender, openBuilderOn } from './open-builder';
+
+type BuilderParams = Partial<Record<'templateId' | 'planId' | 'sport' | 'date' | 'exerciseId' | 'draft', string>>;
+
+function Unavailable({ plan }: { plan?: PlannedWorkout }): ReactNode {
+  return (
+    <Screen title={t('newWorkout')}>
+      <EmptyState icon={plan ? 'lock-outline' : 'file-question-outline'} title={t(plan ? 'coachOwns' : 'gone')}>
+        {plan && <Button kind="main" label={t('copyIt')} onPress={() => openBuilderOn(plan.templateSnapshot)} />}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function PlanBuilder({ id }: { id: string }): ReactNode {
+  const plan = usePlan(id);
+  const hasCaughtUp = useHasCaughtUp();
+  if (!plan) return plan === null && hasCaughtUp && <Unavailable />;
+  if (plan.assignedBy) return <Unavailable plan={plan} />;
+  return <Builder draftKey={`plan:${id}`} original={plan.templateSnapshot} purpose={{ plan }} />;
+}
+
+function TemplateBuilder({ id }: { id: string }): ReactNode {
+  const template = useRecord('workoutTemplate', id);
+  const hasCaughtUp = useHasCaughtUp();
+  if (!template) return hasCaughtUp && <Unavailable />;
+  return <Builder draftKey={`template:${id}`} original={template} purpose={{ templateId: id }} />;
+}
+
+/** A copy that was left unsaved has no other way back, so a new workout opens on it. */
+function keyOfNew(draft: string | undefined): DraftKey {
+  if (draft === 'lent' || draft === 'copy') return draft;
+  return !readDraft('new') && readDraft('copy') ? 'copy' : 'new';
+}
+
+function NewBuilder({ draft, sport, date, exerciseId }: BuilderParams): ReactNode {
+  const { sports, units } = useUser();
+  const [{ key, original, isLent }] = useState(() => {
+    const blank = blankWorkout(sportField.safeParse(sport).data ?? sports[0] ?? 'gym', units);
+    const ownKey = keyOfNew(draft);
+    return {
+      key: ownKey,
+      original: (draft && readDraft(ownKey)?.workout) || blank,
+      isLent: ownKey === 'lent' && lender.giveBack !== undefined,
+    };
+  });
+  return (
+    <Builder draftKey={key} original={original} purpose={{ isLent, date: dateField.safeParse(date).data }} exerciseId={exerciseId} />
+  );
+}
+
+export function BuilderScreen(): ReactNode {
+  const params = useLocalSearchParams<BuilderParams>();
+  if (params.planId) return <PlanBuilder key={params.planId} id={params.planId} />;
+  if (params.templateId) return <TemplateBuilder key={params.templateId} id={params.templateId} />;
+  return <NewBuilder {...params} />;
+}

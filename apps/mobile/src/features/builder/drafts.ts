@@ -1,0 +1,16 @@
+import type { Workout } from '@multisport/shared/records';
+import { readDeviceValue, setDeviceValue } from '@/store';
+
+export interface Draft {
+  workout: Workout;
+  /** As it was typed. It is dropped when the form changes the workout. */
+  text?: string;
+  isTextShown?: boolean;
+}
+
+/** Each thing that can be edited has a draft of its own, so that one never overwrites another. */
+export type DraftKey = 'new' | 'copy' | 'lent' | `template:${string}` | `plan:${string}`;
+
+export const readDraft = (key: DraftKey): Draft | undefined => readDeviceValue<Draft>(`builderDraft:${key}`);
+
+export const keepDraft = (key: DraftKey, draft: Draft | undefined): void => setDeviceValue(`builderDraft:${key}`, draft);

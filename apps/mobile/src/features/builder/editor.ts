@@ -1,0 +1,167 @@
+import type { ExerciseFacts } from '@multisport/shared/exercises';
+import { addExercises, addStartingBlock, changeSport, passedLimit, patched, type StartingBlock, type StepPlace } from '@multisport/shared/editing';
+import { formatBlocks, parseWorkout, type NotationProblem } from '@multisport/shared/notation';
+import type { Exercise, Workout } from '@multisport/shared/records';
+import { withExerciseCopies } from '@multisport/shared/workout';
+import { createContext, use } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { showToast, showUndo } from '@/components/ui';
+import { translateMessage } from '@/i18n';
+import { currentUser } from '@/store';
+import { keepDraft, type Draft, type DraftKey } from './drafts';
+
+const MAX_UNDO_STEPS = 100;
+
+export type OpenSheet =
+  | { kind: 'step'; place: StepPlace }
+  | { kind: 'block' | 'blockMenu' | 'pickSteps'; index: number }
+  | { kind: 'pickForBlock'; name: StartingBlock }
+  | { kind: 'startingBlocks' | 'details' | 'schedule' };
+
+interface Version extends Draft {
+  problems: NotationProblem[];
+}
+
+interface EditorState extends Version {
+  past: Version[];
+  sheet?: OpenSheet;
+}
+
+/** One workout being edited: its form, its text, their undo, and the draft that outlasts the app. */
+export class Editor {
+  readonly store: StoreApi<EditorState>;
+  private lastGroup: string | undefined;
+  private known: readonly Exercise[] | undefined;
+
+  constructor(
+    private readonly key: DraftKey,
+    private readonly original: Workout,
+    private custom: readonly Exercise[],
+    draft: Draft = { workout: original },
+  ) {
+    this.store = createStore<EditorState>(() => ({ problems: [], past: [], ...draft, ...(draft.text !== undefined && this.read(draft.text, draft.workout)) }));
+  }
+
+  get workout(): Workout {
+    return this.store.getState().workout;
+  }
+
+  /** The user's exercises, which a picker may just have added to. */
+  setCustomExercises(custom: readonly Exercise[]): void {
+    this.custom = custom;
+    this.known = undefined;
+  }
+
+  /** A change to the blocks. Changes of one `group` in a row are undone as one. */
+  edit(change: (workout: Workout) => Workout, group?: string): boolean {
+    const workout = withExerciseCopies(change(this.workout), this.custom);
+    const limit = passedLimit(workout);
+    if (limit) showToast(translateMessage(limit));
+    else this.commit({ workout, text: undefined, problems: [] }, group);
+    return !limit;
+  }
+
+  addBlock(name: StartingBlock, exercises: readonly ExerciseFacts[] = []): void {
+    this.addContent((workout) => addStartingBlock(workout, name, exercises));
+  }
+
+  /** An empty draft takes the sport that the exercise is for. */
+  addExercise(exercise: ExerciseFacts): void {
+    const [sport = this.workout.sport] = exercise.sports;
+    const fits = this.workout.blocks.length > 0 || exercise.sports.includes(this.workout.sport);
+    this.addContent((workout) => addExercises(fits ? workout : changeSport(workout, sport, currentUser().units), [exercise]));
+  }
+
+  /** Text that is not yet read whole is added to, never written over. */
+  private addContent(add: (workout: Workout) => Workout): void {
+    const { text = '', problems, workout } = this.store.getState();
+    if (problems.length === 0) return void this.edit(add);
+    const added = withExerciseCopies(add({ ...workout, blocks: [] }), this.custom);
+    this.type(`${text.trimEnd()}\n\n${formatBlocks(added, currentUser())}`);
+  }
+
+  remove(message: string, change: (workout: Workout) => Workout): void {
+    this.edit(change);
+    const removed = this.workout;
+    this.open(undefined);
+    showUndo(message, () => this.workout === removed && this.undo());
+  }
+
+  /** A change to the name, sport or pool, in whose light any typed text is read again. */
+  editSetting(change: (workout: Workout) => Workout, group?: string): void {
+    const { text, problems, workout: before } = this.store.getState();
+    const workout = change(before);
+    const readsTheSame = workout.sport === before.sport && workout.pool === before.pool;
+    this.commit(text === undefined || readsTheSame ? { workout, text, problems } : this.read(text, workout), group);
+  }
+
+  type(text: string, group?: string): void {
+    this.commit(this.read(text, this.workout), group);
+  }
+
+  /** The text as typed, or else the form's workout written out. */
+  static textOf({ text, workout }: Draft): string {
+    return text ?? formatBlocks(workout, currentUser());
+  }
+
+  showText(isTextShown: boolean): void {
+    this.lastGroup = undefined;
+    this.store.setState({ isTextShown });
+    if (this.store.getState().past.length > 0) this.keep();
+  }
+
+  open(sheet: OpenSheet | undefined): void {
+    this.lastGroup = undefined;
+    this.store.setState({ sheet });
+  }
+
+  undo(): void {
+    const { past } = this.store.getState();
+    this.lastGroup = undefined;
+    this.store.setState({ ...past.at(-1), past: past.slice(0, -1), sheet: undefined });
+    this.keep();
+  }
+
+  discard(): void {
+    this.commit({ workout: this.original, text: undefined, problems: [] });
+  }
+
+  /** Once the workout is saved. */
+  forget(): void {
+    keepDraft(this.key, undefined);
+  }
+
+  private read(text: string, workout: Workout): Version {
+    // The name index is kept by the list's identity.
+    this.known ??= [...(workout.exercises ?? []), ...this.custom];
+    const { sport, pool } = workout;
+    const { template, problems } = parseWorkout(text, { sport, pool, athlete: currentUser(), exercises: this.known });
+    const read = patched(workout, { ...template, title: template.title || workout.title, exercises: template.exercises });
+    return { workout: read, text, problems };
+  }
+
+  private commit(version: Version, group?: string): void {
+    const { workout, text, problems, past } = this.store.getState();
+    const isSameGroup = group !== undefined && group === this.lastGroup;
+    this.lastGroup = group;
+    this.store.setState({
+      ...version,
+      past: isSameGroup ? past : [...past.slice(1 - MAX_UNDO_STEPS), { workout, text, problems }],
+    });
+    this.keep();
+  }
+
+  private keep(): void {
+    const { workout, text, isTextShown } = this.store.getState();
+    const isBlank = this.key === 'new' && workout.blocks.length === 0 && !workout.title && !workout.note;
+    const isUnchanged = workout === this.original && this.key !== 'copy' && this.key !== 'lent';
+    keepDraft(this.key, !text && (isBlank || isUnchanged) ? undefined : { workout, text, isTextShown });
+  }
+}
+
+export const EditorContext = createContext<Editor | undefined>(undefined);
+
+/** Only inside the builder. */
+export const useEditor = (): Editor => use(EditorContext) as Editor;
+
+export const useEditorState = <Part>(select: (state: EditorState) => Part): Part => useStore(useEditor().store, select);

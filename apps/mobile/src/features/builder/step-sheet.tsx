@@ -1,0 +1,117 @@
+import {
+  duplicateStep,
+  moveStep,
+  placeBeside,
+  removeStep,
+  replaceStep,
+  SET_REST,
+  stepAt,
+  stepOptions,
+  stepSchemaAt,
+  type StepPlace,
+} from '@multisport/shared/editing';
+import { LIMITS, type Step } from '@multisport/shared/records';
+import { useState, type ReactNode } from 'react';
+import { useLiveForm } from '@/components/live-form';
+import { Button, Chip, ChipGroup, DurationField, IconButton, Row, Section, Sheet, TextField } from '@/components/ui';
+import { exerciseName } from '@/features/workout-view';
+import { commonText } from '@/i18n';
+import { builderText as t } from '@/i18n/en/builder';
+import { workoutText } from '@/i18n/en/workout-view';
+import { AmountFields } from './amount-fields';
+import { useEditor, useEditorState } from './editor';
+import { bindNumber } from './form-fields';
+import { LoadFields } from './load-fields';
+import { SubjectFields } from './subject-fields';
+import { TargetFields } from './target-fields';
+
+function StepActions({ place, whenValid }: { place: StepPlace; whenValid: (proceed: () => void) => () => void }): ReactNode {
+  const editor = useEditor();
+  const mover = (direction: 1 | -1) => {
+    const to = placeBeside(editor.workout, place, direction);
+    return {
+      disabled: !to,
+      onPress: whenValid(() => to && editor.edit((workout) => moveStep(workout, place, to)) && editor.open(undefined)),
+    };
+  };
+  const duplicate = (): void => {
+    if (editor.edit((workout) => duplicateStep(workout, place)))
+      editor.open({ kind: 'step', place: { ...place, step: place.step + 1 } });
+  };
+  return (
+    <Row>
+      <IconButton
+        icon="trash-can-outline"
+        tone="bad"
+        fill="field"
+        size={20}
+        label={commonText('delete')}
+        onPress={() => editor.remove(t('stepDeleted'), (workout) => removeStep(workout, place))}
+      />
+      {place.step !== SET_REST && (
+        <>
+          <IconButton icon="content-copy" fill="field" size={20} label={t('duplicate')} onPress={whenValid(duplicate)} />
+          <IconButton icon="arrow-up" fill="field" size={20} label={t('moveUp')} {...mover(-1)} />
+          <IconButton icon="arrow-down" fill="field" size={20} label={t('moveDown')} {...mover(1)} />
+        </>
+      )}
+      <Button kind="main" tall={false} grow label={commonText('done')} onPress={whenValid(() => editor.open(undefined))} />
+    </Row>
+  );
+}
+
+function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode {
+  const editor = useEditor();
+  const [workout] = useState(editor.workout);
+  const exercises = useEditorState((state) => state.workout.exercises);
+  const form = useLiveForm(step, stepSchemaAt(workout, place), (edited) =>
+    editor.edit((current) => replaceStep(current, place, edited), 'step'),
+  );
+  const { value, change } = form;
+  const options = stepOptions(value, workout, step);
+  const parts = { form, options, setting: { sport: workout.sport, pool: workout.pool, exercises } };
+  const kindName = t(value.role === 'transition' ? 'transition' : value.kind);
+  const isBetweenSets = place.step === SET_REST;
+
+  return (
+    <Sheet
+      title={value.kind === 'exercise' ? exerciseName(value.exerciseId, exercises) : isBetweenSets ? t('betweenSets') : kindName}
+      onClose={() => editor.open(undefined)}
+      footer={<StepActions place={place} whenValid={form.whenValid} />}
+    >
+      <SubjectFields {...parts} />
+      <AmountFields {...parts} hasScheme={workout.blocks[place.block]?.repScheme !== undefined} hasSets={options.hasRest && !isBetweenSets} />
+      {options.hasLoad && <LoadFields {...parts} />}
+      <TargetFields {...parts} />
+      {options.hasRest && !isBetweenSets && (
+        <Row top>
+          <DurationField bareUnit="s" label={t('restAfter')} placeholder={t('none')} {...bindNumber(form, 'restSec')} />
+          {options.hasSendOff && (
+            <DurationField bareUnit="s" label={t(options.sport === 'swim' ? 'sendOff' : 'every')} placeholder={t('none')} {...bindNumber(form, 'everySec')} />
+          )}
+        </Row>
+      )}
+      {options.roles.length > 1 && (
+        <Section title={t('role')}>
+          <ChipGroup label={t('role')}>
+            {[undefined, ...options.roles].map((role) => (
+              <Chip key={role ?? ''} label={role ? workoutText(role) : t('work')} selected={role === value.role} onPress={() => change({ role })} />
+            ))}
+          </ChipGroup>
+        </Section>
+      )}
+      <TextField
+        label={t('note')}
+        maxLength={LIMITS.noteChars}
+        value={value.note}
+        error={form.errorAt('note')}
+        onChange={(note) => change({ note: note || undefined })}
+      />
+    </Sheet>
+  );
+}
+
+export function StepSheet({ place }: { place: StepPlace }): ReactNode {
+  const [step] = useState(stepAt(useEditor().workout, place));
+  return step && <StepForm place={place} step={step} />;
+}

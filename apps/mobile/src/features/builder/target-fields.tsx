@@ -1,0 +1,96 @@
+import { patched, usualTarget, withTargets } from '@multisport/shared/editing';
+import type { Target, TargetMetric } from '@multisport/shared/records';
+import { lengthUnitFor, METRES_PER, quantityText, roadUnitOf } from '@multisport/shared/units';
+import { stepEffort, ZONES } from '@multisport/shared/workout';
+import type { ReactNode } from 'react';
+import { Chip, ChipGroup, NumberField, PaceField, Row, Section, Text } from '@/components/ui';
+import { effortQuantity } from '@/features/workout-view';
+import { builderText as t } from '@/i18n/en/builder';
+import { useUser } from '@/store';
+import { zoneTone } from '@/theme';
+import type { StepFieldsProps } from './form-fields';
+
+const ERG_SPLIT_M = 500;
+
+export function TargetFields({ form, options, setting }: StepFieldsProps): ReactNode {
+  const user = useUser();
+  const { value } = form;
+  const { sport } = options;
+  const targets = value.targets ?? [];
+  const context = { sport, pool: setting.pool, units: user.units };
+  const effort = form.errorAt('targets.0.low') ? undefined : stepEffort(value, sport, user);
+  const put = (next: Target[]): void => form.set(withTargets(value, next, user));
+  const toggle = (metric: TargetMetric): void => {
+    const others = targets.filter((target) => target.metric !== metric);
+    const next = others.length < targets.length ? others : [...targets, usualTarget(metric, value, setting, user)];
+    form.change({ targets: next.length > 0 ? next : undefined });
+  };
+
+  const poolUnit = lengthUnitFor(100, context);
+  const [paceUnit, paceM] =
+    sport === 'swim'
+      ? [`100 ${poolUnit}`, 100 * METRES_PER[poolUnit]]
+      : value.kind === 'exercise'
+        ? [`${ERG_SPLIT_M} m`, ERG_SPLIT_M]
+        : [roadUnitOf(user.units), METRES_PER[roadUnitOf(user.units)]];
+
+  const field = (target: Target, index: number, end: 'low' | 'high'): ReactNode => {
+    const name = t(target.metric);
+    const props = {
+      grow: true,
+      label: end === 'low' ? name : t('repsMax'),
+      'aria-label': end === 'low' ? name : t('targetHigh', { target: name }),
+      value: target[end],
+      error: form.errorAt(`targets.${index}.${end}`),
+      onChange: (typed: number | undefined) => put(targets.map((each) => (each === target ? patched(each, { [end]: typed }) : each))),
+    };
+    if (target.metric === 'paceSecPerKm')
+      return <PaceField {...props} unit={t('per', { unit: paceUnit })} storedPerM={METRES_PER.km} shownPerM={paceM} />;
+    return <NumberField {...props} {...(target.metric === 'cssOffsetSec' && { signed: true, unit: t('secPer100') })} />;
+  };
+
+  return (
+    <>
+      {options.hasZone && (
+        <Section
+          title={t('zone')}
+          action={effort && Number.isFinite(effort.low + effort.high) && <Text kind="captionStrong">{quantityText(effortQuantity(effort, context))}</Text>}
+        >
+          <ChipGroup label={t('zone')}>
+            {ZONES.map((zone) => (
+              <Chip
+                key={zone}
+                label={t('shortZone', { zone })}
+                icon="circle-medium"
+                tone={zoneTone(zone)}
+                selected={zone === value.zone}
+                onPress={() => form.change({ zone: zone === value.zone ? undefined : zone })}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
+      )}
+      {options.targets.length > 0 && (
+        <Section title={t('targets')}>
+          <ChipGroup label={t('targets')}>
+            {options.targets.map((metric) => (
+              <Chip
+                key={metric}
+                role="checkbox"
+                label={t(metric)}
+                selected={targets.some((target) => target.metric === metric)}
+                onPress={() => toggle(metric)}
+              />
+            ))}
+          </ChipGroup>
+          {targets.map((target, index) => (
+            <Row key={`${target.metric}${index}`} top>
+              {field(target, index, 'low')}
+              {field(target, index, 'high')}
+            </Row>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
