@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
 import { joinParts, sportName } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
+import { thresholdsText } from '@/i18n/en/thresholds';
 import { signOut, updateUser, useReplicaState, useUser } from '@/store';
 import { useAppearance } from '@/theme';
 import { deviceTimeZone, optionsOf } from './profile-fields';
@@ -39,6 +40,12 @@ export function SettingsScreen(): ReactNode {
             title={t('profile')}
             detail={joinParts(t(user.role), user.sports.map(sportName).join(', '), t(user.units))}
             onPress={() => router.push('/profile')}
+          />
+          <Item
+            icon="speedometer"
+            title={thresholdsText('title')}
+            detail={thresholdsText('summary')}
+            onPress={() => router.push('/zones')}
           />
         </Card>
       </Section>
