@@ -9,3 +9,4 @@ export const SessionBody = onDemand(async () => (await import('./detail/session-
 export const PlanComparison = onDemand(
   async () => (await import('./comparison/plan-comparison')).PlanComparison,
 );
+export const RpePicker = onDemand(async () => (await import('./rpe-picker')).RpePicker);
