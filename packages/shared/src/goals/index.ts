@@ -1,3 +1,4 @@
+export * from './entry';
 export * from './measurements';
 export * from './metric';
 export * from './progress';

@@ -117,7 +117,7 @@ export const RX_SHARE: Gauge = {
 };
 const WOD_RECORDS: Gauge = {
   id: 'wodRecords',
-  of: (session, log) => recordsSetIn(session, log).length,
+  of: (session, log) => (log.isPartial ? undefined : recordsSetIn(session, log).length),
   isUnplanned: true,
 };
 

@@ -46,7 +46,8 @@ export const HARD_SETS: Gauge = { id: 'hardSets', of: setTotal('hardSets') };
 export const TONNAGE: Gauge = { id: 'tonnage', of: setTotal('tonnageKg') };
 const LIFT_RECORDS: Gauge = {
   id: 'liftRecords',
-  of: (session, log) => recordsSetIn(session, log).filter(({ mark }) => mark.set).length,
+  of: (session, log) =>
+    log.isPartial ? undefined : recordsSetIn(session, log).filter(({ mark }) => mark.set).length,
   isUnplanned: true,
 };
 

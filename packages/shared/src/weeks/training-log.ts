@@ -15,6 +15,8 @@ import type { LocalDate } from '../units';
 export interface TrainingRecords {
   athlete: Athlete;
   sessions: readonly Session[];
+  /** Older Sessions are still to come, so nothing is yet known to be a record. */
+  isPartial?: boolean;
   plans?: readonly PlannedWorkout[];
   goals?: readonly Goal[];
   measurements?: readonly Measurement[];
@@ -28,64 +30,99 @@ interface Ledger {
   recordsBySessionId: ReadonlyMap<string, readonly PersonalRecord[]>;
 }
 
-/** Records indexed by date, so that a week costs the same in any length of history. */
-export interface TrainingLog extends Required<TrainingRecords> {
+interface SessionIndex {
   /** Those with a Session, in order. */
   dates: readonly LocalDate[];
   bestsContext: BestsContext;
   sessionsOn(date: LocalDate): readonly Session[];
-  plansOn(date: LocalDate): readonly PlannedWorkout[];
-  exerciseOf(id: string | undefined, session?: Session): ExerciseFacts | undefined;
   /** Reads the whole history, once, when first asked. */
   ledger(): Ledger;
 }
 
-const NONE: readonly never[] = [];
+/** Records indexed by date, so that a week costs the same in any length of history. */
+export interface TrainingLog extends Required<TrainingRecords>, SessionIndex {
+  plansOn(date: LocalDate): readonly PlannedWorkout[];
+  exerciseOf(id: string | undefined, session?: Session): ExerciseFacts | undefined;
+}
 
-function ledgerOf(log: TrainingLog): Ledger {
+const NONE: readonly never[] = [];
+const EMPTY_LEDGER: Ledger = { marksByKey: new Map(), recordsBySessionId: new Map() };
+
+function ledgerOf(inOrder: readonly Session[], context: BestsContext): Ledger {
   const marksByKey = new Map<string, DatedMark[]>();
   const recordsBySessionId = new Map<string, PersonalRecord[]>();
   const bests = new Map<string, DatedMark>();
-  for (const date of log.dates) {
-    for (const session of log.sessionsOn(date)) {
-      const marks = marksOfSession(session, log.bestsContext);
-      const records = recordsAmong(marks, bests);
-      if (records.length > 0) recordsBySessionId.set(session.id, records);
-      for (const mark of marks) {
-        keepBetter(bests, mark);
-        const earlier = marksByKey.get(mark.key);
-        if (earlier) earlier.push(mark);
-        else marksByKey.set(mark.key, [mark]);
-      }
+  for (const session of inOrder) {
+    const marks = marksOfSession(session, context);
+    const records = recordsAmong(marks, bests);
+    if (records.length > 0) recordsBySessionId.set(session.id, records);
+    for (const mark of marks) {
+      keepBetter(bests, mark);
+      const earlier = marksByKey.get(mark.key);
+      if (earlier) earlier.push(mark);
+      else marksByKey.set(mark.key, [mark]);
     }
   }
   return { marksByKey, recordsBySessionId };
 }
 
-export function indexTraining(records: TrainingRecords): TrainingLog {
-  const { athlete, sessions, plans = NONE, goals = NONE, measurements = NONE, exercises = NONE } = records;
-  const sessionsByDate = groupByDate(sessions, (session) => sessionDate(session, athlete.timeZone));
-  for (const day of sessionsByDate.values())
-    day.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
-  const plansByDate = groupByDate(plans, (plan) => plan.date);
-  let ledger: Ledger | undefined;
+const indexes = new WeakMap<readonly Session[], SessionIndex>();
 
-  const log: TrainingLog = {
+/** Kept for as long as the list is the same one, so that other plans or goals do not mean reading it again. */
+function indexSessions(sessions: readonly Session[], bestsContext: BestsContext): SessionIndex {
+  const held = indexes.get(sessions);
+  const inputs = ['measurements', 'timeZone', 'division'] as const;
+  if (held && inputs.every((input) => held.bestsContext[input] === bestsContext[input])) return held;
+
+  const byDate = groupByDate(sessions, (session) => sessionDate(session, bestsContext.timeZone));
+  for (const day of byDate.values()) day.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  const dates = [...byDate.keys()].sort();
+  const sessionsOn = (date: LocalDate): readonly Session[] => byDate.get(date) ?? NONE;
+  let ledger: Ledger | undefined;
+  const index = {
+    dates,
+    bestsContext,
+    sessionsOn,
+    ledger: () => (ledger ??= ledgerOf(dates.flatMap(sessionsOn), bestsContext)),
+  };
+  indexes.set(sessions, index);
+  return index;
+}
+
+export const bestsContextOf = (
+  { timeZone, division }: Athlete,
+  measurements: readonly Measurement[],
+): BestsContext => ({
+  measurements,
+  timeZone,
+  division,
+});
+
+export function indexTraining(records: TrainingRecords): TrainingLog {
+  const {
     athlete,
     sessions,
+    isPartial = false,
+    plans = NONE,
+    goals = NONE,
+    measurements = NONE,
+    exercises = NONE,
+  } = records;
+  const plansByDate = groupByDate(plans, (plan) => plan.date);
+  return {
+    ...indexSessions(sessions, bestsContextOf(athlete, measurements)),
+    ...(isPartial && { ledger: () => EMPTY_LEDGER }),
+    athlete,
+    sessions,
+    isPartial,
     plans,
     goals,
     measurements,
     exercises,
-    dates: [...sessionsByDate.keys()].sort(),
-    bestsContext: { measurements, timeZone: athlete.timeZone, division: athlete.division },
-    sessionsOn: (date) => sessionsByDate.get(date) ?? NONE,
     plansOn: (date) => plansByDate.get(date) ?? NONE,
     exerciseOf: (id, session) =>
       findExercise(id, exercises) ?? findExercise(id, session?.performed?.exercises),
-    ledger: () => (ledger ??= ledgerOf(log)),
   };
-  return log;
 }
 
 export const recordsSetIn = (session: Session, log: TrainingLog): readonly PersonalRecord[] =>

@@ -1,10 +1,10 @@
-import { beats, type DatedMark, type MarkKind } from '../bests';
+import { beats, type DatedMark, type MarkKind, type PersonalRecord } from '../bests';
 import type { Thresholds } from '../records';
 import { shiftDate, weekStartOf, type LocalDate } from '../units';
 import { readGauge, type FigureId, type Gauge } from './figure';
 import { RACES } from './races';
-import { entriesOn } from './span';
-import type { TrainingLog } from './training-log';
+import { entriesOn, type Entry } from './span';
+import { recordsSetIn, type TrainingLog } from './training-log';
 import { VIEWS, type View } from './views';
 
 export const RANGES = ['twelveWeeks', 'year', 'allTime'] as const;
@@ -168,4 +168,18 @@ export function thresholdTrend(
   }
   const current = log.athlete[name];
   return current ? [...points, { date: today, value: current }] : points;
+}
+
+const LATEST_RECORDS = 12;
+
+/** Of all sports, newest first. */
+export function latestRecords(since: LocalDate, log: TrainingLog): (Entry & PersonalRecord)[] {
+  const records: (Entry & PersonalRecord)[] = [];
+  for (const date of log.dates.filter((logged) => logged >= since).reverse()) {
+    if (records.length >= LATEST_RECORDS) break;
+    for (const session of log.sessionsOn(date)) {
+      records.push(...recordsSetIn(session, log).map((record) => ({ ...record, date, session })));
+    }
+  }
+  return records.slice(0, LATEST_RECORDS);
 }

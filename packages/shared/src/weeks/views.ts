@@ -1,5 +1,5 @@
 import { SPORTS, type Sport } from '../records';
-import { shiftDate, type LocalDate } from '../units';
+import { datesFrom, shiftDate, type LocalDate } from '../units';
 import { bikeWeek, hasRiding, RIDE_TIME, STRESS } from './bike';
 import { crossfitWeek, isCrossfit, RX_SHARE } from './crossfit';
 import { LOAD, TIME, WORKOUTS, type Gauge } from './figure';
@@ -39,18 +39,16 @@ export type Week = ReturnType<(typeof VIEWS)[View]['week']>;
 
 export const weekOf = (view: View, log: TrainingLog, dates: WeekDates): Week => VIEWS[view].week(log, dates);
 
-const RECENT_DAYS = 84;
-
-/** "All", the athlete's own sports, those trained or planned lately, and then the rest. */
-export function viewsFor(log: TrainingLog, today: LocalDate): View[] {
-  const since = shiftDate(today, -RECENT_DAYS);
-  const trained = log.dates
-    .filter((date) => date >= since)
-    .flatMap((date) => log.sessionsOn(date).map(({ sport }) => sport));
-  const planned = log.plans.filter(({ date }) => date >= since).map((plan) => plan.templateSnapshot.sport);
-  const recent = new Set([...trained, ...planned]);
+/** The athlete's own sports, then those trained in the last four weeks, then the rest. */
+export function sportsInOrder(log: TrainingLog, today: LocalDate): Sport[] {
+  const recent = datesFrom(shiftDate(today, -27), 28).flatMap((date) =>
+    log.sessionsOn(date).map(({ sport }) => sport),
+  );
   return [
-    'all',
-    ...new Set([...(log.athlete.sports ?? []), ...SPORTS.filter((sport) => recent.has(sport)), ...SPORTS]),
+    ...new Set([
+      ...(log.athlete.sports ?? []),
+      ...SPORTS.filter((sport) => recent.includes(sport)),
+      ...SPORTS,
+    ]),
   ];
 }

@@ -3,4 +3,5 @@ export { AxisText } from './frame';
 export * from './legend';
 export * from './line-chart';
 export * from './meter';
-export { dateOfX, xOfDate, type Ticks } from './scale';
+export * from './date-axis';
+export type { Ticks } from './scale';

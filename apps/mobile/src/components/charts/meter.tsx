@@ -5,6 +5,7 @@ import { radii, themedStyles, usePalette, type Tone } from '@/theme';
 const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
   meter: { height: 12, borderRadius: radii.pill },
+  band: { position: 'absolute', top: -6, bottom: -6, backgroundColor: palette.field },
   track: { backgroundColor: palette.field },
   bar: { position: 'absolute', left: 0, top: 0, bottom: 0, minWidth: 6, borderRadius: radii.pill },
   mark: {
@@ -24,23 +25,30 @@ export const usePlanOutline = (): ViewStyle => useStyles().outline;
 export const percentOf = (value: number, whole: number): DimensionValue =>
   `${whole > 0 ? Math.min(100, (100 * value) / whole) : 0}%`;
 
-interface MeterProps {
+export interface MeterProps {
   value: number;
   planned?: number;
   /** The value at the far end. */
   max: number;
   /** A line across, such as a race's distance. */
   mark?: number;
+  /** A shaded range to aim at. */
+  band?: readonly [low: number, high: number];
   tone: Tone;
   hasTrack?: boolean;
 }
 
 /** A horizontal bar. It is decoration: put its numbers in text beside it. */
-export function Meter({ value, planned = 0, max, mark, tone, hasTrack }: MeterProps): ReactNode {
+export function Meter({ value, planned = 0, max, mark, band, tone, hasTrack }: MeterProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
     <View aria-hidden style={[styles.meter, hasTrack && styles.track]}>
+      {band && (
+        <View
+          style={[styles.band, { left: percentOf(band[0], max), width: percentOf(band[1] - band[0], max) }]}
+        />
+      )}
       {planned > 0 && <View style={[styles.bar, styles.outline, { width: percentOf(planned, max) }]} />}
       {value > 0 && (
         <View style={[styles.bar, { width: percentOf(value, max), backgroundColor: palette[tone] }]} />

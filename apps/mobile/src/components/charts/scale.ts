@@ -1,5 +1,3 @@
-import { daysBetween, shiftDate, type LocalDate } from '@multisport/shared/units';
-
 const CLOCK_STEPS_SEC = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800];
 const HOUR_SEC = 3600;
 const MOST_SECTIONS = 3;
@@ -26,9 +24,3 @@ export function ticksBetween(low: number, high: number, ticks: Ticks = 'decimal'
   const count = Math.max(2, Math.ceil(to / step - 1e-9) - first + 1);
   return Array.from({ length: count }, (_, index) => Number(((first + index) * step).toPrecision(12)));
 }
-
-const EPOCH = '1970-01-01';
-
-/** A date as an `x`, so that the axis is true to time. */
-export const xOfDate = (date: LocalDate): number => daysBetween(EPOCH, date);
-export const dateOfX = (x: number): LocalDate => shiftDate(EPOCH, Math.round(x));

@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/ui';
+
+export const GoalsScreen = onDemand(async () => (await import('./goals-screen')).GoalsScreen);

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Meter, type MeterProps } from '@/components/charts';
+import { Button, Card, Column, Icon, Row, Text } from '@/components/ui';
+import { progressText } from '@/i18n/en/progress';
+import { space, useSurroundings } from '@/theme';
+import { useViewer } from './viewer';
+
+const styles = StyleSheet.create({
+  meterRow: { minHeight: 24 },
+  name: { width: '29%' },
+  meter: { flex: 1 },
+  amount: { width: '25%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  hintIcon: { marginTop: 1 },
+  action: { marginVertical: -space.md, marginRight: -space.sm },
+  hintAction: { alignSelf: 'flex-start', marginLeft: space.lg, marginVertical: -space.sm },
+});
+
+export function Panel({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card role="region" aria-label={title}>
+      <Row>
+        <Text kind="label" role="heading" aria-level={2} grow>
+          {title}
+        </Text>
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** Two children side by side on a wide window, and one under the other on a phone. */
+export function Panes({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const { hasTwoPanes } = useSurroundings();
+  if (!hasTwoPanes) return children;
+  return (
+    <Row top gap="lg">
+      {Children.map(children, (pane) => (
+        <Column grow gap="lg">
+          {pane}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** Says what is missing and what would fill it. `offersZones` links the athlete to their thresholds. */
+export function Gap({ text, offersZones }: { text: string; offersZones?: boolean }): ReactNode {
+  const { isOwn } = useViewer();
+  return (
+    <Column gap="xs">
+      <Row top>
+        <View style={styles.hintIcon}>
+          <Icon name="information-outline" size={16} tone="softInk" />
+        </View>
+        <Text kind="caption" grow>
+          {text}
+        </Text>
+      </Row>
+      {offersZones && isOwn && (
+        <Button
+          kind="link"
+          label={progressText('setZones')}
+          onPress={() => router.push('/zones')}
+          style={styles.hintAction}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function MeterRow({
+  name,
+  amount,
+  ...meter
+}: MeterProps & { name: string; amount: string }): ReactNode {
+  return (
+    <Row accessible role="group" aria-label={`${name}: ${amount}`} style={styles.meterRow}>
+      <Text style={styles.name}>{name}</Text>
+      <View style={styles.meter}>
+        <Meter {...meter} />
+      </View>
+      <Text kind="caption" style={styles.amount}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}

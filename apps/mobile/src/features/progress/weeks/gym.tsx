@@ -1,0 +1,172 @@
+import { formatDecimal } from '@multisport/shared/units';
+import type { GymWeek, TopSet } from '@multisport/shared/weeks';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Icon, Item, Row, Section, Sheet, Stepper, Text } from '@/components/ui';
+
+import { joinParts } from '@/features/workout-view';
+import { termText } from '@/i18n/en/library';
+import { progressText } from '@/i18n/en/progress';
+import { weekText as t } from '@/i18n/en/progress-weeks';
+import { updateUser } from '@/store';
+import { COUNT_SCALE } from '../figure-wording';
+import { markKindName, markName, markQuantity, setText } from '../mark-wording';
+import { Gap, MeterRow, Panel, Panes } from '../panels';
+import { useViewer } from '../viewer';
+import { DaysPanel, oneLook } from '../week-charts';
+import { WeekSessions } from '../week-sessions';
+
+const USUAL_BAND = [10, 20] as const;
+const MOST_SETS = 60;
+const TOP_SETS_SHOWN = 5;
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });
+
+function BandSheet({
+  band: [low, high],
+  onClose,
+}: {
+  band: readonly [number, number];
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <Sheet title={t('bandTitle')} onClose={onClose}>
+      <Row spread>
+        <Text kind="strong">{t('bandLow')}</Text>
+        <Stepper
+          label={t('bandLow')}
+          value={low}
+          min={0}
+          max={high - 1}
+          onChange={(sets) => updateUser({ weeklySetsBand: [sets, high] })}
+        />
+      </Row>
+      <Row spread>
+        <Text kind="strong">{t('bandHigh')}</Text>
+        <Stepper
+          label={t('bandHigh')}
+          value={high}
+          min={low + 1}
+          max={MOST_SETS}
+          onChange={(sets) => updateUser({ weeklySetsBand: [low, sets] })}
+        />
+      </Row>
+    </Sheet>
+  );
+}
+
+function Muscles({ week: { muscles, sessionsWithoutSets } }: { week: GymWeek }): ReactNode {
+  const { log, isOwn } = useViewer();
+  const [isEditing, setEditing] = useState(false);
+  const band = log.athlete.weeklySetsBand ?? USUAL_BAND;
+  const max = Math.max(band[1], ...muscles.map(({ done, stillPlanned }) => done + stillPlanned));
+  const edit = isOwn && muscles.length > 0 && (
+    <Button kind="link" label={t('changeBand')} onPress={() => setEditing(true)} />
+  );
+  return (
+    <Panel title={t('setsPerMuscle')} action={edit}>
+      {muscles.length > 0 && (
+        <>
+          <Column gap="none">
+            {muscles.map(({ kind, done, stillPlanned }) => {
+              const planned = stillPlanned > 0 ? done + stillPlanned : 0;
+              const doneText = formatDecimal(done, 1);
+              const amount = planned
+                ? t('doneOfPlanned', { done: doneText, planned: formatDecimal(planned, 1) })
+                : doneText;
+              return (
+                <MeterRow
+                  key={kind}
+                  name={termText(kind)}
+                  tone="gym"
+                  value={done}
+                  {...{ amount, planned, max, band }}
+                />
+              );
+            })}
+          </Column>
+          <Text kind="caption">{t('muscleKey', { low: band[0], high: band[1] })}</Text>
+        </>
+      )}
+      {sessionsWithoutSets > 0 && <Gap text={t('withoutSets', { count: sessionsWithoutSets })} />}
+      {isEditing && <BandSheet band={band} onClose={() => setEditing(false)} />}
+    </Panel>
+  );
+}
+
+function TopSetRow({ top: { mark, isRecord, previous } }: { top: TopSet }): ReactNode {
+  const { log, onOpenSession } = useViewer();
+  const session = log.sessionsOn(mark.date).find(({ id }) => id === mark.sessionId);
+  const exercise = log.exerciseOf(mark.subject, session);
+  const { value, unit } = markQuantity(mark, log.athlete);
+  return (
+    <Item
+      title={markName(mark, exercise && [exercise])}
+      detail={joinParts(
+        mark.set && setText(mark.set, log.athlete, exercise),
+        previous?.set && t('lastTime', { set: setText(previous.set, log.athlete, exercise) }),
+      )}
+      trailing={
+        <Column gap="none" style={styles.end}>
+          <Row gap="xs">
+            {isRecord && <Icon name="trophy" tone="hyrox" size={16} />}
+            <Text kind="lead">{`${value} ${unit}`}</Text>
+          </Row>
+          <Text kind="caption" tone={isRecord ? 'hyrox' : undefined}>
+            {isRecord
+              ? progressText('record')
+              : mark.kind === 'estimatedMax'
+                ? t('estimatedMax')
+                : markKindName(mark)}
+          </Text>
+        </Column>
+      }
+      onPress={session && (() => onOpenSession(session))}
+    />
+  );
+}
+
+function TopSets({ topSets }: Pick<GymWeek, 'topSets'>): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = topSets.filter(({ isRecord }, index) => showsAll || isRecord || index < TOP_SETS_SHOWN);
+  return (
+    <Section title={t('topSets')}>
+      <Card flush>
+        {shown.map((top) => (
+          <TopSetRow key={top.mark.subject} top={top} />
+        ))}
+        {shown.length < topSets.length && (
+          <Button
+            kind="link"
+            label={progressText('showAll', { count: topSets.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function GymBody({ week }: { week: GymWeek }): ReactNode {
+  const hasSets = week.planned.length > 0 || week.done.length > week.sessionsWithoutSets;
+  return (
+    <Panes>
+      <>
+        {(week.muscles.length > 0 || week.sessionsWithoutSets > 0) && <Muscles week={week} />}
+        {week.topSets.length > 0 && <TopSets topSets={week.topSets} />}
+      </>
+      <>
+        {hasSets && (
+          <DaysPanel
+            title={t('setsByDay')}
+            days={week.days}
+            kinds={['sets']}
+            lookOf={oneLook('gym')}
+            scale={{ ...COUNT_SCALE, unit: t('setsUnit') }}
+            height={72}
+          />
+        )}
+        <WeekSessions week={week} />
+      </>
+    </Panes>
+  );
+}
