@@ -18,10 +18,9 @@ export class BillingController {
   @Get('products')
   @Endpoint({ summary: 'The four Pro products and their prices', reply: offerSchema })
   products(): Offer {
-    const { PRICE_ATHLETE_MONTHLY, PRICE_COACH_MONTHLY, PRICE_CURRENCY, OPERATOR_CONTACT } = this.settings;
+    const { PRICE_ATHLETE_MONTHLY, PRICE_COACH_MONTHLY, PRICE_CURRENCY } = this.settings;
     return {
       products: productsAt({ athlete: PRICE_ATHLETE_MONTHLY, coach: PRICE_COACH_MONTHLY }, PRICE_CURRENCY),
-      contact: OPERATOR_CONTACT,
     };
   }
 

@@ -5,7 +5,7 @@ export type ProductId = Subscription['product'];
 
 const MONTHS_PAID_PER_YEAR = 10;
 
-export const productSchema = z.object({
+const productSchema = z.object({
   id: z.enum(PRODUCTS),
   role: z.enum(['athlete', 'coach']),
   period: z.enum(['monthly', 'yearly']),
@@ -17,7 +17,7 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
-export const offerSchema = z.object({ products: z.array(productSchema), contact: z.string().optional() });
+export const offerSchema = z.object({ products: z.array(productSchema) });
 export type Offer = z.infer<typeof offerSchema>;
 
 export const purchaseSchema = z.object({ product: z.enum(PRODUCTS, 'Choose one of the four products.') });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
+import { SubscriptionItem } from '@/features/billing';
 import { joinParts, sportName } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
 import { thresholdsText } from '@/i18n/en/thresholds';
@@ -67,6 +68,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('account')}>
         <Card flush>
+          <SubscriptionItem />
           <Item icon="earth" title={t('timeZone')} detail={user.timeZone} trailing={switchZone} />
         </Card>
         <Button kind="danger" label={t('signOut')} onPress={leave} />
