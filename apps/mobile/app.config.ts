@@ -14,6 +14,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
   android: {
     package: APP_ID,
+    // Without it Android may hold the end of a rest back by minutes.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -26,6 +28,28 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    'expo-notifications',
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Multisport uses your location only to record the route of a run or a ride.',
+        locationAlwaysAndWhenInUsePermission:
+          'Multisport records your route while the screen is locked, until you finish the workout.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Multisport reads your heart-rate strap or power meter during a workout.',
+      },
+    ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -11,15 +11,12 @@ export interface StepAlert {
   startsRest: boolean;
 }
 
-/** iOS keeps 64 pending notifications for an app, and reminders need some too. */
-const MOST_ALERTS = 40;
-
 /** All that will end without a tap. A sleeping app cannot set the next alert when one fires, so they are set ahead. */
-export function upcomingAlerts(state: PlayerState): StepAlert[] {
+export function upcomingAlerts(state: PlayerState, most = Infinity): StepAlert[] {
   if (isPaused(state)) return [];
   const draft = draftOf(state.progress);
   const alerts: StepAlert[] = [];
-  while (alerts.length < MOST_ALERTS && deadlineSec(draft) < Infinity) {
+  while (alerts.length < most && deadlineSec(draft) < Infinity) {
     const atMs = instantOfClockMs(state, deadlineSec(draft));
     const ends = draft.phase === 'work' ? 'step' : 'rest';
     passDeadline(draft, 0);

@@ -4,7 +4,7 @@ import { roundTo } from '../units';
 import { sidesOf, zoneOfStep } from '../workout';
 import type { StartEvent } from './events';
 import { isTimed } from './faces';
-import { isDone, spanSec } from './results';
+import { isDone, lapDistanceM, spanSec } from './results';
 import type { Outcome, Slot } from './state';
 
 type Answered = Slot & { outcome: Outcome };
@@ -66,7 +66,7 @@ export function lapsOf(slots: readonly Slot[], { workout, athlete }: StartEvent)
       (!slot.planned && !isDone(slot) && spanSec(slot) < SHORTEST_UNPLANNED_SEC)
     )
       return [];
-    const distanceM = outcome.distanceM ?? (isDone(slot) ? step.distanceM : undefined);
+    const distanceM = lapDistanceM(slot);
     // A distance that was given up, with nothing to say how far it got, does not answer its step.
     const answersStep = slot.planned && (step.distanceM === undefined || distanceM !== undefined);
     const lap = withoutUnknowns({

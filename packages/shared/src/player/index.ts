@@ -5,7 +5,15 @@ export * from './events';
 export { isTimed } from './faces';
 export { capEndSec, currentSlot, deadlineSec, groupFrom } from './flow';
 export * from './readouts';
-export { endsByGps, playerAt, reducePlayer, restorePlayer, startPlayer } from './reducer';
+export {
+  endsByGps,
+  playerAt,
+  reducePlayer,
+  restorePlayer,
+  startPlayer,
+  travels,
+  wantsLocation,
+} from './reducer';
 export {
   extraRepsLimit,
   isDone,

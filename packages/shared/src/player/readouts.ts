@@ -1,4 +1,5 @@
-import type { Sport, Thresholds } from '../records';
+import { compareScores } from '../bests';
+import type { BlockResult, Session, Sport, Thresholds, Workout } from '../records';
 import {
   isWorkStep,
   midpointOf,
@@ -9,8 +10,8 @@ import {
   type Effort,
 } from '../workout';
 import { currentSlot } from './flow';
-import { isDone, roundSplitsSec, slotsOnClock, spanSec } from './results';
-import type { Progress, Slot } from './state';
+import { isDone, lapDistanceM, roundSplitsSec, slotsOnClock, spanSec } from './results';
+import type { BlockClock, Face, PlayerState, Progress, Slot } from './state';
 
 export function setCounts({ slots }: Progress): { done: number; total: number; tonnageKg: number } {
   const sets = slots.filter(({ step }) => step.kind === 'exercise');
@@ -51,7 +52,7 @@ export function lastRepeat(progress: Progress, thresholds: Thresholds): LastRepe
     .at(-1);
   if (!slot) return undefined;
   const durationSec = spanSec(slot);
-  const distanceM = slot.outcome?.distanceM ?? slot.step.distanceM;
+  const distanceM = lapDistanceM(slot);
   const effort = slotEffort(slot, thresholds);
   if (!distanceM) return { slot, durationSec };
   const secPerM = durationSec / distanceM;
@@ -113,4 +114,61 @@ export function raceStanding(progress: Progress, clockId: string, clockSec: numb
     behindSec,
     projectedSec: slots.reduce((sum, slot) => sum + slot.estimateSec, restsSec + behindSec),
   };
+}
+
+/** The best earlier score of this block in this scaling. A workout that is no benchmark is known by its title. */
+export function previousBest(
+  history: readonly Session[],
+  workout: Workout,
+  { blockIndex, score, rx = true }: Pick<BlockClock, 'blockIndex' | 'score' | 'rx'>,
+): BlockResult | undefined {
+  const isSame = (session: Session): boolean =>
+    workout.benchmarkId
+      ? session.benchmarkId === workout.benchmarkId
+      : workout.title !== '' && session.title === workout.title && session.sport === workout.sport;
+  return history
+    .filter(isSame)
+    .flatMap(({ results = [] }) => results)
+    .filter(
+      (result) => result.blockIndex === blockIndex && result.score === score && (result.rx ?? true) === rx,
+    )
+    .sort(compareScores)[0];
+}
+
+/** The slots that one table, or one line of a whiteboard, shows. In the order in which they first come up. */
+export function cardsOf({ slots }: Progress): Slot[][] {
+  const cards = new Map<string, Slot[]>();
+  for (const slot of slots) {
+    const card = cards.get(slot.cardId);
+    if (card) card.push(slot);
+    else cards.set(slot.cardId, [slot]);
+  }
+  return [...cards.values()];
+}
+
+export type ShownFace = Face | 'ready' | 'leadIn' | 'done';
+
+export function shownFace(progress: Progress): ShownFace {
+  const slot = currentSlot(progress);
+  const { phase, slots } = progress;
+  if (phase === 'leadIn') return phase;
+  if (slot) {
+    const waits = slot.gated && phase !== 'work' && slot.face !== 'sets' && slot.face !== 'swim';
+    return waits ? 'ready' : slot.face;
+  }
+  // A lifter may add a set or an exercise after the last, and a swimmer still has to say what was swum.
+  const last = slots.at(-1)?.face ?? 'sets';
+  if (slots.some(({ face, outcome }) => face === 'swim' && !outcome)) return 'swim';
+  return last === 'sets' || (phase === 'rest' && (last === 'interval' || last === 'paced' || last === 'swim'))
+    ? last
+    : 'done';
+}
+
+/** The metres of the laps so far, with what the route has measured of the one in hand. */
+export function coveredM({ progress, track }: PlayerState): number {
+  const inHandM = progress.phase === 'work' ? track.distanceM - progress.phaseStartM : 0;
+  return progress.slots.reduce(
+    (sum, slot) => sum + (slot.step.kind === 'interval' ? (lapDistanceM(slot) ?? 0) : 0),
+    inHandM,
+  );
 }

@@ -80,8 +80,18 @@ function withProgress(state: PlayerState, progress: Progress): PlayerState {
 export const playerAt = (state: PlayerState, nowMs: number): PlayerState =>
   withProgress(state, catchUp(state.progress, momentAt(state, nowMs)));
 
-export const endsByGps = ({ face, step, sport }: Slot): boolean =>
-  face === 'interval' && (sport === 'run' || sport === 'bike') && Boolean(step.distanceM) && !step.open;
+export const travels = ({ step, sport }: Slot): boolean =>
+  step.kind === 'interval' && (sport === 'run' || sport === 'bike');
+
+export const endsByGps = (slot: Slot): boolean =>
+  slot.face === 'interval' && travels(slot) && Boolean(slot.step.distanceM) && !slot.step.open;
+
+/** Location is asked for only while there is still a run or a ride to record. */
+export function wantsLocation({ usesGps, progress: { slots, cursor } }: PlayerState): boolean {
+  for (let index = cursor; usesGps && index < slots.length; index++)
+    if (travels(slots[index] as Slot)) return true;
+  return false;
+}
 
 /** Ends each distance step that the new fix has passed, at the time when its line was crossed. */
 function withDistanceCovered(state: PlayerState, track: Track, at: Moment): PlayerState {

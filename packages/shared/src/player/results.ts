@@ -8,6 +8,9 @@ export const isDone = (slot: Slot): boolean => slot.outcome?.status === 'done';
 
 export const spanSec = ({ outcome }: Slot): number => (outcome ? outcome.endSec - outcome.startSec : 0);
 
+export const lapDistanceM = (slot: Slot): number | undefined =>
+  slot.outcome?.distanceM ?? (isDone(slot) ? slot.step.distanceM : undefined);
+
 /** As a whiteboard counts: a calorie is a rep, and a run or a hold is one. */
 function repsWorth({ step, exercise }: Slot): number {
   const isCounted = step.reps !== undefined || step.open;

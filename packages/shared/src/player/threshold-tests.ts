@@ -59,6 +59,9 @@ const SHORTEST_TRIAL_SEC = 10 * 60;
 function thresholdPaceSecPerKm(session: Session): number | undefined {
   const [trial] = timedWorkLaps(session).sort((a, b) => b.durationSec - a.durationSec);
   if (!trial?.distanceM || trial.durationSec < SHORTEST_TRIAL_SEC) return undefined;
+  // The 30-minute test is run alone, which costs what a race's second half hour would.
+  if (session.benchmarkId === 'run-threshold')
+    return Math.round((1000 * trial.durationSec) / trial.distanceM);
   const hourKm = (trial.distanceM / 1000) * (3600 / trial.durationSec) ** (1 / FATIGUE_EXPONENT);
   return Math.round(3600 / hourKm);
 }

@@ -48,6 +48,12 @@ export function SettingsScreen(): ReactNode {
             detail={thresholdsText('summary')}
             onPress={() => router.push('/zones')}
           />
+          <Item
+            icon="volume-high"
+            title={t('cues')}
+            detail={t('cuesDetail')}
+            onPress={() => router.push('/cues')}
+          />
         </Card>
       </Section>
       <Section title={t('weekStart')}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
+import { PlayerHost } from '@/features/player';
 import { i18n } from '@/i18n';
 import { keepAppFiles } from '@/platform/app-files';
 import { deferSharedChunk } from '@/platform/shared-chunk';
@@ -31,6 +32,7 @@ function SignedInFrame(): ReactNode {
         <WithSyncBanner>
           <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
         </WithSyncBanner>
+        <PlayerHost />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlayerDock } from '@/features/player';
 import { useSurroundings } from '@/theme';
 import { NavigationBar } from './navigation-bars';
 
@@ -8,7 +9,12 @@ const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none'
 
 function BelowTabs(): ReactNode {
   const { isWide } = useSurroundings();
-  return <View>{!isWide && <NavigationBar shape="tabs" />}</View>;
+  return (
+    <View>
+      <PlayerDock />
+      {!isWide && <NavigationBar shape="tabs" />}
+    </View>
+  );
 }
 
 export function TabsLayout(): ReactNode {

@@ -66,6 +66,8 @@ export const accountText = defineText('account', {
   system: 'System',
   dark: 'Dark',
   light: 'Light',
+  cues: 'Cues and sensors',
+  cuesDetail: 'Beeps, voice, alerts, heart-rate strap',
   timeZone: 'Time zone',
   useDeviceZone: 'Use {{zone}}',
   signOut: 'Sign out',

@@ -1,0 +1,1 @@
+export { CueSettingsScreen as default } from '@/features/player';

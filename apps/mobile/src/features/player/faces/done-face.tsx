@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Button, Icon, Row, Section, Text } from '@/components/ui';
+import { playerText as t } from '@/i18n/en/player';
+import { act, useProgress } from '../engine/store';
+import { finishAndReview } from '../leave';
+import { openOverlay } from '../overlay';
+import { UndoButton } from '../parts/controls';
+import { PlayerFrame } from '../parts/frame';
+import { RpePicker } from '../parts/rpe-picker';
+import { ScoreCard, useEndedScores } from '../parts/score-card';
+
+const finishNow = (rpe: number): void => finishAndReview({ atMs: Date.now(), rpe });
+
+/** Every step is over: the scores to complete, and one tap to save. */
+export function DoneFace(): ReactNode {
+  const clockIds = useEndedScores();
+  const last = useProgress().slots.at(-1);
+  const footer = (
+    <Row>
+      <UndoButton />
+      {last?.face === 'interval' ? (
+        <Button
+          grow
+          tall
+          label={t('keepGoing')}
+          onPress={() => act({ type: 'addStep', step: { kind: 'interval', open: true, sport: last.sport } })}
+        />
+      ) : (
+        <Button
+          grow
+          tall
+          icon="plus"
+          label={t('addExercise')}
+          onPress={() => openOverlay({ name: 'addExercise' })}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <PlayerFrame footer={footer}>
+      <Row>
+        <Icon name="check-circle" size={32} tone="good" />
+        <Text kind="figure" role="heading" aria-level={2} grow>
+          {t('complete')}
+        </Text>
+      </Row>
+      {clockIds.map((clockId) => (
+        <ScoreCard key={clockId} clockId={clockId} />
+      ))}
+      <Section title={t('howHard')}>
+        <RpePicker onPick={finishNow} />
+      </Section>
+    </PlayerFrame>
+  );
+}

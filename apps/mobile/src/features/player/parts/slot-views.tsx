@@ -1,0 +1,115 @@
+import type { Slot } from '@multisport/shared/player';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { ExercisePicture, useExerciseGuide } from '@/features/library';
+import { playerText as t } from '@/i18n/en/player';
+import { space } from '@/theme';
+import { useLive, useStart } from '../engine/store';
+import { describeSlot, slotLine, type Setting } from '../wording';
+
+const SHOWN_CUES = 2;
+
+const styles = StyleSheet.create({ next: { paddingVertical: space.md } });
+
+/** What wording needs, without the parts of the state that change on every tap. */
+export function useSetting(): Setting {
+  const start = useStart();
+  const customExercises = useLive(({ state }) => state.progress.customExercises);
+  return { start, progress: { customExercises } };
+}
+
+interface ExerciseHeaderProps {
+  exerciseId: string;
+  title: string;
+  detail?: string;
+  size?: number;
+  trailing?: ReactNode;
+}
+
+export function ExerciseHeader({
+  exerciseId,
+  title,
+  detail,
+  size = 88,
+  trailing,
+}: ExerciseHeaderProps): ReactNode {
+  const formCues = useExerciseGuide(exerciseId, useSetting().progress.customExercises)?.formCues ?? [];
+  return (
+    <Row gap="md">
+      <ExercisePicture exerciseId={exerciseId} size={size} />
+      <Column gap="none" grow>
+        <Text kind="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {detail ? <Text kind="captionStrong">{detail}</Text> : null}
+        {formCues.slice(0, SHOWN_CUES).map((cue) => (
+          <Text key={cue} kind="caption">
+            {cue}
+          </Text>
+        ))}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+/** A step's name and amounts, with its picture and form cues where it is an exercise. */
+export function SlotHeader({ slot, size }: { slot: Slot; size?: number }): ReactNode {
+  const { title, detail } = describeSlot(slot, useSetting());
+  if (slot.step.exerciseId)
+    return <ExerciseHeader exerciseId={slot.step.exerciseId} title={title} detail={detail} size={size} />;
+  return (
+    <Column gap="none">
+      <Text kind="heading" role="heading" aria-level={2} centred>
+        {title}
+      </Text>
+      {detail ? (
+        <Text kind="caption" centred>
+          {detail}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** The movements of a round, large enough to read from the floor. */
+export function RoundList({ slots }: { slots: readonly Slot[] }): ReactNode {
+  const setting = useSetting();
+  return (
+    <Card gap="sm" role="list">
+      {slots.map((slot) => {
+        const { title, detail } = describeSlot(slot, setting);
+        return (
+          <Row key={slot.id} role="listitem" gap="md">
+            {slot.step.exerciseId ? <ExercisePicture exerciseId={slot.step.exerciseId} size={36} /> : null}
+            <Text kind="heading" grow>
+              {title}
+            </Text>
+            <Text kind="lead" tone="softInk">
+              {detail.split(' · ').slice(0, 2).join(' · ')}
+            </Text>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+export function NextUp({ text }: { text: string | undefined }): ReactNode {
+  return (
+    <Card role="group" aria-label={t('next')} style={styles.next}>
+      <Row gap="md">
+        <Text kind="label">{t('next')}</Text>
+        <Text grow tone={text ? 'ink' : 'softInk'}>
+          {text ?? t('lastStep')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function NextSlot({ slot }: { slot: Slot | undefined }): ReactNode {
+  const setting = useSetting();
+  return <NextUp text={slot && slotLine(slot, setting)} />;
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+
+interface CheckedNumber {
+  /** For a number field. */
+  field: { value: number | undefined; onChange: (value: number | undefined) => void; onBlur: () => void };
+  /** Why what stands in the field was not taken. */
+  fault: string | undefined;
+}
+
+/** Passes on only valid numbers, and keeps anything else in the field with its reason. An empty field counts as `whenEmpty`. */
+export function useCheckedNumber(
+  stored: number | undefined,
+  schema: z.ZodType<number>,
+  onValid: (value: number) => void,
+  whenEmpty?: number,
+): CheckedNumber {
+  const [typed, setTyped] = useState<{ value: number | undefined; fault?: string }>();
+  return {
+    fault: typed?.fault,
+    field: {
+      value: typed ? typed.value : stored === whenEmpty ? undefined : stored,
+      onChange: (value) => {
+        const { data, error } = schema.safeParse(value ?? whenEmpty);
+        setTyped({ value, fault: error?.issues[0]?.message });
+        if (data !== undefined) onValid(data);
+      },
+      onBlur: () => setTyped(typed?.fault && typed.value !== undefined ? typed : undefined),
+    },
+  };
+}

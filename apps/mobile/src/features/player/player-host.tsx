@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { onDemand } from '@/components/ui';
+import { useConflict, usePlaying } from './entry';
+
+const PlayerRuntime = onDemand(async () => (await import('./screens')).PlayerRuntime);
+const ConflictSheet = onDemand(async () => (await import('./screens')).ConflictSheet);
+const DockBar = onDemand(async () => (await import('./screens')).DockBar);
+
+/** Keeps the workout in progress running, whichever screen is shown. Mounted once, for a signed-in account. */
+export function PlayerHost(): ReactNode {
+  const playing = usePlaying();
+  const { wanted } = useConflict();
+  return (
+    <>
+      {playing && <PlayerRuntime key={playing.sessionId} />}
+      {wanted && <ConflictSheet wanted={wanted} />}
+    </>
+  );
+}
+
+export function PlayerDock(): ReactNode {
+  return usePlaying() ? <DockBar /> : null;
+}

@@ -1,0 +1,138 @@
+import { isDone, type SetValues, type Slot } from '@multisport/shared/player';
+import { learnedRestSec } from '@multisport/shared/progression';
+import type { LoadUnit } from '@multisport/shared/records';
+import { loadUnitOf, quantityText } from '@multisport/shared/units';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
+import { markKindName, markName, markQuantity } from '@/features/progress';
+import { exerciseName, joinParts } from '@/features/workout-view';
+import { playerText as t } from '@/i18n/en/player';
+import { TARGET_SIZE } from '@/theme';
+import { playCue } from '../engine/cues';
+import type { LiftingPast } from '../engine/history';
+import { act, usePlayerStore } from '../engine/store';
+import { openOverlay } from '../overlay';
+import { ExerciseHeader, useSetting } from '../parts/slot-views';
+import { describeSlot } from '../wording';
+import { OverloadChip, PlatesTag } from './hints';
+import { SetRow, useTableStyles } from './set-row';
+import { amountOf, prefilled, recordOfSlot, rowsOfCard, takesLoad, type Amount } from './set-rows';
+
+const AMOUNT_HEADINGS = {
+  reps: 'repsColumn',
+  durationSec: 'timeColumn',
+  distanceM: 'metresColumn',
+  calories: 'caloriesColumn',
+} as const;
+
+// The hints come and go, and the rows must not move under a thumb.
+const styles = StyleSheet.create({ hints: { minHeight: TARGET_SIZE, rowGap: 0 } });
+
+function logSet(slotId: string, values: SetValues, past: LiftingPast | undefined): void {
+  const state = usePlayerStore.getState().live?.state;
+  const slot = state?.progress.slots.find(({ id }) => id === slotId);
+  if (!state || !slot) return;
+  act({
+    type: 'log',
+    slotId,
+    values,
+    usualRestSec: learnedRestSec(past?.visits.get(slot.step.exerciseId ?? '') ?? []),
+  });
+  const mark = recordOfSlot(
+    { ...slot, step: { ...slot.step, ...values }, outcome: undefined },
+    state.progress.slots,
+    past,
+  )?.mark;
+  if (!mark) return;
+  const what = joinParts(
+    markName(mark, state.progress.customExercises),
+    markKindName(mark),
+    quantityText(markQuantity(mark, state.start.athlete)),
+  );
+  showToast(t('newRecord', { what }));
+  playCue({ sound: 'record', touch: 'record' });
+}
+
+function Headings({ columnUnit, amount }: { columnUnit: LoadUnit | undefined; amount: Amount }): ReactNode {
+  const table = useTableStyles();
+  return (
+    <Row aria-hidden style={table.row}>
+      <Text kind="label" centred style={table.number}>
+        {t('setColumn')}
+      </Text>
+      <Text kind="label" grow>
+        {t('lastTime')}
+      </Text>
+      {columnUnit && (
+        <Text kind="label" centred style={table.load}>
+          {columnUnit}
+        </Text>
+      )}
+      <Text kind="label" centred style={table.amount}>
+        {t(AMOUNT_HEADINGS[amount])}
+      </Text>
+      <View style={table.tick} />
+    </Row>
+  );
+}
+
+interface ExerciseTableProps {
+  card: Slot[];
+  currentId: string | undefined;
+  past: LiftingPast | undefined;
+}
+
+export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): ReactNode {
+  const setting = useSetting();
+  const onLog = useCallback((slotId: string, values: SetValues) => logSet(slotId, values, past), [past]);
+  const rows = rowsOfCard(card, past);
+  const first = card[0] as Slot;
+  const { cardId, exercise } = first;
+  const exerciseId = first.step.exerciseId ?? '';
+  const open = rows.find(({ slot }) => !slot.outcome);
+  const nextSet = open && { ...open.slot.step, ...prefilled(open.slot, open.last) };
+  const nextWork = card.find(({ outcome, step }) => !outcome && step.role === undefined);
+  const columnUnit = card.some(takesLoad)
+    ? (first.step.loadUnit ?? loadUnitOf(setting.start.athlete.units))
+    : undefined;
+  const isBarbell = exercise?.equipment[0] === 'barbell';
+
+  return (
+    <Column gap="xs">
+      <ExerciseHeader
+        exerciseId={exerciseId}
+        title={exerciseName(exerciseId, setting.progress.customExercises)}
+        detail={describeSlot(open?.slot ?? (card.at(-1) as Slot), setting).detail}
+        trailing={
+          open && (
+            <IconButton
+              icon="swap-horizontal"
+              tone="softInk"
+              label={t('swapExercise')}
+              onPress={() => openOverlay({ name: 'swap', cardId })}
+            />
+          )
+        }
+      />
+      <Row wrap style={isBarbell && styles.hints}>
+        {nextWork && past && <OverloadChip slot={nextWork} past={past} />}
+        {isBarbell && columnUnit && nextSet?.loadKg ? (
+          <PlatesTag loadKg={nextSet.loadKg} unit={nextSet.loadUnit ?? columnUnit} />
+        ) : null}
+      </Row>
+      <Headings columnUnit={columnUnit} amount={amountOf(first)} />
+      {rows.map((row) => (
+        <SetRow
+          key={row.slot.id}
+          {...row}
+          columnUnit={columnUnit}
+          isCurrent={row.slot.id === currentId}
+          isRecord={isDone(row.slot) && recordOfSlot(row.slot, card, past) !== undefined}
+          onLog={onLog}
+        />
+      ))}
+      <Button icon="plus" label={t('addSet')} onPress={() => act({ type: 'addSet', cardId })} />
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import { isStorableText, LIMITS, type Session } from '@multisport/shared/records';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button, EmptyState, openTab, Screen, Tag, TextField } from '@/components/ui';
+import { workoutTitle } from '@/features/workout-view';
+import { playerText as t } from '@/i18n/en/player';
+import { saveRecord, useSession } from '@/store';
+import { ThresholdOffer } from './threshold-offer';
+
+const leave = (): void => openTab('/');
+
+/** Saved as it is typed, so that no way of leaving loses it. */
+function Note({ session }: { session: Session }): ReactNode {
+  const save = (notes: string): void => {
+    if (isStorableText(notes)) saveRecord('session', { ...session, notes: notes || undefined });
+  };
+  return (
+    <TextField
+      multiline
+      label={t('note')}
+      placeholder={t('notePlaceholder')}
+      maxLength={LIMITS.noteChars}
+      value={session.notes}
+      onChange={save}
+    />
+  );
+}
+
+function Summary({ session }: { session: Session }): ReactNode {
+  return (
+    <Screen
+      title={workoutTitle(session)}
+      back={{ icon: 'close', onPress: leave }}
+      actions={<Tag tone="good" icon="check" label={t('saved')} />}
+      footer={<Button kind="main" label={t('done')} onPress={leave} />}
+    >
+      <ThresholdOffer session={session} />
+      <Note session={session} />
+    </Screen>
+  );
+}
+
+export function SummaryScreen(): ReactNode {
+  const session = useSession(useLocalSearchParams<{ id: string }>().id);
+  if (session !== null) return session && <Summary session={session} />;
+  return (
+    <Screen title={t('title')}>
+      <EmptyState icon="history" title={t('sessionGone')} />
+    </Screen>
+  );
+}
