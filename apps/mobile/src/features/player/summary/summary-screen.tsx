@@ -2,9 +2,10 @@ import { isStorableText, LIMITS, type Session } from '@multisport/shared/records
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, EmptyState, openTab, Screen, Tag, TextField } from '@/components/ui';
+import { SessionBody } from '@/features/log';
 import { workoutTitle } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
-import { saveRecord, useSession } from '@/store';
+import { saveRecord, usePlan, useRecords, useSession, useUser, useWholeHistory } from '@/store';
 import { ThresholdOffer } from './threshold-offer';
 
 const leave = (): void => openTab('/');
@@ -26,6 +27,26 @@ function Note({ session }: { session: Session }): ReactNode {
   );
 }
 
+function Review({ finished, children }: { finished: Session; children: ReactNode }): ReactNode {
+  const user = useUser();
+  const plan = usePlan(finished.plannedWorkoutId) ?? undefined;
+  const exercises = useRecords('exercise');
+  const measurements = useRecords('measurement');
+  const history = useWholeHistory();
+  return (
+    <SessionBody
+      session={{ ...finished, notes: undefined }}
+      athlete={user}
+      plan={plan}
+      exercises={exercises}
+      measurements={measurements}
+      history={history}
+    >
+      {children}
+    </SessionBody>
+  );
+}
+
 function Summary({ session }: { session: Session }): ReactNode {
   return (
     <Screen
@@ -34,8 +55,10 @@ function Summary({ session }: { session: Session }): ReactNode {
       actions={<Tag tone="good" icon="check" label={t('saved')} />}
       footer={<Button kind="main" label={t('done')} onPress={leave} />}
     >
-      <ThresholdOffer session={session} />
-      <Note session={session} />
+      <Review finished={session}>
+        <ThresholdOffer session={session} />
+        <Note session={session} />
+      </Review>
     </Screen>
   );
 }
