@@ -11,6 +11,8 @@ export const LIMITS = {
   distanceM: 1_000_000,
   nameChars: 120,
   noteChars: 5000,
+  programWeeks: 104,
+  programWorkouts: 1000,
   rosterAthletes: 100,
   inviteDays: 14,
   /** 24 hours at 1 Hz, with room to spare. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateField, idField, instantField, nameField, noteField, wholeField } from './fields';
+import { LIMITS } from './limits';
 import { workoutSchema } from './workout';
 
 export const plannedWorkoutSchema = z.object({
@@ -31,7 +32,7 @@ export const programSchema = z.object({
   ownerId: idField,
   title: nameField.min(1, 'Give the program a name.'),
   note: noteField.optional(),
-  days: z.array(z.object({ dayOffset: wholeField(0, 730), workout: workoutSchema })).max(1000),
+  days: z.array(z.object({ dayOffset: wholeField(0, 7 * LIMITS.programWeeks - 1), workout: workoutSchema })).max(LIMITS.programWorkouts),
 });
 export type Program = z.infer<typeof programSchema>;
 

@@ -8,3 +8,4 @@ export * from './unroll';
 export * from './zones';
 export * from './exercise-copies';
 export * from './thresholds';
+export * from './search';

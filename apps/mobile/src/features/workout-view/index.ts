@@ -6,3 +6,4 @@ export * from './step-list';
 export * from './wording';
 export * from './workout-figures';
 export * from './zone-profile';
+export * from './workout-overview';

@@ -1,8 +1,8 @@
-import type { Athlete, PlannedWorkout, Workout } from '@multisport/shared/records';
+import type { Athlete, PlannedWorkout, Workout, WorkoutTemplate } from '@multisport/shared/records';
 import type { LocalDate } from '@multisport/shared/units';
 import { workoutTotals } from '@multisport/shared/workout';
 import { newId } from '@/platform/ids';
-import { currentUser, saveRecords } from '@/store';
+import { currentUser, saveRecord, saveRecords } from '@/store';
 
 type PlanDraft = { workout: Workout; date: LocalDate } & Pick<PlannedWorkout, 'programId' | 'programTitle'>;
 
@@ -26,4 +26,11 @@ export function scheduleWorkouts(drafts: readonly PlanDraft[]): PlannedWorkout[]
   }));
   saveRecords('plannedWorkout', plans);
   return plans;
+}
+
+export function saveAsNewTemplate(workout: Workout): WorkoutTemplate {
+  const user = currentUser();
+  const template = { ...withEstimate(workout, user), id: newId(), ownerId: user.id, source: workout.source ?? 'manual' };
+  saveRecord('workoutTemplate', template);
+  return template;
 }

@@ -1,0 +1,91 @@
+import { agendaTotals, type AgendaDay } from '@multisport/shared/calendar';
+import type { Athlete } from '@multisport/shared/records';
+import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DropZone } from '@/components/drag';
+import { Tappable, Text } from '@/components/ui';
+import { SportIcon } from '@/features/workout-view';
+import { dateText } from '@/i18n';
+import { calendarText as t } from '@/i18n/en/calendar';
+import { radii, space, themedStyles, tint, usePalette, useSurroundings } from '@/theme';
+
+const MARKS_SHOWN = 4;
+
+const useStyles = themedStyles((palette) => ({
+  week: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+  slot: { flex: 1, minWidth: 0, borderRadius: radii.sm },
+  cell: { flexGrow: 1, minHeight: 56, alignItems: 'center', gap: 2, paddingVertical: space.xs, borderRadius: radii.sm },
+  wideCell: { minHeight: 88, gap: space.xs },
+  chosen: { backgroundColor: palette.field },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+  mark: { padding: 2, borderRadius: radii.xs, borderWidth: 1 },
+  total: { minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+}));
+
+interface MonthTableProps {
+  days: readonly AgendaDay[];
+  /** Its month is the one shown. */
+  chosen: LocalDate;
+  today: LocalDate;
+  athlete: Athlete;
+  onChoose: (date: LocalDate) => void;
+}
+
+function DayCell({ day: { date, entries }, chosen, today, onChoose }: Omit<MonthTableProps, 'days' | 'athlete'> & { day: AgendaDay }): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { isWide } = useSurroundings();
+  const shown = entries.length > MARKS_SHOWN ? entries.slice(0, MARKS_SHOWN - 1) : entries;
+  const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
+  return (
+    <DropZone zoneId={date} style={styles.slot}>
+      <Tappable aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })} onPress={() => onChoose(date)} style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen]}>
+        <Text kind="captionStrong" tone={tone}>{Number(date.slice(8))}</Text>
+        <View style={styles.marks}>
+          {shown.map(({ sport, plan }, index) => {
+            const isDone = !plan || plan.status === 'completed';
+            const isOpen = plan?.status === 'planned' || plan?.status === 'adapted';
+            return (
+              <View key={index} style={[styles.mark, { backgroundColor: isDone ? tint(palette[sport], 0.28) : undefined, borderColor: isOpen ? palette[sport] : 'transparent', opacity: isDone || isOpen ? 1 : 0.4 }]}>
+                <SportIcon sport={sport} size={isWide ? 18 : 13} />
+              </View>
+            );
+          })}
+          {shown.length < entries.length && <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>}
+        </View>
+      </Tappable>
+    </DropZone>
+  );
+}
+
+const hoursText = (durationSec: number): string => {
+  const minutes = Math.round(durationSec / 60);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+};
+
+export function MonthTable({ days, athlete, ...cell }: MonthTableProps): ReactNode {
+  const styles = useStyles();
+  const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map(({ date }, weekday) => <Text key={weekday} kind="label" centred grow>{dateText(date, 'EEEEE')}</Text>)}
+        <View style={styles.total}><Text kind="label">{t('time')}</Text></View>
+      </View>
+      {weeks.map((week, index) => {
+        const { done, planned } = agendaTotals(week, athlete);
+        const spoken = t('weekTotal', { done: quantityText(durationQuantity(done.durationSec)), planned: quantityText(durationQuantity(planned.durationSec)) });
+        return (
+          <View key={index} style={styles.week}>
+            {week.map((day, weekday) => <DayCell key={weekday} day={day} {...cell} />)}
+            <View accessible role="group" aria-label={spoken} style={styles.total}>
+              {done.durationSec > 0 && <Text kind="captionStrong">{hoursText(done.durationSec)}</Text>}
+              {planned.durationSec > 0 && <Text kind="caption" tone="faintInk">{hoursText(planned.durationSec)}</Text>}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

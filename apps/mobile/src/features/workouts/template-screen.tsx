@@ -1,0 +1,79 @@
+import { formatWorkout } from '@multisport/shared/notation';
+import { LIMITS, type Workout } from '@multisport/shared/records';
+import { STARTER_WORKOUTS } from '@multisport/shared/starters';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, EmptyState, goBack, IconButton, MenuSheet, Row, Screen, showToast, showUndo } from '@/components/ui';
+import { addToCalendar } from '@/features/calendar';
+import { beginWorkout } from '@/features/player';
+import { DateSheet, joinParts, saveAsNewTemplate, sportName, WorkoutOverview, workoutTitle } from '@/features/workout-view';
+import { commonText } from '@/i18n';
+import { workoutsText as t } from '@/i18n/en/workouts';
+import { shareText } from '@/platform/share-text';
+import { removeRecords, saveRecord, useRecord, useUser } from '@/store';
+
+function share(workout: Workout): void {
+  shareText(formatWorkout(workout)).then(
+    (outcome) => outcome === 'copied' && showToast(t('copied')),
+    () => showToast(t('notShared')),
+  );
+}
+
+function duplicate(workout: Workout): void {
+  const copy = saveAsNewTemplate({ ...workout, title: t('copyOf', { title: workoutTitle(workout) }).slice(0, LIMITS.nameChars) });
+  router.replace(`/template/${copy.id}`);
+  showToast(t('duplicated'));
+}
+
+export function TemplateScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useUser();
+  const own = useRecord('workoutTemplate', id);
+  const workout = own ?? STARTER_WORKOUTS.find((starter) => starter.id === id);
+  const [sheet, setSheet] = useState<'menu' | 'schedule'>();
+  const close = (): void => setSheet(undefined);
+
+  if (!workout) {
+    return (
+      <Screen title={t('template')}>
+        <EmptyState icon="view-agenda-outline" title={t('gone')} />
+      </Screen>
+    );
+  }
+
+  const remove = (): void => {
+    goBack();
+    removeRecords('workoutTemplate', [id]);
+    showUndo(t('deleted'), () => own && saveRecord('workoutTemplate', own));
+  };
+  const footer = (
+    <Row>
+      <Button grow tall icon="calendar-plus" label={t('schedule')} onPress={() => setSheet('schedule')} />
+      <Button grow kind="main" icon="play" label={t('start')} onPress={() => beginWorkout({ workout })} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={workoutTitle(workout)}
+      subtitle={joinParts(sportName(workout.sport), t(own ? 'template' : 'starter'))}
+      actions={<IconButton icon="dots-horizontal" label={t('actions')} onPress={() => setSheet('menu')} />}
+      footer={footer}
+    >
+      <WorkoutOverview workout={workout} athlete={user} />
+      {sheet === 'schedule' && <DateSheet title={t('schedule')} confirmLabel={t('schedule')} onClose={close} onPick={(date) => addToCalendar([{ workout, date }])} />}
+      {sheet === 'menu' && (
+        <MenuSheet
+          title={workoutTitle(workout)}
+          onClose={close}
+          entries={[
+            own && { icon: 'pencil-outline', title: commonText('edit'), onPress: () => router.push(`/builder?templateId=${id}`) },
+            { icon: 'content-copy', title: t('duplicate'), onPress: () => duplicate(workout) },
+            { icon: 'share-variant-outline', title: t('share'), onPress: () => share(workout) },
+            own && { icon: 'trash-can-outline', tone: 'bad', title: commonText('delete'), onPress: remove },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+/** Desktop browsers have no share sheet, so the text goes to the clipboard. */
+export async function shareText(text: string): Promise<'shared' | 'copied'> {
+  await navigator.clipboard.writeText(text);
+  return 'copied';
+}
