@@ -4,5 +4,5 @@ export * from './filter';
 export * from './lookup';
 export * from './match-name';
 export * from './search';
-export { plainWords } from './words';
+export { nameWords, plainWords } from './words';
 export * from './usage';

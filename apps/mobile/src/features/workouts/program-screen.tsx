@@ -4,7 +4,7 @@ import { shiftDate, weekStartOf, type LocalDate } from '@multisport/shared/units
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, EmptyState, goBack, IconButton, MenuSheet, Screen, showToast, showUndo, Text, TextField } from '@/components/ui';
-import { editInBuilder } from '@/features/builder';
+import { editWorkout } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
 import { DateSheet, workoutTitle } from '@/features/workout-view';
 import { workoutsText as t } from '@/i18n/en/workouts';
@@ -43,7 +43,10 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
     setLeastWeeks(Math.max(1, weekCount - 1));
     setDays(withWeekCopies(days, week, 0), t('weekRemoved'));
   };
-  const editDay = (day: ProgramDay): void => editInBuilder(day.workout, (workout) => setDays(days.map((each) => (each === day ? { ...day, workout } : each))));
+  const editDay = async (day: ProgramDay): Promise<void> => {
+    const workout = await editWorkout(day.workout);
+    if (workout) setDays(days.map((each) => (each === day ? { ...day, workout } : each)));
+  };
   const schedule = (start: LocalDate): void => {
     const programId = newId();
     addToCalendar(programFrom(program, start).map((draft) => ({ ...draft, programId, programTitle: program.title })));
