@@ -2,40 +2,21 @@ import { startTestServer } from '@multisport/api/testing';
 import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
 import axios from 'axios';
 import fc from 'fast-check';
-import initSqlJs from 'sql.js';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand';
+import { sqliteFile } from '@/testing/sqlite-file';
 import { Replica, SYNC_POSITION } from './replica';
 import { BEGINNING, emptyReplicaState } from './replica-state';
 import { SyncLoop } from './sync-loop';
 import { syncRound } from './sync-round';
 
-let server, SQL;
-beforeAll(async () => ([server, SQL] = await Promise.all([startTestServer(), initSqlJs()])));
+let server;
+beforeAll(async () => (server = await startTestServer()));
 afterEach(() => server.faults.clear());
 afterAll(() => server.close());
 
-/** Real SQLite behind expo-sqlite's async calls. */
-function sqliteFile() {
-  const database = new SQL.Database();
-  const file = {
-    isFull: false,
-    execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, params) => {
-      if (file.isFull) throw new Error('database or disk is full');
-      database.run(sql, params);
-    },
-    getAllAsync: async (sql, params) => {
-      const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, params);
-      return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
-    },
-    closeAsync: async () => undefined,
-  };
-  return file;
-}
-
 async function deviceOf(account, skewMs = 0) {
-  const file = sqliteFile();
+  const file = await sqliteFile();
   const http = axios.create({ baseURL: `${server.url}/api`, headers: { Authorization: `Bearer ${account.token}` }, proxy: false });
   const open = () => Replica.open(file, createStore(emptyReplicaState), () => server.clock.nowMs() + skewMs);
   const device = {

@@ -1,0 +1,63 @@
+import { demoAthlete } from '@multisport/shared/demo';
+import { knownWorkout } from '@multisport/shared/fixtures';
+import { SPORTS } from '@multisport/shared/records';
+import { localDateAt } from '@multisport/shared/units';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { completeSignIn, launchAccount, saveRecord, saveRecords, signOut } from '@/store';
+
+jest.mock('sql.js', () => jest.requireActual('sql.js/dist/sql-asm.js'));
+jest.mock('@/db/account-file', () => ({ openAccountFile: jest.requireActual('./sqlite-file').sqliteFile, deleteAccountFile: async () => undefined }));
+// The phone is offline throughout.
+jest.mock('expo/fetch', () => ({ fetch: () => new Promise(() => undefined) }));
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  axios.defaults.adapter = () => Promise.reject(new Error('Offline'));
+  return axios;
+});
+
+const APP_DIR = join(__dirname, '../app');
+const today = localDateAt(Date.now());
+const id = '0190a000-0000-7000-8000-000000000001';
+const demo = demoAthlete({ seed: 1, today, sports: SPORTS, weeks: 3, user: { id, timeZone: 'UTC', role: 'coach' } });
+
+const IDS = { plan: demo.plans.at(-1).id, session: demo.sessions.at(-1).id, replay: demo.sessions.at(-1).id, exercise: 'back-squat' };
+const paths = readdirSync(APP_DIR, { recursive: true })
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .map((file) => `/${file}`.replace(/\.tsx$|\/\(\w+\)/g, '').replace(/\/index$/, '').replace(/\[\w+\]/, IDS[file.split('/')[0]] ?? id) || '/');
+
+const heading = () => waitFor(() => expect(screen.getAllByRole('heading').length).toBeGreaterThan(0), { timeout: 30_000 });
+
+test('Welcome asks a phone for its server, and Onboarding follows the sign-in', async () => {
+  await launchAccount();
+  renderRouter(APP_DIR);
+  expect(await screen.findByLabelText('Server address')).toBeTruthy();
+  await act(() => completeSignIn({ token: 'token', user: { ...demo.user, sports: [] } }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Run' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start training' }));
+  expect(await screen.findByText('Nothing planned — build a workout or ask the AI.')).toBeTruthy();
+});
+
+describe('with three weeks of training', () => {
+  beforeAll(() => {
+    saveRecord('user', demo.user);
+    saveRecords('session', demo.sessions);
+    saveRecords('plannedWorkout', demo.plans);
+    saveRecords('goal', demo.goals);
+    saveRecords('measurement', demo.measurements);
+    saveRecord('workoutTemplate', { ...knownWorkout('H1'), id, ownerId: id, estDurationSec: 5000, source: 'manual' });
+    saveRecord('program', { id, ownerId: id, title: 'Base', days: [{ dayOffset: 0, workout: knownWorkout('R1') }] });
+  });
+  afterAll(signOut);
+
+  test.each(paths)('%s renders', async (initialUrl) => {
+    const errors = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    renderRouter(APP_DIR, { initialUrl });
+    await heading();
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect(screen.queryByText(/could not be loaded/)).toBeNull();
+    expect(errors.mock.calls.filter(([message]) => !String(message).includes('not wrapped in act'))).toEqual([]);
+    errors.mockRestore();
+  });
+});
