@@ -29,7 +29,9 @@ test.describe('in Auckland', () => {
     await expect(days.getByRole('button', { name: /^(?!Add to)/ })).toHaveCount(0);
 
     const account = await server.signIn(email);
-    await expect.poll(() => account.records('user')).toMatchObject([{ role: 'athlete', sports: ['run'], timeZone: 'Pacific/Auckland', tier: 'free' }]);
+    await expect
+      .poll(() => account.records('user'))
+      .toMatchObject([{ role: 'athlete', sports: ['run'], timeZone: 'Pacific/Auckland', tier: 'free' }]);
   });
 });
 
@@ -53,9 +55,21 @@ test('a mistyped address or code says what is wrong', async ({ page, server }) =
   await expect(page.getByRole('heading', { name: 'Set up your training' })).toBeVisible();
 });
 
-test("case 21: a second account sees nothing of the first, whose unsent writes go when it returns", async ({ page, server, athlete, openApp }) => {
+test('case 21: a second account sees nothing of the first, whose unsent writes go when it returns', async ({
+  page,
+  server,
+  athlete,
+  openApp,
+}) => {
   const other = await newAthlete(server);
-  await athlete.save('session', sessionOn('2027-01-06', 'run', { id: crypto.randomUUID(), athleteId: athlete.user.id, title: 'Private run' }));
+  await athlete.save(
+    'session',
+    sessionOn('2027-01-06', 'run', {
+      id: crypto.randomUUID(),
+      athleteId: athlete.user.id,
+      title: 'Private run',
+    }),
+  );
   await openApp();
   await expect(page.getByText('Private run')).toBeVisible();
   server.faults.add({ kind: 'fail', path: '/sync' });
@@ -89,7 +103,14 @@ test('a 401 returns to Welcome and keeps the unsent write', async ({ page, serve
 
 test('a change on another device arrives without a reload', async ({ page, athlete, openApp }) => {
   await openApp();
-  await athlete.save('session', sessionOn('2027-01-06', 'bike', { id: crypto.randomUUID(), athleteId: athlete.user.id, title: 'Commute' }));
+  await athlete.save(
+    'session',
+    sessionOn('2027-01-06', 'bike', {
+      id: crypto.randomUUID(),
+      athleteId: athlete.user.id,
+      title: 'Commute',
+    }),
+  );
   await expect(page.getByText('Commute')).toBeVisible();
 });
 
@@ -105,7 +126,11 @@ test('a second tab says so, and takes over with "Use here"', async ({ page, cont
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('after one visit the app opens with no network, on screens not yet seen', async ({ page, context, openApp }) => {
+  test('after one visit the app opens with no network, on screens not yet seen', async ({
+    page,
+    context,
+    openApp,
+  }) => {
     await openApp();
     await waitUntilKeptOffline(page);
     await context.setOffline(true);

@@ -1,23 +1,51 @@
 import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
 import { expect, test } from './support';
 
-const planOn = (athlete, date, workoutId) => ({ id: crypto.randomUUID(), athleteId: athlete.user.id, date, status: 'planned', templateSnapshot: knownWorkout(workoutId) });
+const planOn = (athlete, date, workoutId) => ({
+  id: crypto.randomUUID(),
+  athleteId: athlete.user.id,
+  date,
+  status: 'planned',
+  templateSnapshot: knownWorkout(workoutId),
+});
 const day = (page, name) => page.getByRole('group', { name });
 const button = (page, name) => page.getByRole('button', { name });
-const plannedDates = async (athlete) => (await athlete.records('plannedWorkout')).map((plan) => plan.date).sort();
+const plannedDates = async (athlete) =>
+  (await athlete.records('plannedWorkout')).map((plan) => plan.date).sort();
 
 async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('the week shows plan and actual with totals, filters by sport, and widens to the month', async ({ page, athlete, openApp }) => {
-  await athlete.save('plannedWorkout', planOn(athlete, '2027-01-04', 'R4'), planOn(athlete, '2027-01-05', 'G2'), planOn(athlete, '2027-01-20', 'B2'));
-  await athlete.save('session', sessionOn('2027-01-04', 'run', { id: crypto.randomUUID(), athleteId: athlete.user.id, durationSec: 2520, distanceM: 8000 }));
+test('the week shows plan and actual with totals, filters by sport, and widens to the month', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
+  await athlete.save(
+    'plannedWorkout',
+    planOn(athlete, '2027-01-04', 'R4'),
+    planOn(athlete, '2027-01-05', 'G2'),
+    planOn(athlete, '2027-01-20', 'B2'),
+  );
+  await athlete.save(
+    'session',
+    sessionOn('2027-01-04', 'run', {
+      id: crypto.randomUUID(),
+      athleteId: athlete.user.id,
+      durationSec: 2520,
+      distanceM: 8000,
+    }),
+  );
   await openApp('/calendar');
 
-  await expect(day(page, 'Monday 4 January').getByRole('button', { name: /Norwegian 4×4 · Run · Completed · 42 min/ })).toBeVisible();
-  await expect(day(page, 'Tuesday 5 January').getByRole('button', { name: /StrongLifts.*Missed/ })).toBeVisible();
+  await expect(
+    day(page, 'Monday 4 January').getByRole('button', { name: /Norwegian 4×4 · Run · Completed · 42 min/ }),
+  ).toBeVisible();
+  await expect(
+    day(page, 'Tuesday 5 January').getByRole('button', { name: /StrongLifts.*Missed/ }),
+  ).toBeVisible();
   await expect(page.getByRole('group', { name: 'Time' })).toHaveText('Time42 minof 89 min planned');
   await page.getByRole('radio', { name: 'Gym' }).click();
   await expect(button(page, /Norwegian/)).toHaveCount(0);
@@ -30,7 +58,11 @@ test('the week shows plan and actual with totals, filters by sport, and widens t
   await expect(button(page, 'Start workout')).toBeVisible();
 });
 
-test('a workout is dragged to another day with the mouse, and the move can be undone', async ({ page, athlete, openApp }) => {
+test('a workout is dragged to another day with the mouse, and the move can be undone', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
   await athlete.save('plannedWorkout', planOn(athlete, '2027-01-06', 'R2'));
   await openApp('/calendar');
   const [from, to] = [await centreOf(button(page, /Yasso/)), await centreOf(day(page, 'Friday 8 January'))];
@@ -57,7 +89,10 @@ test.describe('by touch', () => {
       await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
       await page.clock.runFor(holdMs);
       for (let step = 1; step <= 5; step++) {
-        await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: from.x, y: from.y + ((to.y - from.y) * step) / 5 }] });
+        await cdp.send('Input.dispatchTouchEvent', {
+          type: 'touchMove',
+          touchPoints: [{ x: from.x, y: from.y + ((to.y - from.y) * step) / 5 }],
+        });
         await page.clock.runFor(10);
       }
       await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -70,7 +105,11 @@ test.describe('by touch', () => {
   });
 });
 
-test('a workout is moved, repeated and skipped from its detail, and a week is copied', async ({ page, athlete, openApp }) => {
+test('a workout is moved, repeated and skipped from its detail, and a week is copied', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
   const plan = planOn(athlete, '2027-01-06', 'R2');
   await athlete.save('plannedWorkout', plan);
   await openApp(`/plan/${plan.id}`);
@@ -85,7 +124,9 @@ test('a workout is moved, repeated and skipped from its detail, and a week is co
   await button(page, 'Add 2 workouts').click();
   await expect.poll(() => plannedDates(athlete)).toEqual(['2027-01-07', '2027-01-14', '2027-01-21']);
   await choose('Skip');
-  await expect.poll(() => athlete.records('plannedWorkout')).toContainEqual(expect.objectContaining({ id: plan.id, status: 'skipped' }));
+  await expect
+    .poll(() => athlete.records('plannedWorkout'))
+    .toContainEqual(expect.objectContaining({ id: plan.id, status: 'skipped' }));
 
   await page.goto('/calendar?date=2027-01-21');
   await button(page, 'Copy week').click();

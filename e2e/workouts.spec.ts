@@ -5,7 +5,11 @@ const button = (page, name) => page.getByRole('button', { name });
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-test('a starter is found, duplicated, shared as text, scheduled, deleted and brought back', async ({ page, athlete, openApp }) => {
+test('a starter is found, duplicated, shared as text, scheduled, deleted and brought back', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
   await openApp('/workouts');
   const choose = async (action) => {
     await button(page, 'More actions').click();
@@ -22,11 +26,15 @@ test('a starter is found, duplicated, shared as text, scheduled, deleted and bro
   await choose('Share as text');
   await expect(page.getByText('Copied as text.')).toBeVisible();
   const shared = parseWorkout(await page.evaluate(() => navigator.clipboard.readText()), { sport: 'gym' });
-  await expect.poll(() => athlete.records('workoutTemplate')).toMatchObject([{ sport: 'crossfit', blocks: shared.template.blocks }]);
+  await expect
+    .poll(() => athlete.records('workoutTemplate'))
+    .toMatchObject([{ sport: 'crossfit', blocks: shared.template.blocks }]);
 
   await button(page, 'Schedule').click();
   await button(page, 'Today').click();
-  await expect.poll(() => athlete.records('plannedWorkout')).toMatchObject([{ date: '2027-01-06', templateSnapshot: { title: 'Fran (copy)' } }]);
+  await expect
+    .poll(() => athlete.records('plannedWorkout'))
+    .toMatchObject([{ date: '2027-01-06', templateSnapshot: { title: 'Fran (copy)' } }]);
 
   await choose('Delete');
   await expect(button(page, /^Fran/)).toHaveCount(1);
@@ -34,15 +42,25 @@ test('a starter is found, duplicated, shared as text, scheduled, deleted and bro
   await expect(button(page, /^Fran/)).toHaveCount(2);
 });
 
-test('a program is built, put on the calendar from a date, and removed as a whole', async ({ page, athlete, openApp }) => {
+test('a program is built, put on the calendar from a date, and removed as a whole', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
   await openApp('/workouts');
   await page.getByRole('radio', { name: 'Programs' }).click();
   await button(page, 'New program').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Benchmarks');
-  for (const [day, title] of [[1, 'Cindy'], [4, 'Helen']]) {
+  for (const [day, title] of [
+    [1, 'Cindy'],
+    [4, 'Helen'],
+  ]) {
     await button(page, `Add to week 1, day ${day}`).click();
     await page.getByRole('dialog').getByRole('searchbox').fill(title);
-    await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${title}`) }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: new RegExp(`^${title}`) })
+      .click();
   }
   await button(page, 'Week 1 actions').click();
   await button(page, 'Duplicate week').click();

@@ -10,10 +10,21 @@ const scratch = generated.filter((folder) => !existsSync(folder));
 try {
   // Hermes's compiler ships for Intel Linux but not for Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist/phone', ...bytecode]);
+  await runExpo([
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--output-dir',
+    'dist/phone',
+    ...bytecode,
+  ]);
   const manifest = await readFile(join(APP_DIR, 'package.json'));
   // Prebuild adds scripts to package.json that would call Gradle and Xcode.
-  await runExpo(['prebuild', '--no-install'], { CI: '1' }).finally(() => writeFile(join(APP_DIR, 'package.json'), manifest));
+  await runExpo(['prebuild', '--no-install'], { CI: '1' }).finally(() =>
+    writeFile(join(APP_DIR, 'package.json'), manifest),
+  );
 } finally {
   await Promise.all(scratch.map((folder) => rm(folder, { recursive: true, force: true })));
 }

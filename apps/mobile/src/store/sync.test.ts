@@ -17,7 +17,11 @@ afterAll(() => server.close());
 
 async function deviceOf(account, skewMs = 0) {
   const file = await sqliteFile();
-  const http = axios.create({ baseURL: `${server.url}/api`, headers: { Authorization: `Bearer ${account.token}` }, proxy: false });
+  const http = axios.create({
+    baseURL: `${server.url}/api`,
+    headers: { Authorization: `Bearer ${account.token}` },
+    proxy: false,
+  });
   const open = () => Replica.open(file, createStore(emptyReplicaState), () => server.clock.nowMs() + skewMs);
   const device = {
     file,
@@ -35,20 +39,38 @@ async function deviceOf(account, skewMs = 0) {
   return device;
 }
 
-const weight = (account, id, value) => ({ id, userId: account.user.id, type: 'weight', value, unit: 'kg', date: '2027-01-06' });
-const onServer = async (account, collection) => Object.fromEntries((await account.records(collection)).map((record) => [record.id, record]));
+const weight = (account, id, value) => ({
+  id,
+  userId: account.user.id,
+  type: 'weight',
+  value,
+  unit: 'kg',
+  date: '2027-01-06',
+});
+const onServer = async (account, collection) =>
+  Object.fromEntries((await account.records(collection)).map((record) => [record.id, record]));
 
 test('three devices that write, lose connections, restart and retry at random converge with nothing lost', async () => {
   const deviceIndex = fc.nat(2);
   const action = fc.oneof(
-    fc.record({ device: deviceIndex, kind: fc.constantFrom('write', 'write', 'writeDuringSync', 'delete'), slot: fc.nat(5) }),
+    fc.record({
+      device: deviceIndex,
+      kind: fc.constantFrom('write', 'write', 'writeDuringSync', 'delete'),
+      slot: fc.nat(5),
+    }),
     fc.record({ device: deviceIndex, kind: fc.constantFrom('add', 'sync', 'relaunch') }),
-    fc.record({ device: deviceIndex, kind: fc.constantFrom('disconnect', 'dropReply', 'fail'), path: fc.constantFrom('/sync/push', '/sync/pull') }),
+    fc.record({
+      device: deviceIndex,
+      kind: fc.constantFrom('disconnect', 'dropReply', 'fail'),
+      path: fc.constantFrom('/sync/push', '/sync/pull'),
+    }),
   );
   await fc.assert(
     fc.asyncProperty(fc.array(action, { minLength: 15, maxLength: 40 }), async (actions) => {
       const account = await server.signIn();
-      const devices = await Promise.all([0, -3_600_000, 86_400_000].map((skewMs) => deviceOf(account, skewMs)));
+      const devices = await Promise.all(
+        [0, -3_600_000, 86_400_000].map((skewMs) => deviceOf(account, skewMs)),
+      );
       await Promise.all(devices.map((device) => device.sync()));
       const slots = Array.from({ length: 6 }, () => crypto.randomUUID());
       const expected = {};
@@ -60,7 +82,8 @@ test('three devices that write, lose connections, restart and retry at random co
         server.clock.advance(60_000);
         const write = () => device.put('measurement', (expected[id] = weight(account, id, value)));
         if (kind === 'write' || kind === 'add') write();
-        else if (kind === 'writeDuringSync') await Promise.all([device.sync(), Promise.resolve().then(write)]);
+        else if (kind === 'writeDuringSync')
+          await Promise.all([device.sync(), Promise.resolve().then(write)]);
         else if (kind === 'delete') {
           device.replica.edit([{ collection: 'measurement', id, deleted: true }]);
           expected[id] = undefined;
@@ -103,11 +126,14 @@ test('case 20: one bad record in 100 is kept with its reason, and can be fixed o
   const account = await server.signIn();
   const device = await deviceOf(account);
   const records = Array.from({ length: 100 }, (_, value) => weight(account, crypto.randomUUID(), value));
-  for (const record of records) device.put('measurement', record.value === 50 ? { ...record, date: 'soon' } : record);
+  for (const record of records)
+    device.put('measurement', record.value === 50 ? { ...record, date: 'soon' } : record);
   await device.sync();
   await device.relaunch();
   expect(await account.records('measurement')).toHaveLength(99);
-  expect([...device.replica.state.outbox.values()].map((entry) => entry.refusal)).toEqual([expect.stringContaining('date')]);
+  expect([...device.replica.state.outbox.values()].map((entry) => entry.refusal)).toEqual([
+    expect.stringContaining('date'),
+  ]);
 
   device.put('measurement', records[50]);
   await device.sync();
@@ -143,10 +169,17 @@ test('launch loads recent Sessions; older ones come as summaries, and whole on d
   const account = await server.signIn();
   const device = await deviceOf(account);
   const setsLogged = [{ exerciseId: 'deadlift', setNo: 1, reps: 5, loadKg: 100, restTakenSec: 0 }];
-  const sessionOf = (date) => sessionOn(date, 'gym', { id: crypto.randomUUID(), athleteId: account.user.id, setsLogged, notes: 'Said "ok" \\ 💪' });
+  const sessionOf = (date) =>
+    sessionOn(date, 'gym', {
+      id: crypto.randomUUID(),
+      athleteId: account.user.id,
+      setsLogged,
+      notes: 'Said "ok" \\ 💪',
+    });
   const old = Array.from({ length: 1200 }, () => sessionOf('2020-03-01'));
   await account.save('session', sessionOf(new Date(server.clock.nowMs()).toISOString().slice(0, 10)));
-  for (let from = 0; from < old.length; from += 400) await account.save('session', ...old.slice(from, from + 400));
+  for (let from = 0; from < old.length; from += 400)
+    await account.save('session', ...old.slice(from, from + 400));
   await device.sync();
   await device.relaunch();
   const { replica } = device;
@@ -169,12 +202,17 @@ test('fields and collections from a newer app are kept', async () => {
   const record = { ...weight(account, crypto.randomUUID(), 80), scale: { brand: 'any' } };
   await account.save('measurement', record);
   await device.sync();
-  device.replica.adoptPulled([{ collection: 'nutrition', id: record.id, updatedAt: 1, data: { kcal: 1 } }], device.replica.position);
+  device.replica.adoptPulled(
+    [{ collection: 'nutrition', id: record.id, updatedAt: 1, data: { kcal: 1 } }],
+    device.replica.position,
+  );
   await device.relaunch();
   device.put('measurement', { ...device.held('measurement')[record.id], value: 81 });
   await device.sync();
   expect(await account.records('measurement')).toEqual([{ ...record, value: 81 }]);
-  expect(await device.file.getAllAsync("SELECT data FROM records WHERE collection = 'nutrition'", [])).toEqual([{ data: '{"kcal":1}' }]);
+  expect(
+    await device.file.getAllAsync("SELECT data FROM records WHERE collection = 'nutrition'", []),
+  ).toEqual([{ data: '{"kcal":1}' }]);
 });
 
 test('a device that meets a new epoch sends what the restored server lacks', async () => {
@@ -182,8 +220,15 @@ test('a device that meets a new epoch sends what the restored server lacks', asy
   const device = await deviceOf(account);
   await device.sync();
   const lost = weight(account, crypto.randomUUID(), 80);
-  device.replica.adoptPulled([{ collection: 'measurement', id: lost.id, updatedAt: 5, data: lost }], device.replica.position);
-  device.replica.setDeviceValue(SYNC_POSITION, { ...device.replica.position, cursor: 9999, epoch: 'before the restore' });
+  device.replica.adoptPulled(
+    [{ collection: 'measurement', id: lost.id, updatedAt: 5, data: lost }],
+    device.replica.position,
+  );
+  device.replica.setDeviceValue(SYNC_POSITION, {
+    ...device.replica.position,
+    cursor: 9999,
+    epoch: 'before the restore',
+  });
   await device.sync();
   expect(await account.records('measurement')).toEqual([lost]);
   expect(device.replica.position.cursor).toBe((await account.pull()).cursor);
@@ -193,7 +238,13 @@ test('a device that meets a new epoch sends what the restored server lacks', asy
 test('a workout moved offline is not lost to the "missed" that the server derived meanwhile', async () => {
   const account = await server.signIn();
   const device = await deviceOf(account);
-  const plan = { id: crypto.randomUUID(), athleteId: account.user.id, date: '2020-01-01', status: 'planned', templateSnapshot: knownWorkout('R1') };
+  const plan = {
+    id: crypto.randomUUID(),
+    athleteId: account.user.id,
+    date: '2020-01-01',
+    status: 'planned',
+    templateSnapshot: knownWorkout('R1'),
+  };
   device.put('plannedWorkout', plan);
   await device.sync();
   expect(device.held('plannedWorkout')[plan.id].status).toBe('missed');
@@ -205,7 +256,11 @@ test('a workout moved offline is not lost to the "missed" that the server derive
 test('a route is uploaded after its Session', async () => {
   const account = await server.signIn();
   const device = await deviceOf(account);
-  const session = sessionOn('2027-01-06', 'run', { id: crypto.randomUUID(), athleteId: account.user.id, routeId: crypto.randomUUID() });
+  const session = sessionOn('2027-01-06', 'run', {
+    id: crypto.randomUUID(),
+    athleteId: account.user.id,
+    routeId: crypto.randomUUID(),
+  });
   const route = { id: session.routeId, sessionId: session.id, points: [{ t: 0, lat: 60, lng: 10 }] };
   device.put('route', route);
   device.put('session', session);
@@ -221,7 +276,9 @@ test('a write starts a sync, which shows as offline while it fails and retries b
   server.faults.add({ kind: 'fail', times: 1 });
   device.put('measurement', weight(account, crypto.randomUUID(), 80));
   const isOffline = [];
-  device.replica.store.subscribe((state, before) => state.isOffline !== before.isOffline && isOffline.push(state.isOffline));
+  device.replica.store.subscribe(
+    (state, before) => state.isOffline !== before.isOffline && isOffline.push(state.isOffline),
+  );
   await vi.waitFor(() => expect(isOffline).toEqual([true, false]), { timeout: 20_000 });
   await loop.stop();
   expect(await account.records('measurement')).toHaveLength(1);

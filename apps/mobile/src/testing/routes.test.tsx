@@ -8,7 +8,10 @@ import { join } from 'node:path';
 import { completeSignIn, launchAccount, saveRecord, saveRecords, signOut } from '@/store';
 
 jest.mock('sql.js', () => jest.requireActual('sql.js/dist/sql-asm.js'));
-jest.mock('@/db/account-file', () => ({ openAccountFile: jest.requireActual('./sqlite-file').sqliteFile, deleteAccountFile: async () => undefined }));
+jest.mock('@/db/account-file', () => ({
+  openAccountFile: jest.requireActual('./sqlite-file').sqliteFile,
+  deleteAccountFile: async () => undefined,
+}));
 // The phone is offline throughout.
 jest.mock('expo/fetch', () => ({ fetch: () => new Promise(() => undefined) }));
 jest.mock('axios', () => {
@@ -20,14 +23,32 @@ jest.mock('axios', () => {
 const APP_DIR = join(__dirname, '../app');
 const today = localDateAt(Date.now());
 const id = '0190a000-0000-7000-8000-000000000001';
-const demo = demoAthlete({ seed: 1, today, sports: SPORTS, weeks: 3, user: { id, timeZone: 'UTC', role: 'coach' } });
+const demo = demoAthlete({
+  seed: 1,
+  today,
+  sports: SPORTS,
+  weeks: 3,
+  user: { id, timeZone: 'UTC', role: 'coach' },
+});
 
-const IDS = { plan: demo.plans.at(-1).id, session: demo.sessions.at(-1).id, replay: demo.sessions.at(-1).id, exercise: 'back-squat' };
+const IDS = {
+  plan: demo.plans.at(-1).id,
+  session: demo.sessions.at(-1).id,
+  replay: demo.sessions.at(-1).id,
+  exercise: 'back-squat',
+};
 const paths = readdirSync(APP_DIR, { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-  .map((file) => `/${file}`.replace(/\.tsx$|\/\(\w+\)/g, '').replace(/\/index$/, '').replace(/\[\w+\]/, IDS[file.split('/')[0]] ?? id) || '/');
+  .map(
+    (file) =>
+      `/${file}`
+        .replace(/\.tsx$|\/\(\w+\)/g, '')
+        .replace(/\/index$/, '')
+        .replace(/\[\w+\]/, IDS[file.split('/')[0]] ?? id) || '/',
+  );
 
-const heading = () => waitFor(() => expect(screen.getAllByRole('heading').length).toBeGreaterThan(0), { timeout: 30_000 });
+const heading = () =>
+  waitFor(() => expect(screen.getAllByRole('heading').length).toBeGreaterThan(0), { timeout: 30_000 });
 
 test('Welcome asks a phone for its server, and Onboarding follows the sign-in', async () => {
   await launchAccount();
@@ -46,8 +67,19 @@ describe('with three weeks of training', () => {
     saveRecords('plannedWorkout', demo.plans);
     saveRecords('goal', demo.goals);
     saveRecords('measurement', demo.measurements);
-    saveRecord('workoutTemplate', { ...knownWorkout('H1'), id, ownerId: id, estDurationSec: 5000, source: 'manual' });
-    saveRecord('program', { id, ownerId: id, title: 'Base', days: [{ dayOffset: 0, workout: knownWorkout('R1') }] });
+    saveRecord('workoutTemplate', {
+      ...knownWorkout('H1'),
+      id,
+      ownerId: id,
+      estDurationSec: 5000,
+      source: 'manual',
+    });
+    saveRecord('program', {
+      id,
+      ownerId: id,
+      title: 'Base',
+      days: [{ dayOffset: 0, workout: knownWorkout('R1') }],
+    });
   });
   afterAll(signOut);
 
@@ -57,7 +89,9 @@ describe('with three weeks of training', () => {
     await heading();
     await act(() => jest.advanceTimersByTimeAsync(500));
     expect(screen.queryByText(/could not be loaded/)).toBeNull();
-    expect(errors.mock.calls.filter(([message]) => !String(message).includes('not wrapped in act'))).toEqual([]);
+    expect(errors.mock.calls.filter(([message]) => !String(message).includes('not wrapped in act'))).toEqual(
+      [],
+    );
     errors.mockRestore();
   });
 });

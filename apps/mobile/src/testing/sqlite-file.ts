@@ -14,7 +14,13 @@ export async function sqliteFile(): Promise<SqliteFile> {
       database.run(sql, params);
     },
     async getAllAsync<Row>(sql: string, params: SqlValue[]) {
-      return database.exec(sql, params).flatMap(({ columns, values }) => values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row));
+      return database
+        .exec(sql, params)
+        .flatMap(({ columns, values }) =>
+          values.map(
+            (row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row,
+          ),
+        );
     },
     closeAsync: async () => undefined,
   };

@@ -25,12 +25,18 @@ interface AgendaInput {
 }
 
 /** Plan and actual together. A Session done on another day than its plan stands on the day that it was done. */
-export function agendaDays(first: LocalDate, dayCount: number, { plans, sessions, athlete, sport }: AgendaInput): AgendaDay[] {
+export function agendaDays(
+  first: LocalDate,
+  dayCount: number,
+  { plans, sessions, athlete, sport }: AgendaInput,
+): AgendaDay[] {
   const plansByDate = groupByDate(plans, (plan) => plan.date);
   const sessionsByDate = groupByDate(sessions, (session) => sessionDate(session, athlete.timeZone));
 
   return datesFrom(first, dayCount).map((date) => {
-    const done = [...(sessionsByDate.get(date) ?? [])].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+    const done = [...(sessionsByDate.get(date) ?? [])].sort(
+      (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt),
+    );
     const planned = (plansByDate.get(date) ?? []).map((plan): DayEntry => ({
       id: plan.id,
       sport: plan.templateSnapshot.sport,
@@ -40,18 +46,30 @@ export function agendaDays(first: LocalDate, dayCount: number, { plans, sessions
     const unplanned = done
       .filter((session) => !planned.some((entry) => entry.sessions.includes(session)))
       .map((session): DayEntry => ({ id: session.id, sport: session.sport, sessions: [session] }));
-    return { date, entries: [...planned, ...unplanned].filter((entry) => passesSportFilter(entry.sport, sport)) };
+    return {
+      date,
+      entries: [...planned, ...unplanned].filter((entry) => passesSportFilter(entry.sport, sport)),
+    };
   });
 }
 
 /** The first of the month that lies `months` from the date's. */
 export function shiftMonth(date: LocalDate, months: number): LocalDate {
-  return new Date(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months)).toISOString().slice(0, 10);
+  return new Date(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months))
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** The whole weeks that cover the date's week or month. */
-export function spanAround(date: LocalDate, span: 'week' | 'month', weekStartsOn?: number): { first: LocalDate; last: LocalDate; dayCount: number } {
+export function spanAround(
+  date: LocalDate,
+  span: 'week' | 'month',
+  weekStartsOn?: number,
+): { first: LocalDate; last: LocalDate; dayCount: number } {
   const first = weekStartOf(span === 'week' ? date : shiftMonth(date, 0), weekStartsOn);
-  const last = shiftDate(span === 'week' ? first : weekStartOf(shiftDate(shiftMonth(date, 1), -1), weekStartsOn), 6);
+  const last = shiftDate(
+    span === 'week' ? first : weekStartOf(shiftDate(shiftMonth(date, 1), -1), weekStartsOn),
+    6,
+  );
   return { first, last, dayCount: daysBetween(first, last) + 1 };
 }

@@ -1,5 +1,5 @@
 import type { Athlete } from '../records';
-import { plannedLoad, totalsOfTimeline, workoutTimeline } from '../workout';
+import { expectedDistanceM, plannedLoad, totalsOfTimeline, workoutTimeline } from '../workout';
 import type { AgendaDay } from './days';
 
 export interface AgendaAmounts {
@@ -9,7 +9,10 @@ export interface AgendaAmounts {
 }
 
 /** A skipped workout is no longer part of the plan's totals. */
-export function agendaTotals(days: readonly AgendaDay[], athlete: Athlete): { done: AgendaAmounts; planned: AgendaAmounts } {
+export function agendaTotals(
+  days: readonly AgendaDay[],
+  athlete: Athlete,
+): { done: AgendaAmounts; planned: AgendaAmounts } {
   const done = { durationSec: 0, distanceM: 0, load: 0 };
   const planned = { ...done };
   for (const { plan, sessions } of days.flatMap((day) => day.entries)) {
@@ -20,9 +23,9 @@ export function agendaTotals(days: readonly AgendaDay[], athlete: Athlete): { do
     }
     if (!plan || plan.status === 'skipped') continue;
     const steps = workoutTimeline(plan.templateSnapshot, athlete);
-    const { durationSec, distanceM } = totalsOfTimeline(steps, plan.templateSnapshot);
+    const { durationSec } = totalsOfTimeline(steps, plan.templateSnapshot);
     planned.durationSec += durationSec;
-    planned.distanceM += (distanceM.run ?? 0) + (distanceM.bike ?? 0) + (distanceM.swim ?? 0);
+    planned.distanceM += expectedDistanceM(steps, athlete);
     planned.load += plannedLoad(steps, athlete);
   }
   return { done, planned };

@@ -32,7 +32,9 @@ export const programSchema = z.object({
   ownerId: idField,
   title: nameField.min(1, 'Give the program a name.'),
   note: noteField.optional(),
-  days: z.array(z.object({ dayOffset: wholeField(0, 7 * LIMITS.programWeeks - 1), workout: workoutSchema })).max(LIMITS.programWorkouts),
+  days: z
+    .array(z.object({ dayOffset: wholeField(0, 7 * LIMITS.programWeeks - 1), workout: workoutSchema }))
+    .max(LIMITS.programWorkouts),
 });
 export type Program = z.infer<typeof programSchema>;
 

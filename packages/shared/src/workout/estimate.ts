@@ -1,6 +1,7 @@
 import type { Athlete, Experience } from '../records';
 import { HYROX_STATIONS, usualStationSec } from './hyrox';
 import { midpointOf, targetOf } from './resolve-load';
+import { isEnduranceSport } from './sports';
 import type { UnrolledStep } from './unroll';
 import { typicalOn, zoneOfStep } from './zones';
 
@@ -89,4 +90,17 @@ export function estimateWorkSec(played: Estimable, athlete: Athlete, previous?: 
   if (step.role === 'transition') return previous?.sport === 'swim' ? usual.t1Sec : usual.t2Sec;
   if (step.kind !== 'exercise' && !step.reps) return 0;
   return (step.reps || OPEN_SET_REPS) * sides * (scored ? usual.scoredRepSec : STRENGTH_REP_SEC);
+}
+
+/** How far the runs, rides and swims go, with the timed ones at their zone's pace and to the nearest 100 m. */
+export function expectedDistanceM(steps: readonly Estimable[], athlete: Athlete): number {
+  let statedM = 0;
+  let guessedM = 0;
+  for (const played of steps) {
+    const { kind, distanceM, durationSec } = played.step;
+    if (kind === 'rest' || !isEnduranceSport(played.sport)) continue;
+    if (distanceM) statedM += distanceM * sidesOf(played.exercise);
+    else if (kind === 'interval' && durationSec) guessedM += durationSec / secPerMetre(played, athlete);
+  }
+  return statedM + 100 * Math.round(guessedM / 100);
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { KNOWN_ATHLETE, KNOWN_WORKOUTS, knownWorkout } from '../fixtures';
 import { countUnrolledSteps, workoutSchema } from '../records';
-import { impliedRpe, plannedLoad, unrollWorkout, workoutTimeline, workoutTotals } from '.';
+import { expectedDistanceM, impliedRpe, plannedLoad, unrollWorkout, workoutTimeline, workoutTotals } from '.';
 
 const gym = (steps, block = {}) => ({
   sport: 'gym',
@@ -76,6 +76,11 @@ test('loads follow the division, and a pro falls back to the open load', () => {
 test('percent loads round to 5 lb for an imperial athlete', () => {
   const [first] = unrollWorkout(knownWorkout('G1'), { ...KNOWN_ATHLETE, units: 'imperial' });
   expect(first.step.loadKg).toBe(47.627);
+});
+
+test('timed jogs add their likely distance to the stated one', () => {
+  // 12 km as written, and 35 min in zone 1 at 6:45 /km.
+  expect(expectedDistanceM(workoutTimeline(knownWorkout('R2')), {})).toBe(17_200);
 });
 
 test('a plan implies the RPE of its work, not of its warm-up', () => {

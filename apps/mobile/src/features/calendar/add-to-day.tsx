@@ -9,7 +9,15 @@ import { calendarText as t } from '@/i18n/en/calendar';
 import { useToday } from '@/store';
 import { addToCalendar } from './plan-actions';
 
-export function AddToDay({ date, sport, onClose }: { date: LocalDate; sport?: Sport; onClose: () => void }): ReactNode {
+export function AddToDay({
+  date,
+  sport,
+  onClose,
+}: {
+  date: LocalDate;
+  sport?: Sport;
+  onClose: () => void;
+}): ReactNode {
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const open = (pathname: '/builder' | '/log'): void => {
@@ -17,7 +25,14 @@ export function AddToDay({ date, sport, onClose }: { date: LocalDate; sport?: Sp
     router.push({ pathname, params: { date, ...(sport && { sport }) } });
   };
 
-  if (isPicking) return <TemplatePicker sport={sport} onClose={onClose} onPick={(workout) => addToCalendar([{ workout, date }])} />;
+  if (isPicking)
+    return (
+      <TemplatePicker
+        sport={sport}
+        onClose={onClose}
+        onPick={(workout) => addToCalendar([{ workout, date }])}
+      />
+    );
   return (
     <Sheet title={dateText(date, 'EEEE d MMMM')} onClose={onClose}>
       <Column gap="none">

@@ -34,7 +34,10 @@ function openEntry({ plan, sessions }: DayEntry): void {
 function useChosenDate(today: LocalDate): [LocalDate, (date: LocalDate) => void] {
   const linked = dateField.safeParse(useLocalSearchParams().date).data;
   const [stepped, setStepped] = useState<{ date: LocalDate; from: LocalDate | undefined }>();
-  return [stepped && stepped.from === linked ? stepped.date : (linked ?? today), (date) => setStepped({ date, from: linked })];
+  return [
+    stepped && stepped.from === linked ? stepped.date : (linked ?? today),
+    (date) => setStepped({ date, from: linked }),
+  ];
 }
 
 export function CalendarScreen(): ReactNode {
@@ -50,7 +53,12 @@ export function CalendarScreen(): ReactNode {
   const { first, last, dayCount } = spanAround(chosen, span, user.weekStartsOn);
   const plans = usePlans(first, last);
   const sessions = useSessionsBetween(first, last);
-  const days = agendaDays(first, dayCount, { plans: plans ?? [], sessions: sessions ?? [], athlete: user, sport });
+  const days = agendaDays(first, dayCount, {
+    plans: plans ?? [],
+    sessions: sessions ?? [],
+    athlete: user,
+    sport,
+  });
   const isWeek = span === 'week';
   const weekStart = weekStartOf(chosen, user.weekStartsOn);
   const weekDays = days.filter(({ date }) => date >= weekStart).slice(0, 7);
@@ -64,10 +72,21 @@ export function CalendarScreen(): ReactNode {
   };
   const view = (
     <Column style={styles.view}>
-      <Segments label={t('view')} options={[{ value: 'week', label: t('week') }, { value: 'month', label: t('month') }]} value={span} onChange={setSpan} />
+      <Segments
+        label={t('view')}
+        options={[
+          { value: 'week', label: t('week') },
+          { value: 'month', label: t('month') },
+        ]}
+        value={span}
+        onChange={setSpan}
+      />
     </Column>
   );
-  const year = first.slice(0, 4) === today.slice(0, 4) || last.slice(0, 4) === today.slice(0, 4) ? '' : ` ${last.slice(0, 4)}`;
+  const year =
+    first.slice(0, 4) === today.slice(0, 4) || last.slice(0, 4) === today.slice(0, 4)
+      ? ''
+      : ` ${last.slice(0, 4)}`;
 
   return (
     <Screen place="tab" width={hasTwoPanes ? 'full' : 'list'} title={t('title')} actions={view}>
@@ -77,7 +96,9 @@ export function CalendarScreen(): ReactNode {
           title={isWeek ? dateRangeText(first, last) + year : dateText(chosen, 'MMMM yyyy')}
           previousLabel={t(isWeek ? 'previousWeek' : 'previousMonth')}
           nextLabel={t(isWeek ? 'nextWeek' : 'nextMonth')}
-          onStep={(direction) => setChosen(isWeek ? shiftDate(chosen, 7 * direction) : shiftMonth(chosen, direction))}
+          onStep={(direction) =>
+            setChosen(isWeek ? shiftDate(chosen, 7 * direction) : shiftMonth(chosen, direction))
+          }
           home={showsToday ? undefined : { label: commonText('today'), onPress: () => setChosen(today) }}
         />
         {isWeek && <AgendaFigures days={days} athlete={user} sport={sport} />}
@@ -92,14 +113,31 @@ export function CalendarScreen(): ReactNode {
             </Column>
             <Column style={hasTwoPanes && styles.sidePane}>
               {hasTwoPanes && <AgendaFigures days={weekDays} athlete={user} sport={sport} />}
-              <WeekAgenda days={hasTwoPanes ? weekDays : days.filter(({ date }) => date === chosen)} {...agenda} />
+              <WeekAgenda
+                days={hasTwoPanes ? weekDays : days.filter(({ date }) => date === chosen)}
+                {...agenda}
+              />
             </Column>
           </>
         )}
       </DragArea>
-      {weekPlans.length > 0 && <Button icon="content-copy" label={t('copyWeek')} style={styles.copy} onPress={() => setCopying(true)} />}
+      {weekPlans.length > 0 && (
+        <Button
+          icon="content-copy"
+          label={t('copyWeek')}
+          style={styles.copy}
+          onPress={() => setCopying(true)}
+        />
+      )}
       {addingTo && <AddToDay date={addingTo} sport={sport} onClose={() => setAddingTo(undefined)} />}
-      {isCopying && <RepeatSheet title={t('copyWeek')} plans={weekPlans} initialWeeks={1} onClose={() => setCopying(false)} />}
+      {isCopying && (
+        <RepeatSheet
+          title={t('copyWeek')}
+          plans={weekPlans}
+          initialWeeks={1}
+          onClose={() => setCopying(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,12 +5,28 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Draggable } from '@/components/drag';
 import { Column, Icon, Row, Text } from '@/components/ui';
-import { joinParts, SportIcon, sportName, STATUS_MARKS, statusName, useCoachLabel, workoutSizeText, workoutTitle } from '@/features/workout-view';
+import {
+  joinParts,
+  SportIcon,
+  sportName,
+  STATUS_MARKS,
+  statusName,
+  useCoachLabel,
+  workoutSizeText,
+  workoutTitle,
+} from '@/features/workout-view';
 import { calendarText as t } from '@/i18n/en/calendar';
 import { radii, space, TARGET_SIZE, tint, usePalette } from '@/theme';
 
 const styles = StyleSheet.create({
-  card: { minHeight: TARGET_SIZE, paddingHorizontal: space.md, paddingVertical: 6, justifyContent: 'center', borderRadius: radii.sm, borderWidth: 1 },
+  card: {
+    minHeight: TARGET_SIZE,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+  },
   narrow: { paddingHorizontal: space.sm, paddingVertical: space.sm, gap: 2 },
 });
 
@@ -33,16 +49,30 @@ export interface EntryActions {
 }
 
 /** A plan is an outline in its sport's colour, and what was done is a fill. */
-export function EntryCard({ entry, athlete, onOpen, isNarrow }: EntryActions & { entry: DayEntry; isNarrow?: boolean }): ReactNode {
+export function EntryCard({
+  entry,
+  athlete,
+  onOpen,
+  isNarrow,
+}: EntryActions & { entry: DayEntry; isNarrow?: boolean }): ReactNode {
   const { plan, sessions, sport } = entry;
   const color = usePalette()[sport];
   const coachLabel = useCoachLabel({ assignedBy: plan?.assignedBy });
   const status = plan?.status ?? 'completed';
   const mark = STATUS_MARKS[status];
-  const title = workoutTitle(plan?.templateSnapshot ?? { sport, title: sessions[0]?.title ?? sportName(sport) });
-  const detail = joinParts(mark && status !== 'completed' && statusName(status), amountsText(entry, athlete), coachLabel);
+  const title = workoutTitle(
+    plan?.templateSnapshot ?? { sport, title: sessions[0]?.title ?? sportName(sport) },
+  );
+  const detail = joinParts(
+    mark && status !== 'completed' && statusName(status),
+    amountsText(entry, athlete),
+    coachLabel,
+  );
   const isDone = status === 'completed';
-  const look = { backgroundColor: isDone ? tint(color, 0.14) : undefined, borderColor: isDone ? 'transparent' : tint(color, mark && status !== 'adapted' ? 0.25 : 0.7) };
+  const look = {
+    backgroundColor: isDone ? tint(color, 0.14) : undefined,
+    borderColor: isDone ? 'transparent' : tint(color, mark && status !== 'adapted' ? 0.25 : 0.7),
+  };
   const words = (
     <Column gap="none" grow={!isNarrow}>
       <Text kind={isNarrow ? 'captionStrong' : 'strong'}>{title}</Text>
@@ -54,7 +84,12 @@ export function EntryCard({ entry, athlete, onOpen, isNarrow }: EntryActions & {
     <Draggable
       itemId={entry.id}
       isFixed={!plan || !isChangeable(plan)}
-      aria-label={joinParts(title, sportName(sport), isDone && (plan ? statusName(status) : t('logged')), detail)}
+      aria-label={joinParts(
+        title,
+        sportName(sport),
+        isDone && (plan ? statusName(status) : t('logged')),
+        detail,
+      )}
       onPress={() => onOpen(entry)}
       style={[styles.card, isNarrow && styles.narrow, look]}
     >

@@ -15,7 +15,14 @@ const MARKS_SHOWN = 4;
 const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
   slot: { flex: 1, minWidth: 0, borderRadius: radii.sm },
-  cell: { flexGrow: 1, minHeight: 56, alignItems: 'center', gap: 2, paddingVertical: space.xs, borderRadius: radii.sm },
+  cell: {
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderRadius: radii.sm,
+  },
   wideCell: { minHeight: 88, gap: space.xs },
   chosen: { backgroundColor: palette.field },
   marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
@@ -32,7 +39,12 @@ interface MonthTableProps {
   onChoose: (date: LocalDate) => void;
 }
 
-function DayCell({ day: { date, entries }, chosen, today, onChoose }: Omit<MonthTableProps, 'days' | 'athlete'> & { day: AgendaDay }): ReactNode {
+function DayCell({
+  day: { date, entries },
+  chosen,
+  today,
+  onChoose,
+}: Omit<MonthTableProps, 'days' | 'athlete'> & { day: AgendaDay }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { isWide } = useSurroundings();
@@ -40,19 +52,37 @@ function DayCell({ day: { date, entries }, chosen, today, onChoose }: Omit<Month
   const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
   return (
     <DropZone zoneId={date} style={styles.slot}>
-      <Tappable aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })} onPress={() => onChoose(date)} style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen]}>
-        <Text kind="captionStrong" tone={tone}>{Number(date.slice(8))}</Text>
+      <Tappable
+        aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })}
+        onPress={() => onChoose(date)}
+        style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen]}
+      >
+        <Text kind="captionStrong" tone={tone}>
+          {Number(date.slice(8))}
+        </Text>
         <View style={styles.marks}>
           {shown.map(({ sport, plan }, index) => {
             const isDone = !plan || plan.status === 'completed';
             const isOpen = plan?.status === 'planned' || plan?.status === 'adapted';
             return (
-              <View key={index} style={[styles.mark, { backgroundColor: isDone ? tint(palette[sport], 0.28) : undefined, borderColor: isOpen ? palette[sport] : 'transparent', opacity: isDone || isOpen ? 1 : 0.4 }]}>
+              <View
+                key={index}
+                style={[
+                  styles.mark,
+                  {
+                    backgroundColor: isDone ? tint(palette[sport], 0.28) : undefined,
+                    borderColor: isOpen ? palette[sport] : 'transparent',
+                    opacity: isDone || isOpen ? 1 : 0.4,
+                  },
+                ]}
+              >
                 <SportIcon sport={sport} size={isWide ? 18 : 13} />
               </View>
             );
           })}
-          {shown.length < entries.length && <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>}
+          {shown.length < entries.length && (
+            <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
+          )}
         </View>
       </Tappable>
     </DropZone>
@@ -70,18 +100,33 @@ export function MonthTable({ days, athlete, ...cell }: MonthTableProps): ReactNo
   return (
     <View>
       <View aria-hidden style={styles.week}>
-        {weeks[0]?.map(({ date }, weekday) => <Text key={weekday} kind="label" centred grow>{dateText(date, 'EEEEE')}</Text>)}
-        <View style={styles.total}><Text kind="label">{t('time')}</Text></View>
+        {weeks[0]?.map(({ date }, weekday) => (
+          <Text key={weekday} kind="label" centred grow>
+            {dateText(date, 'EEEEE')}
+          </Text>
+        ))}
+        <View style={styles.total}>
+          <Text kind="label">{t('time')}</Text>
+        </View>
       </View>
       {weeks.map((week, index) => {
         const { done, planned } = agendaTotals(week, athlete);
-        const spoken = t('weekTotal', { done: quantityText(durationQuantity(done.durationSec)), planned: quantityText(durationQuantity(planned.durationSec)) });
+        const spoken = t('weekTotal', {
+          done: quantityText(durationQuantity(done.durationSec)),
+          planned: quantityText(durationQuantity(planned.durationSec)),
+        });
         return (
           <View key={index} style={styles.week}>
-            {week.map((day, weekday) => <DayCell key={weekday} day={day} {...cell} />)}
+            {week.map((day, weekday) => (
+              <DayCell key={weekday} day={day} {...cell} />
+            ))}
             <View accessible role="group" aria-label={spoken} style={styles.total}>
               {done.durationSec > 0 && <Text kind="captionStrong">{hoursText(done.durationSec)}</Text>}
-              {planned.durationSec > 0 && <Text kind="caption" tone="faintInk">{hoursText(planned.durationSec)}</Text>}
+              {planned.durationSec > 0 && (
+                <Text kind="caption" tone="faintInk">
+                  {hoursText(planned.durationSec)}
+                </Text>
+              )}
             </View>
           </View>
         );

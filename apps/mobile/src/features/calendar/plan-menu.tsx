@@ -6,7 +6,14 @@ import { Button, goBack, IconButton, MenuSheet, Sheet, showToast, TextField } fr
 import { DateSheet, saveAsNewTemplate, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
-import { addToCalendar, movePlan, removePlans, removeScheduledProgram, skipPlan, unskipPlan } from './plan-actions';
+import {
+  addToCalendar,
+  movePlan,
+  removePlans,
+  removeScheduledProgram,
+  skipPlan,
+  unskipPlan,
+} from './plan-actions';
 import { RepeatSheet } from './repeat-sheet';
 
 const USUAL_REPEAT_WEEKS = 4;
@@ -18,8 +25,19 @@ function SkipSheet({ plan, onClose }: { plan: PlannedWorkout; onClose: () => voi
     skipPlan(plan, reason);
   };
   return (
-    <Sheet title={t('skipTitle')} onClose={onClose} footer={<Button kind="main" label={t('skip')} onPress={skip} />}>
-      <TextField label={t('skipReason')} hint={t('skipReasonHint')} multiline maxLength={LIMITS.noteChars} value={reason} onChange={setReason} />
+    <Sheet
+      title={t('skipTitle')}
+      onClose={onClose}
+      footer={<Button kind="main" label={t('skip')} onPress={skip} />}
+    >
+      <TextField
+        label={t('skipReason')}
+        hint={t('skipReasonHint')}
+        multiline
+        maxLength={LIMITS.noteChars}
+        value={reason}
+        onChange={setReason}
+      />
     </Sheet>
   );
 }
@@ -50,21 +68,69 @@ export function PlanMenu({ plan }: { plan: PlannedWorkout }): ReactNode {
           title={workoutTitle(workout)}
           onClose={close}
           entries={[
-            canChange && { icon: 'pencil-outline', title: commonText('edit'), onPress: () => router.push(`/builder?planId=${plan.id}`) },
-            canChange && { icon: 'calendar-arrow-right', title: t('moveTo'), onPress: () => setSheet('move') },
+            canChange && {
+              icon: 'pencil-outline',
+              title: commonText('edit'),
+              onPress: () => router.push(`/builder?planId=${plan.id}`),
+            },
+            canChange && {
+              icon: 'calendar-arrow-right',
+              title: t('moveTo'),
+              onPress: () => setSheet('move'),
+            },
             { icon: 'content-copy', title: t('copyTo'), onPress: () => setSheet('copy') },
             { icon: 'repeat', title: t('repeatWeekly'), onPress: () => setSheet('repeat') },
             { icon: 'bookmark-outline', title: t('saveAsTemplate'), onPress: keepAsTemplate },
             status === 'skipped' && { icon: 'undo', title: t('unskip'), onPress: () => unskipPlan(plan) },
-            status !== 'skipped' && status !== 'completed' && { icon: 'debug-step-over', title: t('skip'), onPress: () => (isOwn ? skipPlan(plan) : setSheet('skip')) },
-            isOwn && { icon: 'trash-can-outline', tone: 'bad', title: commonText('delete'), onPress: leaveAnd(() => removePlans([plan])) },
-            canChange && programId !== undefined && { icon: 'calendar-remove-outline', tone: 'bad', title: t('removeProgram'), detail: t('removeProgramDetail'), onPress: leaveAnd(() => removeScheduledProgram(programId)) },
+            status !== 'skipped' &&
+              status !== 'completed' && {
+                icon: 'debug-step-over',
+                title: t('skip'),
+                onPress: () => (isOwn ? skipPlan(plan) : setSheet('skip')),
+              },
+            isOwn && {
+              icon: 'trash-can-outline',
+              tone: 'bad',
+              title: commonText('delete'),
+              onPress: leaveAnd(() => removePlans([plan])),
+            },
+            canChange &&
+              programId !== undefined && {
+                icon: 'calendar-remove-outline',
+                tone: 'bad',
+                title: t('removeProgram'),
+                detail: t('removeProgramDetail'),
+                onPress: leaveAnd(() => removeScheduledProgram(programId)),
+              },
           ]}
         />
       )}
-      {sheet === 'move' && <DateSheet title={t('moveTo')} confirmLabel={t('move')} initial={plan.date} onClose={close} onPick={(date) => movePlan(plan, date)} />}
-      {sheet === 'copy' && <DateSheet title={t('copyTo')} confirmLabel={t('copy')} initial={plan.date} onClose={close} onPick={(date) => addToCalendar([{ workout, date }])} />}
-      {sheet === 'repeat' && <RepeatSheet title={t('repeatWeekly')} plans={[plan]} initialWeeks={USUAL_REPEAT_WEEKS} onClose={close} />}
+      {sheet === 'move' && (
+        <DateSheet
+          title={t('moveTo')}
+          confirmLabel={t('move')}
+          initial={plan.date}
+          onClose={close}
+          onPick={(date) => movePlan(plan, date)}
+        />
+      )}
+      {sheet === 'copy' && (
+        <DateSheet
+          title={t('copyTo')}
+          confirmLabel={t('copy')}
+          initial={plan.date}
+          onClose={close}
+          onPick={(date) => addToCalendar([{ workout, date }])}
+        />
+      )}
+      {sheet === 'repeat' && (
+        <RepeatSheet
+          title={t('repeatWeekly')}
+          plans={[plan]}
+          initialWeeks={USUAL_REPEAT_WEEKS}
+          onClose={close}
+        />
+      )}
       {sheet === 'skip' && <SkipSheet plan={plan} onClose={close} />}
     </>
   );

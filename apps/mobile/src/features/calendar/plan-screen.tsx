@@ -3,7 +3,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, EmptyState, Notice, Row, Screen, Tag } from '@/components/ui';
 import { beginWorkout } from '@/features/player';
-import { dayName, joinParts, PlanStatusTag, sportName, useCoachLabel, WorkoutOverview, workoutTitle } from '@/features/workout-view';
+import { ThresholdPrompt } from '@/features/thresholds';
+import {
+  dayName,
+  joinParts,
+  PlanStatusTag,
+  sportName,
+  useCoachLabel,
+  WorkoutOverview,
+  workoutTitle,
+} from '@/features/workout-view';
 import { calendarText as t } from '@/i18n/en/calendar';
 import { usePlan, useToday, useUser } from '@/store';
 import { PlanMenu } from './plan-menu';
@@ -18,13 +27,24 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
     <Button kind="main" label={t('viewSession')} onPress={() => router.push(`/session/${sessionId}`)} />
   ) : (
     <Row>
-      <Button grow tall icon="check" label={t('logAsDone')} onPress={() => router.push(`/log?planId=${plan.id}`)} />
+      <Button
+        grow
+        tall
+        icon="check"
+        label={t('logAsDone')}
+        onPress={() => router.push(`/log?planId=${plan.id}`)}
+      />
       <Button grow kind="main" icon="play" label={t('start')} onPress={() => beginWorkout({ plan })} />
     </Row>
   );
 
   return (
-    <Screen title={workoutTitle(workout)} subtitle={joinParts(sportName(workout.sport), dayName(plan.date, today))} actions={<PlanMenu plan={plan} />} footer={footer}>
+    <Screen
+      title={workoutTitle(workout)}
+      subtitle={joinParts(sportName(workout.sport), dayName(plan.date, today))}
+      actions={<PlanMenu plan={plan} />}
+      footer={footer}
+    >
       {(status !== 'planned' || coachLabel || programTitle) && (
         <Row wrap>
           <PlanStatusTag status={status} />
@@ -32,8 +52,12 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
           {programTitle ? <Tag icon="calendar-range" label={t('partOf', { program: programTitle })} /> : null}
         </Row>
       )}
-      {status === 'skipped' && skipReason ? <Notice text={t('skippedBecause', { reason: skipReason })} /> : null}
-      <WorkoutOverview workout={workout} athlete={user} />
+      {status === 'skipped' && skipReason ? (
+        <Notice text={t('skippedBecause', { reason: skipReason })} />
+      ) : null}
+      <WorkoutOverview workout={workout} athlete={user}>
+        <ThresholdPrompt workout={workout} />
+      </WorkoutOverview>
     </Screen>
   );
 }
@@ -41,5 +65,9 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
 export function PlanScreen(): ReactNode {
   const plan = usePlan(useLocalSearchParams<{ id: string }>().id);
   if (plan) return <PlanDetail plan={plan} />;
-  return <Screen title={t('workout')}>{plan === null && <EmptyState icon="calendar-blank-outline" title={t('gone')} />}</Screen>;
+  return (
+    <Screen title={t('workout')}>
+      {plan === null && <EmptyState icon="calendar-blank-outline" title={t('gone')} />}
+    </Screen>
+  );
 }

@@ -20,10 +20,16 @@ export function RepeatSheet({ title, plans, initialWeeks, onClose }: RepeatSheet
     addToCalendar(weeklyCopies(plans, weeks));
   };
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button kind="main" label={t('addCopies', { count: plans.length * weeks })} onPress={add} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button kind="main" label={t('addCopies', { count: plans.length * weeks })} onPress={add} />}
+    >
       <Text tone="softInk">{t('copyWeekDetail', { count: plans.length })}</Text>
       <Row>
-        <Text kind="strong" grow>{t('weeksAhead', { count: weeks })}</Text>
+        <Text kind="strong" grow>
+          {t('weeksAhead', { count: weeks })}
+        </Text>
         <Stepper label={t('weeks')} value={weeks} min={1} max={MOST_REPEAT_WEEKS} onChange={setWeeks} />
       </Row>
     </Sheet>

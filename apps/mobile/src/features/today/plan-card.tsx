@@ -4,8 +4,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Row, Tappable, Text } from '@/components/ui';
-import { beginWorkout } from '@/features/player';
-import { joinParts, PlanStatusTag, SportIcon, sportName, useCoachLabel, WorkoutFigures, workoutTitle, ZoneProfile } from '@/features/workout-view';
+import { beginWorkout, usePlaying } from '@/features/player';
+import {
+  joinParts,
+  PlanStatusTag,
+  SportIcon,
+  sportName,
+  useCoachLabel,
+  WorkoutFigures,
+  workoutTitle,
+  ZoneProfile,
+} from '@/features/workout-view';
 import { todayText as t } from '@/i18n/en/today';
 import { useUser } from '@/store';
 import { space } from '@/theme';
@@ -19,21 +28,33 @@ export function PlanCard({ plan, isNext }: { plan: PlannedWorkout; isNext: boole
   const user = useUser();
   const coachLabel = useCoachLabel(plan);
   const { templateSnapshot: workout, sessionId } = plan;
+  const isStarted = usePlaying()?.plannedWorkoutId === plan.id;
   const steps = workoutTimeline(workout, user);
   return (
     <Card role="group" aria-label={workoutTitle(workout)}>
       <Tappable style={styles.summary} onPress={() => router.push(`/plan/${plan.id}`)}>
         <Row>
           <SportIcon sport={workout.sport} />
-          <Text kind="label" grow>{joinParts(sportName(workout.sport), coachLabel)}</Text>
+          <Text kind="label" grow>
+            {joinParts(sportName(workout.sport), coachLabel)}
+          </Text>
           <PlanStatusTag status={plan.status} />
         </Row>
         <Text kind="heading">{workoutTitle(workout)}</Text>
         {isToDo(plan) && <ZoneProfile steps={steps} athlete={user} />}
         {isToDo(plan) && <WorkoutFigures workout={workout} steps={steps} athlete={user} />}
       </Tappable>
-      {isToDo(plan) && <Button kind={isNext ? 'main' : 'plain'} icon="play" label={t('start')} onPress={() => beginWorkout({ plan })} />}
-      {sessionId ? <Button label={t('viewSession')} onPress={() => router.push(`/session/${sessionId}`)} /> : null}
+      {isToDo(plan) && (
+        <Button
+          kind={isNext ? 'main' : 'plain'}
+          icon="play"
+          label={t(isStarted ? 'resume' : 'start')}
+          onPress={() => beginWorkout({ plan })}
+        />
+      )}
+      {sessionId ? (
+        <Button label={t('viewSession')} onPress={() => router.push(`/session/${sessionId}`)} />
+      ) : null}
     </Card>
   );
 }

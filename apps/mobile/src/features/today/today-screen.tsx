@@ -1,10 +1,23 @@
 import { agendaDays } from '@multisport/shared/calendar';
 import type { PlannedWorkout, SessionSummary } from '@multisport/shared/records';
-import { durationQuantity, formatDistance, quantityText, shiftDate, weekStartOf } from '@multisport/shared/units';
+import {
+  durationQuantity,
+  formatDistance,
+  quantityText,
+  shiftDate,
+  weekStartOf,
+} from '@multisport/shared/units';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, EmptyState, IconButton, Item, Row, Screen, Section } from '@/components/ui';
-import { dayName, joinParts, SportIcon, sportName, workoutSizeText, workoutTitle } from '@/features/workout-view';
+import {
+  dayName,
+  joinParts,
+  SportIcon,
+  sportName,
+  workoutSizeText,
+  workoutTitle,
+} from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { todayText as t } from '@/i18n/en/today';
 import { usePlans, useSessionsBetween, useToday, useUser } from '@/store';
@@ -17,13 +30,30 @@ const COMING_SHOWN = 3;
 function DoneItem({ session }: { session: SessionSummary }): ReactNode {
   const { units } = useUser();
   const { sport, distanceM, pool } = session;
-  const detail = joinParts(quantityText(durationQuantity(session.durationSec)), distanceM && formatDistance(distanceM, { sport, units, pool }));
-  return <Item leading={<SportIcon sport={sport} size={22} />} title={session.title || sportName(sport)} detail={detail} onPress={() => router.push(`/session/${session.id}`)} />;
+  const detail = joinParts(
+    quantityText(durationQuantity(session.durationSec)),
+    distanceM && formatDistance(distanceM, { sport, units, pool }),
+  );
+  return (
+    <Item
+      leading={<SportIcon sport={sport} size={22} />}
+      title={session.title || sportName(sport)}
+      detail={detail}
+      onPress={() => router.push(`/session/${session.id}`)}
+    />
+  );
 }
 
 function ComingItem({ plan: { id, date, templateSnapshot: workout } }: { plan: PlannedWorkout }): ReactNode {
   const detail = joinParts(dayName(date, useToday()), workoutSizeText(workout, useUser()));
-  return <Item leading={<SportIcon sport={workout.sport} size={22} />} title={workoutTitle(workout)} detail={detail} onPress={() => router.push(`/plan/${id}`)} />;
+  return (
+    <Item
+      leading={<SportIcon sport={workout.sport} size={22} />}
+      title={workoutTitle(workout)}
+      detail={detail}
+      onPress={() => router.push(`/plan/${id}`)}
+    />
+  );
 }
 
 export function TodayScreen(): ReactNode {
@@ -33,19 +63,38 @@ export function TodayScreen(): ReactNode {
   const plans = usePlans(weekStart, shiftDate(today, AHEAD_DAYS)) ?? [];
   const sessions = useSessionsBetween(weekStart, shiftDate(weekStart, 6)) ?? [];
   const days = agendaDays(weekStart, 7, { plans, sessions, athlete: user });
-  const todaysPlans = plans.filter((plan) => plan.date === today).sort((a, b) => Number(isToDo(b)) - Number(isToDo(a)));
-  const unplanned = days.find((day) => day.date === today)?.entries.flatMap((entry) => (entry.plan ? [] : entry.sessions)) ?? [];
+  const todaysPlans = plans
+    .filter((plan) => plan.date === today)
+    .sort((a, b) => Number(isToDo(b)) - Number(isToDo(a)));
+  const unplanned =
+    days.find((day) => day.date === today)?.entries.flatMap((entry) => (entry.plan ? [] : entry.sessions)) ??
+    [];
   const coming = plans.filter((plan) => plan.date > today && isToDo(plan)).slice(0, COMING_SHOWN);
-  const settings = <IconButton icon="account-circle" size={32} tone="softInk" label={t('settings')} onPress={() => router.push('/settings')} />;
+  const settings = (
+    <IconButton
+      icon="account-circle"
+      size={32}
+      tone="softInk"
+      label={t('settings')}
+      onPress={() => router.push('/settings')}
+    />
+  );
 
   return (
     <Screen place="tab" title={t('title')} subtitle={dateText(today, 'EEEE d MMMM')} actions={settings}>
       <WeekStrip days={days} today={today} />
-      {todaysPlans.map((plan, index) => <PlanCard key={plan.id} plan={plan} isNext={index === 0} />)}
+      {todaysPlans.map((plan, index) => (
+        <PlanCard key={plan.id} plan={plan} isNext={index === 0} />
+      ))}
       {todaysPlans.length === 0 && (
         <Card flush>
           <EmptyState icon="calendar-blank-outline" title={t('empty')}>
-            <Button kind="main" icon="plus" label={t('build')} onPress={() => router.push(`/builder?date=${today}`)} />
+            <Button
+              kind="main"
+              icon="plus"
+              label={t('build')}
+              onPress={() => router.push(`/builder?date=${today}`)}
+            />
           </EmptyState>
         </Card>
       )}
@@ -54,15 +103,24 @@ export function TodayScreen(): ReactNode {
           <Button grow icon="pencil-outline" label={t('log')} onPress={() => router.push('/log')} />
           <Button grow icon="history" label={t('history')} onPress={() => router.push('/history')} />
         </Row>
+        <Button icon="play-outline" label={t('startEmpty')} onPress={() => router.push('/player')} />
       </Column>
       {unplanned.length > 0 && (
         <Section title={t('alsoDone')}>
-          <Card flush>{unplanned.map((session) => <DoneItem key={session.id} session={session} />)}</Card>
+          <Card flush>
+            {unplanned.map((session) => (
+              <DoneItem key={session.id} session={session} />
+            ))}
+          </Card>
         </Section>
       )}
       {coming.length > 0 && (
         <Section title={t('next')}>
-          <Card flush>{coming.map((plan) => <ComingItem key={plan.id} plan={plan} />)}</Card>
+          <Card flush>
+            {coming.map((plan) => (
+              <ComingItem key={plan.id} plan={plan} />
+            ))}
+          </Card>
         </Section>
       )}
     </Screen>

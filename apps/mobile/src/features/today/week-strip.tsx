@@ -23,14 +23,27 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
       {days.map(({ date, entries }) => {
         const statuses = entries.map(({ plan }) => plan?.status ?? 'completed');
         // The day's mark is that of its worst outcome, once nothing on it is still to do.
-        const outcome = statuses.some((status) => status === 'planned' || status === 'adapted') ? undefined : (['missed', 'completed', 'skipped'] as const).find((status) => statuses.includes(status));
+        const outcome = statuses.some((status) => status === 'planned' || status === 'adapted')
+          ? undefined
+          : (['missed', 'completed', 'skipped'] as const).find((status) => statuses.includes(status));
         const mark = outcome && STATUS_MARKS[outcome];
-        const spoken = entries.map(({ sport }, index) => `${sportName(sport)} ${statusName(statuses[index] ?? 'planned')}`).join(', ');
+        const spoken = entries
+          .map(({ sport }, index) => `${sportName(sport)} ${statusName(statuses[index] ?? 'planned')}`)
+          .join(', ');
         return (
-          <Tappable key={date} aria-label={`${dateText(date, 'EEEE')}: ${spoken || t('restDay')}`} onPress={() => openTab(`/calendar?date=${date}`)} style={[styles.day, date === today && styles.today]}>
-            <Text kind="caption" tone={date === today ? 'ink' : 'softInk'}>{dateText(date, 'EEEEE')}</Text>
+          <Tappable
+            key={date}
+            aria-label={`${dateText(date, 'EEEE')}: ${spoken || t('restDay')}`}
+            onPress={() => openTab(`/calendar?date=${date}`)}
+            style={[styles.day, date === today && styles.today]}
+          >
+            <Text kind="caption" tone={date === today ? 'ink' : 'softInk'}>
+              {dateText(date, 'EEEEE')}
+            </Text>
             <Row gap="none" style={styles.icons}>
-              {entries.slice(0, ICONS_SHOWN).map(({ id, sport }) => <SportIcon key={id} sport={sport} size={entries.length > 1 ? 17 : 20} />)}
+              {entries.slice(0, ICONS_SHOWN).map(({ id, sport }) => (
+                <SportIcon key={id} sport={sport} size={entries.length > 1 ? 17 : 20} />
+              ))}
             </Row>
             {mark && <Icon name={mark.icon} tone={mark.tone} size={14} />}
           </Tappable>

@@ -30,7 +30,12 @@ export function scheduleWorkouts(drafts: readonly PlanDraft[]): PlannedWorkout[]
 
 export function saveAsNewTemplate(workout: Workout): WorkoutTemplate {
   const user = currentUser();
-  const template = { ...withEstimate(workout, user), id: newId(), ownerId: user.id, source: workout.source ?? 'manual' };
+  const template = {
+    ...withEstimate(workout, user),
+    id: newId(),
+    ownerId: user.id,
+    source: workout.source ?? 'manual',
+  };
   saveRecord('workoutTemplate', template);
   return template;
 }

@@ -8,9 +8,10 @@ import {
   quantityText,
 } from '@multisport/shared/units';
 import {
+  expectedDistanceM,
   plannedLoad,
   totalsOfTimeline,
-  workoutTotals,
+  workoutTimeline,
   type TimedStep,
   type WorkoutTotals,
 } from '@multisport/shared/workout';
@@ -23,12 +24,14 @@ type Setting = Pick<Workout, 'sport' | 'pool'>;
 
 /** The one amount that says most of a workout's size. */
 function sizeFigure(
+  steps: readonly TimedStep[],
   totals: WorkoutTotals,
   { sport, pool }: Setting,
   athlete: Athlete,
 ): Required<Pick<FigureProps, 'label' | 'value' | 'unit'>> | undefined {
   const { run = 0, bike = 0, swim = 0 } = totals.distanceM;
-  const distanceM = run + bike + swim;
+  // A workout that is written wholly in time stays in time.
+  const distanceM = run + bike + swim > 0 ? expectedDistanceM(steps, athlete) : 0;
   const unit = loadUnitOf(athlete.units);
   if (totals.tonnageKg && (sport === 'gym' || !distanceM))
     return { label: t('volume'), value: formatDecimal(loadFromKg(totals.tonnageKg, unit)), unit };
@@ -39,8 +42,9 @@ function sizeFigure(
 
 /** `54 min · 9.6 km`, for a list row. */
 export function workoutSizeText(workout: Workout, athlete: Athlete): string {
-  const totals = workoutTotals(workout, athlete);
-  const size = sizeFigure(totals, workout, athlete);
+  const steps = workoutTimeline(workout, athlete);
+  const totals = totalsOfTimeline(steps, workout);
+  const size = sizeFigure(steps, totals, workout, athlete);
   return joinParts(
     quantityText(durationQuantity(totals.durationSec)),
     size && (size.unit ? quantityText(size) : t('setCount', { count: totals.sets })),
@@ -58,7 +62,7 @@ export function WorkoutFigures({
   athlete: Athlete;
 }): ReactNode {
   const totals = totalsOfTimeline(steps, workout);
-  const size = sizeFigure(totals, workout, athlete);
+  const size = sizeFigure(steps, totals, workout, athlete);
   return (
     <Row top>
       <Figure

@@ -7,7 +7,15 @@ import { WorkoutFigures } from './workout-figures';
 import { ZoneProfile } from './zone-profile';
 
 /** A whole workout to read: its figures, its profile, and its steps with this athlete's targets. */
-export function WorkoutOverview({ workout, athlete, children }: { workout: Workout; athlete: Athlete; children?: ReactNode }): ReactNode {
+export function WorkoutOverview({
+  workout,
+  athlete,
+  children,
+}: {
+  workout: Workout;
+  athlete: Athlete;
+  children?: ReactNode;
+}): ReactNode {
   const steps = workoutTimeline(workout, athlete);
   return (
     <>

@@ -17,13 +17,18 @@ const AHEAD_DAYS = 5 * 365;
 /** The program is stored at its first edit, so backing out leaves no empty one. */
 export const openNewProgram = (): void => router.push(`/program/${newId()}?isNew=1`);
 
-export const programSizeText = (program: Program): string => joinParts(t('weekCount', { count: programWeekCount(program) }), t('workoutCount', { count: program.days.length }));
+export const programSizeText = (program: Program): string =>
+  joinParts(
+    t('weekCount', { count: programWeekCount(program) }),
+    t('workoutCount', { count: program.days.length }),
+  );
 
 function ScheduledPrograms(): ReactNode {
   const today = useToday();
   const runs = new Map<string, PlannedWorkout[]>();
   for (const plan of usePlans(today, shiftDate(today, AHEAD_DAYS)) ?? []) {
-    if (plan.programId && isChangeable(plan)) runs.set(plan.programId, [...(runs.get(plan.programId) ?? []), plan]);
+    if (plan.programId && isChangeable(plan))
+      runs.set(plan.programId, [...(runs.get(plan.programId) ?? []), plan]);
   }
   if (runs.size === 0) return null;
   return (
@@ -31,8 +36,23 @@ function ScheduledPrograms(): ReactNode {
       <Card flush>
         {[...runs].map(([programId, plans]) => {
           const title = plans[0]?.programTitle ?? t('program');
-          const remove = <Button kind="danger" label={t('remove')} aria-label={t('removeNamed', { title })} onPress={() => removeScheduledProgram(programId)} />;
-          return <Item key={programId} icon="calendar-check-outline" title={title} detail={t('left', { count: plans.length, last: dateText(plans.at(-1)?.date ?? today) })} trailing={remove} />;
+          const remove = (
+            <Button
+              kind="danger"
+              label={t('remove')}
+              aria-label={t('removeNamed', { title })}
+              onPress={() => removeScheduledProgram(programId)}
+            />
+          );
+          return (
+            <Item
+              key={programId}
+              icon="calendar-check-outline"
+              title={title}
+              detail={t('left', { count: plans.length, last: dateText(plans.at(-1)?.date ?? today) })}
+              trailing={remove}
+            />
+          );
         })}
       </Card>
     </Section>
@@ -50,7 +70,15 @@ export function ProgramList(): ReactNode {
         ) : (
           <Section title={t('programs')}>
             <Card flush>
-              {programs.map((program) => <Item key={program.id} icon="calendar-range" title={program.title} detail={programSizeText(program)} onPress={() => router.push(`/program/${program.id}`)} />)}
+              {programs.map((program) => (
+                <Item
+                  key={program.id}
+                  icon="calendar-range"
+                  title={program.title}
+                  detail={programSizeText(program)}
+                  onPress={() => router.push(`/program/${program.id}`)}
+                />
+              ))}
             </Card>
           </Section>
         )}

@@ -3,7 +3,18 @@ import { LIMITS, type Program } from '@multisport/shared/records';
 import { shiftDate, weekStartOf, type LocalDate } from '@multisport/shared/units';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, EmptyState, goBack, IconButton, MenuSheet, Screen, showToast, showUndo, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  goBack,
+  IconButton,
+  MenuSheet,
+  Screen,
+  showToast,
+  showUndo,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { editWorkout } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
 import { DateSheet, workoutTitle } from '@/features/workout-view';
@@ -49,7 +60,9 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
   };
   const schedule = (start: LocalDate): void => {
     const programId = newId();
-    addToCalendar(programFrom(program, start).map((draft) => ({ ...draft, programId, programTitle: program.title })));
+    addToCalendar(
+      programFrom(program, start).map((draft) => ({ ...draft, programId, programTitle: program.title })),
+    );
   };
   const remove = (): void => {
     goBack();
@@ -61,23 +74,62 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
     <Screen
       title={program.title}
       subtitle={programSizeText(program)}
-      actions={<IconButton icon="trash-can-outline" tone="softInk" label={t('deleteProgram')} onPress={remove} />}
-      footer={<Button kind="main" icon="calendar-plus" label={t('putOnCalendar')} disabled={days.length === 0} onPress={() => setSheet({ isScheduling: true })} />}
+      actions={
+        <IconButton icon="trash-can-outline" tone="softInk" label={t('deleteProgram')} onPress={remove} />
+      }
+      footer={
+        <Button
+          kind="main"
+          icon="calendar-plus"
+          label={t('putOnCalendar')}
+          disabled={days.length === 0}
+          onPress={() => setSheet({ isScheduling: true })}
+        />
+      }
     >
-      <TextField label={t('programName')} maxLength={LIMITS.nameChars} selectTextOnFocus value={typedTitle ?? program.title} onChange={rename} />
+      <TextField
+        label={t('programName')}
+        maxLength={LIMITS.nameChars}
+        selectTextOnFocus
+        value={typedTitle ?? program.title}
+        onChange={rename}
+      />
       {Array.from({ length: weekCount }, (_, week) => (
-        <ProgramWeek key={week} week={week} days={days} onAdd={(addTo) => setSheet({ addTo })} onOpenDay={(day) => setSheet({ day })} onOpenWeek={() => setSheet({ week })} />
+        <ProgramWeek
+          key={week}
+          week={week}
+          days={days}
+          onAdd={(addTo) => setSheet({ addTo })}
+          onOpenDay={(day) => setSheet({ day })}
+          onOpenWeek={() => setSheet({ week })}
+        />
       ))}
-      {weekCount < LIMITS.programWeeks && <Button icon="plus" label={t('addWeek')} onPress={() => setLeastWeeks(weekCount + 1)} />}
+      {weekCount < LIMITS.programWeeks && (
+        <Button icon="plus" label={t('addWeek')} onPress={() => setLeastWeeks(weekCount + 1)} />
+      )}
 
-      {sheet && 'addTo' in sheet && <TemplatePicker onClose={close} onPick={(workout) => setDays([...days, { dayOffset: sheet.addTo, workout }])} />}
+      {sheet && 'addTo' in sheet && (
+        <TemplatePicker
+          onClose={close}
+          onPick={(workout) => setDays([...days, { dayOffset: sheet.addTo, workout }])}
+        />
+      )}
       {sheet && 'day' in sheet && (
         <MenuSheet
           title={workoutTitle(sheet.day.workout)}
           onClose={close}
           entries={[
             { icon: 'pencil-outline', title: t('editWorkout'), onPress: () => editDay(sheet.day) },
-            { icon: 'trash-can-outline', tone: 'bad', title: t('removeWorkout'), onPress: () => setDays(days.filter((day) => day !== sheet.day), t('workoutRemoved')) },
+            {
+              icon: 'trash-can-outline',
+              tone: 'bad',
+              title: t('removeWorkout'),
+              onPress: () =>
+                setDays(
+                  days.filter((day) => day !== sheet.day),
+                  t('workoutRemoved'),
+                ),
+            },
           ]}
         />
       )}
@@ -86,13 +138,29 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
           title={t('week', { number: sheet.week + 1 })}
           onClose={close}
           entries={[
-            { icon: 'content-copy', title: t('duplicateWeek'), onPress: () => setDays(withWeekCopies(days, sheet.week, 2)) },
-            { icon: 'trash-can-outline', tone: 'bad', title: t('removeWeek'), onPress: () => removeWeek(sheet.week) },
+            {
+              icon: 'content-copy',
+              title: t('duplicateWeek'),
+              onPress: () => setDays(withWeekCopies(days, sheet.week, 2)),
+            },
+            {
+              icon: 'trash-can-outline',
+              tone: 'bad',
+              title: t('removeWeek'),
+              onPress: () => removeWeek(sheet.week),
+            },
           ]}
         />
       )}
       {sheet && 'isScheduling' in sheet && (
-        <DateSheet title={t('firstDay')} confirmLabel={t('putOnCalendar')} initial={nextWeekStart} days={[today, nextWeekStart, shiftDate(nextWeekStart, 7)]} onPick={schedule} onClose={close}>
+        <DateSheet
+          title={t('firstDay')}
+          confirmLabel={t('putOnCalendar')}
+          initial={nextWeekStart}
+          days={[today, nextWeekStart, shiftDate(nextWeekStart, 7)]}
+          onPick={schedule}
+          onClose={close}
+        >
           <Text tone="softInk">{t('firstDayDetail')}</Text>
         </DateSheet>
       )}
@@ -103,7 +171,9 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
 export function ProgramScreen(): ReactNode {
   const { id, isNew } = useLocalSearchParams<{ id: string; isNew?: string }>();
   const user = useUser();
-  const program = useRecord('program', id) ?? (isNew ? { id, ownerId: user.id, title: t('untitledProgram'), days: [] } : undefined);
+  const program =
+    useRecord('program', id) ??
+    (isNew ? { id, ownerId: user.id, title: t('untitledProgram'), days: [] } : undefined);
   if (program) return <ProgramEditor program={program} />;
   return (
     <Screen title={t('program')}>

@@ -8,7 +8,11 @@ import { space } from '@/theme';
 
 export type ProgramDay = Program['days'][number];
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.xs, paddingRight: space.xs }, day: { minWidth: 44 }, chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs, paddingRight: space.xs },
+  day: { minWidth: 44 },
+  chips: { rowGap: 0 },
+});
 
 interface ProgramWeekProps {
   /** From 0. */
@@ -24,20 +28,43 @@ export function ProgramWeek({ week, days, onAdd, onOpenDay, onOpenWeek }: Progra
   return (
     <Card gap="none" role="group" aria-label={t('week', { number })} style={styles.card}>
       <Row>
-        <Text kind="label" role="heading" aria-level={2} grow>{t('week', { number })}</Text>
-        <IconButton icon="dots-horizontal" tone="softInk" label={t('weekActions', { number })} onPress={() => onOpenWeek(week)} />
+        <Text kind="label" role="heading" aria-level={2} grow>
+          {t('week', { number })}
+        </Text>
+        <IconButton
+          icon="dots-horizontal"
+          tone="softInk"
+          label={t('weekActions', { number })}
+          onPress={() => onOpenWeek(week)}
+        />
       </Row>
       {[1, 2, 3, 4, 5, 6, 7].map((day) => {
         const dayOffset = 7 * week + day - 1;
         return (
           <Row key={day}>
-            <Text kind="caption" style={styles.day}>{t('day', { number: day })}</Text>
+            <Text kind="caption" style={styles.day}>
+              {t('day', { number: day })}
+            </Text>
             <Row wrap grow style={styles.chips}>
-              {days.filter((entry) => entry.dayOffset === dayOffset).map((entry, index) => (
-                <Chip key={index} icon={SPORT_ICONS[entry.workout.sport]} tone={entry.workout.sport} label={workoutTitle(entry.workout)} onPress={() => onOpenDay(entry)} />
-              ))}
+              {days
+                .filter((entry) => entry.dayOffset === dayOffset)
+                .map((entry, index) => (
+                  <Chip
+                    key={index}
+                    icon={SPORT_ICONS[entry.workout.sport]}
+                    tone={entry.workout.sport}
+                    label={workoutTitle(entry.workout)}
+                    onPress={() => onOpenDay(entry)}
+                  />
+                ))}
             </Row>
-            <IconButton icon="plus" size={20} tone="faintInk" label={t('addToDay', { week: number, day })} onPress={() => onAdd(dayOffset)} />
+            <IconButton
+              icon="plus"
+              size={20}
+              tone="faintInk"
+              label={t('addToDay', { week: number, day })}
+              onPress={() => onAdd(dayOffset)}
+            />
           </Row>
         );
       })}

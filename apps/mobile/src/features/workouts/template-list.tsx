@@ -4,7 +4,16 @@ import { searchWorkouts, workoutTimeline } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Column, EmptyState, Item, SearchField, Text } from '@/components/ui';
-import { joinParts, SportChips, SportIcon, sportName, useSportsInOrder, workoutSizeText, workoutTitle, ZoneProfile } from '@/features/workout-view';
+import {
+  joinParts,
+  SportChips,
+  SportIcon,
+  sportName,
+  useSportsInOrder,
+  workoutSizeText,
+  workoutTitle,
+  ZoneProfile,
+} from '@/features/workout-view';
 import { workoutsText as t } from '@/i18n/en/workouts';
 import { useRecords, useUser } from '@/store';
 import { radii, space, themedStyles } from '@/theme';
@@ -17,17 +26,41 @@ const useStyles = themedStyles((palette) => ({
   list: { paddingBottom: space.xl },
 }));
 
-function TemplateRow({ workout, athlete, onPick }: { workout: Listed; athlete: Athlete; onPick: (workout: Listed) => void }): ReactNode {
-  const profile = <View aria-hidden><ZoneProfile steps={workoutTimeline(workout, athlete)} athlete={athlete} width={72} height={28} /></View>;
+function TemplateRow({
+  workout,
+  athlete,
+  onPick,
+}: {
+  workout: Listed;
+  athlete: Athlete;
+  onPick: (workout: Listed) => void;
+}): ReactNode {
+  const profile = (
+    <View aria-hidden>
+      <ZoneProfile steps={workoutTimeline(workout, athlete)} athlete={athlete} width={72} height={28} />
+    </View>
+  );
   return (
     <View style={useStyles().row}>
-      <Item leading={<SportIcon sport={workout.sport} size={22} />} title={workoutTitle(workout)} detail={joinParts(sportName(workout.sport), workoutSizeText(workout, athlete))} trailing={profile} onPress={() => onPick(workout)} />
+      <Item
+        leading={<SportIcon sport={workout.sport} size={22} />}
+        title={workoutTitle(workout)}
+        detail={joinParts(sportName(workout.sport), workoutSizeText(workout, athlete))}
+        trailing={profile}
+        onPress={() => onPick(workout)}
+      />
     </View>
   );
 }
 
 /** The user's templates, newest first, then the starters of their own sports before the rest. */
-export function TemplateList({ initialSport, onPick }: { initialSport?: Sport; onPick: (workout: Listed) => void }): ReactNode {
+export function TemplateList({
+  initialSport,
+  onPick,
+}: {
+  initialSport?: Sport;
+  onPick: (workout: Listed) => void;
+}): ReactNode {
   const styles = useStyles();
   const user = useUser();
   const sports = useSportsInOrder();
@@ -40,8 +73,14 @@ export function TemplateList({ initialSport, onPick }: { initialSport?: Sport; o
     return matching.length > 0 ? [title, ...matching] : [];
   };
   const rows = [
-    ...section(t('mine'), [...templates].sort((a, b) => (a.id < b.id ? 1 : -1))),
-    ...section(t('starters'), sports.flatMap((each) => STARTER_WORKOUTS.filter((workout) => workout.sport === each))),
+    ...section(
+      t('mine'),
+      [...templates].sort((a, b) => (a.id < b.id ? 1 : -1)),
+    ),
+    ...section(
+      t('starters'),
+      sports.flatMap((each) => STARTER_WORKOUTS.filter((workout) => workout.sport === each)),
+    ),
   ];
 
   return (
@@ -57,7 +96,13 @@ export function TemplateList({ initialSport, onPick }: { initialSport?: Sport; o
         contentContainerStyle={styles.list}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('noMatch')} detail={t('noMatchDetail')} />}
         renderItem={({ item }) =>
-          typeof item === 'string' ? <Text kind="label" role="heading" aria-level={2} style={styles.heading}>{item}</Text> : <TemplateRow workout={item} athlete={user} onPick={onPick} />
+          typeof item === 'string' ? (
+            <Text kind="label" role="heading" aria-level={2} style={styles.heading}>
+              {item}
+            </Text>
+          ) : (
+            <TemplateRow workout={item} athlete={user} onPick={onPick} />
+          )
         }
       />
     </Column>

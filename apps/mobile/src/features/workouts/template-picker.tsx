@@ -5,7 +5,15 @@ import { workoutsText as t } from '@/i18n/en/workouts';
 import { TemplateList } from './template-list';
 
 /** Closes on a choice. */
-export function TemplatePicker({ sport, onPick, onClose }: { sport?: Sport; onPick: (workout: Workout) => void; onClose: () => void }): ReactNode {
+export function TemplatePicker({
+  sport,
+  onPick,
+  onClose,
+}: {
+  sport?: Sport;
+  onPick: (workout: Workout) => void;
+  onClose: () => void;
+}): ReactNode {
   const pick = (workout: Workout): void => {
     onClose();
     onPick(workout);

@@ -3,10 +3,29 @@ import { LIMITS, type Workout } from '@multisport/shared/records';
 import { STARTER_WORKOUTS } from '@multisport/shared/starters';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, EmptyState, goBack, IconButton, MenuSheet, Row, Screen, showToast, showUndo } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  goBack,
+  IconButton,
+  MenuSheet,
+  Row,
+  Screen,
+  showToast,
+  showUndo,
+} from '@/components/ui';
+import { openBuilderOn } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
 import { beginWorkout } from '@/features/player';
-import { DateSheet, joinParts, saveAsNewTemplate, sportName, WorkoutOverview, workoutTitle } from '@/features/workout-view';
+import { ThresholdPrompt } from '@/features/thresholds';
+import {
+  DateSheet,
+  joinParts,
+  saveAsNewTemplate,
+  sportName,
+  WorkoutOverview,
+  workoutTitle,
+} from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { workoutsText as t } from '@/i18n/en/workouts';
 import { shareText } from '@/platform/share-text';
@@ -20,7 +39,10 @@ function share(workout: Workout): void {
 }
 
 function duplicate(workout: Workout): void {
-  const copy = saveAsNewTemplate({ ...workout, title: t('copyOf', { title: workoutTitle(workout) }).slice(0, LIMITS.nameChars) });
+  const copy = saveAsNewTemplate({
+    ...workout,
+    title: t('copyOf', { title: workoutTitle(workout) }).slice(0, LIMITS.nameChars),
+  });
   router.replace(`/template/${copy.id}`);
   showToast(t('duplicated'));
 }
@@ -60,14 +82,29 @@ export function TemplateScreen(): ReactNode {
       actions={<IconButton icon="dots-horizontal" label={t('actions')} onPress={() => setSheet('menu')} />}
       footer={footer}
     >
-      <WorkoutOverview workout={workout} athlete={user} />
-      {sheet === 'schedule' && <DateSheet title={t('schedule')} confirmLabel={t('schedule')} onClose={close} onPick={(date) => addToCalendar([{ workout, date }])} />}
+      <WorkoutOverview workout={workout} athlete={user}>
+        <ThresholdPrompt workout={workout} />
+      </WorkoutOverview>
+      {sheet === 'schedule' && (
+        <DateSheet
+          title={t('schedule')}
+          confirmLabel={t('schedule')}
+          onClose={close}
+          onPick={(date) => addToCalendar([{ workout, date }])}
+        />
+      )}
       {sheet === 'menu' && (
         <MenuSheet
           title={workoutTitle(workout)}
           onClose={close}
           entries={[
-            own && { icon: 'pencil-outline', title: commonText('edit'), onPress: () => router.push(`/builder?templateId=${id}`) },
+            own
+              ? {
+                  icon: 'pencil-outline',
+                  title: commonText('edit'),
+                  onPress: () => router.push(`/builder?templateId=${id}`),
+                }
+              : { icon: 'pencil-outline', title: t('editCopy'), onPress: () => openBuilderOn(workout) },
             { icon: 'content-copy', title: t('duplicate'), onPress: () => duplicate(workout) },
             { icon: 'share-variant-outline', title: t('share'), onPress: () => share(workout) },
             own && { icon: 'trash-can-outline', tone: 'bad', title: commonText('delete'), onPress: remove },

@@ -6,7 +6,8 @@ export const todayText = defineText('today', {
   empty: 'Nothing planned — build a workout or ask the AI.',
   build: 'Build a workout',
   start: 'Start workout',
-  startEmpty: 'Start empty',
+  resume: 'Resume workout',
+  startEmpty: 'Start an empty workout',
   viewSession: 'View session',
   log: 'Log a session',
   history: 'History',
@@ -14,5 +15,4 @@ export const todayText = defineText('today', {
   restDay: 'nothing planned',
   alsoDone: 'Done today',
   next: 'Coming up',
-  whichSport: 'Which sport?',
 });
