@@ -1,7 +1,8 @@
 import { LIMITS, type SignInOptions, type SignInReply, type User } from '@multisport/shared/records';
-import { Inject, Injectable, Logger } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { isAPIError } from 'better-auth/api';
 import { Clock } from '../core/clock';
+import { logFault } from '../core/log-fault';
 import { Mailer } from '../core/mailer';
 import { SECRET } from '../core/secret';
 import { SETTINGS, type Settings } from '../core/settings';
@@ -58,7 +59,7 @@ export class SignIn {
       text: `Enter ${code} to sign in to Multisport. The code works once, for ${CODE_LIFE_MIN} minutes.\n\nIf you did not ask for it, you can ignore this mail.`,
     };
     await this.mailer.send(mail).catch((error: unknown) => {
-      Logger.error(error, 'Mail');
+      logFault('Mail', error);
       throw new ApiError(
         502,
         'mail_failed',

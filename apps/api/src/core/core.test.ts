@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { Logger } from '@nestjs/common';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { logFault } from './log-fault';
 import { createMailer } from './mailer';
 import { readSettings } from './settings';
 
@@ -21,6 +24,14 @@ test('listening beyond loopback with codes on the console must be asked for', ()
   expect(() => readSettings({ HOST: '0.0.0.0' })).toThrow('ALLOW_CONSOLE_MAIL');
   expect(readSettings({ HOST: '0.0.0.0', ALLOW_CONSOLE_MAIL: 'true' }).HOST).toBe('0.0.0.0');
   expect(readSettings({ HOST: '0.0.0.0', SMTP_URL: 'smtp://127.0.0.1' }).HOST).toBe('0.0.0.0');
+});
+
+test("a logged fault holds neither a query's values nor a connection's password", () => {
+  const log = vi.spyOn(Logger, 'error').mockImplementationOnce(() => undefined);
+  const lost = Object.assign(new Error('Connection lost'), { client: { password: 'hidden' } });
+  logFault('Test', new DrizzleQueryError('select $1', ['hidden'], lost));
+  expect(JSON.stringify(log.mock.calls)).toContain('Connection lost');
+  expect(JSON.stringify(log.mock.calls)).not.toContain('hidden');
 });
 
 test('without SMTP a mail is one line of output', async () => {

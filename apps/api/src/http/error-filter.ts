@@ -1,6 +1,6 @@
-import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, Logger } from '@nestjs/common';
-import { DrizzleQueryError } from 'drizzle-orm';
+import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { causeOf, logFault } from '../core/log-fault';
 import { ApiError } from './api-error';
 
 const CODES: Record<number, string> = {
@@ -12,13 +12,10 @@ const CODES: Record<number, string> = {
 };
 /** PostgreSQL's class for a value that it cannot take, such as a malformed UUID. */
 const DATA_EXCEPTION = /^22/;
-const logger = new Logger('HTTP');
 
 function toApiError(error: unknown, bodyLimit: number): ApiError {
   if (error instanceof ApiError) return error;
-  // A failed query's own message lists its parameters, which are users' data and stay out of the log.
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  const { statusCode = 500, code = '', message = '' } = Object(cause) as Record<string, never>;
+  const { statusCode = 500, code = '', message = '' } = Object(causeOf(error)) as Record<string, never>;
   const status = error instanceof HttpException ? error.getStatus() : statusCode;
   if (status === 413) {
     return new ApiError(
@@ -28,7 +25,7 @@ function toApiError(error: unknown, bodyLimit: number): ApiError {
     );
   }
   if (status < 500) return new ApiError(status, CODES[status] ?? 'invalid', message);
-  logger.error(cause);
+  logFault('HTTP', error);
   if (DATA_EXCEPTION.test(code)) return new ApiError(400, 'invalid', `A value cannot be stored: ${message}`);
   return new ApiError(500, 'internal', 'The server could not do that. Try again.');
 }

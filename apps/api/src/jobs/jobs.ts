@@ -1,7 +1,8 @@
-import { Inject, Injectable, Logger } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss } from 'pg-boss';
 import { NIL } from 'uuid';
+import { logFault } from '../core/log-fault';
 import { Database, type Db } from '../db/database';
 
 interface Job<Data> {
@@ -25,13 +26,12 @@ const STOP_TIMEOUT_MS = 5000;
 /** Background work on pg-boss: a job runs on one process, and again if it throws. */
 @Injectable()
 export class Jobs {
-  private readonly logger = new Logger('Jobs');
   private readonly jobs = new Map<string, Job<unknown>>();
   private readonly boss: PgBoss;
 
   constructor(@Inject(Database) database: Database) {
     this.boss = new PgBoss(database.jobConnection);
-    this.boss.on('error', (error) => this.logger.error(error));
+    this.boss.on('error', (error) => logFault('Jobs', error));
     if (database.isEmbedded) {
       // Nothing else vacuums the embedded database.
       this.register('vacuum', { cron: '40 * * * *', run: () => database.db.execute(sql`vacuum (analyze)`) });
@@ -67,8 +67,9 @@ export class Jobs {
       const pollingIntervalSeconds = cron ? POLL_SEC.scheduled : POLL_SEC.enqueued;
       await this.boss.work(name, { pollingIntervalSeconds }, async ([job]) => {
         await this.run(name, job?.data).catch((error: unknown) => {
-          this.logger.error(error, name);
-          throw error;
+          logFault(name, error);
+          // pg-boss stores what is thrown.
+          throw new Error(`${name} failed. See the server's log.`);
         });
       });
     }
@@ -79,7 +80,7 @@ export class Jobs {
     for (const [name, { cron }] of this.jobs) {
       if (!cron) continue;
       await this.boss.schedule(name, cron);
-      await this.run(name).catch((error: unknown) => this.logger.error(error, name));
+      await this.run(name).catch((error: unknown) => logFault(name, error));
     }
   }
 

@@ -1,5 +1,6 @@
-import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
+import { logFault } from '../core/log-fault';
 import { Database, type Db } from '../db/database';
 import type { EventStream } from '../http/event-stream';
 import { CHANGE_CHANNEL } from './record-rows';
@@ -18,7 +19,7 @@ export class ChangeFeed implements OnModuleInit {
   onModuleInit(): Promise<void> {
     return this.database.listen(
       CHANGE_CHANNEL,
-      (ownerId) => void this.deliver(ownerId).catch((error: unknown) => Logger.error(error, 'Events')),
+      (ownerId) => void this.deliver(ownerId).catch((error: unknown) => logFault('Events', error)),
       // A device syncs when it reconnects, and so gets what it missed.
       () => this.endStreams(),
     );

@@ -1,8 +1,10 @@
+import { tmpdir } from 'node:os';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { Database } from '../db/database';
-import { startTestServer, type TestClient, type TestServer } from '../testing';
+import { createScratchDatabase, startServerProcess, startTestServer, type TestServer } from '../testing';
 import { aMeasurement } from '../testing/sample-records';
+import { TestClient } from '../testing/test-client';
 import { ChangeFeed } from './change-feed';
 
 let server: TestServer;
@@ -52,3 +54,16 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     await expect.poll(owners, SOON).toContain(client.user.id);
   },
 );
+
+test.runIf(process.env.TEST_DATABASE_URL)('two processes start together and share tokens and events', async () => {
+  const database = await createScratchDatabase(process.env.TEST_DATABASE_URL ?? '');
+  onTestFinished(database.drop);
+  const settings = { DATABASE_URL: database.url, DATA_DIR: tmpdir(), SECRET: 's'.repeat(32) };
+  const [first, second] = await Promise.all([startServerProcess(settings), startServerProcess(settings)]);
+  onTestFinished(async () => void (await Promise.all([first.stop(), second.stop()])));
+
+  const client = await first.signIn();
+  const { owners } = await watch(new TestClient(second.url, client));
+  await client.save('measurement', aMeasurement());
+  await expect.poll(owners, SOON).toContain(client.user.id);
+});
