@@ -42,7 +42,7 @@ export const UserId = createParamDecorator(
 );
 
 /** Gives the parsed value, or answers 400 with the first fault. */
-export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
+function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -11,7 +11,7 @@ import { records } from './tables';
 import { type Author, changeOf, keyOf, Refused } from './version';
 
 /** One record's change. `before` is absent on a new record, `after` on a deleted one. */
-export type Written = {
+type Written = {
   [C in Collection]: { collection: C; id: string; before?: RecordOf<C>; after?: RecordOf<C> };
 }[Collection];
 

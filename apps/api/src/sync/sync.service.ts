@@ -18,7 +18,10 @@ import { syncEpoch } from './tables';
 const PAGE_BYTES = 4 * 2 ** 20;
 
 const owner = sql.placeholder('ownerId');
-/** Builds the reply's changes as text, so that no record is parsed on its way out. */
+/**
+ * Builds the reply's changes as text, so that no record is parsed on its way out. The limit is hidden in a
+ * subquery: with stale statistics, a planner that sees it sorts all the owner's remaining records for each page.
+ */
 const PAGE = sql`(
   select max(seq) as page_seq, string_agg(
     '{"collection":"' || collection || '","id":"' || id || '","updatedAt":' || updated_at
@@ -30,7 +33,7 @@ const PAGE = sql`(
       sum(bytes) over (order by seq rows unbounded preceding) - bytes as bytes_before
     from records
     where owner_id = ${owner} and seq > ${sql.placeholder('cursor')} and seq > 0
-    order by seq limit ${sql.placeholder('limit')}
+    order by seq limit (select ${sql.placeholder('limit')}::integer)
   ) candidates
   where bytes_before < ${sql.raw(String(PAGE_BYTES))}
 ) page`;

@@ -21,6 +21,9 @@ export async function startServerProcess(settings: Record<string, string>): Prom
     cwd: ROOT,
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
+  const kill = (): boolean => child.kill();
+  process.once('exit', kill);
+  child.once('exit', () => process.off('exit', kill));
   let complaint = '';
   child.stderr.on('data', (text) => (complaint += text));
   const ended = once(child, 'close').then(([code]) => code as number | null);
