@@ -2,8 +2,7 @@ import { scoreRank } from '../bests';
 import { plainWords } from '../exercises';
 import type {
   Athlete,
-  BlockResult,
-  Lap,
+  BlockResult, Lap, Leg,
   PlannedWorkout,
   RoutePoint,
   Session,
@@ -105,7 +104,7 @@ export function entryOf(session: Session, athlete: Athlete): Entry {
   };
 }
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 const filled = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : undefined);
 const metresOf = (parts: readonly { distanceM?: number }[]): number | undefined =>
   parts.reduce((sum, part) => sum + (part.distanceM ?? 0), 0) || undefined;
@@ -148,6 +147,13 @@ function scoresOf({ results }: Entry, base: Session, durationSec: number): Block
     .filter((result) => scoreRank(result) !== undefined);
 }
 
+/** Legs follow the laps once those are edited, and keep what the sensors saw of them. */
+function legsOf({ legs, sport }: Entry, before: Entry, laps: readonly Lap[]): Leg[] {
+  const amountsOf = (list: readonly Lap[]): string => list.map((lap) => `${lap.durationSec} ${lap.distanceM}`).join();
+  if (laps.length === 0 || amountsOf(laps) === amountsOf(before.laps)) return legs.filter((leg) => leg.durationSec || leg.distanceM);
+  return legsOfLaps(laps, sport).map((leg, at) => (legs[at]?.sport === leg.sport ? { ...legs[at], ...leg } : leg));
+}
+
 function startOf(entry: Entry, before: Entry, athlete: Athlete): Partial<Session> {
   if (entry.date === before.date && entry.startTime === before.startTime) return {};
   return {
@@ -167,10 +173,7 @@ export function sessionFromEntry(entry: Entry, base: Session, athlete: Athlete):
   const before = entryOf(base, athlete);
   const durationSec = entry.durationSec ?? impliedDurationSec(entry) ?? base.durationSec;
   const laps = lapsOf(entry, before, durationSec);
-  const hasNewLaps = laps.length > 0 && !isSame(laps, before.laps);
-  const legs = hasNewLaps
-    ? legsOfLaps(laps, entry.sport)
-    : entry.legs.filter((leg) => leg.durationSec || leg.distanceM);
+  const legs = legsOf(entry, before, laps);
   const isRace = entry.sport === 'triathlon';
   const distanceM = entry.distanceM ?? metresOf(isRace ? legs : laps);
   const pool = entry.sport === 'swim' || isRace ? (entry.pool ?? undefined) : undefined;
@@ -200,7 +203,7 @@ export function sessionFromEntry(entry: Entry, base: Session, athlete: Athlete):
       rpe: entry.rpe ?? undefined,
       notes: entry.notes.trim() || undefined,
       pool,
-      setsLogged: isSame(entry.sets, base.setsLogged) ? base.setsLogged : numberedSets(entry.sets),
+      setsLogged: numberedSets(entry.sets),
       laps: filled(laps),
       legs: isRace ? filled(legs) : undefined,
       results: filled(scoresOf(entry, base, durationSec)),

@@ -100,7 +100,8 @@ export function gradeStep(
     target && held !== undefined ? effortOutcome(target, held) : 'met',
   ];
   const isEmptySet = Boolean(step.reps) && actual.reps === 0;
-  const wasCoasted = target && held !== undefined && isFarTooEasy(planned, target, held, thresholds);
+  // Against the clock nobody coasts: a slow split is a result.
+  const wasCoasted = !planned.scored && target && held !== undefined && isFarTooEasy(planned, target, held, thresholds);
   return {
     actual,
     outcome: outcomes.includes('under') ? 'under' : outcomes.includes('over') ? 'over' : 'met',

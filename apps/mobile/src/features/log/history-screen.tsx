@@ -39,7 +39,8 @@ import { sessionTitle } from './wording';
 
 const useStyles = themedStyles((palette) => ({
   week: { paddingTop: space.lg, paddingBottom: space.sm, rowGap: 0 },
-  row: { backgroundColor: palette.card, paddingVertical: 2 },
+  // Rows overlap by a pixel, since the list places them on fractions of one.
+  row: { backgroundColor: palette.card, paddingTop: 2, paddingBottom: 3, marginBottom: -1 },
   first: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md, paddingTop: 6 },
   last: { borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md, paddingBottom: 6 },
   content: { paddingBottom: space.xl },

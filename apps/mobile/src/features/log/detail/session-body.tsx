@@ -11,6 +11,7 @@ import { Button, Card, Column, Notice, Section, Text } from '@/components/ui';
 import { joinParts, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
+import { useUser } from '@/store';
 import { PlanComparison } from '../comparison/plan-comparison';
 import { HeadlineFigures, OtherFigures } from './figure-grid';
 import { RecordsSection, ScoreCards } from './score-section';
@@ -51,6 +52,8 @@ export function SessionBody({
   children,
 }: SessionBodyProps): ReactNode {
   const { points, failure, retry } = useRecording(session.routeId);
+  // The replay reads the account's own records.
+  const isOwn = useUser().id === session.athleteId;
   const exercises = [...own, ...(session.performed?.exercises ?? [])];
   const figures = sessionFigures(session, athlete.units, exercises);
   const [firstLeg, ...laterLegs] = legSessions;
@@ -78,7 +81,7 @@ export function SessionBody({
           </Card>
         </Section>
       ) : null}
-      {(session.metrics?.hasPositions || points.some(hasPosition)) && (
+      {isOwn && (session.metrics?.hasPositions || points.some(hasPosition)) && (
         <Button
           icon="map-marker-path"
           label={t('replay')}

@@ -12,6 +12,19 @@ import { logText as t } from '@/i18n/en/log';
 import { loggedSetText, setMarks } from '../set-wording';
 import { Table } from './table';
 
+/** The like rounds of a scored block take one row, such as `1–14`. */
+function foldedRows(sets: readonly SetLog[], textOf: (set: SetLog) => string): { set: SetLog; mark: string }[] {
+  const marks = setMarks(sets);
+  const rows: { set: SetLog; mark: string; first: string }[] = [];
+  sets.forEach((set, index) => {
+    const mark = marks[index] ?? '';
+    const last = rows.at(-1);
+    if (set.scored && last?.set.scored && textOf(last.set) === textOf(set)) last.mark = `${last.first}–${mark}`;
+    else rows.push({ set, mark, first: mark });
+  });
+  return rows;
+}
+
 interface SetsSectionProps {
   sets: readonly SetLog[];
   athlete: Athlete;
@@ -39,7 +52,7 @@ export function SetsSection({
         const name = exerciseName(exerciseId, exercises);
         const textOf = (set: SetLog): string =>
           loggedSetText(set, athlete, findExercise(exerciseId, exercises)) || t('done');
-        const marks = setMarks(sets);
+        
         const topSet = topSetOf(sets);
         return (
           <Card key={exerciseId} gap="xs">
@@ -52,12 +65,12 @@ export function SetsSection({
             </Row>
             <Table
               label={name}
-              rows={sets}
+              rows={foldedRows(sets, textOf)}
               columns={[
-                { heading: t('set'), cell: (_, index) => marks[index], share: 0.5, isLeft: true },
-                { heading: t('done'), cell: textOf, share: 2.2, isLeft: true, isStrong: true },
-                { heading: t('rirShort'), cell: ({ rir }) => rir?.toString(), share: 0.5 },
-                { heading: t('estimatedMax'), cell: maxText, share: 1.3 },
+                { heading: t('set'), cell: ({ mark }) => mark, share: 0.7, isLeft: true },
+                { heading: t('done'), cell: ({ set }) => textOf(set), share: 2.2, isLeft: true, isStrong: true },
+                { heading: t('rirShort'), cell: ({ set }) => set.rir?.toString(), share: 0.5 },
+                { heading: t('estimatedMax'), cell: ({ set }) => maxText(set), share: 1.3 },
               ]}
             />
           </Card>

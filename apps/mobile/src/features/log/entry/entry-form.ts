@@ -33,17 +33,19 @@ interface WholeForm extends EntryForm {
 export function useEntryForm(base: Session, draftKey: string): WholeForm {
   const user = useUser();
   const today = useToday();
-  const [draft, setDraft] = useState(() => readDeviceValue<Entry>(draftKey));
+  const [draft, setDraft] = useState(() => readDeviceValue<Partial<Entry>>(draftKey));
   const { control, setValue, getValues, trigger, reset, handleSubmit } = useForm<Entry>({
     defaultValues: { ...entryOf(base, user), ...draft },
-    resolver: zodResolver(entrySchema(today, { isRecorded: base.source !== 'manual' })),
+    resolver: zodResolver(entrySchema(today, { isRecorded: base.source !== 'manual' }), undefined, { raw: true }),
   });
   const entry = useWatch({ control }) as Entry;
   const { errors, isSubmitted } = useFormState({ control });
 
   const change = (fields: Partial<Entry>): void => {
     for (const [name, value] of Object.entries(fields)) setValue(name as keyof Entry, value);
-    setDeviceValue(draftKey, { ...getValues() });
+    const typed = { ...readDeviceValue<Partial<Entry>>(draftKey), ...fields };
+    // Only what was touched, so that a change from elsewhere survives. A sport alone is nothing to keep.
+    if (Object.keys(typed).some((name) => name !== 'sport')) setDeviceValue(draftKey, { date: getValues('date'), sport: getValues('sport'), ...typed });
     if (isSubmitted) void trigger();
   };
   const errorAt = (path: string): string | undefined =>

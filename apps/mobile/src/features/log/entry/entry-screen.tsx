@@ -14,7 +14,7 @@ import { sessionLoad } from '@multisport/shared/training';
 import { formatDecimal } from '@multisport/shared/units';
 import { zoneOn } from '@multisport/shared/workout';
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Button,
   Column,
@@ -26,7 +26,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { SportChips } from '@/features/workout-view';
+import { SportChips, useSportsInOrder } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { fetchRoute, saveRecord, useRecords, useUser } from '@/store';
 import { RpePicker } from '../rpe-picker';
@@ -90,6 +90,9 @@ export function EntryScreen({ title, base, isStored, draftKey }: EntryScreenProp
   const form = useEntryForm(base, draftKey);
   const hasSaved = useRef(false);
   const { entry, change, errorAt } = form;
+  const sports = useSportsInOrder();
+  // First in the strip, so that it is in view.
+  const [openedWith] = useState(entry.sport);
   const isDevice = base.source === 'device';
   const parts = entryParts(entry);
 
@@ -132,7 +135,7 @@ export function EntryScreen({ title, base, isStored, draftKey }: EntryScreenProp
       {form.isRestored && (
         <Notice text={t('draftRestored')} action={{ label: t('startOver'), onPress: form.startOver }} />
       )}
-      <SportChips value={entry.sport} onChange={(sport) => change({ sport })} />
+      <SportChips sports={[...new Set([openedWith, ...sports])]} value={entry.sport} onChange={(sport) => change({ sport })} />
       <TextField
         label={t('title')}
         placeholder={sessionTitle({ sport: entry.sport })}

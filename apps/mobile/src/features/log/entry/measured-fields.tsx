@@ -26,7 +26,7 @@ import type { EntryForm } from './entry-form';
 import { PoolFields } from './pool-fields';
 
 /** Level with the field beside it, under that field's label. */
-const styles = StyleSheet.create({ besideField: { marginTop: 20, marginLeft: -8 } });
+const styles = StyleSheet.create({ besideField: { marginTop: 20, marginLeft: -8 }, withClear: { flex: 1.25 } });
 
 interface FieldsProps {
   form: EntryForm;
@@ -55,7 +55,7 @@ export function MainFields({ form, parts }: FieldsProps): ReactNode {
           error={errorAt('date')}
           onChange={(date) => change({ date })}
         />
-        <Row top grow>
+        <Row top grow style={entry.startTime !== null && styles.withClear}>
           <DateField
             grow
             mode="time"
