@@ -6,14 +6,23 @@ import { firstKmOffBikeSec, streamCharts } from '.';
 const brick = Array.from({ length: 1261 }, (_, t) => ({
   t,
   hr: 150,
+  alt: 12 + (t % 2),
   distanceM: 10 * Math.min(t, 600) + 4 * Math.max(0, t - 660),
 }));
 
 test('only what was measured is charted, at a size that can be drawn', () => {
-  const charts = streamCharts(brick);
+  const charts = streamCharts(brick, 'triathlon');
   expect(charts.map((chart) => chart.kind)).toEqual(['pace', 'hr']);
   expect(charts[1].points).toHaveLength(160);
-  expect(streamCharts([])).toEqual([]);
+  expect(streamCharts([], 'run')).toEqual([]);
+});
+
+test('a stop does not flatten the pace chart', () => {
+  const run = Array.from({ length: 900 }, (_, t) => ({
+    t,
+    distanceM: 4 * Math.min(t, 780) + 0.5 * Math.max(0, t - 780),
+  }));
+  expect(Math.min(...streamCharts(run, 'run')[0].points.map(({ y }) => y))).toBeGreaterThan(1.7);
 });
 
 test('the first kilometre off the bike starts after the transition', () => {

@@ -1,7 +1,7 @@
-import type { RoutePoint, Session } from '../records';
+import type { RoutePoint, Session, Sport } from '../records';
 import { seriesOf, splitsOf } from '../streams';
 
-export const STREAM_KINDS = ['pace', 'hr', 'watts', 'alt'] as const;
+const STREAM_KINDS = ['pace', 'hr', 'watts', 'alt'] as const;
 export type StreamKind = (typeof STREAM_KINDS)[number];
 
 export interface StreamChart {
@@ -12,16 +12,28 @@ export interface StreamChart {
 
 const CHART_POINTS = 160;
 
+/** Slower than this share of the usual speed is a stop, whose pace would flatten the rest of the chart. */
+const STOPPED_SHARE = 0.45;
+/** An altimeter indoors wanders by this much. */
+const FLAT_M = 3;
+
+function chartOf(kind: StreamKind, series: readonly RoutePoint[], sport: Sport): StreamChart | undefined {
+  const points = series.flatMap((point) => {
+    const y = point[kind === 'pace' ? 'speed' : kind];
+    return y === undefined ? [] : { x: point.t, y };
+  });
+  const ranked = points.map(({ y }) => y).sort((a, b) => a - b);
+  const [lowest = 0, median = 0, highest = 0] = [ranked[0], ranked[ranked.length >> 1], ranked.at(-1)];
+  if (points.length < 2 || (kind === 'alt' ? sport === 'swim' || highest - lowest < FLAT_M : highest === 0))
+    return undefined;
+  const isPace = kind === 'pace' && sport !== 'bike' && sport !== 'triathlon';
+  return { kind, points: isPace ? points.filter(({ y }) => y >= STOPPED_SHARE * median) : points };
+}
+
 /** A chart for each thing that the recording measured. */
-export function streamCharts(points: readonly RoutePoint[]): StreamChart[] {
+export function streamCharts(points: readonly RoutePoint[], sport: Sport): StreamChart[] {
   const series = seriesOf(points, CHART_POINTS);
-  return STREAM_KINDS.map((kind) => ({
-    kind,
-    points: series.flatMap((point) => {
-      const y = point[kind === 'pace' ? 'speed' : kind];
-      return y === undefined ? [] : { x: point.t, y };
-    }),
-  })).filter((chart) => chart.points.length > 1 && chart.points.some(({ y }) => y !== 0));
+  return STREAM_KINDS.flatMap((kind) => chartOf(kind, series, sport) ?? []);
 }
 
 /** Seconds for the first kilometre of a run that follows a ride. */

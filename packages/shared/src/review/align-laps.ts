@@ -164,6 +164,7 @@ export function alignLaps(steps: readonly TimedStep[], laps: readonly Lap[]): La
     for (const { key } of filled) {
       if (key) alignment.byStepKey.set(key, filled.length === 1 ? taken.reduce(joinLaps) : {});
     }
+    // A stray press is cheap, so it never counts against the fit.
     if (move.cost > CLOSE_COST) continue;
     closeLaps += taken.length;
     closeWorkSteps += filled.filter((slot) => slot.isWork).length;

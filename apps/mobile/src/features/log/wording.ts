@@ -26,8 +26,21 @@ export const ADHERENCE_MARKS: Record<Adherence, { icon: IconName; tone: Tone }> 
 
 export const adherenceName = (adherence: Adherence): string => t(adherence);
 
-export const sessionTitle = ({ title, sport }: Pick<Session, 'title' | 'sport'>): string =>
-  title?.trim() || t(`untitled_${sport}`);
+/** An activity outside the eight sports goes by the device's name for it: `indoor_rowing` reads `Indoor rowing`. */
+export function sessionTitle({
+  title,
+  sport,
+  activityType = '',
+}: Pick<Session, 'title' | 'sport' | 'activityType'>): string {
+  const words =
+    sport === 'functional'
+      ? activityType
+          .replace(/([a-z])([A-Z])/g, '$1 $2')
+          .replace(/[_/]+/g, ' ')
+          .toLowerCase()
+      : '';
+  return title?.trim() || words.replace(/^./, (first) => first.toUpperCase()) || t(`untitled_${sport}`);
+}
 
 /** `4:32 Rx`, `18+7 scaled`. */
 export function scoreText(result: BlockResult, athlete: Athlete): string {

@@ -63,8 +63,9 @@ export function SessionBody({
   const hasRaceSplits =
     isRaceShaped({ laps, sets: setsLogged }) &&
     (laps.some(isTimedLap) || setsLogged.some((set) => set.durationSec));
-  // Laps that answer the plan's steps are in the comparison already.
+  // Laps that answer the plan's steps are in the comparison already, and a lap for each leg is in the legs.
   const areLapsShown =
+    laps.length === session.legs?.length ||
     isRaceShaped({ laps, sets: setsLogged }) ||
     (workout === session.performed && laps.every((lap) => lap.stepKey));
 

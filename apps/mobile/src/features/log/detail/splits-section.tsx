@@ -43,7 +43,7 @@ function stretchColumns(
   const contextOf = (lap: Lap) => ({ sport: lap.sport ?? sport, pool, units });
   const isOneSport = rows.every((lap) => (lap.sport ?? sport) === sport);
   const paceOf = (lap: Lap): string | undefined => {
-    if (!isTimedLap(lap)) return undefined;
+    if (!isTimedLap(lap) || lap.role === 'transition') return undefined;
     const pace = paceQuantity(1 / speedOf(lap), contextOf(lap));
     return isOneSport ? pace.value : quantityText(pace);
   };

@@ -66,7 +66,7 @@ export function StreamCharts({
   athlete: Athlete;
   points: readonly RoutePoint[];
 }): ReactNode {
-  return streamCharts(points).map(({ kind, points: readings }) => {
+  return streamCharts(points, session.sport).map(({ kind, points: readings }) => {
     const { tone, convert = (y: number) => y, ...style } = styleOf(kind, session, athlete);
     return (
       <Section key={kind} title={style.label}>
