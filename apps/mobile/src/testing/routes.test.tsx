@@ -7,7 +7,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { completeSignIn, launchAccount, saveRecord, saveRecords, signOut } from '@/store';
 
-jest.mock('sql.js', () => jest.requireActual('sql.js/dist/sql-asm.js'));
+jest.mock('sql.js', () => jest.requireActual('sql.js/dist/sql-wasm-inline.js'));
 jest.mock('@/db/account-file', () => ({
   openAccountFile: jest.requireActual('./sqlite-file').sqliteFile,
   deleteAccountFile: async () => undefined,

@@ -19,7 +19,10 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
       if (Loaded || hasFailed) return;
       preload().then(
         (component) => setState({ Loaded: component, hasFailed: false }),
-        () => setState({ Loaded: undefined, hasFailed: true }),
+        (error: unknown) => {
+          console.warn(error);
+          setState({ Loaded: undefined, hasFailed: true });
+        },
       );
     }, [Loaded, hasFailed]);
 
