@@ -3,3 +3,4 @@ export { briefSchema, type Brief } from './brief';
 export { isHealthTopic, type Request, type Topic } from './reading';
 export { suggestedPrompts, trainingReply, type Reply } from './replies';
 export { habitsOf, HISTORY_DAYS, type Trainee } from './trainee';
+export { replacedBy } from './replaced';

@@ -83,9 +83,9 @@ function goalComment({ aiming }: Plan, { brief, athlete }: Setting): string | fa
 function calendarComment(plan: Plan, setting: Setting, trainee: Trainee): string | false {
   const existing = plannedWithin(trainee, plan.span).filter(({ status }) => status !== 'completed');
   const unwanted = existing.filter(({ templateSnapshot }) => setting.brief.avoidSports?.includes(templateSnapshot.sport));
-  if (unwanted.length > 0) return `Your calendar still holds ${counted(unwanted.length, 'workout')} that you want to avoid. I change nothing there, so skip or delete ${unwanted.length === 1 ? 'it' : 'them'} in the Calendar.`;
+  if (unwanted.length > 0) return `Your calendar still holds ${counted(unwanted.length, 'workout')} that you want to avoid. You can remove your own as you save this.`;
   if (existing.length === 0) return false;
-  return `Your calendar already holds ${counted(existing.length, 'workout')} in this time${setting.brief.scope === 'week' && !setting.brief.weekdays ? ', and I planned around that' : '. Saving this adds to it, so remove what you no longer want'}.`;
+  return `Your calendar already holds ${counted(existing.length, 'workout')} in this time${setting.brief.scope === 'week' && !setting.brief.weekdays ? ', and I planned around that' : '. This plan does not allow for that'}.`;
 }
 
 function assumptionsOf(plan: Plan, setting: Setting): (string | false | undefined)[] {

@@ -47,9 +47,8 @@ export function sportsOf({ brief, athlete }: Setting, habits: Habits, race: Race
   const cardio = athlete.sports?.filter(isEnduranceSport) ?? [];
   const implied: Sport[] = liftsWeights ? ['gym'] : brief.aim === 'endurance' ? (cardio.length > 0 ? cardio : ['run']) : [];
   const named = [...(race ? [race.sport] : []), ...(brief.sports ?? []), ...(brief.sports && brief.aim !== 'muscle' && brief.aim !== 'strength' ? [] : implied)];
-  const staysIn = brief.equipment?.length && !brief.sports;
-  const own = (athlete.sports ?? []).filter((sport) => !staysIn || (sport !== 'swim' && sport !== 'bike' && sport !== 'triathlon'));
-  const lists: Sport[][] = [named, own, Object.keys(habits.bySport) as Sport[], ['functional', 'run'], ['gym', 'bike', 'swim', 'crossfit']];
+  
+  const lists: Sport[][] = [named, athlete.sports ?? [], Object.keys(habits.bySport) as Sport[], ['functional', 'run'], ['gym', 'bike', 'swim', 'crossfit']];
   const allowed = lists.map((list) => [...new Set(list)].filter((sport) => !brief.avoidSports?.includes(sport))).find((list) => list.length > 0) ?? ['functional'];
   return allowed.filter((sport) => brief.daysBySport?.[sport] ?? !allowed.some((other) => COVERS[other]?.includes(sport)));
 }

@@ -1,0 +1,1 @@
+export { PlanWeekScreen as default } from '@/features/assistant';

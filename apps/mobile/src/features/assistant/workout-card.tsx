@@ -1,0 +1,79 @@
+import type { ChatCard } from '@multisport/shared/records';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, Column, IconButton, Row, showToast, Text } from '@/components/ui';
+import { editWorkout } from '@/features/builder';
+import { beginWorkout } from '@/features/player';
+import { DateSheet, dayName, joinParts, saveAsNewTemplate, SportIcon, sportName, withEstimate, workoutTitle } from '@/features/workout-view';
+import { commonText } from '@/i18n';
+import { assistantText as t } from '@/i18n/en/assistant';
+import { useToday, useUser } from '@/store';
+import { dayOf, savedAs, saveToCalendar, useCalendar, workoutOf } from './card-actions';
+import { CardDetails } from './card-details';
+
+interface CardProps {
+  card: ChatCard;
+  onChange: (card: ChatCard) => void;
+  /** Called before any action, so that a sheet around the card can close. */
+  onAct?: () => void;
+}
+
+export function CardButtons({ card, onChange, onAct }: CardProps): ReactNode {
+  const user = useUser();
+  const today = useToday();
+  const plan = savedAs(card, useCalendar());
+  const act = (action: () => unknown) => (): void => {
+    onAct?.();
+    action();
+  };
+  const edit = async (): Promise<void> => {
+    if (plan) return router.push(`/builder?planId=${plan.id}`);
+    const edited = await editWorkout(workoutOf(card));
+    if (edited) onChange({ ...withEstimate(edited, user), id: card.id, date: card.date });
+  };
+  const keepAsTemplate = (): void => {
+    const { id } = saveAsNewTemplate(workoutOf(card));
+    showToast(t('templateSaved'), { label: t('open'), onPress: () => router.push(`/template/${id}`) });
+  };
+  return (
+    <Column gap="sm">
+      {plan ? (
+        <Button icon="check" label={joinParts(t('onCalendar'), dayName(plan.date, today))} onPress={act(() => router.push(`/plan/${plan.id}`))} />
+      ) : (
+        <Button kind="main" tall={false} icon="calendar-plus" label={t('saveToCalendar')} onPress={act(() => saveToCalendar([card], today))} />
+      )}
+      <Row>
+        <Button grow icon="play" label={t('startNow')} onPress={act(() => beginWorkout(plan && plan.status !== 'completed' ? { plan } : { workout: workoutOf(card) }))} />
+        <Button grow icon="pencil-outline" label={commonText('edit')} onPress={act(edit)} />
+        <IconButton icon="bookmark-outline" fill="field" size={20} label={t('saveTemplate')} onPress={act(keepAsTemplate)} />
+      </Row>
+    </Column>
+  );
+}
+
+export function WorkoutCard({ card, onChange }: CardProps): ReactNode {
+  const user = useUser();
+  const today = useToday();
+  const plan = savedAs(card, useCalendar());
+  const [isMoving, setMoving] = useState(false);
+  const day = plan?.date ?? dayOf(card, today);
+  return (
+    <Card role="article" aria-label={workoutTitle(card)}>
+      <Row top>
+        <Column gap="xs" grow>
+          <Row>
+            <SportIcon sport={card.sport} size={18} />
+            <Text kind="label" grow>{joinParts(sportName(card.sport), dayName(day, today))}</Text>
+          </Row>
+          <Text kind="heading" role="heading" aria-level={2}>{workoutTitle(card)}</Text>
+        </Column>
+        {!plan && <Button kind="link" label={t('otherDay')} onPress={() => setMoving(true)} />}
+      </Row>
+      <CardDetails card={card} athlete={user} />
+      <CardButtons card={card} onChange={onChange} />
+      {isMoving && (
+        <DateSheet title={t('saveToCalendar')} confirmLabel={commonText('save')} initial={day} onPick={(date) => saveToCalendar([{ ...card, date }], today)} onClose={() => setMoving(false)} />
+      )}
+    </Card>
+  );
+}
