@@ -89,16 +89,27 @@ export function TodayScreen(): ReactNode {
       {todaysPlans.length === 0 && (
         <Card flush>
           <EmptyState icon="calendar-blank-outline" title={t('empty')}>
-            <Button
-              kind="main"
-              icon="plus"
-              label={t('build')}
-              onPress={() => router.push(`/builder?date=${today}`)}
-            />
+            <Column gap="sm">
+              {coming.length === 0 && (
+                <Button
+                  kind="main"
+                  icon="calendar-star"
+                  label={t('planWeek')}
+                  onPress={() => router.push('/plan-week')}
+                />
+              )}
+              <Button
+                kind={coming.length === 0 ? 'plain' : 'main'}
+                icon="plus"
+                label={t('build')}
+                onPress={() => router.push(`/builder?date=${today}`)}
+              />
+            </Column>
           </EmptyState>
         </Card>
       )}
       <Column gap="sm">
+        <Button icon="creation" label={t('askAi')} onPress={() => router.push('/assistant')} />
         <Row>
           <Button grow icon="pencil-outline" label={t('log')} onPress={() => router.push('/log')} />
           <Button grow icon="history" label={t('history')} onPress={() => router.push('/history')} />

@@ -5,6 +5,8 @@ export const todayText = defineText('today', {
   settings: 'Settings',
   empty: 'Nothing planned — build a workout or ask the AI.',
   build: 'Build a workout',
+  planWeek: 'Plan my week',
+  askAi: 'Ask AI',
   start: 'Start workout',
   resume: 'Resume workout',
   startEmpty: 'Start an empty workout',

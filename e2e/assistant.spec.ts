@@ -1,0 +1,111 @@
+import { askCoach, Subscriptions } from '@multisport/api/testing';
+import { sessionOn, setOf } from '@multisport/shared/fixtures';
+import { expect, test } from './support';
+import { ask } from './support/chat';
+
+test('a card shows overload from the log, and is edited, saved and started', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
+  const setsLogged = [1, 2, 3].map(() => setOf('back-squat', 5, 100));
+  await athlete.save(
+    'session',
+    sessionOn('2026-12-30', 'gym', { setsLogged }),
+    sessionOn('2027-01-02', 'gym', { setsLogged }),
+  );
+  await openApp();
+  await page.getByRole('button', { name: 'Ask AI' }).click();
+  await ask(page, '40 min leg day');
+  const card = page.getByRole('article', { name: 'Lower body' });
+  await expect(card).toContainText('Back squat: up to 102.5 kg');
+  await expect(page.getByText('Built-in coach · rules')).toBeVisible();
+  await expect(page.getByText('9 messages left today')).toBeVisible();
+
+  await card.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Squat day');
+  await page.getByRole('button', { name: /^(Save|Done)$/ }).click();
+  const edited = page.getByRole('article', { name: 'Squat day' });
+  await edited.getByRole('button', { name: 'Save to calendar' }).click();
+  await expect(edited.getByRole('button', { name: 'On your calendar · Today' })).toBeVisible();
+  await expect
+    .poll(() => athlete.records('plannedWorkout'))
+    .toMatchObject([{ date: '2027-01-06', templateSnapshot: { title: 'Squat day', source: 'ai' } }]);
+
+  await page.reload();
+  await edited.getByRole('button', { name: 'Start now' }).click();
+  await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
+});
+
+test('a whole plan is saved in one tap, and its revision replaces it', async ({ page, athlete, openApp }) => {
+  const plannedCount = async () => (await athlete.records('plannedWorkout')).length;
+  await openApp('/assistant');
+  await ask(page, 'first half marathon in 12 weeks, 4 days a week');
+  await page.getByRole('button', { name: 'Save 48 workouts to calendar' }).click();
+  await expect.poll(plannedCount).toBe(48);
+
+  await page.getByRole('button', { name: 'Fewer days' }).click();
+  await expect(page.getByRole('switch', { name: 'Remove the 48 workouts that this replaces' })).toBeChecked();
+  await page.getByRole('button', { name: 'Save 36 workouts to calendar' }).click();
+  await expect.poll(plannedCount).toBe(36);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(plannedCount).toBe(48);
+});
+
+test('offline, a message is kept through a restart and sent once the server is back', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp('/assistant');
+  server.faults.add({ kind: 'disconnect', path: '/ai/chat' });
+  await ask(page, 'easy 30 min run');
+  await expect(page.getByRole('main').getByText('Offline — will retry')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('easy 30 min run')).toBeVisible();
+  server.faults.clear();
+  await page.clock.fastForward('00:30');
+  await expect(page.getByRole('article', { name: 'Easy run' })).toBeVisible();
+  await expect(page.getByText('9 messages left today')).toBeVisible();
+});
+
+test('acceptance 8: the eleventh message opens the paywall, is kept, and goes through on the trial', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
+  for (let sent = 0; sent < 9; sent++) await askCoach(athlete, 'thanks');
+  await openApp('/assistant');
+  await ask(page, 'hello');
+  await expect(page.getByText('No messages left today')).toBeVisible();
+  await ask(page, 'easy 30 min run');
+
+  await expect(page.getByRole('heading', { name: 'Multisport Pro' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Yearly.*99\.90.*Save 17%/ })).toBeChecked();
+  await expect(page.getByText(/No payment is taken/)).toBeVisible();
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('easy 30 min run');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('article', { name: 'Easy run' })).toBeVisible();
+  expect(await athlete.records('subscription')).toMatchObject([
+    { state: 'trial', product: 'athlete_yearly' },
+  ]);
+});
+
+test('after the trial the paywall says that no payments are taken, and Restore finds a grant', async ({
+  page,
+  server,
+  athlete,
+  openApp,
+}) => {
+  await server.get(Subscriptions).set(athlete.user.id, { state: 'trial', expiresAt: '2027-01-01T12:00:00Z' });
+  await openApp('/settings');
+  await page.getByRole('button', { name: /Subscription.*Pro ended on 1 Jan 2027/ }).click();
+  await page.getByRole('button', { name: 'Continue with Pro' }).click();
+  await expect(page.getByRole('alert')).toContainText('This server takes no payments');
+
+  await server.get(Subscriptions).set(athlete.user.id);
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await expect(page.getByText('Pro is on for this account.')).toBeVisible();
+});
