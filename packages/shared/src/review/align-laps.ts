@@ -21,11 +21,13 @@ interface Move {
 
 const COST = {
   extraLap: 1,
-  strayPress: 0.2,
+  strayPress: 0.1,
   skipWork: 1,
   skipEasy: 0.4,
   skipPause: 0.05,
-  split: 0.15,
+  looseEasy: 0.75,
+  splitWork: 0.3,
+  splitEasy: 0.15,
   joined: 0.6,
 };
 const STRAY_PRESS_SEC = 10;
@@ -33,6 +35,7 @@ const STRAY_PRESS_SEC = 10;
 const MOST_LAPS_IN_A_STEP = 8;
 const CLOSE_COST = 0.7;
 const CLOSE_SHARE = 0.6;
+const CLOSE_WORK_SHARE = 0.75;
 const MOST_CELLS = 100_000;
 
 function slotsOf(steps: readonly TimedStep[]): Slot[] {
@@ -56,7 +59,7 @@ function misfit(slot: Slot, lap: Lap): number {
   if (!slot.stated) return Math.min(1.2, 0.1 + 0.6 * timeGap);
   const gap = 'distanceM' in slot.stated ? logGap(lap.distanceM ?? 0, slot.stated.distanceM) : timeGap;
   // People hold the work closely and the recoveries loosely.
-  return slot.isWork ? 3 * gap + 0.1 * timeGap : Math.min(1.2, 1.5 * gap);
+  return slot.isWork ? 3 * gap + 0.1 * timeGap : Math.min(COST.looseEasy, 1.5 * gap);
 }
 
 function joinLaps(a: Lap, b: Lap): Lap {
@@ -90,9 +93,10 @@ function movesFrom(laps: readonly Lap[], lapAt: number, slots: readonly Slot[], 
   const [lap, slot, nextSlot] = [laps[lapAt], slots[slotAt], slots[slotAt + 1]];
   const moves: Move[] = [];
   if (lap && slot) {
+    const splitCost = slot.isWork ? COST.splitWork : COST.splitEasy;
     let joined = lap;
     for (let count = 1; count <= MOST_LAPS_IN_A_STEP; count++) {
-      moves.push({ laps: count, slots: 1, cost: misfit(slot, joined) + COST.split * Math.sqrt(count - 1) });
+      moves.push({ laps: count, slots: 1, cost: misfit(slot, joined) + splitCost * Math.sqrt(count - 1) });
       const next = laps[lapAt + count];
       // Only a stated amount can tell that two laps were one step.
       if (!next || !slot.stated) break;
@@ -169,5 +173,9 @@ export function alignLaps(steps: readonly TimedStep[], laps: readonly Lap[]): La
     closeLaps += taken.length;
     closeWorkSteps += filled.filter((slot) => slot.isWork).length;
   }
-  return closeWorkSteps > 0 && closeLaps >= CLOSE_SHARE * laps.length ? alignment : undefined;
+  const doMostLapsFit = closeWorkSteps > 0 && closeLaps >= CLOSE_SHARE * laps.length;
+  // On the road the recoveries go as the traffic allows, and only the work is as planned.
+  const doesTheWorkFit =
+    closeWorkSteps >= Math.max(2, CLOSE_WORK_SHARE * slots.filter((slot) => slot.isWork).length);
+  return doMostLapsFit || doesTheWorkFit ? alignment : undefined;
 }

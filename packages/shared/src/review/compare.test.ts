@@ -103,8 +103,8 @@ describe('a device’s laps', () => {
   );
   const repeats = (...times) => times.flatMap((time) => [lap(time, 800), lap(118, 160)]);
   const whole = [lap(690, 2010), ...repeats(202, 203, 204, 205, 206, 207), lap(350, 990)];
-  const times = (session) =>
-    compareToPlan(workout, session, RUNNER).repeats.map((step) => step.actual?.durationSec);
+  const times = (session, against = workout) =>
+    compareToPlan(against, session, RUNNER).repeats.map((step) => step.actual?.durationSec);
 
   test('give the verdict “5 of 6 repeats, faded 5%, RPE 9 against 7”', () => {
     const session = fromLaps([lap(690, 2010), ...repeats(202, 204, 206, 211, 216), lap(350, 990)], {
@@ -141,6 +141,22 @@ describe('a device’s laps', () => {
   test('line up when the rests were paused and the warm-up has kilometre laps', () => {
     const laps = [lap(345, 1000), lap(345, 1000), ...whole.slice(1).filter((one) => one.durationSec !== 118)];
     expect(times(fromLaps(laps))).toEqual([202, 203, 204, 205, 206, 207]);
+  });
+
+  test('line up when the work fits and the recoveries went as the road allowed', () => {
+    const ride = plan('bike', [3, timed(20, 4), { ...timed(5, 1), role: 'recovery' }]);
+    const laps = [1210, 310, 250, 140, 1200, 120, 1205, 90].map((seconds) => lap(seconds, seconds * 8));
+    expect(times(fromLaps(laps, { sport: 'bike' }), ride)).toEqual([1210, 1200, 1205]);
+  });
+
+  test('leave a stray press out of the repeat that follows it', () => {
+    expect(times(fromLaps(whole.toSpliced(1, 0, lap(2, 1))))[0]).toBe(202);
+  });
+
+  test('do not count the cool-down as the last repeat, also with no threshold pace', () => {
+    const laps = [...repeats(202, 204, 206), lap(290, 780)].map((one) => ({ ...one, avgHr: 155 }));
+    const fourRepeats = plan('run', [4, { kind: 'interval', distanceM: 800, zone: 4, restSec: 120 }]);
+    expect(compareToPlan(fourRepeats, fromLaps(laps))).toMatchObject({ workDone: 3, adherence: 'partial' });
   });
 
   test('are not lined up when the watch cut them at every kilometre', () => {

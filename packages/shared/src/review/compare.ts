@@ -11,7 +11,7 @@ import {
   type TimedStep,
 } from '../workout';
 import { answerSteps, type Answers } from './answers';
-import { fadeOfRepeats, fadeOfRounds, largestSeries } from './fade';
+import { fadeOfRepeats, fadeOfRounds, joggedRepeats, largestSeries } from './fade';
 import { gradeStep } from './grade';
 import type { Adherence, MainMeasure, PlanReview, StepReview } from './plan-review';
 
@@ -143,10 +143,12 @@ export function compareToPlan(workout: Workout, session: Session, athlete: Athle
       isWork: work.has(planned.key),
       ...gradeStep(planned, answers.byStepKey.get(planned.key), then),
     }));
+  const repeats = largestSeries(steps);
+  for (const jogged of joggedRepeats(repeats)) Object.assign(jogged, { isDone: false, outcome: 'under' });
   const workPlanned = steps.filter(({ isWork }) => isWork).length;
   const workDone = steps.filter(({ isWork, isDone }) => isWork && isDone).length;
   const measure = mainMeasure(asked, steps, answers, workout, session);
-  const repeats = largestSeries(steps);
+
   const results = session.results ?? [];
 
   const { maxHr, thresholdPaceSecPerKm, ftpW, cssSecPer100m } = then;

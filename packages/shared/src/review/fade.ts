@@ -3,6 +3,7 @@ import { roundTo } from '../units';
 import type { StepReview } from './plan-review';
 
 const FEWEST_REPEATS = 3;
+const JOG_FACTOR = 1.25;
 
 const mean = (values: readonly number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -34,6 +35,26 @@ export function largestSeries(steps: readonly StepReview[]): StepReview[] {
     if (alike.push(review) > largest.length) largest = alike;
   }
   return largest.length > 1 ? largest : [];
+}
+
+/** A run or swim a quarter slower than the best of its series was a jog, whatever heart rate lingered. */
+export function joggedRepeats(repeats: readonly StepReview[]): StepReview[] {
+  const paceOf = ({ actual, planned }: StepReview): number | undefined =>
+    actual?.durationSec &&
+    actual.distanceM &&
+    !actual.estimated &&
+    !planned.scored &&
+    (planned.sport === 'run' || planned.sport === 'swim')
+      ? actual.durationSec / actual.distanceM
+      : undefined;
+  const best = repeats.reduce(
+    (least, repeat) => Math.min(least, (repeat.isDone && paceOf(repeat)) || Infinity),
+    Infinity,
+  );
+  // Where the athlete's own pace target was there to judge by, it has judged.
+  return repeats.filter(
+    (repeat) => repeat.target?.kind !== 'secPerM' && (paceOf(repeat) ?? 0) > JOG_FACTOR * best,
+  );
 }
 
 export function fadeOfRepeats(repeats: readonly StepReview[]): number | undefined {

@@ -17,7 +17,7 @@ import {
 } from '@multisport/shared/units';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
 import { joinParts, SportChips, sportName } from '@/features/workout-view';
@@ -47,6 +47,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 const NEAR_WEEKS = ['thisWeek', 'lastWeek'] as const;
+const SESSIONS_AT_ONCE = 100;
 const NOT_ANCHORED = { disabled: true };
 
 function WeekHeading({ week, sport }: { week: HistoryWeek; sport: Sport | undefined }): ReactNode {
@@ -82,7 +83,9 @@ export function HistoryScreen(): ReactNode {
   const styles = useStyles();
   const user = useUser();
   const exercises = useRecords('exercise');
-  const { sessions, isComplete } = useSessionSummaries();
+  const { sessions: latest, isComplete } = useSessionSummaries();
+  // The newest are drawn at once, and a long history is sorted in behind them.
+  const sessions = useDeferredValue(latest, latest.slice(0, SESSIONS_AT_ONCE));
   const hasCaughtUp = useHasCaughtUp();
   const isOffline = useIsOffline();
   const [sport, setSport] = useState<Sport>();
@@ -109,7 +112,7 @@ export function HistoryScreen(): ReactNode {
     </>
   );
 
-  if (sessions.length === 0) {
+  if (latest.length === 0) {
     return (
       <Screen title={t('history')}>
         {isComplete && (hasCaughtUp || isOffline) && (
@@ -143,9 +146,11 @@ export function HistoryScreen(): ReactNode {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('noMatch')}>
-            <Button label={t('showEverything')} onPress={showEverything} />
-          </EmptyState>
+          isComplete && sessions === latest ? (
+            <EmptyState icon="magnify" title={t('noMatch')}>
+              <Button label={t('showEverything')} onPress={showEverything} />
+            </EmptyState>
+          ) : null
         }
         renderItem={({ item, index }) =>
           item.kind === 'week' ? (

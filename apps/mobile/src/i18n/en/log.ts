@@ -139,6 +139,8 @@ export const logText = defineText('log', {
   met: 'On target',
   under: 'Under',
   overTarget: 'Over',
+  faster: 'Faster',
+  slower: 'Slower',
   skipped: 'Skipped',
   notCounted: 'Not counted',
 
