@@ -3,8 +3,8 @@ import { Piscina } from 'piscina';
 import type { ReadResult, ReadTask } from './read-file';
 
 const THREADS = 2;
-/** Long enough to stay warm between a preview and its import. */
-const IDLE_MS = 60_000;
+/** A thread takes a second to start and holds over 100 MB, so it stays only from one file to the next. */
+const IDLE_MS = 15_000;
 const HEAP_MB = 512;
 
 /** Reads files on worker threads, whose memory is capped, so that no file can stall or exhaust the server. */

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestClient, type TestServer } from '../testing';
 import { ActivityStore } from './activity-store';
 import type { DeviceActivity } from './device-activity';
-import { fitActivity, gpxActivity, STRONG_HEADER, strongLog, tcxActivity } from './testing/files';
+import { fitActivity, fitOf, gpxActivity, STRONG_HEADER, strongLog, tcxActivity } from './testing/files';
 import { uploadFile } from './testing/upload-file';
 
 const at = (time: string): number => Date.parse(`2026-03-01T${time}Z`);
@@ -138,7 +138,7 @@ describe('a bad file', () => {
   const flipped = Buffer.from(fitActivity(RIDE).map((byte, index) => (index === 500 ? ~byte : byte)));
   const entities =
     '<?xml version="1.0"?><!DOCTYPE gpx [<!ENTITY a "aaaa"><!ENTITY b "&a;&a;">]><gpx>&b;</gpx>';
-  const spaces = Buffer.concat([Buffer.from('<gpx>'), Buffer.alloc(40e6, ' ')]);
+  const spaces = Buffer.concat([Buffer.from('<gpx>'), Buffer.alloc(8e6, '<a/>')]);
   const manyPoints = `<gpx><trk><trkseg>${'<trkpt lat="1" lon="1"/>'.repeat(200_001)}`;
 
   it.each([
@@ -159,6 +159,9 @@ describe('a bad file', () => {
     ['a gzip bomb', gzipSync(spaces), 413, /limit/],
     ['a ZIP bomb', zipSync({ 'a.gpx': gzipSync(spaces) }), 413, /limit/],
     ['too many points', manyPoints, 413, /200,000/],
+    ['too many FIT points', fitOf(Array(200_001).fill([20, [3, 'Uint8', 99]])), 413, /200,000/],
+    ['too many cells', `${STRONG_HEADER}\n${','.repeat(4e6)}`, 413, /cells/],
+    ['an endless tag', `<gpx a="${'a'.repeat(2e6)}`, 413, /element/],
   ])('names the cause and stores nothing: %s', async (_, file, status, cause) => {
     const reply = await upload(file, 'weightUnit=kg');
     expect([reply.status, reply.body.error?.message]).toEqual([status, expect.stringMatching(cause)]);

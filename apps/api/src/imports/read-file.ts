@@ -36,7 +36,7 @@ export interface ReadResult {
   problem?: { code: ProblemCode; message: string };
 }
 
-const FORMATS = 'a FIT, GPX or TCX file, a ZIP of them, or a Strong or Hevy CSV export';
+const FORMATS = 'a FIT, GPX or TCX file, a ZIP of them, or a Strong or Hevy CSV export in UTF-8';
 /** A device that has had no GPS fix counts from 1989. */
 const EARLIEST_START_MS = Date.UTC(1991, 0);
 

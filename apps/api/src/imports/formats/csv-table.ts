@@ -18,8 +18,9 @@ export interface CsvTable {
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARS = 20_000;
 const MAX_ROW_CHARS = 100_000;
+const MAX_CELLS = 16 * IMPORT_LIMITS.csvRows;
 
-export const columnKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z]/g, '');
+const columnKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z]/g, '');
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -49,6 +50,18 @@ export function findHeader(
   return undefined;
 }
 
+/** Before parsing, which would make a string of each. */
+function checkCellCount(text: string, delimiter: string): void {
+  let count = 0;
+  for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) {
+    if (++count > MAX_CELLS)
+      throw new ImportProblem(
+        'too_large',
+        `This file has too many cells: the limit is ${MAX_CELLS.toLocaleString('en')}.`,
+      );
+  }
+}
+
 function parseRows(text: string, delimiter: string, headerLine: number): string[][] {
   let bodyStart = 0;
   for (let line = 0; line < headerLine; line++) bodyStart = text.indexOf('\n', bodyStart) + 1 || text.length;
@@ -70,6 +83,13 @@ function parseRows(text: string, delimiter: string, headerLine: number): string[
   }
 }
 
+/** A last row that is shorter than the one before it, and is not a footnote. */
+function stopsMidRow(records: readonly string[][], columnCount: number): boolean {
+  const last = records.at(-1) ?? [];
+  const isData = last.length > 1 || /^\d/.test(last[0] ?? '');
+  return isData && last.length < columnCount && (records.at(-2)?.length ?? columnCount) >= columnCount;
+}
+
 /** The rows under the header, without blank rows and repeats of the header. */
 export function readCsvTable(
   bytes: Uint8Array,
@@ -79,17 +99,16 @@ export function readCsvTable(
   const header = findHeader(text, isHeader);
   if (!header) return undefined;
   const { delimiter, columns } = header;
+  checkCellCount(text, delimiter);
   const records = parseRows(text, delimiter, header.line);
   if (records.length > IMPORT_LIMITS.csvRows) {
     const limit = IMPORT_LIMITS.csvRows.toLocaleString('en');
     throw new ImportProblem('too_large', `This file has too many rows: the limit is ${limit}.`);
   }
+  if (!text.endsWith('\n') && stopsMidRow(records, columns.length)) throw truncated('CSV');
   const rows = records
     .map((cells, index) => ({ line: header.line + index + 1, cells: cells.map((cell) => cell.trim()) }))
     .filter(({ cells }) => cells.some(Boolean))
-    .filter(
-      ({ cells }) =>
-        cells.some((cell, index) => columnKey(cell) !== (columns[index] ?? '')) || !cells.some(columnKey),
-    );
+    .filter(({ cells }) => cells.some((cell, index) => columnKey(cell) !== (columns[index] ?? '')));
   return { delimiter, columns, rows };
 }

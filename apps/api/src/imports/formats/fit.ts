@@ -7,8 +7,9 @@ import { addStrapHeartRate } from './fit-heart-rate';
 import { begunBetween, decodeFit, type FitMessage, type FitMessages } from './fit-messages';
 import { poolOf, spreadLengths } from './fit-pool';
 import { setsOf } from './fit-sets';
+import { checkFitSize } from './fit-size';
 import { joinLegs } from './join-legs';
-import { cadenceFactor, checkPointCount, routePoints, type RawPoint } from './points';
+import { cadenceFactor, routePoints, type RawPoint } from './points';
 
 type FitSession = FitMessage<'session'>;
 
@@ -129,8 +130,8 @@ function recordingsOf(file: FitMessages, strapMessages: readonly FitMessage<'hr'
 }
 
 export async function readFit(bytes: Buffer<ArrayBuffer>): Promise<Recording[]> {
+  checkFitSize(bytes);
   const files = await decodeFit(bytes);
-  checkPointCount(files.reduce((count, file) => count + (file.record?.length ?? 0), 0));
   const type = files[0]?.file_id?.[0]?.type ?? 'activity';
   if (type !== 'activity') {
     const holds = type === 'workout' || type === 'course' ? `a planned ${type}` : `${type} data`;

@@ -21,8 +21,12 @@ const HEADINGS = {
 };
 export type LiftingColumn = keyof typeof HEADINGS;
 
+/** Enough to be sure of a header, and few enough that one with a column missing is still known as one. */
+const TELLING_COLUMNS = 4;
+
 export const isLiftingHeader = (columns: readonly string[]): boolean =>
-  [HEADINGS.start, HEADINGS.exercise].every((heading) => columns.some((column) => heading.test(column)));
+  Object.values(HEADINGS).filter((heading) => columns.some((column) => heading.test(column))).length >=
+    TELLING_COLUMNS && columns.some((column) => HEADINGS.exercise.test(column) || HEADINGS.reps.test(column));
 
 /** Where each column stands, or -1. */
 export const placeColumns = (columns: readonly string[]): Record<LiftingColumn, number> =>

@@ -1,10 +1,10 @@
 import type { ImportAnswers } from '@multisport/shared/records';
 import { instantMsAt } from '@multisport/shared/units';
 import type { DeviceActivity } from '../device-activity';
-import { ImportProblem, truncated } from '../import-problem';
+import { ImportProblem } from '../import-problem';
 import { readTimes, type WrittenTime } from './csv-dates';
 import type { CsvRow, CsvTable } from './csv-table';
-import { placeColumns } from './lifting-columns';
+
 import { liftingRows, unreadable, type LiftingRows } from './lifting-sets';
 
 /** Strong gives its rest timers and notes rows of their own. */
@@ -17,16 +17,18 @@ export function writtenInstantMs({ date, time = '12:00:00', zone }: WrittenTime,
 }
 
 function checkShape({ columns, rows }: CsvTable, read: LiftingRows): void {
-  const missing = (['weight', 'reps'] as const).find((column) => !read.has(column));
-  if (missing) throw new ImportProblem('damaged_file', `This log has no ${missing} column.`);
-  const { weight, reps } = placeColumns(columns);
-  const last = rows.at(-1);
-  const isCutShort = (row: CsvRow): boolean =>
-    row.cells.length <= Math.max(weight, reps) ||
-    rows.slice(0, -1).every(({ cells }) => cells.length > row.cells.length && rows.length > 1);
-  const isFootnote = (row: CsvRow): boolean =>
-    row.cells.length === 1 && !rows.at(-2)?.cells[0]?.startsWith(row.cells[0]?.slice(0, 2) ?? '');
-  if (last && rows.length > 1 && !isFootnote(last) && isCutShort(last)) throw truncated('CSV');
+  const missing = (['start', 'exercise', 'weight', 'reps'] as const).find((column) => !read.has(column));
+  if (missing) {
+    const name = missing === 'start' ? 'date' : missing;
+    throw new ImportProblem('damaged_file', `This log has no ${name} column. Export it again.`);
+  }
+  // Other rows without an exercise are totals and footnotes.
+  const unnamed = rows.find(
+    (row) =>
+      !read.text(row, 'exercise') && /\d.*:\d\d/.test(read.text(row, 'start')) && read.text(row, 'reps'),
+  );
+  if (unnamed)
+    throw new ImportProblem('damaged_file', `Line ${unnamed.line} is a set with no exercise name.`);
   const overlong = rows.find(({ cells }) => cells.slice(columns.length).some(Boolean));
   if (overlong)
     throw new ImportProblem(
@@ -62,7 +64,8 @@ export function readLiftingLog(table: CsvTable, answers: ImportAnswers, timeZone
   const workouts = new Map<string, [CsvRow, ...CsvRow[]]>();
   for (const row of rows) {
     const { date, time } = timeIn(row, 'start');
-    const key = `${date} ${time} ${read.text(row, 'title').toLowerCase()}`;
+    const title = read.text(row, 'title').normalize('NFKC').toLowerCase();
+    const key = `${date} ${time} ${title.replace(/[\s\p{P}]/gu, '')}`;
     const workout = workouts.get(key);
     if (workout) workout.push(row);
     else workouts.set(key, [row]);

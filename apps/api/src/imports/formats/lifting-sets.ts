@@ -12,7 +12,7 @@ const ROLES: [RegExp, StepRole][] = [
   [/^d(rop.*)?$/i, 'drop'],
 ];
 /** What spreadsheets and their users put in a cell that has no value. */
-const BLANK = /^(|-|–|—|n\/?a|#n\/a|null|none|nan)$/i;
+const BLANK = /^(|-|–|—|n\/?a|null|none)$/i;
 const TRAILING_UNIT = /\s*(kgs?|lbs?)$/i;
 
 export const unreadable = (row: CsvRow, what: string, text: string): ImportProblem =>

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import type { Recording } from '../device-activity';
-import { ImportProblem, truncated } from '../import-problem';
+import { ImportProblem, tooLarge, truncated } from '../import-problem';
 
 /** Is told of each element as it streams past. Names are in lower case, without their namespace. */
 export interface XmlReader {
@@ -12,6 +12,8 @@ export interface XmlReader {
 
 const MAX_DEPTH = 64;
 const MAX_TEXT_CHARS = 10_000;
+/** The parser holds an unfinished tag or comment whole. */
+const MAX_ELEMENT_BYTES = 2 ** 20;
 
 /** Not a number where the element is empty, which `Number` would read as 0. */
 export const xmlNumber = (text = ''): number => parseFloat(text.replace(',', '.'));
@@ -31,6 +33,7 @@ export async function readXml(
   const path: string[] = [];
   let reader: XmlReader | undefined;
   let text = '';
+  let bytesSinceTag = 0;
   const parser = new Parser(
     {
       onprocessinginstruction(_, declaration) {
@@ -43,6 +46,7 @@ export async function readXml(
         if (path.push(name) > MAX_DEPTH)
           throw new ImportProblem('damaged_file', `This file nests more than ${MAX_DEPTH} elements deep.`);
         text = '';
+        bytesSinceTag = 0;
         reader.open(name, attributes);
       },
       ontext(piece) {
@@ -56,7 +60,11 @@ export async function readXml(
     { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
   );
   const decoder = new TextDecoder();
-  for await (const chunk of chunks) parser.write(decoder.decode(chunk, { stream: true }));
+  for await (const chunk of chunks) {
+    bytesSinceTag += chunk.length;
+    parser.write(decoder.decode(chunk, { stream: true }));
+    if (bytesSinceTag > MAX_ELEMENT_BYTES) throw tooLarge('One element of this file', MAX_ELEMENT_BYTES);
+  }
   if (!reader || path.length > 0) throw truncated(reader?.format ?? 'XML');
   return reader.finish();
 }

@@ -1,10 +1,10 @@
-import type { ImportedFile, ImportReply, Session } from '@multisport/shared/records';
+import type { ImportedFile, ImportReply } from '@multisport/shared/records';
 import { sessionDate } from '@multisport/shared/training';
-import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, Item, Notice, Text } from '@/components/ui';
-import { joinParts, SportIcon, workoutTitle } from '@/features/workout-view';
+import { SessionRow } from '@/features/log';
+import { joinParts } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { importText as t } from '@/i18n/en/imports';
 import { useUser } from '@/store';
@@ -18,27 +18,6 @@ export const countsText = (added: number, duplicates: number, isImported: boolea
     added && t(isImported ? 'imported' : 'fresh', { count: added }),
     duplicates && t('duplicates', { count: duplicates }),
   );
-
-function SessionLine({ session, isStored }: { session: Session; isStored: boolean }): ReactNode {
-  const { units } = useUser();
-  const { id, sport, pool, distanceM, durationSec, setsLogged } = session;
-  const detail = joinParts(
-    dateText(sessionDate(session), 'd MMM yyyy'),
-    quantityText(durationQuantity(durationSec)),
-    distanceM && formatDistance(distanceM, { units, sport, pool }),
-    setsLogged.length && t('sets', { count: setsLogged.length }),
-  );
-  const open = isStored ? () => router.push(`/session/${id}`) : undefined;
-  return (
-    <Item
-      bare
-      leading={<SportIcon sport={sport} size={22} />}
-      title={workoutTitle(session)}
-      detail={detail}
-      onPress={open}
-    />
-  );
-}
 
 /** The files of a ZIP, those with a problem first. */
 function ArchiveResults({
@@ -82,6 +61,7 @@ export function ImportContents({
   reply: ImportReply;
   isImported: boolean;
 }): ReactNode {
+  const user = useUser();
   const { sessions, exercises, files } = reply;
   const newest = [...sessions].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)).slice(0, SESSIONS_SHOWN);
   const names =
@@ -94,7 +74,14 @@ export function ImportContents({
       {newest.length > 0 && (
         <Column gap="none">
           {newest.map((session) => (
-            <SessionLine key={session.id} session={session} isStored={isImported} />
+            <SessionRow
+              key={session.id}
+              bare
+              session={session}
+              athlete={user}
+              lead={dateText(sessionDate(session), 'd MMM yyyy')}
+              onPress={isImported ? () => router.push(`/session/${session.id}`) : undefined}
+            />
           ))}
           {sessions.length > newest.length && (
             <Text kind="caption">{t('more', { count: sessions.length - newest.length })}</Text>

@@ -2,7 +2,8 @@ import { sessionDate } from '@multisport/shared/training';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState, Notice, Screen } from '@/components/ui';
-import { joinParts, workoutTitle } from '@/features/workout-view';
+import { sessionTitle } from '@/features/log';
+import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
 import { replayText as t } from '@/i18n/en/replay';
 import { useSession } from '@/store';
@@ -13,7 +14,7 @@ export function ReplayScreen(): ReactNode {
   const session = useSession(useLocalSearchParams<{ sessionId: string }>().sessionId);
   const { scenery, retry } = useScenery(session?.routeId);
   const subtitle = session
-    ? joinParts(workoutTitle(session), dateText(sessionDate(session), 'EEE d MMM yyyy'))
+    ? joinParts(sessionTitle(session), dateText(sessionDate(session), 'EEE d MMM yyyy'))
     : undefined;
 
   let content: ReactNode = (

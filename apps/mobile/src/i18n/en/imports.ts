@@ -29,8 +29,6 @@ export const importText = defineText('imports', {
   duplicates: '{{count}} already in your log',
   completes_one: 'adds detail to {{count}} session',
   completes_other: 'adds detail to {{count}} sessions',
-  sets_one: '{{count}} set',
-  sets_other: '{{count}} sets',
   more: 'and {{count}} more',
   ownExercises_one: 'Not in the library, so it becomes your own exercise: {{names}}',
   ownExercises_other: 'Not in the library, so these {{count}} become your own exercises: {{names}}',
