@@ -4,6 +4,13 @@ import type { ExerciseFacts } from './facts';
 
 type Logged = Pick<Session, 'setsLogged' | 'laps'>;
 
+/** They open the list until the user has a history of their own. */
+const STAPLES = new Set(
+  'back-squat deadlift romanian-deadlift bench-press overhead-press barbell-row dumbbell-bench-press lateral-raise dumbbell-curl push-up pull-up lunge burpee lat-pulldown triceps-pushdown leg-press kettlebell-swing power-clean thruster row-erg wall-ball plank'.split(
+    ' ',
+  ),
+);
+
 export interface ExerciseEntry<Source> {
   session: Source;
   sets: SetLog[];
@@ -37,7 +44,7 @@ export function countSessionsByExercise(sessions: readonly Logged[]): Map<string
   return counts;
 }
 
-/** The user's exercises and the built-in ones: those that suit `sport` first, then the most used, then those made for it. */
+/** The user's exercises and the built-in ones: those that suit `sport` first, then the most used, then those made for it, then staples. */
 export function orderLibrary(
   custom: readonly ExerciseFacts[],
   sessionCounts: ReadonlyMap<string, number>,
@@ -52,10 +59,16 @@ export function orderLibrary(
       position,
       suits: sport && exercise.sports.includes(sport) ? 1 : 0,
       isMadeFor: sport && exercise.sports[0] === sport ? 1 : 0,
+      isFamiliar: position < custom.length || STAPLES.has(exercise.id) ? 1 : 0,
       uses: sessionCounts.get(exercise.id) ?? 0,
     }))
     .sort(
-      (a, b) => b.suits - a.suits || b.uses - a.uses || b.isMadeFor - a.isMadeFor || a.position - b.position,
+      (a, b) =>
+        b.suits - a.suits ||
+        b.uses - a.uses ||
+        b.isMadeFor - a.isMadeFor ||
+        b.isFamiliar - a.isFamiliar ||
+        a.position - b.position,
     )
     .map(({ exercise }) => exercise);
 }

@@ -5,7 +5,7 @@ import { Column, Notice, Row, Text } from '@/components/ui';
 import { commonText } from '@/i18n';
 import { libraryText as t } from '@/i18n/en/library';
 import { serverUrlOf } from '@/store';
-import { space } from '@/theme';
+import { PALETTES, space } from '@/theme';
 import { ExercisePicture } from './exercise-picture';
 import { ExerciseVideo } from './exercise-video';
 import { useGuides } from './use-guides';
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   video: { flexGrow: 2, flexBasis: space.sm },
   pictures: { flexGrow: 1, flexBasis: 0 },
   half: { flex: 1 },
-  moment: { position: 'absolute', top: 6, left: space.sm },
+  moment: { position: 'absolute', bottom: 2, left: space.sm, color: PALETTES.dark.softInk },
 });
 
 export function ExerciseMedia({ exercise: { id, name } }: { exercise: ExerciseFacts }): ReactNode {

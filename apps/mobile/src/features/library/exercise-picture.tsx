@@ -2,7 +2,7 @@ import { findExercise } from '@multisport/shared/exercises';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui';
-import { radii, themedStyles } from '@/theme';
+import { PALETTES, radii, themedStyles } from '@/theme';
 import type { StillProps } from './guides';
 import { useGuides } from './use-guides';
 
@@ -15,6 +15,8 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     backgroundColor: palette.field,
   },
+  // The figure is pale, so it stands on a dark tile in either theme, as it does in the videos.
+  drawn: { backgroundColor: PALETTES.dark.field },
 }));
 
 interface ExercisePictureProps extends Omit<StillProps, 'exerciseId'> {
@@ -27,9 +29,10 @@ interface ExercisePictureProps extends Omit<StillProps, 'exerciseId'> {
 export function ExercisePicture({ exerciseId = '', size, moment, label }: ExercisePictureProps): ReactNode {
   const styles = useStyles();
   const guides = useGuides();
+  const isDrawn = findExercise(exerciseId) !== undefined;
   return (
-    <View aria-hidden={!label} style={[styles.tile, { width: size ?? '100%' }]}>
-      {findExercise(exerciseId) ? (
+    <View aria-hidden={!label} style={[styles.tile, isDrawn && styles.drawn, { width: size ?? '100%' }]}>
+      {isDrawn ? (
         guides && <guides.Still exerciseId={exerciseId} moment={moment} label={label} />
       ) : (
         <Icon name="dumbbell" size={(size ?? 80) * 0.42} tone="faintInk" />

@@ -4,13 +4,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { libraryText as t } from '@/i18n/en/library';
-import { PALETTES, radii, space } from '@/theme';
+import { PALETTES, radii, space, SurroundingsContext, useSurroundings } from '@/theme';
 
 const styles = StyleSheet.create({
   // The videos are drawn on this colour, in either theme.
-  stage: { aspectRatio: 1, borderRadius: radii.md, overflow: 'hidden', backgroundColor: PALETTES.dark.field },
+  stage: { aspectRatio: 1, borderRadius: radii.sm, overflow: 'hidden', backgroundColor: PALETTES.dark.field },
   video: { width: '100%', height: '100%' },
-  control: { position: 'absolute', top: space.xs, right: space.xs, borderRadius: radii.pill },
+  control: { position: 'absolute', top: space.xs, right: space.xs },
 });
 
 interface ExerciseVideoProps {
@@ -27,6 +27,7 @@ export function ExerciseVideo({ url, label, onFail }: ExerciseVideoProps): React
     created.audioMixingMode = 'mixWithOthers';
     created.keepScreenOnWhilePlaying = false;
   });
+  const onStage = { ...useSurroundings(), scheme: 'dark' as const };
   const [shouldPlay, setShouldPlay] = useState(false);
   const [isReady, setReady] = useState(player.status === 'readyToPlay');
 
@@ -54,15 +55,16 @@ export function ExerciseVideo({ url, label, onFail }: ExerciseVideoProps): React
         contentFit="cover"
         style={styles.video}
       />
-      <IconButton
-        icon={shouldPlay ? 'pause' : 'play'}
-        size={20}
-        tone="softInk"
-        fill="field"
-        label={t(shouldPlay ? 'pauseVideo' : 'playVideo')}
-        onPress={() => setShouldPlay(!shouldPlay)}
-        style={styles.control}
-      />
+      <SurroundingsContext value={onStage}>
+        <IconButton
+          icon={shouldPlay ? 'pause' : 'play'}
+          size={20}
+          tone="softInk"
+          label={t(shouldPlay ? 'pauseVideo' : 'playVideo')}
+          onPress={() => setShouldPlay(!shouldPlay)}
+          style={styles.control}
+        />
+      </SurroundingsContext>
     </View>
   );
 }
