@@ -159,8 +159,11 @@ test('Log as done prefills the plan, completes it and shows what differed', asyn
   await expect(field(page, 'Bench press set 5 Load')).toHaveValue('60');
   await fill(page, { 'Bench press set 5 Reps': '3' });
   await press(page, 'Remove Barbell row set 5');
+  await press(page, 'Use lb for Barbell row');
+  await fill(page, { 'Barbell row set 1 Load': '135' });
   await press(page, 'Save session');
   await expect(figure(page, 'Actual against plan')).toContainText('14 of 15 sets, 1 under target');
+  await expect(page.getByRole('table', { name: 'Barbell row' })).toContainText('135 lb × 5');
   await stored(athlete, 'plannedWorkout').toMatchObject([{ status: 'completed' }]);
 });
 

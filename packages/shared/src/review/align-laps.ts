@@ -150,6 +150,8 @@ function areAutomatic(laps: readonly Lap[], slots: readonly Slot[]): boolean {
 export interface LapAlignment {
   byStepKey: Map<string, Actual>;
   extra: Lap[];
+  /** Metres that were walked or jogged in the rests. */
+  restM: number;
 }
 
 /** Lines a device's laps up with a plan's steps, or gives nothing where they do not resemble the plan. */
@@ -157,7 +159,7 @@ export function alignLaps(steps: readonly TimedStep[], laps: readonly Lap[]): La
   const slots = slotsOf(steps);
   if (laps.length < 2 || laps.length * slots.length > MOST_CELLS || areAutomatic(laps, slots))
     return undefined;
-  const alignment: LapAlignment = { byStepKey: new Map(), extra: [] };
+  const alignment: LapAlignment = { byStepKey: new Map(), extra: [], restM: 0 };
   let [lapAt, slotAt, closeLaps, closeWorkSteps] = [0, 0, 0, 0];
   for (const move of cheapestPath(laps, slots)) {
     const taken = laps.slice(lapAt, (lapAt += move.laps));
@@ -165,6 +167,7 @@ export function alignLaps(steps: readonly TimedStep[], laps: readonly Lap[]): La
     if (taken.length === 0) continue;
     if (filled.length === 0)
       alignment.extra.push(...taken.filter((lap) => lap.durationSec >= STRAY_PRESS_SEC));
+    if (filled.length === 1 && !filled[0]?.key) alignment.restM += taken.reduce(joinLaps).distanceM ?? 0;
     for (const { key } of filled) {
       if (key) alignment.byStepKey.set(key, filled.length === 1 ? taken.reduce(joinLaps) : {});
     }

@@ -8,6 +8,8 @@ import type { Actual } from './plan-review';
 export interface Answers {
   byStepKey: Map<string, Actual>;
   added: Actual[];
+  /** Metres covered in the rest that follows a step. */
+  restM: number;
 }
 
 /** A Session's keys name the steps of the workout that it played, which may not be the one it is held against. */
@@ -78,6 +80,7 @@ function fileUnkeyedLaps(steps: readonly TimedStep[], session: Session, answers:
     if (!answers.byStepKey.has(key)) answers.byStepKey.set(key, lap);
   }
   answers.added.push(...(alignment?.extra ?? []));
+  answers.restM = alignment?.restM ?? 0;
 }
 
 /** A score with nothing logged beneath it vouches for its block, as far as the cap let the athlete get. */
@@ -96,7 +99,7 @@ function fileScores(steps: readonly TimedStep[], workout: Workout, session: Sess
 }
 
 export function answerSteps(steps: readonly TimedStep[], workout: Workout, session: Session): Answers {
-  const answers: Answers = { byStepKey: new Map(), added: [] };
+  const answers: Answers = { byStepKey: new Map(), added: [], restM: 0 };
   const keys = trustedKeys(steps, workout, session);
   const laps = session.laps ?? [];
   const looseLaps = fileByKey(laps, keys, answers);

@@ -112,6 +112,8 @@ describe('a device’s laps', () => {
     });
     const review = compareToPlan(workout, session, RUNNER);
     expect(workOutcomes(review)).toEqual(['met', 'met', 'met', 'met', 'under', 'skipped']);
+    // What was jogged in the rests does not make up for the missing repeat.
+    expect(review.measure).toEqual({ kind: 'distance', planned: 7800, actual: 7000 });
     expect(verdictParts(review)).toEqual([
       { kind: 'repeats', done: 5, planned: 6 },
       { kind: 'fade', percent: 5 },

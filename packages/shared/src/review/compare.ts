@@ -100,7 +100,7 @@ function mainMeasure(
       asked.map(({ key, step }) => (step.distanceM ? 0 : answers.byStepKey.get(key)?.distanceM)),
     );
     const planned = sum(moving.map(({ step }) => step.distanceM));
-    return { kind: 'distance', planned, actual: Math.max(0, session.distanceM - timedM) };
+    return { kind: 'distance', planned, actual: Math.max(0, session.distanceM - timedM - answers.restM) };
   }
   const planned = Math.round(sum(asked.map(({ workSec, waitSec }) => workSec + waitSec)));
   return { kind: 'time', planned, actual: session.durationSec };

@@ -183,6 +183,8 @@ export const logText = defineText('log', {
   poolUnit: 'Pool unit',
   addExercise: 'Add exercise',
   addSet: 'Add set',
+  useUnit: 'Use {{unit}}',
+  useUnitFor: 'Use {{unit}} for {{name}}',
   addSetTo: 'Add set to {{name}}',
   setCell: '{{name}} set {{number}} {{field}}',
   warmupToggle: 'warm-up',

@@ -26,7 +26,11 @@ import type { EntryForm } from './entry-form';
 import { PoolFields } from './pool-fields';
 
 /** Level with the field beside it, under that field's label. */
-const styles = StyleSheet.create({ besideField: { marginTop: 20, marginLeft: -8 }, withClear: { flex: 1.25 } });
+const styles = StyleSheet.create({
+  besideField: { marginTop: 20, marginLeft: -8 },
+  moment: { flexGrow: 1, flexBasis: 152 },
+  withClear: { flexBasis: 192 },
+});
 
 interface FieldsProps {
   form: EntryForm;
@@ -47,15 +51,17 @@ export function MainFields({ form, parts }: FieldsProps): ReactNode {
       : undefined;
   return (
     <>
-      <Row top gap="md">
-        <DateField
-          grow
-          label={commonText('date')}
-          value={entry.date}
-          error={errorAt('date')}
-          onChange={(date) => change({ date })}
-        />
-        <Row top grow style={entry.startTime !== null && styles.withClear}>
+      <Row top wrap gap="md">
+        <Row top style={styles.moment}>
+          <DateField
+            grow
+            label={commonText('date')}
+            value={entry.date}
+            error={errorAt('date')}
+            onChange={(date) => change({ date })}
+          />
+        </Row>
+        <Row top style={[styles.moment, entry.startTime !== null && styles.withClear]}>
           <DateField
             grow
             mode="time"

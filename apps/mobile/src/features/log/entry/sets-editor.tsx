@@ -23,11 +23,7 @@ interface SetColumn {
 }
 
 /** What the exercise is counted in, and whatever else these sets hold. */
-function columnsOf(
-  sets: readonly SetLog[],
-  exercise: ExerciseFacts | undefined,
-  loadUnit: LoadUnit,
-): SetColumn[] {
+function columnsOf(sets: readonly SetLog[], exercise: ExerciseFacts | undefined): SetColumn[] {
   const measure = exercise?.measure ?? 'loadReps';
   const isByReps = measure === 'loadReps' || measure === 'reps';
   const isByDistance = measure === 'distance' || measure === 'loadDistance';
@@ -36,8 +32,7 @@ function columnsOf(
       {
         name: 'loadKg',
         label: t('loadField'),
-        heading: loadUnit,
-        reads: { kind: 'load', loadUnit, signed: measure === 'reps' },
+        reads: { kind: 'load', loadUnit: 'kg', signed: measure === 'reps' },
       },
       isByReps || measure === 'loadDistance',
     ],
@@ -71,18 +66,24 @@ function ExerciseSets({
   const { units } = useUser();
   const sets = rows.map(({ set }) => set);
   const [isOpen, setOpen] = useState(rows.length <= MOST_SETS_SHOWN);
-  const [loadUnit] = useState(sets[0]?.loadUnit ?? loadUnitOf(units));
+  const loadUnit = sets[0]?.loadUnit ?? loadUnitOf(units);
+  const otherUnit = loadUnit === 'kg' ? 'lb' : 'kg';
+  const unitOf = (set: SetLog | undefined): LoadUnit => set?.loadUnit ?? loadUnitOf(units);
   // Fixed at the start, so that a column does not vanish while its only value is retyped.
-  const [columns] = useState(() => columnsOf(sets, findExercise(exerciseId, exercises), loadUnit));
+  const [columns] = useState(() => columnsOf(sets, findExercise(exerciseId, exercises)));
   const name = exerciseName(exerciseId, exercises);
   const marks = setMarks(sets);
 
   const edit = (index: number, fields: Partial<SetLog>): void =>
     change({ sets: withItem(entry.sets, index, fields) });
   const write = (index: number, field: SetColumn['name'], value: number | undefined): void => {
-    if (field === 'loadKg') edit(index, { loadKg: value ?? 0, loadUnit });
+    if (field === 'loadKg') edit(index, { loadKg: value ?? 0, loadUnit: unitOf(entry.sets[index]) });
     else edit(index, { [field]: field === 'reps' ? (value ?? 0) : value });
   };
+  const switchUnit = (): void =>
+    change({
+      sets: entry.sets.map((set) => (set.exerciseId === exerciseId ? { ...set, loadUnit: otherUnit } : set)),
+    });
   const addSet = (): void => {
     const last = sets.at(-1);
     if (last)
@@ -91,11 +92,25 @@ function ExerciseSets({
 
   return (
     <Card gap="sm" role="group" aria-label={name}>
-      <Text kind="lead">{name}</Text>
+      <Row>
+        <Text kind="lead" grow>
+          {name}
+        </Text>
+        {isOpen && columns[0]?.name === 'loadKg' && (
+          <Button
+            kind="link"
+            label={t('useUnit', { unit: otherUnit })}
+            aria-label={t('useUnitFor', { unit: otherUnit, name })}
+            onPress={switchUnit}
+          />
+        )}
+      </Row>
       {isOpen && (
         <CellHeadings
           first={t('set')}
-          headings={columns.map(({ heading, label }) => heading ?? label)}
+          headings={columns.map((column) =>
+            column.name === 'loadKg' ? loadUnit : (column.heading ?? column.label),
+          )}
           removable
         />
       )}
@@ -116,7 +131,10 @@ function ExerciseSets({
             {columns.map((column) => (
               <Cell
                 key={column.name}
-                reads={column.reads}
+                reads={
+                  column.reads.kind === 'load' ? { ...column.reads, loadUnit: unitOf(set) } : column.reads
+                }
+                unit={column.name === 'loadKg' && unitOf(set) !== loadUnit ? unitOf(set) : undefined}
                 label={t('setCell', { name, number: at + 1, field: column.label })}
                 value={set[column.name]}
                 error={errorAt(`sets.${index}.${column.name}`)}
