@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { KNOWN_ATHLETE, KNOWN_WORKOUTS } from '../fixtures';
-import { TestPlay } from '../fixtures/play';
+import { KNOWN_ATHLETE, KNOWN_WORKOUTS, TestPlay } from '../fixtures';
 import { routeSchema, sessionSchema } from '../records';
 import { compareToPlan, sessionTotals } from '../review';
 import { workoutTotals } from '../workout';

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { knownWorkout } from '../fixtures';
-import { TestPlay } from '../fixtures/play';
+import { knownWorkout, TestPlay } from '../fixtures';
 import {
   currentSlot,
   dialPosition,
@@ -148,6 +147,11 @@ test('a swim is done as written in one tap, also when entered afterwards', () =>
   expect(session.laps.every(({ estimated }) => estimated)).toBe(true);
   expect(session.durationSec).toBeGreaterThan(1000);
   expect(Date.parse(session.startAt) + session.durationSec * 1000).toBeCloseTo(play.nowMs, -3.1);
+});
+
+test('a swim that is confirmed hours later keeps its own length', () => {
+  const durationSec = (sec) => new TestPlay(knownWorkout('S2')).at(sec).do({ type: 'swimDone' }).finish().durationSec;
+  expect(durationSec(5 * 3600)).toBe(durationSec(5));
 });
 
 test('a swim takes what differed', () => {

@@ -24,6 +24,8 @@ export interface Fix {
 /** Everything that playing needs, so that later edits of the plan or the thresholds cannot change a replay. */
 export interface StartEvent {
   type: 'start';
+  /** Of the events that follow, so that a later version of the app can migrate a workout in progress. */
+  format: 1;
   atMs: number;
   /** Fixed at the start, so that finishing twice writes the same Session. */
   sessionId: string;

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { knownWorkout } from '../fixtures';
-import { TestPlay } from '../fixtures/play';
+import { knownWorkout, TestPlay } from '../fixtures';
 import { sessionTotals } from '../review';
 import { currentSlot, extraRepsLimit, projectedRounds, raceStanding, upcomingAlerts } from '.';
 

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { bestsOf, recordOfSet } from '../bests';
-import { KNOWN_ATHLETE, knownWorkout } from '../fixtures';
-import { TestPlay } from '../fixtures/play';
+import { KNOWN_ATHLETE, knownWorkout, TestPlay } from '../fixtures';
 import { learnedRestSec, visitsByExercise } from '../progression';
 import { sessionTotals } from '../review';
 import { formatLoad, loadToKg } from '../units';

@@ -1,12 +1,24 @@
 import type { SwimDifference } from './events';
-import { changeClock, changeSlot, currentSlot, enter, nextOpenIndex, type Moment } from './flow';
+import { changeClock, changeSlot, currentSlot, enter, nextOpenIndex, setPhase, type Moment } from './flow';
 import type { Progress, Slot } from './state';
 
-/** With less than this share of the swim's time on the clock, it was swum before the player was opened. */
-const ENTERED_AFTERWARDS = 0.5;
+/** A clock that is off the swim's own length by more than this factor was not timing the swim. */
+const CREDIBLE_FACTOR = 2;
+/** For changing and a shower, before the phone is picked up again. */
+const LOCKER_SEC = 1800;
 
 const plannedSpanSec = ({ step, estimateSec, restSec, breakSec }: Slot): number =>
   [step.everySec ?? estimateSec, restSec, breakSec].filter(Number.isFinite).reduce((sum, sec) => sum + sec);
+
+/** The clock gives the duration, unless the swim came before the player was opened or the phone lay forgotten. */
+function endSwimWorkout(draft: Progress, swumSec: number, at: Moment): void {
+  let endSec = draft.phase === 'done' ? draft.phaseStartSec : at.sec;
+  const clockedSec = endSec - draft.originSec;
+  if (clockedSec < swumSec / CREDIBLE_FACTOR) draft.originSec = endSec - swumSec;
+  else if (clockedSec > swumSec * CREDIBLE_FACTOR + LOCKER_SEC) endSec = draft.originSec + swumSec;
+  draft.cursor = draft.slots.length;
+  setPhase(draft, 'done', { ...at, sec: endSec });
+}
 
 /** Answers every swim step that the swimmer did not tap: as written, but for the lines that differed. */
 export function finishSwim(draft: Progress, differences: Record<string, SwimDifference>, at: Moment): void {
@@ -33,10 +45,7 @@ export function finishSwim(draft: Progress, differences: Record<string, SwimDiff
     swumSec += plannedSpanSec(slot);
   });
 
-  const endSec = draft.phase === 'done' ? draft.phaseStartSec : at.sec;
-  const isOnlySwim = draft.slots.every(({ face }) => face === 'swim');
-  if (isOnlySwim && endSec - draft.originSec < swumSec * ENTERED_AFTERWARDS)
-    draft.originSec = endSec - swumSec;
+  if (draft.slots.every(({ face }) => face === 'swim')) return endSwimWorkout(draft, swumSec, at);
   if (draft.phase === 'done' || (currentSlot(draft) && !currentSlot(draft)?.outcome)) return;
   draft.cursor = nextOpenIndex(draft, draft.cursor);
   enter(draft, at);

@@ -61,7 +61,7 @@ export function beginWorkout(source: WorkoutSource): void {
     const atMs = Date.now();
     const entries: JournalEntries = [
       {
-        type: 'start',
+        type: 'start', format: 1,
         atMs,
         sessionId: newId(),
         routeId: newId(),
