@@ -41,6 +41,16 @@ test('distance steps end where GPS crosses their line, and the route is kept', (
   expect(route.points.at(-1)).toMatchObject({ t: 198, distanceM: 792, lng: 11 });
 });
 
+test('a step that starts in a tunnel gets only its own metres', () => {
+  const play = runUntil(new TestPlay(run({ kind: 'interval', durationSec: 60 }, repeats)), 0, 30);
+  const { laps } = play.at(170).fix(680).finish();
+  expect(laps.map((lap) => [lap.durationSec, lap.distanceM])).toEqual([
+    [60, 240],
+    [100, 400],
+    [10, 40],
+  ]);
+});
+
 test('inaccurate fixes, jumps and paused stretches add no distance', () => {
   const play = runUntil(new TestPlay(run({ kind: 'interval', durationSec: 3600 })), 0, 30);
   play
@@ -150,7 +160,8 @@ test('a swim is done as written in one tap, also when entered afterwards', () =>
 });
 
 test('a swim that is confirmed hours later keeps its own length', () => {
-  const durationSec = (sec) => new TestPlay(knownWorkout('S2')).at(sec).do({ type: 'swimDone' }).finish().durationSec;
+  const durationSec = (sec) =>
+    new TestPlay(knownWorkout('S2')).at(sec).do({ type: 'swimDone' }).finish().durationSec;
   expect(durationSec(5 * 3600)).toBe(durationSec(5));
 });
 

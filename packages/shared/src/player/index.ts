@@ -5,15 +5,8 @@ export * from './events';
 export { isTimed } from './faces';
 export { capEndSec, currentSlot, deadlineSec, groupFrom } from './flow';
 export * from './readouts';
-export {
-  endsByGps,
-  playerAt,
-  reducePlayer,
-  restorePlayer,
-  startPlayer,
-  travels,
-  wantsLocation,
-} from './reducer';
+export { endsByGps, travels, wantsLocation } from './distance';
+export { playerAt, reducePlayer, restorePlayer, startPlayer } from './reducer';
 export {
   extraRepsLimit,
   isDone,

@@ -1,12 +1,11 @@
-import type { Workout } from '../records';
-import { targetOf } from '../workout';
 import { clockSecAt, isPaused } from './clock';
+import { coverDistance, isLikelyOutdoors } from './distance';
 import { applyEdit } from './edits';
 import type { Edit, Move, PlayerEvent, StartEvent } from './events';
-import { catchUp, complete, currentSlot, draftOf, enter, setPhase, type Moment } from './flow';
+import { catchUp, draftOf, enter, setPhase, type Moment } from './flow';
 import { applyMove } from './moves';
 import { planSlots } from './slots';
-import type { PlayerState, Progress, Slot, Track } from './state';
+import type { PlayerState, Progress } from './state';
 import { EMPTY_TRACK, withFix, withReading } from './track';
 
 const UNDO_DEPTH = 30;
@@ -24,14 +23,6 @@ const MOVES: Record<Move['type'], true> = {
   swimDone: true,
 };
 const isMove = (action: Move | Edit): action is Move => action.type in MOVES;
-
-/** A ride with power targets is most likely on a trainer, and a HYROX run in a hall. */
-function isLikelyOutdoors({ sport, blocks }: Workout): boolean {
-  if (sport !== 'bike') return sport === 'run' || sport === 'triathlon';
-  return !blocks.some(({ steps }) =>
-    steps.some((step) => targetOf(step, 'pctFtp') ?? targetOf(step, 'watts')),
-  );
-}
 
 export function startPlayer(start: StartEvent): PlayerState {
   const { slots, clocks, openingRestSec } = planSlots(start.workout, start.athlete);
@@ -80,37 +71,6 @@ function withProgress(state: PlayerState, progress: Progress): PlayerState {
 export const playerAt = (state: PlayerState, nowMs: number): PlayerState =>
   withProgress(state, catchUp(state.progress, momentAt(state, nowMs)));
 
-export const travels = ({ step, sport }: Slot): boolean =>
-  step.kind === 'interval' && (sport === 'run' || sport === 'bike');
-
-export const endsByGps = (slot: Slot): boolean =>
-  slot.face === 'interval' && travels(slot) && Boolean(slot.step.distanceM) && !slot.step.open;
-
-/** Location is asked for only while there is still a run or a ride to record. */
-export function wantsLocation({ usesGps, progress: { slots, cursor } }: PlayerState): boolean {
-  for (let index = cursor; usesGps && index < slots.length; index++)
-    if (travels(slots[index] as Slot)) return true;
-  return false;
-}
-
-/** Ends each distance step that the new fix has passed, at the time when its line was crossed. */
-function withDistanceCovered(state: PlayerState, track: Track, at: Moment): PlayerState {
-  const fromSec = state.track.anchor ? clockSecAt(state, state.track.anchor.atMs) : at.sec;
-  const secPerM = (at.sec - fromSec) / (track.distanceM - state.track.distanceM);
-  let { progress } = state;
-  for (;;) {
-    const slot = currentSlot(progress);
-    const distanceM = progress.phase === 'work' && slot && endsByGps(slot) ? slot.step.distanceM : undefined;
-    const lineM = progress.phaseStartM + (distanceM ?? Infinity);
-    if (lineM > track.distanceM) return withProgress({ ...state, track }, progress);
-    const draft = draftOf(progress);
-    const sec = Math.max(draft.phaseStartSec, at.sec - (track.distanceM - lineM) * secPerM);
-    draft.autoEnds++;
-    complete(draft, { sec, distanceM: lineM }, {});
-    progress = catchUp(draft, { sec: at.sec, distanceM: track.distanceM });
-  }
-}
-
 const resumed = (state: PlayerState, toMs: number): PlayerState => ({
   ...state,
   pauses: state.pauses.map((pause) => ({ ...pause, toMs: pause.toMs ?? toMs })),
@@ -148,7 +108,9 @@ export function reducePlayer(before: PlayerState, event: PlayerEvent): PlayerSta
     case 'fix': {
       const track = state.usesGps ? withFix(state, event) : state.track;
       const hasMoved = track.distanceM > state.track.distanceM;
-      return hasMoved ? withDistanceCovered(active, track, at) : { ...state, track };
+      return hasMoved
+        ? withProgress({ ...active, track }, coverDistance(state, track, at))
+        : { ...state, track };
     }
     case 'gps':
       return { ...active, usesGps: event.on, track: { ...state.track, anchor: undefined, recent: [] } };

@@ -40,6 +40,8 @@ export interface FieldProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  /** The box only turns red, since the row around it has the room to say why. */
+  hideError?: boolean;
   /** Shares a `Row top` with other fields. */
   grow?: boolean;
 }
@@ -49,6 +51,7 @@ export function FieldFrame({
   hideLabel,
   hint,
   error,
+  hideError,
   grow,
   isFocused,
   children,
@@ -64,7 +67,7 @@ export function FieldFrame({
       <View style={[styles.box, isFocused && styles.focused, error ? styles.faulty : undefined]}>
         {children}
       </View>
-      {error ? (
+      {error && !hideError ? (
         <Text kind="caption" tone="bad" role="alert">
           {translateMessage(error)}
         </Text>

@@ -24,6 +24,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  hideError,
   grow,
   unit,
   icon,
@@ -46,6 +47,7 @@ export function TextField({
       hideLabel={hideLabel ?? cell}
       hint={hint}
       error={error}
+      hideError={hideError}
       grow={grow}
       isFocused={isFocused}
     >

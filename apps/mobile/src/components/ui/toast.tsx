@@ -11,8 +11,8 @@ import { Text } from './text';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
-/** Clear of the tab bar and of a screen's footer. */
-const BOTTOM_GAP = 84;
+/** Clear of the tab bar, a docked workout and a screen's footer. */
+const BOTTOM_GAP = 120;
 
 const useToast = create<{ toast?: { text: string; action?: Action } }>(() => ({}));
 const hideToast = (): void => useToast.setState({ toast: undefined });

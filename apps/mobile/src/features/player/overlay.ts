@@ -7,7 +7,11 @@ export type Overlay =
   | { name: 'set'; slotId: string; title: string };
 
 /** Kept apart from the faces, so that a sheet stays open while the workout moves on beneath it. */
-export const useOverlay = create<{ overlay?: Overlay }>(() => ({}));
+export const useOverlay = create<{
+  overlay?: Overlay;
+  /** The workout has ended, and its last face stays up while the screen slides away. */
+  isLeaving?: boolean;
+}>(() => ({}));
 
 export const openOverlay = (overlay: Overlay): void => useOverlay.setState({ overlay });
 export const closeOverlay = (): void => useOverlay.setState({ overlay: undefined });

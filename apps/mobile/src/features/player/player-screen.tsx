@@ -12,7 +12,7 @@ import { RaceFace } from './faces/race-face';
 import { LeadInFace, ReadyFace } from './faces/ready-face';
 import { RoundsFace } from './faces/rounds-face';
 import { SwimFace } from './faces/swim-face';
-import { closeOverlay } from './overlay';
+import { useOverlay } from './overlay';
 import { SetsFace } from './sets/sets-face';
 import { Overlays } from './sheets/overlays';
 
@@ -31,7 +31,7 @@ const FACES: Record<ShownFace, ComponentType> = {
 
 function Playing(): ReactNode {
   const Shown = FACES[useLive(({ state }) => shownFace(state.progress))];
-  useEffect(() => closeOverlay, []);
+  useEffect(() => () => useOverlay.setState({}, true), []);
   return (
     <>
       <Shown />
@@ -61,8 +61,9 @@ export function PlayerScreen(): ReactNode {
   const playing = usePlaying();
   const isLoaded = usePlayerStore(({ live }) => live !== undefined);
   const isUnreadable = usePlayerStore((store) => store.isUnreadable);
+  const isLeaving = useOverlay((overlay) => overlay.isLeaving);
+  if (isLeaving || (playing && isLoaded)) return <Playing />;
   if (!playing) return <NothingPlaying />;
-  if (isLoaded) return <Playing />;
   return (
     isUnreadable && (
       <Screen width="form" title={t('title')}>

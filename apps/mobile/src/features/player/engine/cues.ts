@@ -29,20 +29,22 @@ export function playCue({ sound, touch, words }: Cue): void {
 
 const secondsLeft = ({ state, clockSec }: Live): number => Math.ceil(deadlineSec(state.progress) - clockSec);
 
-function cueOfChange(before: Live, { state, clockSec }: Live): Cue | undefined {
+function cueOfChange(before: Live | undefined, { state, clockSec }: Live): Cue | undefined {
   const { progress } = state;
   const slot = currentSlot(progress);
-  const was = before.state.progress;
+  const was = before?.state.progress;
   if (clockSec - progress.phaseStartSec > STALE_SEC) return undefined;
-  const wasTapped = progress.autoEnds === was.autoEnds && deadlineSec(was) > clockSec;
+  const wasTapped = !was || (progress.autoEnds === was.autoEnds && deadlineSec(was) > clockSec);
   switch (progress.phase) {
+    case 'ready':
+      return wasTapped ? undefined : { sound: 'rest', touch: 'step', words: t('readyToStart') };
     case 'leadIn':
       return { touch: 'set', words: t('getReady') };
     case 'rest':
       return wasTapped ? { touch: 'set' } : { sound: 'rest', touch: 'step', words: t('rest') };
     case 'done':
       return wasTapped ? { touch: 'set' } : { sound: 'rest', touch: 'step', words: t('complete') };
-    default: {
+    case 'work': {
       const isSelfPaced =
         slot?.face === 'amrap' || slot?.face === 'forTime' || (slot?.face === 'sets' && !isTimed(slot.step));
       return wasTapped && isSelfPaced
@@ -53,7 +55,8 @@ function cueOfChange(before: Live, { state, clockSec }: Live): Cue | undefined {
 }
 
 /** What the athlete should hear and feel of the step from one moment to the next. */
-export function cueBetween(before: Live, after: Live): Cue | undefined {
+export function cueBetween(before: Live | undefined, after: Live): Cue | undefined {
+  if (!before) return cueOfChange(before, after);
   const [was, now] = [before.state.progress, after.state.progress];
   if (was.phase !== now.phase || was.phaseStartSec !== now.phaseStartSec) return cueOfChange(before, after);
   const leftSec = secondsLeft(after);

@@ -1,6 +1,7 @@
 import { isPaused, wantsLocation, type Sensor } from '@multisport/shared/player';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { RpePicker, SessionBody } from '@/features/log';
 import { playerText as t } from '@/i18n/en/player';
 import { watchLocation } from '@/platform/location';
 import { notifier } from '@/platform/notifier';
@@ -13,6 +14,7 @@ import { act, loadPlay, recordEvents, tick, usePlayerStore } from './store';
 
 const TICK_MS = 200;
 const PAINT_MS = 40;
+const SETTLE_MS = 2000;
 /** A power meter sends several readings a second, and a route keeps one. */
 const READING_GAP_MS = 900;
 
@@ -33,7 +35,7 @@ function runClock(): () => void {
   const waking = AppState.addEventListener('change', tick);
   const stopSettings = usePlayerSettings.subscribe(updateAlerts);
   const stopWatching = usePlayerStore.subscribe(({ live }, { live: before }) => {
-    const cue = live && before && cueBetween(before, live);
+    const cue = live && cueBetween(before, live);
     if (cue) afterPaint(() => playCue(cue));
     const hasMoved =
       live?.state.progress !== before?.state.progress || live?.state.pauses !== before?.state.pauses;
@@ -46,6 +48,15 @@ function runClock(): () => void {
     stopWatching();
     void keepAlerts(undefined);
   };
+}
+
+/** The end of the workout may come where there is no network. A failed fetch is tried again when they are shown. */
+function fetchFinishScreens(): () => void {
+  const timer = setTimeout(
+    () => void Promise.allSettled([RpePicker.preload(), SessionBody.preload()]),
+    SETTLE_MS,
+  );
+  return () => clearTimeout(timer);
 }
 
 function recordRoute(): () => void {
@@ -84,6 +95,7 @@ export function PlayerRuntime(): null {
 
   useEffect(runClock, []);
   useEffect(loadPlay, []);
+  useEffect(fetchFinishScreens, []);
   useEffect(() => (isAwake ? stayAwake() : undefined), [isAwake]);
   useEffect(() => (recordsRoute ? recordRoute() : undefined), [recordsRoute]);
   useSensor('hr', isUnderWay);

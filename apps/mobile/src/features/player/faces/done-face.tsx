@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button, Icon, Row, Section, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { act, useProgress } from '../engine/store';
@@ -6,15 +6,23 @@ import { finishAndReview } from '../leave';
 import { openOverlay } from '../overlay';
 import { UndoButton } from '../parts/controls';
 import { PlayerFrame } from '../parts/frame';
-import { RpePicker } from '../parts/rpe-picker';
+import { Rating } from '../parts/rating';
 import { ScoreCard, useEndedScores } from '../parts/score-card';
 
-const finishNow = (rpe: number): void => finishAndReview({ atMs: Date.now(), rpe });
+/** A slap that was meant for the round button, which stood here a moment ago, must not end the workout. */
+const SETTLE_MS = 1200;
+
+const finishNow = (rpe: number | undefined): void => finishAndReview({ atMs: Date.now(), rpe });
 
 /** Every step is over: the scores to complete, and one tap to save. */
 export function DoneFace(): ReactNode {
   const clockIds = useEndedScores();
   const last = useProgress().slots.at(-1);
+  const [hasSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const footer = (
     <Row>
       <UndoButton />
@@ -48,7 +56,7 @@ export function DoneFace(): ReactNode {
         <ScoreCard key={clockId} clockId={clockId} />
       ))}
       <Section title={t('howHard')}>
-        <RpePicker onPick={finishNow} />
+        <Rating disabled={!hasSettled} onRate={finishNow} />
       </Section>
     </PlayerFrame>
   );

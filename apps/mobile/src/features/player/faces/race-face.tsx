@@ -89,7 +89,7 @@ function Split({ slot }: { slot: Slot }): ReactNode {
       <Text grow>{describeSlot(slot, setting).title}</Text>
       {pace ? <Text kind="caption">{pace}</Text> : null}
       <Text kind="strong">{formatClock(spanSec(slot))}</Text>
-      <Text kind="captionStrong" tone={behindSec < 0 ? 'good' : 'caution'} style={styles.difference}>
+      <Text kind="captionStrong" tone={behindSec > 0 ? 'caution' : 'good'} style={styles.difference}>
         {slot.planned ? signedClock(behindSec) : ''}
       </Text>
     </Row>

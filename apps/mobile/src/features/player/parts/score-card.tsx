@@ -83,7 +83,16 @@ export function RepsCount({ slot, label, cell }: { slot: Slot; label: string; ce
     (reps) => act({ type: 'edit', slotId: slot.id, values: { reps } }),
     0,
   );
-  return <NumberField label={label} cell={cell} inputMode="numeric" error={fault} {...field} />;
+  return (
+    <NumberField
+      label={label}
+      cell={cell}
+      inputMode="numeric"
+      placeholder={NO_VALUE}
+      error={fault}
+      {...field}
+    />
+  );
 }
 
 function ExtraReps({

@@ -1,16 +1,22 @@
 import type { Slot } from '@multisport/shared/player';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { ExercisePicture, useExerciseGuide } from '@/features/library';
+import { SportIcon } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
 import { space } from '@/theme';
 import { useLive, useStart } from '../engine/store';
 import { describeSlot, slotLine, type Setting } from '../wording';
 
 const SHOWN_CUES = 2;
+const THUMBNAIL = 36;
 
-const styles = StyleSheet.create({ next: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  next: { paddingVertical: space.md },
+  thumbnail: { width: THUMBNAIL, alignItems: 'center' },
+  amounts: { maxWidth: '45%', textAlign: 'right' },
+});
 
 /** What wording needs, without the parts of the state that change on every tap. */
 export function useSetting(): Setting {
@@ -82,12 +88,21 @@ export function RoundList({ slots }: { slots: readonly Slot[] }): ReactNode {
         const { title, detail } = describeSlot(slot, setting);
         return (
           <Row key={slot.id} role="listitem" gap="md">
-            {slot.step.exerciseId ? <ExercisePicture exerciseId={slot.step.exerciseId} size={36} /> : null}
+            {slot.step.exerciseId ? (
+              <ExercisePicture exerciseId={slot.step.exerciseId} size={THUMBNAIL} />
+            ) : (
+              <View style={styles.thumbnail}>
+                <SportIcon sport={slot.sport} size={24} />
+              </View>
+            )}
             <Text kind="heading" grow>
               {title}
             </Text>
-            <Text kind="lead" tone="softInk">
-              {detail.split(' · ').slice(0, 2).join(' · ')}
+            <Text kind="lead" tone="softInk" style={styles.amounts}>
+              {detail
+                .split(' · ')
+                .slice(0, slot.step.kind === 'interval' ? 1 : 2)
+                .join(' · ')}
             </Text>
           </Row>
         );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { z } from 'zod';
+import { commonText } from '@/i18n';
 
 interface CheckedNumber {
   /** For a number field. */
@@ -22,7 +23,10 @@ export function useCheckedNumber(
       value: typed ? typed.value : stored === whenEmpty ? undefined : stored,
       onChange: (value) => {
         const { data, error } = schema.safeParse(value ?? whenEmpty);
-        setTyped({ value, fault: error?.issues[0]?.message });
+        setTyped({
+          value,
+          fault: Number.isNaN(value) ? commonText('notANumber') : error?.issues[0]?.message,
+        });
         if (data !== undefined) onValid(data);
       },
       onBlur: () => setTyped(typed?.fault && typed.value !== undefined ? typed : undefined),

@@ -6,7 +6,7 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { markKindName, markName, markQuantity } from '@/features/progress';
-import { exerciseName, joinParts } from '@/features/workout-view';
+import { exerciseName } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
 import { TARGET_SIZE } from '@/theme';
 import { playCue } from '../engine/cues';
@@ -27,7 +27,7 @@ const AMOUNT_HEADINGS = {
 } as const;
 
 // The hints come and go, and the rows must not move under a thumb.
-const styles = StyleSheet.create({ hints: { minHeight: TARGET_SIZE, rowGap: 0 } });
+const styles = StyleSheet.create({ hints: { minHeight: TARGET_SIZE, rowGap: 0, alignContent: 'center' } });
 
 function logSet(slotId: string, values: SetValues, past: LiftingPast | undefined): void {
   const state = usePlayerStore.getState().live?.state;
@@ -45,12 +45,12 @@ function logSet(slotId: string, values: SetValues, past: LiftingPast | undefined
     past,
   )?.mark;
   if (!mark) return;
-  const what = joinParts(
-    markName(mark, state.progress.customExercises),
-    markKindName(mark),
-    quantityText(markQuantity(mark, state.start.athlete)),
-  );
-  showToast(t('newRecord', { what }));
+  const what = {
+    name: markName(mark, state.progress.customExercises),
+    kind: markKindName(mark).toLowerCase(),
+    value: quantityText(markQuantity(mark, state.start.athlete)),
+  };
+  showToast(t('newRecord', what));
   playCue({ sound: 'record', touch: 'record' });
 }
 

@@ -162,12 +162,20 @@ export const SetRow = memo(function SetRow({
               placeholder={NO_VALUE}
               loadUnit={loadUnit}
               signed={slot.exercise?.measure === 'reps' || (shown.loadKg ?? 0) < 0}
+              hideError
+              error={load.fault}
               {...load.field}
             />
           </View>
         )}
         <View style={styles.amount}>
-          <AmountField amount={amount} label={t(label, { set: name })} {...count.field} />
+          <AmountField
+            amount={amount}
+            label={t(label, { set: name })}
+            hideError
+            error={fault && !load.fault ? fault : undefined}
+            {...count.field}
+          />
         </View>
         <IconButton
           role="checkbox"

@@ -5,7 +5,7 @@ import { playerText as t } from '@/i18n/en/player';
 import { act, useLive, useProgress } from '../engine/store';
 import { discardAndLeave, finishAndReview } from '../leave';
 import { closeOverlay, openOverlay } from '../overlay';
-import { RpePicker } from '../parts/rpe-picker';
+import { Rating } from '../parts/rating';
 
 /** The workout ends at `atMs`, however long the rating takes. */
 export function FinishSheet({ atMs }: { atMs: number }): ReactNode {
@@ -33,7 +33,7 @@ export function FinishSheet({ atMs }: { atMs: number }): ReactNode {
       ) : (
         open.length > 0 && <Text kind="caption">{t('stepsLeft', { count: open.length })}</Text>
       )}
-      <RpePicker onPick={(rpe) => finishAndReview({ atMs, rpe })} />
+      <Rating onRate={(rpe) => finishAndReview({ atMs, rpe })} />
       <Row>
         <Button grow kind="danger" label={t('discard')} onPress={() => void discardAndLeave()} />
         <Button grow label={t('withoutRpe')} onPress={() => finishAndReview({ atMs })} />
