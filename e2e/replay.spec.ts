@@ -112,4 +112,9 @@ test("the operator's map lies under the route, and the grid stands in when it ca
   await page.route('**/style.json', (route) => route.abort());
   await page.reload();
   await expect.poll(() => drawnOf(page, [GROUND, zone2, line])).toEqual([zone2, line]);
+
+  // With no server either, the route comes from this device.
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect.poll(() => drawnOf(page, [GROUND, zone2, line])).toEqual([zone2, line]);
 });

@@ -45,6 +45,9 @@ function combine(measured: Session, written: Session): Session {
   };
 }
 
+const streamDetail = ({ routeId, metrics }: Session): number =>
+  Number(routeId !== undefined) + Number(metrics?.hasPositions === true);
+
 const withLoad = (session: Session, athlete: Athlete): Session =>
   withoutUnknowns({ ...session, ...sessionLoad(session, athlete) });
 
@@ -53,8 +56,8 @@ const withLoad = (session: Session, athlete: Athlete): Session =>
  * device Session's id, so save it and remove `own`.
  */
 export function mergeSessions(device: Session, own: Session, athlete: Athlete): Session {
-  // Routes go with their Session, so the removed one's cannot be kept.
-  return withLoad({ ...combine(device, own), sport: own.sport, routeId: device.routeId }, athlete);
+  const routed = streamDetail(own) > streamDetail(device) ? own : device;
+  return withLoad({ ...combine(device, own), sport: own.sport, routeId: routed.routeId }, athlete);
 }
 
 /** A copy that is shorter by more than this stopped early. */
@@ -64,7 +67,7 @@ const FRAGMENT_RATIO = 1.25;
 const detailOf = (session: Session, other: Session): number[] => [
   session.legs?.length ?? 0,
   Number(!isLiftingLog(session.provider)),
-  Number(session.routeId !== undefined),
+  streamDetail(session),
   Number(session.durationSec > FRAGMENT_RATIO * other.durationSec),
   Number(session.metrics?.avgWatts !== undefined) + Number(session.avgHr !== undefined),
   session.laps?.length ?? 0,

@@ -71,6 +71,11 @@ describe('the merge question', () => {
     expect(mergeQuestions([ride, keepApart(manual('07:10:00'), ride.id)])).toEqual([]);
   });
 
+  it("keeps the phone's GPS route when the device recorded none", () => {
+    const own = manual('07:10:00', { source: 'guided', routeId: 'phone', metrics: { hasPositions: true } });
+    expect(mergeSessions({ ...ride, routeId: 'strap' }, own, {}).routeId).toBe('phone');
+  });
+
   it("keeps the device's measurements and the athlete's RPE, sets, notes and plan", () => {
     const device = { ...ride, sport: 'functional' as const, distanceM: 8200, avgHr: 160 };
     const written = {

@@ -3,6 +3,7 @@ import { LIMITS, type PlannedWorkout } from '@multisport/shared/records';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, goBack, IconButton, MenuSheet, Sheet, showToast, TextField } from '@/components/ui';
+import { exportEntry, WorkoutExportSheet } from '@/features/workout-export';
 import { DateSheet, saveAsNewTemplate, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
@@ -44,7 +45,7 @@ function SkipSheet({ plan, onClose }: { plan: PlannedWorkout; onClose: () => voi
 
 /** The header's button, and everything that can be done to a planned workout. */
 export function PlanMenu({ plan }: { plan: PlannedWorkout }): ReactNode {
-  const [sheet, setSheet] = useState<'menu' | 'move' | 'copy' | 'repeat' | 'skip'>();
+  const [sheet, setSheet] = useState<'menu' | 'move' | 'copy' | 'repeat' | 'skip' | 'export'>();
   const close = (): void => setSheet(undefined);
   const workout = writtenWorkoutOf(plan);
   const canChange = isChangeable(plan);
@@ -81,6 +82,7 @@ export function PlanMenu({ plan }: { plan: PlannedWorkout }): ReactNode {
             { icon: 'content-copy', title: t('copyTo'), onPress: () => setSheet('copy') },
             { icon: 'repeat', title: t('repeatWeekly'), onPress: () => setSheet('repeat') },
             { icon: 'bookmark-outline', title: t('saveAsTemplate'), onPress: keepAsTemplate },
+            exportEntry(workout, () => setSheet('export')),
             status === 'skipped' && { icon: 'undo', title: t('unskip'), onPress: () => unskipPlan(plan) },
             status !== 'skipped' &&
               status !== 'completed' && {
@@ -131,6 +133,7 @@ export function PlanMenu({ plan }: { plan: PlannedWorkout }): ReactNode {
           onClose={close}
         />
       )}
+      {sheet === 'export' && <WorkoutExportSheet workout={plan.templateSnapshot} onClose={close} />}
       {sheet === 'skip' && <SkipSheet plan={plan} onClose={close} />}
     </>
   );

@@ -18,6 +18,7 @@ import { openBuilderOn } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
 import { beginWorkout } from '@/features/player';
 import { ThresholdPrompt } from '@/features/thresholds';
+import { exportEntry, WorkoutExportSheet } from '@/features/workout-export';
 import {
   DateSheet,
   joinParts,
@@ -52,7 +53,7 @@ export function TemplateScreen(): ReactNode {
   const user = useUser();
   const own = useRecord('workoutTemplate', id);
   const workout = own ?? STARTER_WORKOUTS.find((starter) => starter.id === id);
-  const [sheet, setSheet] = useState<'menu' | 'schedule'>();
+  const [sheet, setSheet] = useState<'menu' | 'schedule' | 'export'>();
   const close = (): void => setSheet(undefined);
 
   if (!workout) {
@@ -93,6 +94,7 @@ export function TemplateScreen(): ReactNode {
           onPick={(date) => addToCalendar([{ workout, date }])}
         />
       )}
+      {sheet === 'export' && <WorkoutExportSheet workout={workout} onClose={close} />}
       {sheet === 'menu' && (
         <MenuSheet
           title={workoutTitle(workout)}
@@ -107,6 +109,7 @@ export function TemplateScreen(): ReactNode {
               : { icon: 'pencil-outline', title: t('editCopy'), onPress: () => openBuilderOn(workout) },
             { icon: 'content-copy', title: t('duplicate'), onPress: () => duplicate(workout) },
             { icon: 'share-variant-outline', title: t('share'), onPress: () => share(workout) },
+            exportEntry(workout, () => setSheet('export')),
             own && { icon: 'trash-can-outline', tone: 'bad', title: commonText('delete'), onPress: remove },
           ]}
         />
