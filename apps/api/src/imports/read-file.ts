@@ -9,7 +9,7 @@ import { startsAsZip } from './archive';
 import type { DeviceActivity, Recording } from './device-activity';
 import { draftSession, faultOfDraft, type SessionDraft } from './draft-session';
 import { openFile, type FileSource, type OpenedFile } from './file-source';
-import { findHeader, readCsvTable } from './formats/csv-table';
+import { findHeader, readDelimited } from './formats/csv-table';
 import { readFit } from './formats/fit';
 import { gpxReader } from './formats/gpx';
 import { isLiftingHeader } from './formats/lifting-columns';
@@ -86,7 +86,7 @@ async function readActivities(file: OpenedFile, task: ReadTask): Promise<DeviceA
       'This is only the index of a Strava export. Import the whole ZIP.',
     );
   const isLog = findHeader(text, isLiftingHeader);
-  const table = isLog && readCsvTable(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isLiftingHeader);
+  const table = isLog && readDelimited(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isLiftingHeader);
   if (table) return readLiftingLog(table, task.answers, task.athlete.timeZone);
   throw new ImportProblem('unknown_format', `This is not ${FORMATS}.`);
 }
@@ -105,7 +105,7 @@ async function readDrafts(task: ReadTask): Promise<ReadResult> {
   const file = await openFile(task.source);
   const draft = (activity: DeviceActivity): SessionDraft => soundDraft(activity, task.athlete);
   if (task.isIndex) {
-    const table = readCsvTable(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isStravaHeader);
+    const table = readDelimited(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isStravaHeader);
     const index = table && readStravaIndex(table);
     return { drafts: index?.typed.map(draft) ?? [], labels: index?.labels };
   }

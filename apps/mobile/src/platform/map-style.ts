@@ -1,9 +1,7 @@
-import type { FeatureCollection } from 'geojson';
-
 export interface MapLines {
   id: string;
   /** Each feature is drawn in its `color` property. */
-  data: FeatureCollection;
+  data: GeoJSON.FeatureCollection;
   width: number;
 }
 

@@ -19,7 +19,7 @@ export const IMPORT_LIMITS = {
 } as const;
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DayMonthOrder = (typeof DATE_ORDERS)[number];
 
 /** `?sport=` is no answer. */
 const unlessBlank = <Field extends z.ZodType>(field: Field): z.ZodType<z.output<Field>> =>
@@ -37,7 +37,7 @@ export const importQuerySchema = z.object({
 export interface ImportAnswers {
   sport?: Sport;
   weightUnit?: LoadUnit;
-  dateOrder?: DateOrder;
+  dateOrder?: DayMonthOrder;
 }
 
 /** The error code that asks for each answer. */

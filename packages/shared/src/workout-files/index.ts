@@ -1,2 +1,1 @@
 export * from './export-workout';
-export type { ExportLoss } from './file-steps';

@@ -1,4 +1,4 @@
-import { IMPORT_QUESTIONS, type DateOrder } from '@multisport/shared/records';
+import { IMPORT_QUESTIONS, type DayMonthOrder } from '@multisport/shared/records';
 import { ImportProblem } from '../import-problem';
 
 /** A date and time as written, which has no zone unless it says so. */
@@ -57,7 +57,7 @@ const monthNamedIn = (day: string): number | undefined =>
     .findLast(Boolean);
 
 /** One date with a 13th day settles a whole column. Where none does, the athlete is asked. */
-function orderOf(days: readonly string[], answer: DateOrder | undefined): DateOrder {
+function orderOf(days: readonly string[], answer: DayMonthOrder | undefined): DayMonthOrder {
   const unsettled = days
     .filter((day) => !monthNamedIn(day))
     .map((day) => ({ day, numbers: numbersIn(day) }))
@@ -73,7 +73,7 @@ function orderOf(days: readonly string[], answer: DateOrder | undefined): DateOr
   );
 }
 
-function dateOf(day: string, order: DateOrder): string | undefined {
+function dateOf(day: string, order: DayMonthOrder): string | undefined {
   const numbers = numbersIn(day);
   const named = monthNamedIn(day);
   if (numbers.length !== (named ? 2 : 3)) return undefined;
@@ -89,7 +89,7 @@ function dateOf(day: string, order: DateOrder): string | undefined {
 /** Reads a column of dates together, in any spelling that an app or a spreadsheet gives them. */
 export function readTimes(
   column: Iterable<string>,
-  answer: DateOrder | undefined,
+  answer: DayMonthOrder | undefined,
 ): Map<string, WrittenTime | undefined> {
   const parts = [...new Set(column)].map((written) => ({ written, ...split(written) }));
   const order = orderOf(

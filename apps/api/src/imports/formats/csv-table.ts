@@ -8,7 +8,7 @@ export interface CsvRow {
   cells: string[];
 }
 
-export interface CsvTable {
+export interface DelimitedSheet {
   delimiter: string;
   /** In lower case, letters only: "Weight (kg)" is `weightkg`. */
   columns: string[];
@@ -37,7 +37,7 @@ function decode(bytes: Uint8Array): string {
 export function findHeader(
   text: string,
   isHeader: (columns: string[]) => boolean,
-): (Omit<CsvTable, 'rows'> & { line: number }) | undefined {
+): (Omit<DelimitedSheet, 'rows'> & { line: number }) | undefined {
   for (const [index, content] of text
     .slice(0, HEADER_SEARCH_CHARS)
     .split(/\r\n?|\n/)
@@ -91,10 +91,10 @@ function stopsMidRow(records: readonly string[][], columnCount: number): boolean
 }
 
 /** The rows under the header, without blank rows and repeats of the header. */
-export function readCsvTable(
+export function readDelimited(
   bytes: Uint8Array,
   isHeader: (columns: string[]) => boolean,
-): CsvTable | undefined {
+): DelimitedSheet | undefined {
   const text = decode(bytes);
   const header = findHeader(text, isHeader);
   if (!header) return undefined;

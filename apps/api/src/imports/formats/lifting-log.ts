@@ -3,7 +3,7 @@ import { instantMsAt } from '@multisport/shared/units';
 import type { DeviceActivity } from '../device-activity';
 import { ImportProblem } from '../import-problem';
 import { readTimes, type WrittenTime } from './csv-dates';
-import type { CsvRow, CsvTable } from './csv-table';
+import type { CsvRow, DelimitedSheet } from './csv-table';
 
 import { liftingRows, unreadable, type LiftingRows } from './lifting-sets';
 
@@ -16,7 +16,7 @@ export function writtenInstantMs({ date, time = '12:00:00', zone }: WrittenTime,
   return zone ? Date.parse(`${date}T${time}${zone}`) : instantMsAt(date, time, timeZone);
 }
 
-function checkShape({ columns, rows }: CsvTable, read: LiftingRows): void {
+function checkShape({ columns, rows }: DelimitedSheet, read: LiftingRows): void {
   const missing = (['start', 'exercise', 'weight', 'reps'] as const).find((column) => !read.has(column));
   if (missing) {
     const name = missing === 'start' ? 'date' : missing;
@@ -47,7 +47,11 @@ function notesOf(rows: readonly CsvRow[], read: LiftingRows): string {
 }
 
 /** A Strong or Hevy export: a row for each set, with its workout's start and name repeated. */
-export function readLiftingLog(table: CsvTable, answers: ImportAnswers, timeZone?: string): DeviceActivity[] {
+export function readLiftingLog(
+  table: DelimitedSheet,
+  answers: ImportAnswers,
+  timeZone?: string,
+): DeviceActivity[] {
   const read = liftingRows(table, answers.weightUnit);
   checkShape(table, read);
   const rows = table.rows.filter((row) => read.text(row, 'exercise'));

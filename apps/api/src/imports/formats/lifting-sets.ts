@@ -3,7 +3,7 @@ import { loadToKg, METRES_PER, parseDuration, roundTo } from '@multisport/shared
 import type { NamedSet } from '../device-activity';
 import { ImportProblem } from '../import-problem';
 import { numberReader } from './csv-numbers';
-import type { CsvRow, CsvTable } from './csv-table';
+import type { CsvRow, DelimitedSheet } from './csv-table';
 import { lengthUnitIn, loadUnitIn, placeColumns, type LiftingColumn } from './lifting-columns';
 
 const AMOUNTS = ['weight', 'reps', 'distance', 'seconds', 'rpe'] as const;
@@ -29,7 +29,7 @@ export interface LiftingRows {
 }
 
 export function liftingRows(
-  { columns, rows, delimiter }: CsvTable,
+  { columns, rows, delimiter }: DelimitedSheet,
   answeredUnit: LoadUnit | undefined,
 ): LiftingRows {
   const places = placeColumns(columns);

@@ -2,7 +2,7 @@ import { parseDecimal } from '@multisport/shared/units';
 import type { DeviceActivity, Recording } from '../device-activity';
 import { sportNamed } from '../sport-names';
 import { readTimes } from './csv-dates';
-import type { CsvTable } from './csv-table';
+import type { DelimitedSheet } from './csv-table';
 import { writtenInstantMs } from './lifting-log';
 
 /** What the athlete called an activity on Strava, which its file does not say. */
@@ -19,7 +19,7 @@ export const isStravaHeader = (columns: readonly string[]): boolean =>
   ['activityid', 'activitydate', 'activitytype', 'filename'].every((column) => columns.includes(column));
 
 /** `activities.csv` of a Strava export. */
-export function readStravaIndex({ columns, rows }: CsvTable): StravaIndex {
+export function readStravaIndex({ columns, rows }: DelimitedSheet): StravaIndex {
   const index: StravaIndex = { labels: new Map(), typed: [] };
   // A heading that comes twice is in the athlete's units first, and in metres and seconds last.
   const cellsOf = rows.map(
