@@ -1,11 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import type { Route, SetLog } from '@multisport/shared/records';
 import { hasPosition } from '@multisport/shared/streams';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../testing';
 import { uploadFile } from './testing/upload-file';
+import { HAS_SAMPLES, readSample } from './testing/samples';
 
 interface Expected {
   sessions: {
@@ -24,27 +22,22 @@ interface Expected {
   lengths?: { active: number };
 }
 
-/** Files from real devices are under their own licences, so they are kept outside the repository. */
-const FOLDER =
-  process.env.SAMPLES_DIR ?? fileURLToPath(new URL('../../../../../shared/samples', import.meta.url));
-const isPresent = existsSync(join(FOLDER, 'expected.json'));
-const read = (name: string): Buffer => readFileSync(join(FOLDER, name));
-const activities: Record<string, Expected> = isPresent
-  ? JSON.parse(read('expected.json').toString()).activities
+const activities: Record<string, Expected> = HAS_SAMPLES
+  ? JSON.parse(readSample('expected.json').toString()).activities
   : {};
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 const volumeKg = (sets: SetLog[]): number => sum(sets.map((set) => set.reps * set.loadKg));
 const near = (value: number) => expect.toSatisfy((actual: number) => Math.abs(actual - value) <= 1);
 
-describe.skipIf(!isPresent)('files from real devices', () => {
+describe.skipIf(!HAS_SAMPLES)('files from real devices', () => {
   let server: TestServer;
   beforeAll(async () => void (server = await startTestServer()));
   afterAll(() => server.close());
 
   it.each(Object.entries(activities))('%s', async (name, expected) => {
     const client = await server.signIn();
-    const { sessions } = (await uploadFile(client, read(name), 'sport=run')).body;
+    const { sessions } = (await uploadFile(client, readSample(name), 'sport=run')).body;
     const parts = sessions[0]?.legs ?? sessions;
     expect(parts).toHaveLength(expected.sessions.length);
     for (const [index, part] of expected.sessions.entries()) {
@@ -88,8 +81,8 @@ describe.skipIf(!isPresent)('files from real devices', () => {
     '%s counts once as FIT and TCX',
     async (name) => {
       const client = await server.signIn();
-      await uploadFile(client, read(`activities/${name}.fit`));
-      const { body } = await uploadFile(client, read(`activities/${name}.tcx`), 'sport=swim');
+      await uploadFile(client, readSample(`activities/${name}.fit`));
+      const { body } = await uploadFile(client, readSample(`activities/${name}.tcx`), 'sport=swim');
       expect(body).toMatchObject({ sessions: [], duplicates: 1 });
     },
   );
@@ -100,7 +93,11 @@ describe.skipIf(!isPresent)('files from real devices', () => {
     ['hevy-kg', [4200], 4, 1330],
     ['hevy-lb', [2700], 2, 725.75],
   ])('%s.csv', async (name, durationsSec, setCount, expectedKg) => {
-    const { body } = await uploadFile(await server.signIn(), read(`strength/${name}.csv`), 'weightUnit=kg');
+    const { body } = await uploadFile(
+      await server.signIn(),
+      readSample(`strength/${name}.csv`),
+      'weightUnit=kg',
+    );
     const sets = body.sessions.flatMap((session) => session.setsLogged);
     expect(body.sessions.map((session) => session.durationSec)).toEqual(durationsSec);
     expect(sets).toHaveLength(setCount);

@@ -6,3 +6,4 @@ export { startTestServer, type TestServer } from './test-server';
 export { fitActivity, gpxActivity, strongLog } from '../imports/testing/files';
 export { askCoach } from './chat';
 export { type ModelStandIn, startModelStandIn } from './model-stand-in';
+export { HAS_SAMPLES, readSample } from '../imports/testing/samples';

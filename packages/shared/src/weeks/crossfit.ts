@@ -1,10 +1,10 @@
 import { markKey, scalingOf, type DatedMark } from '../bests';
 import { MODALITIES, modalityOf, type Modality } from '../exercises';
-import type { BlockResult, Session } from '../records';
-import { isWorkStep } from '../workout';
+import type { Block, BlockResult, Session } from '../records';
+import { isWorkStep, workoutTimeline } from '../workout';
 import { baseOf, WORKOUTS, type Gauge, type WeekBase } from './figure';
 import { daysOf, spanOf, talliesOf, type Day, type Entry, type Tally, type WeekDates } from './span';
-import { addTo, type Amounts } from './sums';
+import { addTo, sumOf, type Amounts } from './sums';
 import { marksUnder, recordsSetIn, type TrainingLog } from './training-log';
 
 export const TIME_DOMAINS = ['short', 'medium', 'long'] as const;
@@ -15,6 +15,8 @@ export interface BoardLine extends Entry {
   result?: BlockResult;
   /** The scored block's name, where the Session has several. */
   blockName?: string;
+  /** The scored block and those on its clock, where the Session keeps its workout. */
+  blocks: Block[];
   /** Exercise ids in the order met. A run is `running`. */
   movements: string[];
   isRecord: boolean;
@@ -69,20 +71,28 @@ function movementsByModality(session: Session, log: TrainingLog): Amounts<Modali
   return counts;
 }
 
-/** A Session's length stands in only when nothing scored says how long the clock ran. */
-function clockTimesSec(session: Session): number[] {
-  const { performed, results = [], durationSec } = session;
-  const timed = results.filter(({ score }) => score !== 'load');
-  if (timed.length === 0) return results.length > 0 ? [] : [durationSec];
-  return timed.map(({ blockIndex, timeSec }) => {
-    const block = performed?.blocks[blockIndex];
-    return timeSec ?? block?.capSec ?? (block?.everySec ? block.everySec * block.repeats : durationSec);
-  });
+/** How long each scored piece's clock ran, or is expected to. A Session's length stands in where it has none. */
+function clockTimesSec(session: Session, { athlete }: TrainingLog): number[] {
+  const { performed, results, durationSec } = session;
+  const pieces: Pick<BlockResult, 'blockIndex' | 'score' | 'timeSec'>[] =
+    results ??
+    performed?.blocks.flatMap(({ score }, blockIndex) => (score ? { blockIndex, score } : [])) ??
+    [];
+  if (pieces.length === 0) return [durationSec];
+  return pieces
+    .filter(({ score }) => score !== 'load')
+    .map(({ blockIndex, timeSec }) => {
+      if (timeSec || !performed) return timeSec ?? durationSec;
+      const onClock = blocksOnClock(session, blockIndex);
+      return sumOf(workoutTimeline(performed, athlete), (step) =>
+        onClock.includes(step.blockIndex) ? step.workSec + step.waitSec : 0,
+      );
+    });
 }
 
-function piecesByTimeDomain(session: Session): Amounts<TimeDomain> {
+function piecesByTimeDomain(session: Session, log: TrainingLog): Amounts<TimeDomain> {
   const counts: Amounts<TimeDomain> = {};
-  for (const seconds of clockTimesSec(session)) {
+  for (const seconds of clockTimesSec(session, log)) {
     addTo(counts, seconds < SHORT_UNDER_SEC ? 'short' : seconds > LONG_OVER_SEC ? 'long' : 'medium', 1);
   }
   return counts;
@@ -91,7 +101,8 @@ function piecesByTimeDomain(session: Session): Amounts<TimeDomain> {
 function boardLinesOf(entry: Entry, log: TrainingLog): BoardLine[] {
   const { session } = entry;
   const { results = [], benchmarkId } = session;
-  if (results.length === 0) return [{ ...entry, movements: movementsOf(session), isRecord: false }];
+  if (results.length === 0)
+    return [{ ...entry, blocks: [], movements: movementsOf(session), isRecord: false }];
   return results.map((result, index) => {
     const attempts =
       benchmarkId && index === 0 ? marksUnder(markKey('score', benchmarkId, scalingOf(result)), log) : [];
@@ -99,6 +110,9 @@ function boardLinesOf(entry: Entry, log: TrainingLog): BoardLine[] {
       ...entry,
       result,
       blockName: results.length > 1 ? session.performed?.blocks[result.blockIndex]?.name : undefined,
+      blocks: blocksOnClock(session, result.blockIndex).flatMap(
+        (onClock) => session.performed?.blocks[onClock] ?? [],
+      ),
       movements: movementsOf(session, blocksOnClock(session, result.blockIndex)),
       isRecord: recordsSetIn(session, log).some(({ mark }) => mark.result === result),
       lastAttempt: attempts[attempts.findIndex(({ sessionId }) => sessionId === session.id) - 1],

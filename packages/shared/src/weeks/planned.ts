@@ -1,18 +1,14 @@
 import type { Athlete, Lap, PlannedWorkout, Session, Workout } from '../records';
 import { legsOfLaps, sessionAsPlanned } from '../review';
-import { estimateWorkSec, isEnduranceSport, stepEffort, unrollWorkout, type UnrolledStep } from '../workout';
+import { isEnduranceSport, secPerMetre, stepEffort, unrollWorkout, type UnrolledStep } from '../workout';
 
 /** A timed step's likely distance, and a ride's power, which a plan implies without stating them. */
 function impliedBy(played: UnrolledStep, lap: Lap, athlete: Athlete): Partial<Lap> {
   const { step, sport } = played;
   if (!isEnduranceSport(sport) || step.role === 'transition') return {};
-  const secPerKm = estimateWorkSec(
-    { ...played, step: { ...step, durationSec: undefined, distanceM: 1000 } },
-    athlete,
-  );
   const effort = stepEffort({ ...step, zone: lap.zone ?? 2 }, sport, athlete);
   return {
-    distanceM: lap.distanceM ?? Math.round((1000 * lap.durationSec) / secPerKm),
+    distanceM: lap.distanceM ?? Math.round(lap.durationSec / secPerMetre(played, athlete)),
     avgWatts: effort?.kind === 'watts' ? (effort.low + effort.high) / 2 : undefined,
     // A swim's planned pace is worth showing only when it rests on the athlete's own CSS.
     estimated: !(sport === 'swim' && athlete.cssSecPer100m) || undefined,

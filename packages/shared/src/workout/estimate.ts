@@ -53,7 +53,7 @@ export const sidesOf = (exercise: { perSide?: boolean } | undefined): number => 
 
 type Estimable = Pick<UnrolledStep, 'step' | 'sport' | 'exercise' | 'scored'>;
 
-function secPerMetre({ step, sport, exercise }: Estimable, athlete: Athlete): number {
+export function secPerMetre({ step, sport, exercise }: Estimable, athlete: Athlete): number {
   const usual = USUAL[experienceOf(athlete)];
   const pace = targetOf(step, 'paceSecPerKm');
   if (pace) return midpointOf(pace) / 1000;

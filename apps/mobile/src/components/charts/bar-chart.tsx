@@ -8,7 +8,7 @@ import { usePlanOutline } from './meter';
 import { ticksBetween, type Ticks } from './scale';
 
 const MOST_BARS_WITH_VALUES = 8;
-const MOST_LABELS = 6;
+const MOST_LABELS = 4;
 const SMALLEST_BAR = 3;
 
 const styles = StyleSheet.create({
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   fill: { borderRadius: 4, overflow: 'hidden', flexDirection: 'column-reverse', gap: 1 },
   inset: { marginHorizontal: 3 },
   dimmed: { opacity: 0.45 },
-  label: { width: 64 },
+  label: { width: 64, maxWidth: 64 },
   readout: { marginBottom: space.md },
 });
 

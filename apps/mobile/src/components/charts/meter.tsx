@@ -5,7 +5,7 @@ import { radii, themedStyles, usePalette, type Tone } from '@/theme';
 const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
   meter: { height: 12, borderRadius: radii.pill },
-  band: { position: 'absolute', top: -6, bottom: -6, backgroundColor: palette.field },
+  band: { position: 'absolute', top: -7, bottom: -7, backgroundColor: palette.field },
   track: { backgroundColor: palette.field },
   bar: { position: 'absolute', left: 0, top: 0, bottom: 0, minWidth: 6, borderRadius: radii.pill },
   mark: {

@@ -1,4 +1,5 @@
-import { lowerIsBetter, type DatedMark } from '@multisport/shared/bests';
+import { beats, lowerIsBetter, type DatedMark } from '@multisport/shared/bests';
+import type { ExerciseFacts } from '@multisport/shared/exercises';
 import type { Athlete, Sport } from '@multisport/shared/records';
 import { formatClock, formatDecimal, loadFromKg, loadUnitOf, quantityText } from '@multisport/shared/units';
 import type { MarkSeries } from '@multisport/shared/weeks';
@@ -16,6 +17,10 @@ import { useViewer } from './viewer';
 
 const ATTEMPTS_SHOWN = 10;
 const MOST_POINTS = 120;
+
+/** A score that was marked neither Rx nor scaled, as a race's is not, goes by its name alone. */
+export const markTitle = (mark: DatedMark, custom: readonly ExerciseFacts[]): string =>
+  joinParts(markName(mark, custom), (!mark.result || mark.result.rx !== undefined) && markKindName(mark));
 
 /** The number to draw for a mark, in the athlete's units. Nothing for a capped score, which has no time. */
 function plottedValue({ kind, subject, value, result }: DatedMark, { units }: Athlete): number | undefined {
@@ -48,7 +53,7 @@ export function MarkChart({ series: { best, marks }, tone }: { series: MarkSerie
   const unitOfRounds = best.result?.score === 'roundsReps' ? markText('roundsUnit') : undefined;
   return (
     <LineChart
-      label={joinParts(markName(best, exercises), markKindName(best))}
+      label={markTitle(best, exercises)}
       series={[{ tone, points }]}
       formatX={dateAxisFor(points)}
       formatY={isTime ? formatClock : (y) => formatDecimal(y, 1)}
@@ -79,14 +84,14 @@ export function MarkSheet({
     if (session) onOpenSession(session);
   };
   return (
-    <Sheet title={joinParts(markName(best, log.exercises), markKindName(best))} onClose={onClose}>
+    <Sheet title={markTitle(best, log.exercises)} onClose={onClose}>
       <Row top>
         <Figure
           label={t('allTime')}
           {...markQuantity(best, log.athlete)}
           note={dateText(best.date, 'd MMM yyyy')}
         />
-        {bestInRange && bestInRange !== best && (
+        {bestInRange && beats(best, bestInRange) && (
           <Figure
             label={t('inRange')}
             {...markQuantity(bestInRange, log.athlete)}

@@ -4,16 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
 import { Button, Card, Column, Icon, Row, Text } from '@/components/ui';
 import { progressText } from '@/i18n/en/progress';
-import { space, useSurroundings } from '@/theme';
+import { space, TARGET_SIZE, useSurroundings } from '@/theme';
 import { useViewer } from './viewer';
 
 const styles = StyleSheet.create({
-  meterRow: { minHeight: 24 },
-  name: { width: '29%' },
+  meterRow: { minHeight: 26 },
+  name: { width: '31%', maxWidth: 140 },
   meter: { flex: 1 },
-  amount: { width: '25%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   hintIcon: { marginTop: 1 },
-  action: { marginVertical: -space.md, marginRight: -space.sm },
+  action: {
+    minHeight: TARGET_SIZE,
+    justifyContent: 'center',
+    marginTop: -14,
+    marginBottom: -space.sm,
+    marginRight: -space.sm,
+  },
   hintAction: { alignSelf: 'flex-start', marginLeft: space.lg, marginVertical: -space.sm },
 });
 
@@ -28,7 +34,8 @@ export function Panel({
 }): ReactNode {
   return (
     <Card role="region" aria-label={title}>
-      <Row>
+      <Row top>
+        {' '}
         <Text kind="label" role="heading" aria-level={2} grow>
           {title}
         </Text>
@@ -79,18 +86,38 @@ export function Gap({ text, offersZones }: { text: string; offersZones?: boolean
   );
 }
 
-export function MeterRow({
+interface MeterRowProps extends MeterProps {
+  name: string;
+  amount: string;
+}
+
+const DIGIT_WIDTH = 7;
+
+/** Bars on one scale, which start and end level whatever their names and amounts. */
+export function MeterRows({ rows }: { rows: readonly MeterRowProps[] }): ReactNode {
+  const amountWidth = DIGIT_WIDTH * Math.max(0, ...rows.map(({ amount }) => amount.length));
+  return (
+    <View>
+      {rows.map((row) => (
+        <MeterRow key={row.name} {...row} amountWidth={amountWidth} />
+      ))}
+    </View>
+  );
+}
+
+function MeterRow({
   name,
   amount,
+  amountWidth,
   ...meter
-}: MeterProps & { name: string; amount: string }): ReactNode {
+}: MeterRowProps & { amountWidth: number }): ReactNode {
   return (
     <Row accessible role="group" aria-label={`${name}: ${amount}`} style={styles.meterRow}>
       <Text style={styles.name}>{name}</Text>
       <View style={styles.meter}>
         <Meter {...meter} />
       </View>
-      <Text kind="caption" style={styles.amount}>
+      <Text kind="caption" style={[styles.amount, { minWidth: amountWidth }]}>
         {amount}
       </Text>
     </Row>

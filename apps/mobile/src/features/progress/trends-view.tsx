@@ -1,4 +1,4 @@
-import type { MarkKind } from '@multisport/shared/bests';
+import { beats, type MarkKind } from '@multisport/shared/bests';
 import type { Sport } from '@multisport/shared/records';
 import {
   formatDecimal,
@@ -20,13 +20,13 @@ import {
 } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Button, Card, Item, Section, Text } from '@/components/ui';
+import { Button, Card, Icon, Item, Row, Section, Text } from '@/components/ui';
 import { joinParts, SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';
 import { progressText as t } from '@/i18n/en/progress';
 import { paceScale, swimPaceScale, type Scale } from './figure-wording';
-import { MarkChart, MarkSheet } from './mark-sheet';
+import { MarkChart, MarkSheet, markTitle } from './mark-sheet';
 import { markKindName, markName, markQuantity } from './mark-wording';
 import { Gap, Panel, Panes } from './panels';
 import { useViewer } from './viewer';
@@ -92,7 +92,8 @@ function SeriesGroup({
       <Card flush>
         {shown.map(({ key, best, bestInRange }) => {
           const mark = bestInRange ?? best;
-          const ever = mark !== best && t('bestEver', { amount: quantityText(markQuantity(best, athlete)) });
+          const ever =
+            beats(best, mark) && t('bestEver', { amount: quantityText(markQuantity(best, athlete)) });
           return (
             <Item
               key={key}
@@ -102,9 +103,12 @@ function SeriesGroup({
               )}
               detail={joinParts(dateText(mark.date, 'd MMM yyyy'), bestInRange ? ever : t('notInRange'))}
               trailing={
-                <Text kind="lead" tone={bestInRange ? 'ink' : 'softInk'}>
-                  {quantityText(markQuantity(mark, athlete))}
-                </Text>
+                <Row gap="xs">
+                  <Text kind="lead" tone={bestInRange ? 'ink' : 'softInk'}>
+                    {quantityText(markQuantity(mark, athlete))}
+                  </Text>
+                  <Icon name="chevron-right" tone="faintInk" />
+                </Row>
               }
               onPress={() => onOpen(key)}
             />
@@ -139,7 +143,7 @@ function SportTrends({ sport, range }: { sport: Sport; range: Range }): ReactNod
           <ThresholdPanel key={name} name={name} since={since} tone={sport} />
         ))}
         {lead && (
-          <Panel title={joinParts(markName(lead.best, log.exercises), markKindName(lead.best))}>
+          <Panel title={markTitle(lead.best, log.exercises)}>
             <MarkChart series={lead} tone={sport} />
           </Panel>
         )}

@@ -2,12 +2,11 @@ import type { LocalDate } from '@multisport/shared/units';
 import { totalOf, type Day, type Tally } from '@multisport/shared/weeks';
 import type { ReactNode } from 'react';
 import { BarChart, Legend, type Bar, type LegendEntry } from '@/components/charts';
-import { Column } from '@/components/ui';
 import { dateText } from '@/i18n';
 import { weekText } from '@/i18n/en/progress-weeks';
 import { zoneTone, type Tone } from '@/theme';
 import { scaledText, type Scale } from './figure-wording';
-import { MeterRow, Panel } from './panels';
+import { MeterRows, Panel } from './panels';
 import { useViewer } from './viewer';
 
 /** How each kind of amount in a chart is named and coloured. */
@@ -29,6 +28,8 @@ interface DaysPanelProps<K extends string | number> {
   kinds: readonly K[];
   lookOf: KindLook<K>;
   scale: Scale;
+  /** The week's totals by kind, whose rows are then the key to the colours. */
+  tallies?: readonly Tally<K>[];
   badgeOn?: (date: LocalDate) => Bar['badge'];
   action?: ReactNode;
   height?: number;
@@ -37,7 +38,7 @@ interface DaysPanelProps<K extends string | number> {
 
 /** The seven days, with the plan as an outline and what was done as a fill. */
 export function DaysPanel<K extends string | number>(props: DaysPanelProps<K>): ReactNode {
-  const { title, days, kinds, lookOf, scale, badgeOn, action, height, children } = props;
+  const { title, days, kinds, lookOf, scale, tallies, badgeOn, action, height, children } = props;
   const { today } = useViewer();
   const used = kinds.filter((kind) => days.some(({ done }) => done[kind]));
   const bars = days.map(({ date, done, planned, isUnmeasured }): Bar => {
@@ -72,7 +73,8 @@ export function DaysPanel<K extends string | number>(props: DaysPanelProps<K>): 
           height={height}
         />
       )}
-      {(hasPlan || entries.length > 0) && <Legend entries={entries} hasPlan={hasPlan} />}
+      {!tallies && (hasPlan || entries.length > 0) && <Legend entries={entries} hasPlan={hasPlan} />}
+      {tallies && <TallyRows tallies={tallies} lookOf={lookOf} scale={scale} />}
       {children}
     </Panel>
   );
@@ -89,19 +91,13 @@ export function TallyRows<K extends string | number>({
   scale: Scale;
 }): ReactNode {
   const max = Math.max(...tallies.map(({ done, planned }) => Math.max(done, planned)));
-  return (
-    <Column gap="xs">
-      {tallies.map(({ kind, done, planned }) => {
-        const { label, tone } = lookOf(kind);
-        const amount =
-          planned > 0
-            ? weekText('doneOfPlanned', {
-                done: scaledText(scale, done),
-                planned: scaledText(scale, planned),
-              })
-            : `${scaledText(scale, done)} ${scale.unit}`.trim();
-        return <MeterRow key={kind} name={label} amount={amount} value={done} {...{ planned, max, tone }} />;
-      })}
-    </Column>
-  );
+  const rows = tallies.map(({ kind, done, planned }) => {
+    const { label, tone } = lookOf(kind);
+    const amount =
+      planned > 0
+        ? weekText('doneOfPlanned', { done: scaledText(scale, done), planned: scaledText(scale, planned) })
+        : `${scaledText(scale, done)} ${scale.unit}`.trim();
+    return { name: label, amount, value: done, planned, max, tone };
+  });
+  return <MeterRows rows={rows} />;
 }

@@ -1,39 +1,51 @@
-import type { Session } from '@multisport/shared/records';
-import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
-import { recordsSetIn, type WeekBase } from '@multisport/shared/weeks';
+import { compareToPlan, workoutToCompare } from '@multisport/shared/review';
+import { planCompletedBy } from '@multisport/shared/training';
+import { durationQuantity, quantityText } from '@multisport/shared/units';
+import { recordsSetIn, type Entry, type WeekBase } from '@multisport/shared/weeks';
 import type { ReactNode } from 'react';
 import { Card, Item, Section, Tag } from '@/components/ui';
+import { ADHERENCE_MARKS, adherenceName, sessionLine, sessionTitle } from '@/features/log';
 import { joinParts, PlanStatusTag, SportIcon, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { progressText as t } from '@/i18n/en/progress';
 import { useViewer } from './viewer';
 
+function DoneRow({ entry: { session, date } }: { entry: Entry }): ReactNode {
+  const { log, onOpenSession } = useViewer();
+  const plan = planCompletedBy(session.id, log.plans);
+  // One leg of a triathlon cannot be judged against the whole plan.
+  const workout = plan && !plan.legSessionIds && workoutToCompare(session, plan);
+  const adherence = workout && compareToPlan(workout, session, log.athlete).adherence;
+  const recordCount = recordsSetIn(session, log).length;
+  return (
+    <Item
+      leading={<SportIcon sport={session.sport} />}
+      title={sessionTitle(session)}
+      detail={joinParts(
+        dateText(date, 'EEE'),
+        sessionLine(session, log.athlete) || quantityText(durationQuantity(session.durationSec)),
+        recordCount && t('recordCount', { count: recordCount }),
+      )}
+      trailing={
+        adherence ? (
+          <Tag label={adherenceName(adherence)} tone={ADHERENCE_MARKS[adherence].tone} />
+        ) : undefined
+      }
+      onPress={() => onOpenSession(session)}
+    />
+  );
+}
+
 export function WeekSessions({ week }: { week: WeekBase }): ReactNode {
-  const { log, onOpenSession, onOpenPlan } = useViewer();
+  const { onOpenPlan } = useViewer();
   const open = week.planned.filter(({ plan }) => plan.status !== 'completed');
-  const totals = (session: Session): string =>
-    joinParts(
-      session.distanceM && formatDistance(session.distanceM, { ...session, units: log.athlete.units }),
-      quantityText(durationQuantity(session.durationSec)),
-    );
   return (
     <>
       {week.done.length > 0 && (
         <Section title={t('sessions')}>
           <Card flush>
-            {week.done.map(({ session, date }) => (
-              <Item
-                key={session.id}
-                leading={<SportIcon sport={session.sport} />}
-                title={workoutTitle(session)}
-                detail={joinParts(dateText(date, 'EEE'), totals(session))}
-                trailing={
-                  recordsSetIn(session, log).length > 0 ? (
-                    <Tag label={t('record')} icon="trophy" tone="hyrox" />
-                  ) : undefined
-                }
-                onPress={() => onOpenSession(session)}
-              />
+            {week.done.map((entry) => (
+              <DoneRow key={entry.session.id} entry={entry} />
             ))}
           </Card>
         </Section>
@@ -46,7 +58,7 @@ export function WeekSessions({ week }: { week: WeekBase }): ReactNode {
                 key={plan.id}
                 leading={<SportIcon sport={session.sport} />}
                 title={workoutTitle(session)}
-                detail={joinParts(dateText(date, 'EEE'), totals(session))}
+                detail={joinParts(dateText(date, 'EEE'), quantityText(durationQuantity(session.durationSec)))}
                 trailing={plan.status === 'planned' ? undefined : <PlanStatusTag status={plan.status} />}
                 onPress={onOpenPlan && (() => onOpenPlan(plan))}
               />

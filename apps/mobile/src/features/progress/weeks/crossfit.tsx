@@ -1,10 +1,11 @@
 import { scalingOf } from '@multisport/shared/bests';
+import type { Block, Workout } from '@multisport/shared/records';
 import { quantityText } from '@multisport/shared/units';
 import type { BoardLine, CrossfitWeek } from '@multisport/shared/weeks';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Divider, Row, Tag, Tappable, Text } from '@/components/ui';
-import { describeBlock, exerciseName, workoutTitle } from '@/features/workout-view';
+import { describeBlock, describeStep, exerciseName, joinParts, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';
 import { progressText } from '@/i18n/en/progress';
@@ -24,10 +25,25 @@ const styles = StyleSheet.create({
   score: { alignItems: 'flex-end' },
 });
 
+function WrittenBlock({ block, workout }: { block: Block; workout: Workout }): ReactNode {
+  const { athlete } = useViewer().log;
+  const heading = describeBlock(block);
+  const lines = block.steps.map((step) => {
+    const { title, detail } = describeStep(step, workout, athlete);
+    return joinParts(title, detail);
+  });
+  return (
+    <>
+      {heading ? <Text kind="captionStrong">{heading}</Text> : null}
+      <Text kind="caption">{lines.join('\n')}</Text>
+    </>
+  );
+}
+
 function Line({ line }: { line: BoardLine }): ReactNode {
   const { log, onOpenSession } = useViewer();
-  const { session, date, result, blockName, movements, isRecord, lastAttempt } = line;
-  const block = result && session.performed?.blocks[result.blockIndex];
+  const { session, date, result, blockName, blocks, movements, isRecord, lastAttempt } = line;
+  const { performed } = session;
   const score = result && scoreQuantity(result, log.athlete);
   const names = movements.map((id) => log.exerciseOf(id, session)?.name ?? exerciseName(id));
   return (
@@ -37,8 +53,9 @@ function Line({ line }: { line: BoardLine }): ReactNode {
           {dateText(date, 'EEEE')}
         </Text>
         <Text kind="heading">{blockName || workoutTitle(session)}</Text>
-        {block && <Text kind="captionStrong">{describeBlock(block)}</Text>}
-        {names.length > 0 && <Text kind="caption">{names.join(', ')}</Text>}
+        {performed &&
+          blocks.map((block, index) => <WrittenBlock key={index} block={block} workout={performed} />)}
+        {blocks.length === 0 && names.length > 0 && <Text kind="caption">{names.join(', ')}</Text>}
         {lastAttempt?.result && (
           <Text kind="caption" tone="faintInk">
             {t('lastAttempt', {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AxisText, Legend, usePlanOutline } from '@/components/charts';
 import { Column, Row, Text } from '@/components/ui';
 import { dateText } from '@/i18n';
+import { termText } from '@/i18n/en/library';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { radii, themedStyles, tint } from '@/theme';
 import { Gap, Panel, Panes } from '../panels';
@@ -12,14 +13,12 @@ import { useViewer } from '../viewer';
 import { WeekSessions } from '../week-sessions';
 
 const useStyles = themedStyles((palette) => ({
-  name: { width: 64 },
+  name: { width: 76 },
   total: { width: 26, textAlign: 'right' },
   cell: { flex: 1, minHeight: 30, borderRadius: radii.xs, justifyContent: 'center' },
   empty: { backgroundColor: tint(palette.field, 0.6) },
   done: { backgroundColor: palette.functional },
 }));
-
-const patternName = (pattern: Pattern): string => t(`pattern${pattern}`);
 
 function PatternRow({
   pattern,
@@ -47,9 +46,9 @@ function PatternRow({
       gap="xs"
       accessible
       role="img"
-      aria-label={`${patternName(pattern)}: ${[`${total} ${t('setsUnit')}`, ...spoken].join('; ')}`}
+      aria-label={`${termText(pattern)}: ${[`${total} ${t('setsUnit')}`, ...spoken].join('; ')}`}
     >
-      <Text style={styles.name}>{patternName(pattern)}</Text>
+      <Text style={styles.name}>{termText(pattern)}</Text>
       {cells.map(({ date, done, planned }) => (
         <View key={date} style={[styles.cell, done > 0 ? styles.done : planned > 0 ? outline : styles.empty]}>
           {done + planned > 0 && (
@@ -105,7 +104,7 @@ export function FunctionalBody({ week }: { week: FunctionalWeek }): ReactNode {
             />
             <Text kind="caption" tone={week.neglected.length > 0 ? 'caution' : 'good'}>
               {week.neglected.length > 0
-                ? t('neglected', { patterns: week.neglected.map(patternName).join(', ') })
+                ? t('neglected', { patterns: week.neglected.map((pattern) => termText(pattern)).join(', ') })
                 : t('allPatterns')}
             </Text>
           </>

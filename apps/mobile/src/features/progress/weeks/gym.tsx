@@ -11,7 +11,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { updateUser } from '@/store';
 import { COUNT_SCALE } from '../figure-wording';
 import { markKindName, markName, markQuantity, setText } from '../mark-wording';
-import { Gap, MeterRow, Panel, Panes } from '../panels';
+import { Gap, MeterRows, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, oneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -59,6 +59,14 @@ function Muscles({ week: { muscles, sessionsWithoutSets } }: { week: GymWeek }):
   const [isEditing, setEditing] = useState(false);
   const band = log.athlete.weeklySetsBand ?? USUAL_BAND;
   const max = Math.max(band[1], ...muscles.map(({ done, stillPlanned }) => done + stillPlanned));
+  const rows = muscles.map(({ kind, done, stillPlanned }) => {
+    const planned = stillPlanned > 0 ? done + stillPlanned : 0;
+    const doneText = formatDecimal(done, 1);
+    const amount = planned
+      ? t('doneOfPlanned', { done: doneText, planned: formatDecimal(planned, 1) })
+      : doneText;
+    return { name: termText(kind), tone: 'gym' as const, value: done, amount, planned, max, band };
+  });
   const edit = isOwn && muscles.length > 0 && (
     <Button kind="link" label={t('changeBand')} onPress={() => setEditing(true)} />
   );
@@ -66,24 +74,7 @@ function Muscles({ week: { muscles, sessionsWithoutSets } }: { week: GymWeek }):
     <Panel title={t('setsPerMuscle')} action={edit}>
       {muscles.length > 0 && (
         <>
-          <Column gap="none">
-            {muscles.map(({ kind, done, stillPlanned }) => {
-              const planned = stillPlanned > 0 ? done + stillPlanned : 0;
-              const doneText = formatDecimal(done, 1);
-              const amount = planned
-                ? t('doneOfPlanned', { done: doneText, planned: formatDecimal(planned, 1) })
-                : doneText;
-              return (
-                <MeterRow
-                  key={kind}
-                  name={termText(kind)}
-                  tone="gym"
-                  value={done}
-                  {...{ amount, planned, max, band }}
-                />
-              );
-            })}
-          </Column>
+          <MeterRows rows={rows} />
           <Text kind="caption">{t('muscleKey', { low: band[0], high: band[1] })}</Text>
         </>
       )}
@@ -98,13 +89,13 @@ function TopSetRow({ top: { mark, isRecord, previous } }: { top: TopSet }): Reac
   const session = log.sessionsOn(mark.date).find(({ id }) => id === mark.sessionId);
   const exercise = log.exerciseOf(mark.subject, session);
   const { value, unit } = markQuantity(mark, log.athlete);
+  const [thisTime, lastTime] = [mark.set, previous?.set].map(
+    (set) => set && setText(set, log.athlete, exercise),
+  );
   return (
     <Item
       title={markName(mark, exercise && [exercise])}
-      detail={joinParts(
-        mark.set && setText(mark.set, log.athlete, exercise),
-        previous?.set && t('lastTime', { set: setText(previous.set, log.athlete, exercise) }),
-      )}
+      detail={joinParts(thisTime, lastTime !== thisTime && lastTime && t('lastTime', { set: lastTime }))}
       trailing={
         <Column gap="none" style={styles.end}>
           <Row gap="xs">
@@ -112,11 +103,10 @@ function TopSetRow({ top: { mark, isRecord, previous } }: { top: TopSet }): Reac
             <Text kind="lead">{`${value} ${unit}`}</Text>
           </Row>
           <Text kind="caption" tone={isRecord ? 'hyrox' : undefined}>
-            {isRecord
-              ? progressText('record')
-              : mark.kind === 'estimatedMax'
-                ? t('estimatedMax')
-                : markKindName(mark)}
+            {joinParts(
+              isRecord && progressText('record'),
+              mark.kind === 'estimatedMax' ? t('estimatedMax') : markKindName(mark).toLowerCase(),
+            )}
           </Text>
         </Column>
       }

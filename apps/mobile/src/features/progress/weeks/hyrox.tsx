@@ -14,7 +14,7 @@ import { joinParts } from '@/features/workout-view';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { space } from '@/theme';
 import { roadScale } from '../figure-wording';
-import { Gap, MeterRow, Panel, Panes } from '../panels';
+import { Gap, MeterRows, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -56,11 +56,10 @@ function Tile({ tile, max }: { tile: StationTile; max: number }): ReactNode {
         <Text kind="heading">{t('times', { amount: formatDecimal(done, 1) })}</Text>
       </Row>
       <Meter value={done} planned={planned} max={max} mark={1} tone="hyrox" hasTrack />
-      <Row spread wrap gap="xs">
-        <Text kind="caption" tone={isStale ? 'caution' : undefined}>
-          {joinParts(shareText || (loadKg && formatLoad(loadKg, loadUnitOf(log.athlete.units))), lastTrained)}
-        </Text>
-      </Row>
+
+      <Text kind="caption" tone={isStale ? 'caution' : undefined}>
+        {joinParts(shareText || (loadKg && formatLoad(loadKg, loadUnitOf(log.athlete.units))), lastTrained)}
+      </Text>
     </Card>
   );
 }
@@ -70,6 +69,14 @@ function Projection({ projection }: { projection: HyroxProjection }): ReactNode 
   const { finishSec, runSecPerKm, roxzoneSec, stations, weakest } = projection;
   const timedCount = stations.filter(({ ownSec }) => ownSec).length;
   const max = Math.max(...stations.map(({ ownSec = 0, medianSec }) => Math.max(ownSec, medianSec)));
+  const rows = stations.map(({ station, ownSec, medianSec }) => ({
+    name: stationName(station),
+    amount: ownSec ? `${formatClock(ownSec)}  ${signedClock(ownSec - medianSec)}` : t('notTimed'),
+    value: ownSec ?? 0,
+    mark: medianSec,
+    max,
+    tone: station === weakest?.station ? ('bad' as const) : ('hyrox' as const),
+  }));
   return (
     <Panel title={t('projection')}>
       {(timedCount > 0 || runSecPerKm) && (
@@ -96,24 +103,7 @@ function Projection({ projection }: { projection: HyroxProjection }): ReactNode 
           />
         </Row>
       )}
-      {timedCount > 0 && (
-        <Column gap="xs">
-          {stations.map((forecast) => {
-            const { station, ownSec, medianSec } = forecast;
-            return (
-              <MeterRow
-                key={station.exerciseId}
-                name={stationName(station)}
-                amount={ownSec ? `${formatClock(ownSec)}  ${signedClock(ownSec - medianSec)}` : t('notTimed')}
-                value={ownSec ?? 0}
-                mark={medianSec}
-                max={max}
-                tone={forecast === weakest ? 'bad' : 'hyrox'}
-              />
-            );
-          })}
-        </Column>
-      )}
+      {timedCount > 0 && <MeterRows rows={rows} />}
       {finishSec ? (
         <Text kind="caption">{t('projectionKey', { roxzone: formatClock(roxzoneSec) })}</Text>
       ) : (

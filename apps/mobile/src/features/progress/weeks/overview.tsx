@@ -11,7 +11,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { scaleOf } from '../figure-wording';
 import { Gap, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
-import { DaysPanel, TallyRows, type KindLook } from '../week-charts';
+import { DaysPanel, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
 
 const MEASURES = ['time', 'load'] as const;
@@ -77,8 +77,8 @@ export function OverviewBody({ week }: { week: OverviewWeek }): ReactNode {
             lookOf={sportLook}
             scale={scale}
             action={choice}
+            tallies={week[measure].sports}
           >
-            <TallyRows tallies={week[measure].sports} lookOf={sportLook} scale={scale} />
             {week.estimatedLoads > 0 && <Gap text={t('estimatedLoads', { count: week.estimatedLoads })} />}
           </DaysPanel>
         )}

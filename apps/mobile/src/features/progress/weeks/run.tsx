@@ -9,7 +9,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { roadScale } from '../figure-wording';
 import { Gap, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
-import { DaysPanel, TallyRows, zoneLook } from '../week-charts';
+import { DaysPanel, zoneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
 
 const RUN_ZONES: readonly RunZone[] = [0, ...ZONES];
@@ -38,6 +38,7 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
           title={t('distanceByZone', { unit })}
           days={week.days}
           kinds={RUN_ZONES}
+          tallies={week.zones}
           lookOf={zoneLook}
           scale={scale}
           badgeOn={(date) =>
@@ -54,11 +55,6 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
             week.runsZonedByMean > 0 && <Gap text={t('zonedByMean', { count: week.runsZonedByMean })} />
           )}
         </DaysPanel>
-        {week.zones.length > 1 && (
-          <Panel title={t('weekByZone')}>
-            <TallyRows tallies={week.zones} lookOf={zoneLook} scale={scale} />
-          </Panel>
-        )}
       </>
       <>
         {!log.isPartial && longRuns.slice(0, -1).some((bar) => bar.parts) && (

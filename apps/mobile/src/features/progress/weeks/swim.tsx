@@ -11,7 +11,7 @@ import { radii, space, TARGET_SIZE, themedStyles, type Tone } from '@/theme';
 import { poolScale, scaledText, swimPaceScale } from '../figure-wording';
 import { Gap, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
-import { DaysPanel, TallyRows, type KindLook } from '../week-charts';
+import { DaysPanel, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
 
 const STROKE_TONES: Record<Stroke, Tone> = {
@@ -146,8 +146,8 @@ export function SwimBody({ week }: { week: SwimWeek }): ReactNode {
             kinds={STROKES}
             lookOf={strokeLook}
             scale={scale}
+            tallies={week.strokes}
           >
-            <TallyRows tallies={week.strokes} lookOf={strokeLook} scale={scale} />
             {hasUnstated && <Gap text={t('withoutStrokes')} />}
           </DaysPanel>
         )}
