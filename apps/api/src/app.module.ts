@@ -3,6 +3,7 @@ import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { ExercisesModule } from './exercises/exercises.module';
 import { BillingModule } from './billing/billing.module';
+import { CoachingModule } from './coaching/coaching.module';
 import { HealthController } from './http/health.controller';
 import { ImportsModule } from './imports/imports.module';
 import { MapModule } from './map/map.module';
@@ -15,6 +16,7 @@ import { SyncModule } from './sync/sync.module';
     AuthModule,
     SyncModule,
     BillingModule,
+    CoachingModule,
     AssistantModule,
     RoutesModule,
     ImportsModule,

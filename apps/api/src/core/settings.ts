@@ -21,6 +21,7 @@ const settingsSchema = z.object({
   SECRET: z.string().min(32, 'Use at least 32 characters.').optional(),
   TRUSTED_PROXIES: commaList.pipe(z.array(ipOrRange)).optional(),
   CORS_ORIGINS: commaList.optional(),
+  PUBLIC_URL: webUrl.optional(),
   MAP_STYLE_URL: webUrl.optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address.' }).optional(),

@@ -9,6 +9,6 @@ import { SyncService } from './sync.service';
 @Module({
   controllers: [SyncController],
   providers: [ChangeFeed, PlanStatusKeeper, RecordStore, SyncService],
-  exports: [ChangeFeed, RecordStore],
+  exports: [ChangeFeed, RecordStore, SyncService],
 })
 export class SyncModule {}

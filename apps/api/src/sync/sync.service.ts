@@ -62,6 +62,7 @@ function readChange(sent: unknown): Edit | Refusal {
 export class SyncService implements OnModuleInit {
   private readonly epochQuery;
   private readonly pageQuery;
+  private readonly pullListeners: ((ownerId: string) => Promise<void>)[] = [];
 
   constructor(
     @Inject(Database) private readonly database: Database,
@@ -84,6 +85,11 @@ export class SyncService implements OnModuleInit {
     return ensureEpoch(this.database.db);
   }
 
+  /** Runs on every pull, so it must cost next to nothing. */
+  onPull(listener: (ownerId: string) => Promise<void>): void {
+    this.pullListeners.push(listener);
+  }
+
   async push(ownerId: string, deviceId: string, changes: readonly unknown[]): Promise<PushReply> {
     const read = changes.map(readChange);
     const edits = read.filter((change) => 'collection' in change);
@@ -101,6 +107,7 @@ export class SyncService implements OnModuleInit {
 
   /** A `PullReply`, as JSON. */
   async pull(ownerId: string, cursor: number, limit: number): Promise<string> {
+    for (const listener of this.pullListeners) await listener(ownerId);
     const [page] = await this.pageQuery.execute({ ownerId, cursor, limit });
     const { changes, pageSeq, lastSeq = 0, epoch } = page ?? {};
     const reached = Number(pageSeq ?? lastSeq);

@@ -7,3 +7,4 @@ export { fitActivity, gpxActivity, strongLog } from '../imports/testing/files';
 export { askCoach } from './chat';
 export { type ModelStandIn, startModelStandIn } from './model-stand-in';
 export { HAS_SAMPLES, readSample } from '../imports/testing/samples';
+export { addCoachedAthlete, linkCoach } from './coaching';

@@ -37,7 +37,7 @@ export async function callApi<Body = unknown>(
   return { status, headers, body: (await (isJson ? response.json() : response.text())) as Body };
 }
 
-function bodyOf<Body>({ status, body }: Reply<Body>): Body {
+export function bodyOf<Body>({ status, body }: Reply<Body>): Body {
   if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
   return body;
 }

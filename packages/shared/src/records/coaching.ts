@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idField, instantField, textField } from './fields';
+import { dateField, idField, instantField, nameField, textField } from './fields';
+import { workoutSchema } from './workout';
 
 export const coachLinkSchema = z.object({
   id: idField,
@@ -12,3 +13,25 @@ export const coachLinkSchema = z.object({
   createdAt: instantField,
 });
 export type CoachLink = z.infer<typeof coachLinkSchema>;
+
+export const datedWorkoutSchema = z.object({ date: dateField, workout: workoutSchema });
+
+const planChangeSchema = z.object({
+  planId: idField,
+  kind: z.enum(['added', 'changed', 'removed']),
+  title: nameField,
+  date: dateField,
+  /** Absent on an added workout. */
+  before: datedWorkoutSchema.optional(),
+});
+export type PlanChange = z.infer<typeof planChangeSchema>;
+
+/** What one publish or assignment did to an athlete's calendar. It is their notification, and the coach's undo. */
+export const planUpdateSchema = z.object({
+  id: idField,
+  athleteId: idField,
+  coachId: idField,
+  createdAt: instantField,
+  changes: z.array(planChangeSchema),
+});
+export type PlanUpdate = z.infer<typeof planUpdateSchema>;

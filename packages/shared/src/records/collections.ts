@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { goalSchema, measurementSchema } from './body';
 import { chatMessageSchema } from './chat';
-import { coachLinkSchema } from './coaching';
+import { coachLinkSchema, planUpdateSchema } from './coaching';
 import { exerciseSchema } from './exercise';
 import { commentSchema, plannedWorkoutSchema, programSchema } from './plan';
 import { dailyMetricSchema, deviceConnectionSchema } from './recovery';
@@ -31,6 +31,7 @@ export const COLLECTIONS = {
   dailyMetric: { schema: dailyMetricSchema, ownerField: 'userId' },
   chatMessage: { schema: chatMessageSchema, ownerField: 'userId' },
   coachLink: { schema: coachLinkSchema, ownerField: undefined },
+  planUpdate: { schema: planUpdateSchema, ownerField: undefined },
   deviceConnection: { schema: deviceConnectionSchema, ownerField: undefined },
   subscription: { schema: subscriptionSchema, ownerField: undefined },
 } as const;

@@ -45,6 +45,10 @@ export const commentSchema = z.object({
   plannedWorkoutId: idField.optional(),
   sessionId: idField.optional(),
   text: noteField.min(1, 'Write a comment first.'),
+  /** The athlete asks for the workout to be moved to this date. */
+  moveTo: dateField.optional(),
+  /** The coach's answer to such a request. */
+  answer: z.object({ commentId: idField, isAccepted: z.boolean() }).optional(),
   createdAt: instantField,
 });
 export type Comment = z.infer<typeof commentSchema>;

@@ -24,7 +24,9 @@ const sum = (values: readonly (number | undefined)[]): number =>
 /** What the athlete was given. A Session started from the plan kept it, so a later edit of the plan is not held against them. */
 export function workoutToCompare(session: Session, plan: PlannedWorkout | undefined): Workout | undefined {
   const { performed, plannedWorkoutId } = session;
-  const isFromPlan = plannedWorkoutId === plan?.id && performed?.title === plan?.templateSnapshot.title;
+  // A coach's workout carries its plan's id, since their edit may change its title.
+  const isSame = performed?.id === plan?.id || performed?.title === plan?.templateSnapshot.title;
+  const isFromPlan = plannedWorkoutId === plan?.id && isSame;
   const workout = !plan || isFromPlan ? performed : plan.templateSnapshot;
   return workout?.blocks.some((block) => block.steps.length > 0) ? workout : undefined;
 }

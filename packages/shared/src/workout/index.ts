@@ -9,3 +9,4 @@ export * from './zones';
 export * from './exercise-copies';
 export * from './thresholds';
 export * from './search';
+export * from './scaling';

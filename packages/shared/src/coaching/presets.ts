@@ -1,0 +1,61 @@
+import type { Athlete, Workout } from '../records';
+import { daysBetween } from '../units';
+import { easeZones, mapWorkSteps, scaleVolume } from '../workout';
+import { lastWeekAgain, withOnly, type DraftContext } from './draft';
+import type { DraftItem, Preset, WeekDraft } from './requests';
+import { withLoadStepped } from './steppers';
+
+const DELOAD_VOLUME = 0.7;
+const PROGRESS_VOLUME = 1.1;
+const ILL = { restDays: 3, volume: 0.5, hardestZone: 2 };
+
+/** Lifts gain a plate, and everything else a tenth. Race weights and scored loads are standards, so they stay. */
+function progressed(workout: Workout, athlete: Athlete): Workout {
+  if (workout.sport !== 'gym') return scaleVolume(workout, PROGRESS_VOLUME);
+  return mapWorkSteps(workout, (step, block) =>
+    block.score || step.loadKgBy ? step : withLoadStepped(step, 1, athlete),
+  );
+}
+
+/** The draft as it started, which is also what turning a preset off gives. */
+export const withoutPreset = ({ weekStart, items, preset }: WeekDraft): WeekDraft => ({
+  weekStart,
+  items: items.flatMap((item) => {
+    const { id, before, isAssigned } = item;
+    if (item.isByHand) return item;
+    if (!before) return [];
+    const keepsItsPlace = preset !== 'repeat' && preset !== 'ill';
+    return keepsItsPlace ? { ...item, workout: before.workout } : { id, ...before, before, isAssigned };
+  }),
+});
+
+/** Always worked out from what the draft started as, so presets never compound. */
+export function withPreset(
+  draft: WeekDraft,
+  preset: Preset,
+  context: DraftContext & { athlete: Athlete },
+): WeekDraft {
+  const { athlete, today, weekStart } = context;
+  if (preset === 'repeat') return { ...withOnly(draft, lastWeekAgain(context), context), preset };
+
+  const restFrom = today > weekStart ? today : weekStart;
+  const adjusted = (item: DraftItem): DraftItem => {
+    const { date, workout } = item;
+    if (date < today) return item;
+    if (preset === 'ill') {
+      if (workout.benchmarkId || daysBetween(restFrom, date) < ILL.restDays)
+        return { ...item, isRemoved: true };
+      if (item.isByHand) return item;
+      const easy = easeZones(workout, (zone) => Math.min(zone, ILL.hardestZone), athlete);
+      return { ...item, workout: scaleVolume(easy, ILL.volume) };
+    }
+    // A test is only worth doing as written.
+    if (item.isByHand || workout.benchmarkId) return item;
+    return {
+      ...item,
+      workout: preset === 'deload' ? scaleVolume(workout, DELOAD_VOLUME) : progressed(workout, athlete),
+    };
+  };
+  const items = withoutPreset(draft).items.map(adjusted);
+  return { weekStart, preset, items: items.filter(({ before, isRemoved }) => before ?? !isRemoved) };
+}
