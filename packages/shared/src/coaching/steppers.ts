@@ -1,4 +1,4 @@
-import { LIMITS, type Athlete, type Block, type Step, type Workout } from '../records';
+import { LIMITS, type Athlete, type Block, type Step, type Target, type Workout } from '../records';
 import { loadFromKg, loadToKg, loadUnitOf, PLATE_STEP, roundTo } from '../units';
 import {
   amountDials,
@@ -28,7 +28,7 @@ export interface WorkoutStepper {
   stepped: (direction: Direction) => Workout;
 }
 
-export const percentTargetOf = (step: Step) =>
+export const percentTargetOf = (step: Step): Target | undefined =>
   step.targets?.find(({ metric }) => metric === 'pct1rm' || metric === 'pctTm');
 
 /** By one plate. A percentage stays one, so that it still follows the athlete's max. */
