@@ -10,10 +10,14 @@ export interface ExerciseFilters {
 const hasAny = (tags: readonly string[], wanted: readonly string[] = []): boolean =>
   wanted.length === 0 || wanted.some((tag) => tags.includes(tag));
 
+export const hasFilters = ({ muscles, sports, equipment }: ExerciseFilters): boolean =>
+  [muscles, sports, equipment].some((tags) => tags?.length);
+
 export function filterExercises<Item extends ExerciseFacts>(
   exercises: readonly Item[],
   filters: ExerciseFilters,
-): Item[] {
+): readonly Item[] {
+  if (!hasFilters(filters)) return exercises;
   return exercises.filter(
     (exercise) =>
       hasAny(exercise.muscleGroups, filters.muscles) &&

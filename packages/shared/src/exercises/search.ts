@@ -1,43 +1,63 @@
 import { distance } from 'fastest-levenshtein';
+import { LIMITS } from '../records';
 import type { ExerciseFacts } from './facts';
 import { nameWords, plainWords } from './words';
 
 /** Where a word was found. A lower cost ranks first. */
-const COST = { name: 0, alias: 2, tag: 4, prefix: 1, typo: 10 };
+const COST = { wholeName: 0, name: 1, alias: 3, tag: 5, prefix: 1, typo: 10 };
+const NO_MATCH = 255;
 const MIN_TYPO_LENGTH = 4;
 const MAX_QUERY_WORDS = 12;
 
+/** A word, the position of every exercise that has it, and the cost of each. */
+interface IndexedWord {
+  word: string;
+  positions: number[];
+  costs: number[];
+}
+
 interface SearchIndex {
-  /** For each word, the position of every exercise that has it, and at what cost. */
-  places: Map<string, Map<number, number>>;
+  size: number;
+  /** Grouped by their first letter. */
+  words: Map<string, IndexedWord[]>;
   /** Positions by whole name or alias. */
   wholeNames: Map<string, number[]>;
 }
 
 const indexes = new WeakMap<readonly ExerciseFacts[], SearchIndex>();
 
+function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
+}
+
 function buildIndex(exercises: readonly ExerciseFacts[]): SearchIndex {
-  const index: SearchIndex = { places: new Map(), wholeNames: new Map() };
+  const index: SearchIndex = { size: exercises.length, words: new Map(), wholeNames: new Map() };
+  const byWord = new Map<string, IndexedWord>();
   const tagWords = new Map<string, string[]>();
   exercises.forEach((exercise, position) => {
-    const add = (words: string[], cost: number): void => {
-      for (const word of words) {
-        const places = index.places.get(word) ?? new Map<number, number>();
-        if (!places.has(position)) index.places.set(word, places.set(position, cost));
-      }
-    };
+    const add = (words: string[], cost: number): void =>
+      words.forEach((word) => {
+        const entry = entryOf(byWord, word, () => ({ word, positions: [], costs: [] }));
+        if (entry.positions.at(-1) === position) return;
+        entry.positions.push(position);
+        entry.costs.push(cost);
+      });
     [exercise.name, ...(exercise.aliases ?? [])].forEach((name, rank) => {
       const words = nameWords(name);
       const whole = words.join('');
       add([...words, ...plainWords(name), whole], rank === 0 ? COST.name : COST.alias);
-      index.wholeNames.set(whole, [...(index.wholeNames.get(whole) ?? []), position]);
+      entryOf(index.wholeNames, whole, () => []).push(position);
     });
     for (const tag of [...exercise.muscleGroups, ...exercise.equipment, ...exercise.sports]) {
-      const words = tagWords.get(tag) ?? nameWords(tag);
-      tagWords.set(tag, words);
-      add(words, COST.tag);
+      add(
+        entryOf(tagWords, tag, () => nameWords(tag)),
+        COST.tag,
+      );
     }
   });
+  byWord.forEach((entry) => entryOf(index.words, entry.word.charAt(0), () => []).push(entry));
   return index;
 }
 
@@ -60,34 +80,33 @@ function typoTest(typed: string): (word: string) => boolean {
       (typed.length > MIN_TYPO_LENGTH && distance(typed, word.slice(0, typed.length)) <= 1));
 }
 
-function costsOfWord(index: SearchIndex, typed: string): Map<number, number> {
-  const costs = new Map<number, number>();
-  const collect = (matches: (word: string) => boolean, extraCost: number): void => {
-    index.places.forEach((places, word) => {
-      if (!matches(word)) return;
-      places.forEach((cost, position) => {
-        const total = cost + (word === typed ? 0 : extraCost);
-        if (total < (costs.get(position) ?? Infinity)) costs.set(position, total);
-      });
+/** By position, the cost of the exercise's best match. Flat arrays keep a keystroke quick in a long list. */
+function costsOfWord(index: SearchIndex, typed: string): Uint8Array {
+  const best = new Uint8Array(index.size).fill(NO_MATCH);
+  const collect = ({ word, positions, costs }: IndexedWord, extraCost: number): void =>
+    positions.forEach((position, at) => {
+      const cost = (costs[at] ?? 0) + (word === typed ? 0 : extraCost);
+      if (cost < (best[position] ?? 0)) best[position] = cost;
     });
-  };
-  collect((word) => word.startsWith(typed), COST.prefix);
-  if (costs.size === 0 && typed.length >= MIN_TYPO_LENGTH) collect(typoTest(typed), COST.typo);
-  return costs;
+  const startsAlike = index.words.get(typed.charAt(0))?.filter(({ word }) => word.startsWith(typed)) ?? [];
+  startsAlike.forEach((entry) => collect(entry, COST.prefix));
+  if (startsAlike.length === 0 && typed.length >= MIN_TYPO_LENGTH) {
+    const isNear = typoTest(typed);
+    index.words.forEach((entries) =>
+      entries.forEach((entry) => isNear(entry.word) && collect(entry, COST.typo)),
+    );
+  }
+  return best;
 }
 
-function costsOfAll(index: SearchIndex, words: string[]): Map<number, number> {
-  return words
-    .slice(0, MAX_QUERY_WORDS)
-    .map((word) => costsOfWord(index, word))
-    .reduce((sums, costs) => {
-      const both = new Map<number, number>();
-      sums.forEach((sum, position) => {
-        const cost = costs.get(position);
-        if (cost !== undefined) both.set(position, sum + cost);
-      });
-      return both;
-    });
+function costsOfAll(index: SearchIndex, words: string[]): Uint16Array {
+  const sums = new Uint16Array(index.size);
+  for (const word of words.slice(0, MAX_QUERY_WORDS)) {
+    const costs = costsOfWord(index, word);
+    for (let position = 0; position < index.size; position++)
+      sums[position] = (sums[position] ?? 0) + (costs[position] ?? 0);
+  }
+  return sums;
 }
 
 /** The exercises that have every typed word, best first. Equal matches keep the list's order. */
@@ -95,18 +114,18 @@ export function searchExercises<Item extends ExerciseFacts>(
   exercises: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const words = nameWords(query);
+  const words = nameWords(query.slice(0, LIMITS.nameChars));
   if (words.length === 0) return exercises;
   const index = prepareSearch(exercises);
   const whole = words.join('');
   const byWord = costsOfAll(index, words);
-  const costs = byWord.size > 0 ? byWord : costsOfWord(index, whole);
-  for (const position of index.wholeNames.get(whole) ?? []) costs.set(position, -1);
+  const costs = byWord.some((cost) => cost < NO_MATCH) ? byWord : costsOfWord(index, whole);
+  for (const position of index.wholeNames.get(whole) ?? []) costs[position] = COST.wholeName;
 
   const byCost: Item[][] = [];
   exercises.forEach((exercise, position) => {
-    const cost = costs.get(position);
-    if (cost !== undefined) (byCost[cost + 1] ??= []).push(exercise);
+    const cost = costs[position] ?? NO_MATCH;
+    if (cost < NO_MATCH) (byCost[cost] ??= []).push(exercise);
   });
-  return byCost.flat();
+  return byCost.reduce((all, equals) => all.concat(equals), []);
 }

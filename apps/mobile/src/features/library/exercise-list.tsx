@@ -1,5 +1,6 @@
 import {
   filterExercises,
+  hasFilters,
   searchExercises,
   type ExerciseFacts,
   type ExerciseFilters,
@@ -25,7 +26,30 @@ interface ExerciseListProps {
   onPress: (exercise: ExerciseFacts) => void;
 }
 
+/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
+const FIRST_ROWS = 60;
 const KEEP_SCROLL_OFFSET = { disabled: true };
+
+function NoMatch({
+  typed,
+  onClear,
+  onCreate,
+}: {
+  typed: string;
+  onClear?: () => void;
+  onCreate: () => void;
+}): ReactNode {
+  return (
+    <EmptyState icon="magnify" title={t('noMatch')} detail={t('noMatchDetail')}>
+      {onClear && <Button label={t('clearFilters')} onPress={onClear} />}
+      <Button
+        icon="plus"
+        label={typed ? t('createNamed', { name: typed }) : t('create')}
+        onPress={onCreate}
+      />
+    </EmptyState>
+  );
+}
 
 /** Search, filters and rows. It fills its parent and scrolls itself. */
 export function ExerciseList({ sport, chosen, offersArchived, onPress }: ExerciseListProps): ReactNode {
@@ -34,14 +58,16 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
   const [filters, setFilters] = useState<ExerciseFilters>({});
   const [wantsArchived, setWantsArchived] = useState(false);
   const [sheet, setSheet] = useState<keyof ExerciseFilters | 'create'>();
+  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
   const list = useRef<FlashListRef<ExerciseFacts>>(null);
 
   const showsArchived = wantsArchived && archived.length > 0;
   const matches = filterExercises(searchExercises(showsArchived ? archived : active, query), filters);
-  const hasFilters = Object.values(filters).some((tags: string[]) => tags.length > 0);
+  const isFiltered = hasFilters(filters);
   const typed = query.trim();
 
   const scrollToTop = (): void => {
+    setRowLimit(FIRST_ROWS);
     if (list.current?.getAbsoluteLastScrollOffset())
       list.current.scrollToOffset({ offset: 0, animated: false });
   };
@@ -72,7 +98,7 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
             onPress={() => setWantsArchived(!showsArchived)}
           />
         )}
-        {hasFilters && <Chip icon="close" tone="softInk" label={t('clear')} onPress={() => filter({})} />}
+        {isFiltered && <Chip icon="close" tone="softInk" label={t('clear')} onPress={() => filter({})} />}
       </FilterBar>
       <Text kind="caption" role="status">
         {joinParts(t('count', { count: matches.length }), isOrderedByUse && !typed && t('mostUsedFirst'))}
@@ -81,8 +107,10 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
         ref={list}
         role="group"
         aria-label={t('exercises')}
-        data={matches}
-        drawDistance={120}
+        data={matches.slice(0, rowLimit)}
+        onEndReached={() => setRowLimit(Math.max(rowLimit, Math.min(2 * rowLimit, matches.length)))}
+        onEndReachedThreshold={2}
+        drawDistance={72}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -94,14 +122,11 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('noMatch')} detail={t('noMatchDetail')}>
-            {hasFilters && <Button label={t('clearFilters')} onPress={() => filter({})} />}
-            <Button
-              icon="plus"
-              label={typed ? t('createNamed', { name: typed }) : t('create')}
-              onPress={() => setSheet('create')}
-            />
-          </EmptyState>
+          <NoMatch
+            typed={typed}
+            onClear={isFiltered ? () => filter({}) : undefined}
+            onCreate={() => setSheet('create')}
+          />
         }
       />
       {sheet === 'create' ? (

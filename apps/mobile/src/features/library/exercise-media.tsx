@@ -5,14 +5,21 @@ import { Column, Notice, Row, Text } from '@/components/ui';
 import { commonText } from '@/i18n';
 import { libraryText as t } from '@/i18n/en/library';
 import { serverUrlOf } from '@/store';
-import { PALETTES, space } from '@/theme';
+import { PALETTES, radii, space } from '@/theme';
 import { ExercisePicture } from './exercise-picture';
 import { ExerciseVideo } from './exercise-video';
 import { useGuides } from './use-guides';
 
 const styles = StyleSheet.create({
   // Twice the pictures' column and the gap between them, so that the two sides are of one height.
-  video: { flexGrow: 2, flexBasis: space.sm },
+  video: {
+    flexGrow: 2,
+    flexBasis: space.sm,
+    aspectRatio: 1,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+    backgroundColor: PALETTES.dark.field,
+  },
   pictures: { flexGrow: 1, flexBasis: 0 },
   half: { flex: 1 },
   moment: { position: 'absolute', bottom: 2, left: space.sm, color: PALETTES.dark.softInk },

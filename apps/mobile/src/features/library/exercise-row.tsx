@@ -26,6 +26,8 @@ export const ExerciseRow = memo(function ExerciseRow({
 }: ExerciseRowProps): ReactNode {
   const caption = exerciseCaption(exercise);
   const isCheckbox = isChosen !== undefined;
+  // Custom exercises all have one tile, which a reused row then need not draw again.
+  const drawnId = exercise.ownerId ? undefined : exercise.id;
   return (
     <Tappable
       role={isCheckbox ? 'checkbox' : 'button'}
@@ -35,7 +37,7 @@ export const ExerciseRow = memo(function ExerciseRow({
       onPress={() => onPress(exercise)}
       style={styles.row}
     >
-      <ExercisePicture exerciseId={exercise.id} size={PICTURE_SIZE} />
+      <ExercisePicture exerciseId={drawnId} size={PICTURE_SIZE} />
       <Column gap="none" grow>
         <Text kind="strong">{exercise.name}</Text>
         <Text kind="caption">{caption}</Text>

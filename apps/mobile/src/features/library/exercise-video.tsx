@@ -4,11 +4,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { libraryText as t } from '@/i18n/en/library';
-import { PALETTES, radii, space, SurroundingsContext, useSurroundings } from '@/theme';
+import { space, SurroundingsContext, useSurroundings } from '@/theme';
 
 const styles = StyleSheet.create({
-  // The videos are drawn on this colour, in either theme.
-  stage: { aspectRatio: 1, borderRadius: radii.sm, overflow: 'hidden', backgroundColor: PALETTES.dark.field },
   video: { width: '100%', height: '100%' },
   control: { position: 'absolute', top: space.xs, right: space.xs },
 });
@@ -19,7 +17,7 @@ interface ExerciseVideoProps {
   onFail: () => void;
 }
 
-/** A silent loop, which starts by itself unless the user has asked for less motion. */
+/** A silent loop, which starts by itself unless the user has asked for less motion. It fills a dark, square parent. */
 export function ExerciseVideo({ url, label, onFail }: ExerciseVideoProps): ReactNode {
   const player = useVideoPlayer(url, (created) => {
     created.loop = true;
@@ -46,7 +44,7 @@ export function ExerciseVideo({ url, label, onFail }: ExerciseVideoProps): React
   }, [player, isReady, shouldPlay]);
 
   return (
-    <View role="group" aria-label={label} style={styles.stage}>
+    <View role="group" aria-label={label} style={StyleSheet.absoluteFill}>
       <VideoView
         player={player}
         nativeControls={false}
