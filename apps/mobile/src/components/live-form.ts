@@ -40,7 +40,10 @@ export function useLiveForm<Value extends object>(
   const set = (next: Value): void => {
     field.onChange(next);
     const refused = schema.safeParse(next).error?.issues.map(({ path }) => path[0] as keyof Value) ?? [];
-    const kept = withoutUnset({ ...next, ...Object.fromEntries(refused.map((name) => [name, opened[name]])) });
+    const kept = withoutUnset({
+      ...next,
+      ...Object.fromEntries(refused.map((name) => [name, opened[name]])),
+    });
     if (refused.length === 0 || schema.safeParse(kept).success) onValid(kept);
   };
   return {

@@ -130,7 +130,8 @@ describe('saving', () => {
   it.each([
     ['R2', '10 × 800 m'],
     ['S2', '10 × 100 yd'],
-    ['G2', 'Back squat, Bench press +1'],
+    ['G2', 'Back squat +2'],
+    ['C1', 'Thruster, Pull-up'],
     ['T3', undefined],
   ])('titles %s from its content', (id, title) => {
     expect(titleFromContent(knownWorkout(id), {})).toBe(title);

@@ -1,4 +1,12 @@
-import { workoutSchema, type Block, type Pool, type Sport, type Step, type Units, type Workout } from '../records';
+import {
+  workoutSchema,
+  type Block,
+  type Pool,
+  type Sport,
+  type Step,
+  type Units,
+  type Workout,
+} from '../records';
 import { METRES_PER } from '../units';
 import { isEnduranceSport, resolveStep, sportOfStep } from '../workout';
 
@@ -106,10 +114,15 @@ export function withRepeats(block: Block, repeats: number): Block {
   };
 }
 
-const usualPool = (units: Units | undefined): Pool => ({ length: 25, unit: units === 'imperial' ? 'yd' : 'm' });
+const usualPool = (units: Units | undefined): Pool => ({
+  length: 25,
+  unit: units === 'imperial' ? 'yd' : 'm',
+});
 
 const withEachStep = (blocks: readonly Block[], change: (step: Step) => Step): Block[] =>
-  blocks.map((block) => patched(block, { steps: block.steps.map(change), setRest: block.setRest && change(block.setRest) }));
+  blocks.map((block) =>
+    patched(block, { steps: block.steps.map(change), setRest: block.setRest && change(block.setRest) }),
+  );
 
 /** Intervals become the new endurance sport's own, and stay what they were in a mixed one. */
 export function changeSport(workout: Workout, sport: Sport, units?: Units): Workout {
@@ -138,15 +151,26 @@ const USUAL_REPS = 10;
 /** A scheme takes over the rounds and the exercises' reps, and gives them back when it is taken off. */
 export function withRepScheme(block: Block, repScheme: number[] | undefined): Block {
   const counted = (step: Step): Step => {
-    const isByReps = step.kind === 'exercise' && (step.durationSec ?? step.distanceM ?? step.calories) === undefined;
+    const isByReps =
+      step.kind === 'exercise' && (step.durationSec ?? step.distanceM ?? step.calories) === undefined;
     if (!isByReps || step.open || Boolean(repScheme) === Boolean(block.repScheme)) return step;
-    return patched(step, repScheme ? { reps: undefined, repsMax: undefined } : { reps: step.reps ?? USUAL_REPS });
+    return patched(
+      step,
+      repScheme ? { reps: undefined, repsMax: undefined } : { reps: step.reps ?? USUAL_REPS },
+    );
   };
-  return patched(block, { repScheme, repeats: repScheme?.length ?? block.repeats, steps: block.steps.map(counted) });
+  return patched(block, {
+    repScheme,
+    repeats: repScheme?.length ?? block.repeats,
+    steps: block.steps.map(counted),
+  });
 }
 
 export const blankWorkout = (sport: Sport, units?: Units): Workout =>
-  patched<Workout>({ sport, title: '', blocks: [] }, { pool: sport === 'swim' ? usualPool(units) : undefined });
+  patched<Workout>(
+    { sport, title: '', blocks: [] },
+    { pool: sport === 'swim' ? usualPool(units) : undefined },
+  );
 
 /** Swimmers write the same set for a pool of either unit, so 100 m becomes 100 yd. */
 export function changePool(workout: Workout, pool: Pool | undefined): Workout {

@@ -3,7 +3,8 @@ import type { Athlete, Block, Step, Workout } from '../records';
 import { formatDistance, formatDuration } from '../units';
 import { isWorkStep, resolveStep, sportOfStep, workoutTotals } from '../workout';
 
-const MAX_NAMES = 2;
+/** What fits on one line of a phone's header. */
+const MAX_LISTED_CHARS = 18;
 
 function intervalTitle(step: Step, block: Block, workout: Workout, { units }: Athlete): string {
   const times = block.repeats * (block.sets ?? 1) * (step.sets ?? 1);
@@ -14,7 +15,7 @@ function intervalTitle(step: Step, block: Block, workout: Workout, { units }: At
   return times > 1 ? `${times} × ${amount}` : amount;
 }
 
-/** A name from the main work, for a workout that was given none: `6 × 800 m`, `Back squat, Bench press +2`. */
+/** A name from the main work, for a workout that was given none: `6 × 800 m`, `Back squat +2`. */
 export function titleFromContent(workout: Workout, athlete: Athlete): string | undefined {
   const work = workout.blocks.flatMap((block) =>
     block.steps.filter(isWorkStep).map((step) => ({ step, block })),
@@ -25,9 +26,10 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
         (step.kind === 'exercise' && findExercise(step.exerciseId, workout.exercises)?.name) || [],
     ),
   );
-  const more = names.size - MAX_NAMES;
-  if (names.size > 0)
-    return [...names].slice(0, MAX_NAMES).join(', ').slice(0, 100) + (more > 0 ? ` +${more}` : '');
+  const [first, second] = names;
+  const listed = second && `${first}, ${second}`.length <= MAX_LISTED_CHARS ? [first, second] : [first];
+  const more = names.size - listed.length;
+  if (first) return listed.join(', ').slice(0, 100) + (more > 0 ? ` +${more}` : '');
   const measured = work.filter(({ step }) => step.distanceM ?? step.durationSec);
   const main =
     measured.find(({ step, block }) => block.repeats > 1 || (block.sets ?? step.sets)) ?? measured[0];

@@ -158,7 +158,8 @@ export const STARTING_BLOCKS: Record<Sport, readonly StartingBlock[]> = {
   triathlon: ['brick', 'superSprint', 'sprint', 'olympic', 'halfDistance', 'fullDistance', 'empty'],
 };
 
-export const isFilledByUser = (name: StartingBlock): name is keyof typeof FILLED_BY_USER => name in FILLED_BY_USER;
+export const isFilledByUser = (name: StartingBlock): name is keyof typeof FILLED_BY_USER =>
+  name in FILLED_BY_USER;
 
 export const picksExercises = (name: StartingBlock): boolean => 'picksExercises' in RECIPES[name];
 

@@ -21,14 +21,26 @@ export function measuredBy(step: Step, field: AmountField, workout: Pick<Workout
     reps: 10,
     calories: 12,
     durationSec: isExercise ? 30 : 300,
-    distanceM: sport === 'swim' ? poolDistanceM(100, workout) : isExercise ? 50 : sport === 'bike' ? 10_000 : 1000,
+    distanceM:
+      sport === 'swim' ? poolDistanceM(100, workout) : isExercise ? 50 : sport === 'bike' ? 10_000 : 1000,
   };
-  const cleared = { reps: undefined, repsMax: undefined, durationSec: undefined, distanceM: undefined, calories: undefined };
+  const cleared = {
+    reps: undefined,
+    repsMax: undefined,
+    durationSec: undefined,
+    distanceM: undefined,
+    calories: undefined,
+  };
   return patched(step, { ...cleared, [field]: step[field] ?? usual[field] });
 }
 
 /** Where a new target starts: the middle of the step's zone, in this athlete's numbers where they are known. */
-export function usualTarget(metric: TargetMetric, step: Step, workout: Pick<Workout, 'sport'>, athlete: Athlete): Target {
+export function usualTarget(
+  metric: TargetMetric,
+  step: Step,
+  workout: Pick<Workout, 'sport'>,
+  athlete: Athlete,
+): Target {
   const zone = step.zone ?? 3;
   const sport = sportOfStep(step, workout.sport);
   const swimSecPerKm = ((athlete.cssSecPer100m ?? 110) + typicalOn('cssOffsetSec', zone)) * 10;
@@ -62,11 +74,15 @@ export function stepSchemaAt(workout: Workout, place: StepPlace): typeof stepSch
     const refuse = (field: keyof Step, message: string | undefined | false): void => {
       if (message) context.addIssue({ code: 'custom', path: [field], message });
     };
-    const needsAmount = amountsOf(step).length === 0 && !step.open && !(hasScheme && step.kind === 'exercise');
+    const needsAmount =
+      amountsOf(step).length === 0 && !step.open && !(hasScheme && step.kind === 'exercise');
     for (const field of ['reps', 'durationSec', 'distanceM', 'calories'] as const)
       refuse(field, needsAmount && 'Enter an amount.');
     refuse('distanceM', step.distanceM === 0 && 'Enter a distance above 0.');
-    refuse('repsMax', (step.repsMax ?? Infinity) < (step.reps ?? 0) && 'Enter at least the lower number of reps.');
+    refuse(
+      'repsMax',
+      (step.repsMax ?? Infinity) < (step.reps ?? 0) && 'Enter at least the lower number of reps.',
+    );
     if (context.issues.length === 0) refuse('sets', passedLimit(replaceStep(workout, place, step)));
   });
 }
@@ -74,6 +90,7 @@ export function stepSchemaAt(workout: Workout, place: StepPlace): typeof stepSch
 export function blockSchemaAt(workout: Workout, index: number): typeof blockSchema {
   return blockSchema.superRefine((block: Block, context) => {
     const message = context.issues.length === 0 && passedLimit(editBlock(workout, index, () => block));
-    if (message) for (const field of ['repeats', 'sets']) context.addIssue({ code: 'custom', path: [field], message });
+    if (message)
+      for (const field of ['repeats', 'sets']) context.addIssue({ code: 'custom', path: [field], message });
   });
 }

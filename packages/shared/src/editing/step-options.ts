@@ -1,4 +1,13 @@
-import { SCORE_KINDS, type Block, type ScoreKind, type Sport, type Step, type StepRole, type TargetMetric, type Workout } from '../records';
+import {
+  SCORE_KINDS,
+  type Block,
+  type ScoreKind,
+  type Sport,
+  type Step,
+  type StepRole,
+  type TargetMetric,
+  type Workout,
+} from '../records';
 import { isEnduranceSport, sportOfStep } from '../workout';
 
 export type AmountField = 'reps' | 'durationSec' | 'distanceM' | 'calories';
@@ -94,9 +103,18 @@ export function blockOptions(block: Block, { sport }: Pick<Workout, 'sport'>): B
   const { isWhiteboard } = SPORT_OPTIONS[sport];
   const isLifting = isWhiteboard || sport === 'gym';
   return {
-    scores: including<ScoreKind>(isWhiteboard ? SCORE_KINDS : [sport === 'gym' ? 'load' : 'time'], [block.score]),
+    scores: including<ScoreKind>(isWhiteboard ? SCORE_KINDS : [sport === 'gym' ? 'load' : 'time'], [
+      block.score,
+    ]),
     hasClock: isWhiteboard || (block.capSec ?? block.everySec) !== undefined,
     hasRepScheme: isLifting || block.repScheme !== undefined,
     hasSuperset: isLifting || block.alternate === true,
   };
 }
+
+/** Whether a block that is done once is of a kind that people go on to repeat. Lifts count their own sets. */
+export const invitesRepeats = ({ steps, score, sets }: Block, { sport }: Pick<Workout, 'sport'>): boolean =>
+  sport !== 'gym' &&
+  score !== 'roundsReps' &&
+  !sets &&
+  steps.every((step) => !step.sets && step.role !== 'warmup' && step.role !== 'cooldown');

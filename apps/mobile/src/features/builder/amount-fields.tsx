@@ -2,7 +2,7 @@ import { amountsOf, measuredBy, type AmountField } from '@multisport/shared/edit
 import { lengthUnitFor, METRES_PER, poolLengthM, roundTo, type LengthUnit } from '@multisport/shared/units';
 import { resolveStep } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { DistanceField, DurationField, NumberField, Row, Segments, SwitchRow } from '@/components/ui';
+import { DistanceField, DurationField, NumberField, Row, Segments } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
 import { bindNumber, type StepFieldsProps } from './form-fields';
@@ -16,7 +16,9 @@ function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): R
   const { distanceM } = form.value;
   const pool = sport === 'swim' ? setting.pool : undefined;
   const isTrack = distanceM !== undefined && distanceM <= 2000 && distanceM % 100 === 0 && sport !== 'swim';
-  const [chosenUnit, setUnit] = useState(isTrack ? 'm' : lengthUnitFor(distanceM ?? 0, { units, sport, pool }));
+  const [chosenUnit, setUnit] = useState(
+    isTrack ? 'm' : lengthUnitFor(distanceM ?? 0, { units, sport, pool }),
+  );
   const unit = pool?.unit ?? chosenUnit;
   const [typedM, setTypedM] = useState<number>();
 
@@ -24,7 +26,11 @@ function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): R
   const stored = (metres: number | undefined, from = unit): number | undefined =>
     metres && (from === 'yd' || from === 'mi') ? Math.round(metres) : metres;
   const swumM = resolveStep(form.value, setting, {}).distanceM;
-  const shownM = Object.is(stored(typedM), distanceM) ? typedM : stored(swumM) === distanceM ? swumM : distanceM;
+  const shownM = Object.is(stored(typedM), distanceM)
+    ? typedM
+    : stored(swumM) === distanceM
+      ? swumM
+      : distanceM;
   const enter = (metres: number | undefined, from = unit): void => {
     setTypedM(metres);
     form.change({ distanceM: stored(metres, from) });
@@ -46,17 +52,29 @@ function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): R
       onChange={enter}
       {...(!pool && {
         unit: undefined,
-        trailing: <UnitToggle units={sport === 'swim' ? WATER_UNITS : ROAD_UNITS} value={unit} onChange={changeUnit} />,
+        trailing: (
+          <UnitToggle
+            units={sport === 'swim' ? WATER_UNITS : ROAD_UNITS}
+            value={unit}
+            onChange={changeUnit}
+          />
+        ),
       })}
     />
   );
 }
 
-export function AmountFields({ hasScheme, hasSets, ...props }: StepFieldsProps & { hasScheme: boolean; hasSets: boolean }): ReactNode {
+export function AmountFields({
+  hasScheme,
+  hasSets,
+  ...props
+}: StepFieldsProps & { hasScheme: boolean; hasSets: boolean }): ReactNode {
   const { form, options, setting } = props;
   const { value } = form;
   // A field stays while it is empty, as it is for a moment between two numbers.
-  const [shown, setShown] = useState(() => [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1));
+  const [shown, setShown] = useState(() =>
+    [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1),
+  );
   const isExercise = value.kind === 'exercise';
   const measure = (field: AmountField): void => {
     setShown([field]);
@@ -74,10 +92,20 @@ export function AmountFields({ hasScheme, hasSets, ...props }: StepFieldsProps &
         />
       )}
       <Row top>
-        {hasSets && <NumberField label={t(isExercise ? 'sets' : 'stepRepeats')} placeholder="1" {...bindNumber(form, 'sets')} />}
+        {hasSets && (
+          <NumberField
+            label={t(isExercise ? 'sets' : 'stepRepeats')}
+            placeholder="1"
+            {...bindNumber(form, 'sets')}
+          />
+        )}
         {shown.includes('reps') && (
           <>
-            <NumberField label={t('reps')} placeholder={hasScheme ? t('byScheme') : undefined} {...bindNumber(form, 'reps')} />
+            <NumberField
+              label={t('reps')}
+              placeholder={hasScheme ? t('byScheme') : undefined}
+              {...bindNumber(form, 'reps')}
+            />
             <NumberField label={t('repsMax')} {...bindNumber(form, 'repsMax')} />
           </>
         )}
@@ -90,13 +118,10 @@ export function AmountFields({ hasScheme, hasSets, ...props }: StepFieldsProps &
             {...bindNumber(form, 'durationSec')}
           />
         )}
-        {shown.includes('calories') && <NumberField label={t('calories')} {...bindNumber(form, 'calories')} />}
+        {shown.includes('calories') && (
+          <NumberField label={t('calories')} {...bindNumber(form, 'calories')} />
+        )}
       </Row>
-      <SwitchRow
-        label={t(isExercise ? 'maxReps' : 'endsOnTap')}
-        value={value.open === true}
-        onChange={(open) => form.change({ open: open || undefined })}
-      />
     </>
   );
 }

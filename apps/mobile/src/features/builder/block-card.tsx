@@ -1,6 +1,7 @@
 import {
   editBlock,
   insertSteps,
+  invitesRepeats,
   newSetRest,
   SET_REST,
   STEP_ADDITIONS,
@@ -14,7 +15,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Draggable, DropZone } from '@/components/drag';
 import { Card, Chip, Column, Icon, IconButton, Row, Stepper, Text } from '@/components/ui';
-import { blockName, describeBlock, sportName, StepLine } from '@/features/workout-view';
+import { blockName, describeBlock, joinParts, sportName, StepLine } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { workoutText } from '@/i18n/en/workout-view';
 import { useUser } from '@/store';
@@ -26,7 +27,13 @@ type Setting = Pick<Workout, 'sport' | 'pool' | 'exercises'>;
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   grow: { flex: 1, minWidth: 0 },
-  handle: { minHeight: TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.sm },
+  handle: {
+    minHeight: TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.sm,
+  },
   step: {
     minHeight: TARGET_SIZE + space.xs,
     flexDirection: 'row',
@@ -58,7 +65,12 @@ const StepRow = memo(function StepRow({ step, block, index, setting }: StepRowPr
       onPress={() => editor.open({ kind: 'step', place: { block, step: index } })}
     >
       <View style={styles.grow}>
-        <StepLine step={step} workout={setting} athlete={user} lead={index === SET_REST ? t('betweenSets') : undefined} />
+        <StepLine
+          step={step}
+          workout={setting}
+          athlete={user}
+          lead={index === SET_REST ? t('betweenSets') : undefined}
+        />
       </View>
       <Icon name="chevron-right" tone="faintInk" />
     </Draggable>
@@ -66,7 +78,8 @@ const StepRow = memo(function StepRow({ step, block, index, setting }: StepRowPr
   return index === SET_REST ? row : <DropZone zoneId={id}>{row}</DropZone>;
 });
 
-const additionName = (addition: StepAddition): string => (isEnduranceSport(addition) ? sportName(addition) : t(addition as Exclude<StepAddition, 'run' | 'bike' | 'swim'>));
+const additionName = (addition: StepAddition): string =>
+  isEnduranceSport(addition) ? sportName(addition) : t(addition);
 
 interface BlockCardProps {
   block: Block;
@@ -82,14 +95,32 @@ function Additions({ block, index, setting }: BlockCardProps): ReactNode {
     if (isAdded && added.role !== 'transition') editor.open({ kind: 'step', place });
   };
   const choose = (addition: StepAddition): void =>
-    addition === 'exercise' ? editor.open({ kind: 'pickSteps', index }) : add(block.steps.length, stepToAdd(addition, setting, block));
+    addition === 'exercise'
+      ? editor.open({ kind: 'pickSteps', index })
+      : add(block.steps.length, stepToAdd(addition, setting, block));
   return (
-    <DropZone zoneId={`${index}.${block.steps.length}`} role="group" aria-label={t('addStep')} style={styles.additions}>
+    <DropZone
+      zoneId={`${index}.${block.steps.length}`}
+      role="group"
+      aria-label={t('addStep')}
+      style={styles.additions}
+    >
       {STEP_ADDITIONS[setting.sport].map((addition) => (
-        <Chip key={addition} icon="plus" tone="softInk" label={additionName(addition)} onPress={() => choose(addition)} />
+        <Chip
+          key={addition}
+          icon="plus"
+          tone="softInk"
+          label={additionName(addition)}
+          onPress={() => choose(addition)}
+        />
       ))}
       {(block.sets ?? 1) > 1 && !block.setRest && (
-        <Chip icon="plus" tone="softInk" label={t('betweenSets')} onPress={() => add(SET_REST, newSetRest(setting))} />
+        <Chip
+          icon="plus"
+          tone="softInk"
+          label={t('betweenSets')}
+          onPress={() => add(SET_REST, newSetRest(setting))}
+        />
       )}
     </DropZone>
   );
@@ -98,17 +129,21 @@ function Additions({ block, index, setting }: BlockCardProps): ReactNode {
 export const BlockCard = memo(function BlockCard({ block, index, setting }: BlockCardProps): ReactNode {
   const editor = useEditor();
   const name = blockName(block, index);
-  const hasStepper = block.repeats > 1 && !block.repScheme;
+  const hasStepper = !block.repScheme && (block.repeats > 1 || invitesRepeats(block, setting));
   const sets = block.sets ?? 1;
-  const format = [
+  const format = joinParts(
     hasStepper && sets > 1 && workoutText('setCount', { count: sets }),
     describeBlock(hasStepper ? { ...block, repeats: 1, sets: 1 } : block),
-  ].filter(Boolean).join(' · ');
+  );
   return (
     <Card flush role="group" aria-label={name}>
       <DropZone zoneId={String(index)} style={styles.header}>
         <View style={styles.grow}>
-          <Draggable itemId={String(index)} style={styles.handle} onPress={() => editor.open({ kind: 'block', index })}>
+          <Draggable
+            itemId={String(index)}
+            style={styles.handle}
+            onPress={() => editor.open({ kind: 'block', index })}
+          >
             <Icon name="drag-vertical" tone="faintInk" />
             <Column gap="none" grow>
               <Text kind="label">{name}</Text>
@@ -125,7 +160,10 @@ export const BlockCard = memo(function BlockCard({ block, index, setting }: Bloc
               min={1}
               max={LIMITS.repeats}
               onChange={(repeats) =>
-                editor.edit((workout) => editBlock(workout, index, (each) => withRepeats(each, repeats)), `repeats ${index}`)
+                editor.edit(
+                  (workout) => editBlock(workout, index, (each) => withRepeats(each, repeats)),
+                  `repeats ${index}`,
+                )
               }
             />
           )}

@@ -41,7 +41,9 @@ export function BlockList(): ReactNode {
     const [block = 0, step = 0] = zoneId.split('.').map(Number);
     if (itemId === zoneId || (fromStep === undefined && fromBlock === block)) return;
     editor.edit((workout) =>
-      fromStep === undefined ? moveBlock(workout, fromBlock, block) : moveStep(workout, { block: fromBlock, step: fromStep }, { block, step }),
+      fromStep === undefined
+        ? moveBlock(workout, fromBlock, block)
+        : moveStep(workout, { block: fromBlock, step: fromStep }, { block, step }),
     );
   };
 

@@ -1,15 +1,35 @@
-import { blockOptions, blockSchemaAt, editBlock, patched, withRepeats, withRepScheme } from '@multisport/shared/editing';
+import {
+  blockOptions,
+  blockSchemaAt,
+  editBlock,
+  patched,
+  withRepeats,
+  withRepScheme,
+} from '@multisport/shared/editing';
 import { LIMITS, type Block } from '@multisport/shared/records';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { useLiveForm, type LiveForm } from '@/components/live-form';
-import { Button, Chip, ChipGroup, DurationField, NumberField, Row, Section, Sheet, SwitchRow, TextField } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DurationField,
+  NumberField,
+  Row,
+  Section,
+  Sheet,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import { scoreName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
 import { PUNCTUATED_KEYPAD } from '@/platform/keypads';
 import { useEditor } from './editor';
 import { bindNumber } from './form-fields';
+import { useMoreOptions } from './more-options';
+import { SizeLine } from './summary';
 
 const USUAL_AMRAP_SEC = 720;
 
@@ -17,7 +37,10 @@ function RepSchemeField({ form }: { form: LiveForm<Block> }): ReactNode {
   const [typed, setTyped] = useState<string>();
   const { repScheme } = form.value;
   const enter = (text: string): void => {
-    const reps = text.split(/[\s,/\-–]+/).filter(Boolean).map(Number);
+    const reps = text
+      .split(/[\s,/\-–]+/)
+      .filter(Boolean)
+      .map(Number);
     setTyped(text);
     form.set(withRepScheme(form.value, reps.length > 0 ? reps : undefined));
   };
@@ -40,9 +63,13 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
   const [workout] = useState(editor.workout);
   const form = useLiveForm(block, blockSchemaAt(workout, index), (edited) => {
     const setRest = (edited.sets ?? 1) > 1 || edited.sets === block.sets ? edited.setRest : undefined;
-    editor.edit((current) => editBlock(current, index, () => patched(withRepeats(edited, edited.repeats), { setRest })), 'block');
+    editor.edit(
+      (current) => editBlock(current, index, () => patched(withRepeats(edited, edited.repeats), { setRest })),
+      'block',
+    );
   });
   const { value, change } = form;
+  const more = useMoreOptions();
   const options = blockOptions(block, workout);
   const close = (): void => editor.open(undefined);
   const flag = (name: 'alternate' | 'open' | 'joined') => ({
@@ -51,7 +78,12 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
   });
 
   return (
-    <Sheet title={t('block')} onClose={close} footer={<Button kind="main" label={commonText('done')} onPress={form.whenValid(close)} />}>
+    <Sheet
+      title={t('block')}
+      onClose={close}
+      footer={<Button kind="main" label={commonText('done')} onPress={form.whenValid(close)} />}
+    >
+      <SizeLine />
       <TextField
         label={t('blockName')}
         maxLength={LIMITS.nameChars}
@@ -60,7 +92,10 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
         onChange={(name) => change({ name })}
       />
       <Row top>
-        <NumberField label={t(isEnduranceSport(workout.sport) ? 'blockRepeats' : 'rounds')} {...bindNumber(form, 'repeats')} />
+        <NumberField
+          label={t(isEnduranceSport(workout.sport) ? 'blockRepeats' : 'rounds')}
+          {...bindNumber(form, 'repeats')}
+        />
         <NumberField label={t('blockSets')} placeholder="1" {...bindNumber(form, 'sets')} />
       </Row>
       {options.hasRepScheme && <RepSchemeField form={form} />}
@@ -72,7 +107,11 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
               label={score ? scoreName(score) : t('none')}
               selected={score === value.score}
               onPress={() =>
-                change({ score, capSec: value.capSec ?? (score === 'roundsReps' && !value.everySec ? USUAL_AMRAP_SEC : undefined) })
+                change({
+                  score,
+                  capSec:
+                    value.capSec ?? (score === 'roundsReps' && !value.everySec ? USUAL_AMRAP_SEC : undefined),
+                })
               }
             />
           ))}
@@ -84,16 +123,23 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
           <DurationField label={t('roundEvery')} {...bindNumber(form, 'everySec')} />
         </Row>
       )}
-      {options.hasSuperset && <SwitchRow label={t('superset')} hint={t('supersetHint')} {...flag('alternate')} />}
-      <SwitchRow label={t('untilFailure')} {...flag('open')} />
-      {((options.hasClock && index > 0) || block.joined) && <SwitchRow label={t('joined')} {...flag('joined')} />}
-      <TextField
-        label={t('note')}
-        maxLength={LIMITS.noteChars}
-        value={value.note}
-        error={form.errorAt('note')}
-        onChange={(note) => change({ note: note || undefined })}
-      />
+      {options.hasSuperset && more.shows(block.alternate ?? workout.sport === 'gym') && (
+        <SwitchRow label={t('superset')} hint={t('supersetHint')} {...flag('alternate')} />
+      )}
+      {more.shows(block.open) && <SwitchRow label={t('untilFailure')} {...flag('open')} />}
+      {((options.hasClock && index > 0) || block.joined) && more.shows(block.joined) && (
+        <SwitchRow label={t('joined')} {...flag('joined')} />
+      )}
+      {more.shows(block.note) && (
+        <TextField
+          label={t('note')}
+          maxLength={LIMITS.noteChars}
+          value={value.note}
+          error={form.errorAt('note')}
+          onChange={(note) => change({ note: note || undefined })}
+        />
+      )}
+      {more.button}
     </Sheet>
   );
 }

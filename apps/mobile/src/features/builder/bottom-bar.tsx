@@ -10,7 +10,13 @@ export function BottomBar({ purpose }: { purpose: Purpose }): ReactNode {
   const isOwnToPlace = !purpose.plan && !purpose.isLent;
   return (
     <Row>
-      <Button grow icon="plus" label={t('block')} aria-label={t('addMore')} onPress={() => editor.open({ kind: 'startingBlocks' })} />
+      <Button
+        grow
+        icon="plus"
+        label={t('block')}
+        aria-label={t('addMore')}
+        onPress={() => editor.open({ kind: 'startingBlocks' })}
+      />
       {isOwnToPlace && (
         <Button
           grow

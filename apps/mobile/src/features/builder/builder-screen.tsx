@@ -9,13 +9,20 @@ import { Builder } from './builder';
 import { readDraft, type DraftKey } from './drafts';
 import { lender, openBuilderOn } from './open-builder';
 
-type BuilderParams = Partial<Record<'templateId' | 'planId' | 'sport' | 'date' | 'exerciseId' | 'draft', string>>;
+type BuilderParams = Partial<
+  Record<'templateId' | 'planId' | 'sport' | 'date' | 'exerciseId' | 'draft', string>
+>;
 
 function Unavailable({ plan }: { plan?: PlannedWorkout }): ReactNode {
   return (
     <Screen title={t('newWorkout')}>
-      <EmptyState icon={plan ? 'lock-outline' : 'file-question-outline'} title={t(plan ? 'coachOwns' : 'gone')}>
-        {plan && <Button kind="main" label={t('copyIt')} onPress={() => openBuilderOn(plan.templateSnapshot)} />}
+      <EmptyState
+        icon={plan ? 'lock-outline' : 'file-question-outline'}
+        title={t(plan ? 'coachOwns' : 'gone')}
+      >
+        {plan && (
+          <Button kind="main" label={t('copyIt')} onPress={() => openBuilderOn(plan.templateSnapshot)} />
+        )}
       </EmptyState>
     </Screen>
   );
@@ -54,7 +61,12 @@ function NewBuilder({ draft, sport, date, exerciseId }: BuilderParams): ReactNod
     };
   });
   return (
-    <Builder draftKey={key} original={original} purpose={{ isLent, date: dateField.safeParse(date).data }} exerciseId={exerciseId} />
+    <Builder
+      draftKey={key}
+      original={original}
+      purpose={{ isLent, date: dateField.safeParse(date).data }}
+      exerciseId={exerciseId}
+    />
   );
 }
 

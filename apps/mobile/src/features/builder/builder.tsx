@@ -8,12 +8,12 @@ import { ThresholdPrompt } from '@/features/thresholds';
 import { dayName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
-import { useRecords, useToday, useUser } from '@/store';
+import { useToday, useUser } from '@/store';
 import { space, useSurroundings } from '@/theme';
 import { BlockList } from './block-list';
 import { BottomBar } from './bottom-bar';
 import { readDraft, type DraftKey } from './drafts';
-import { Editor, EditorContext, useEditor, useEditorState } from './editor';
+import { Editor, EditorContext, ownExercises, useEditor, useEditorState } from './editor';
 import { lender } from './open-builder';
 import { save, titleFor, type Purpose } from './saving';
 import { Setting } from './setting';
@@ -68,20 +68,32 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
   const { hasTwoPanes } = useSurroundings();
   const isPinned = useWindowDimensions().height >= PINS_SUMMARY_FROM_HEIGHT;
   const restored = isRestored && isUntouched && (
-    <Notice icon="history" text={t('restored')} action={{ label: t('discard'), onPress: () => editor.discard() }} />
+    <Notice
+      icon="history"
+      text={t('restored')}
+      action={{ label: t('discard'), onPress: () => editor.discard() }}
+    />
   );
 
   if (hasTwoPanes) {
     return (
       <Row gap="xxl" style={styles.panes}>
-        <ScrollView style={styles.side} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          style={styles.side}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {restored}
           <Setting />
           <Summary />
           <Prompt />
           <BottomBar purpose={purpose} />
         </ScrollView>
-        <ScrollView style={styles.main} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          style={styles.main}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Views />
         </ScrollView>
       </Row>
@@ -90,7 +102,11 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
   return (
     <Column grow>
       {isPinned && <Summary />}
-      <ScrollView style={styles.edgeToEdge} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.inset]}>
+      <ScrollView
+        style={styles.edgeToEdge}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.inset]}
+      >
         {!isPinned && <Summary />}
         {restored}
         <Setting />
@@ -119,8 +135,18 @@ function Frame({ purpose, children }: { purpose: Purpose; children: ReactNode })
       scroll={false}
       actions={
         <>
-          <IconButton icon="undo" label={commonText('undo')} disabled={!canUndo} onPress={() => editor.undo()} />
-          <Button kind="main" pill label={commonText(purpose.isLent ? 'done' : 'save')} onPress={() => save(editor, purpose, today)} />
+          <IconButton
+            icon="undo"
+            label={commonText('undo')}
+            disabled={!canUndo}
+            onPress={() => editor.undo()}
+          />
+          <Button
+            kind="main"
+            pill
+            label={commonText(purpose.isLent ? 'done' : 'save')}
+            onPress={() => save(editor, purpose, today)}
+          />
         </>
       }
       footer={!hasTwoPanes && <BottomBar purpose={purpose} />}
@@ -131,25 +157,29 @@ function Frame({ purpose, children }: { purpose: Purpose; children: ReactNode })
 }
 
 export function Builder({ draftKey, original, purpose, exerciseId }: BuilderProps): ReactNode {
-  const custom = useRecords('exercise');
   const [{ editor, isRestored }] = useState(() => {
     const draft = readDraft(draftKey);
     return {
-      editor: new Editor(draftKey, original, custom, draft),
+      editor: new Editor(draftKey, original, draft),
       isRestored: draft !== undefined && draft.workout !== original,
     };
   });
   const { isLent } = purpose;
 
-  useEffect(() => editor.setCustomExercises(custom), [editor, custom]);
+  useEffect(
+    () => () => {
+      if (!isRestored && editor.store.getState().past.length === 0) editor.forget();
+    },
+    [editor, isRestored],
+  );
   useEffect(() => (isLent ? () => lender.giveBack?.(undefined) : undefined), [isLent]);
   useEffect(() => {
-    const exercise = findExercise(exerciseId, custom);
+    const exercise = findExercise(exerciseId, ownExercises());
     if (!exercise) return;
     editor.addExercise(exercise);
     // A reload must not add it again.
     router.setParams({ exerciseId: undefined });
-  }, [editor, exerciseId, custom]);
+  }, [editor, exerciseId]);
 
   return (
     <EditorContext value={editor}>

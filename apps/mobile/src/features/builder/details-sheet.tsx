@@ -14,13 +14,20 @@ export function DetailsSheet(): ReactNode {
   const editor = useEditor();
   const { sport, note, benchmarkId } = editor.workout;
   const form = useLiveForm({ note, benchmarkId }, schema, (details) =>
-    editor.editSetting((workout) => patched(workout, { note: details.note, benchmarkId: details.benchmarkId }), 'details'),
+    editor.editSetting(
+      (workout) => patched(workout, { note: details.note, benchmarkId: details.benchmarkId }),
+      'details',
+    ),
   );
   const benchmarks = STARTER_WORKOUTS.filter((starter) => starter.sport === sport && starter.benchmarkId);
   const close = (): void => editor.open(undefined);
 
   return (
-    <Sheet title={t('details')} onClose={close} footer={<Button kind="main" label={commonText('done')} onPress={form.whenValid(close)} />}>
+    <Sheet
+      title={t('details')}
+      onClose={close}
+      footer={<Button kind="main" label={commonText('done')} onPress={form.whenValid(close)} />}
+    >
       <TextField
         multiline
         label={t('note')}

@@ -13,4 +13,5 @@ export type DraftKey = 'new' | 'copy' | 'lent' | `template:${string}` | `plan:${
 
 export const readDraft = (key: DraftKey): Draft | undefined => readDeviceValue<Draft>(`builderDraft:${key}`);
 
-export const keepDraft = (key: DraftKey, draft: Draft | undefined): void => setDeviceValue(`builderDraft:${key}`, draft);
+export const keepDraft = (key: DraftKey, draft: Draft | undefined): void =>
+  setDeviceValue(`builderDraft:${key}`, draft);

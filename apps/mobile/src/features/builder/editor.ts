@@ -1,5 +1,13 @@
 import type { ExerciseFacts } from '@multisport/shared/exercises';
-import { addExercises, addStartingBlock, changeSport, passedLimit, patched, type StartingBlock, type StepPlace } from '@multisport/shared/editing';
+import {
+  addExercises,
+  addStartingBlock,
+  changeSport,
+  passedLimit,
+  patched,
+  type StartingBlock,
+  type StepPlace,
+} from '@multisport/shared/editing';
 import { formatBlocks, parseWorkout, type NotationProblem } from '@multisport/shared/notation';
 import type { Exercise, Workout } from '@multisport/shared/records';
 import { withExerciseCopies } from '@multisport/shared/workout';
@@ -7,12 +15,15 @@ import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { showToast, showUndo } from '@/components/ui';
 import { translateMessage } from '@/i18n';
-import { currentUser } from '@/store';
+import { currentUser, listOf, useReplicaState } from '@/store';
 import { keepDraft, type Draft, type DraftKey } from './drafts';
 
 const MAX_UNDO_STEPS = 100;
 
-export type OpenSheet =
+/** Read when they are needed, since a picker may have added one a moment ago. */
+export const ownExercises = (): readonly Exercise[] => listOf(useReplicaState.getState().records.exercise);
+
+type OpenSheet =
   | { kind: 'step'; place: StepPlace }
   | { kind: 'block' | 'blockMenu' | 'pickSteps'; index: number }
   | { kind: 'pickForBlock'; name: StartingBlock }
@@ -31,30 +42,28 @@ interface EditorState extends Version {
 export class Editor {
   readonly store: StoreApi<EditorState>;
   private lastGroup: string | undefined;
-  private known: readonly Exercise[] | undefined;
+  private nameable: { own: readonly Exercise[]; all: readonly Exercise[] } | undefined;
 
   constructor(
     private readonly key: DraftKey,
     private readonly original: Workout,
-    private custom: readonly Exercise[],
     draft: Draft = { workout: original },
   ) {
-    this.store = createStore<EditorState>(() => ({ problems: [], past: [], ...draft, ...(draft.text !== undefined && this.read(draft.text, draft.workout)) }));
+    this.store = createStore<EditorState>(() => ({
+      problems: [],
+      past: [],
+      ...draft,
+      ...(draft.text !== undefined && this.read(draft.text, draft.workout)),
+    }));
   }
 
   get workout(): Workout {
     return this.store.getState().workout;
   }
 
-  /** The user's exercises, which a picker may just have added to. */
-  setCustomExercises(custom: readonly Exercise[]): void {
-    this.custom = custom;
-    this.known = undefined;
-  }
-
   /** A change to the blocks. Changes of one `group` in a row are undone as one. */
   edit(change: (workout: Workout) => Workout, group?: string): boolean {
-    const workout = withExerciseCopies(change(this.workout), this.custom);
+    const workout = withExerciseCopies(change(this.workout), ownExercises());
     const limit = passedLimit(workout);
     if (limit) showToast(translateMessage(limit));
     else this.commit({ workout, text: undefined, problems: [] }, group);
@@ -69,14 +78,16 @@ export class Editor {
   addExercise(exercise: ExerciseFacts): void {
     const [sport = this.workout.sport] = exercise.sports;
     const fits = this.workout.blocks.length > 0 || exercise.sports.includes(this.workout.sport);
-    this.addContent((workout) => addExercises(fits ? workout : changeSport(workout, sport, currentUser().units), [exercise]));
+    this.addContent((workout) =>
+      addExercises(fits ? workout : changeSport(workout, sport, currentUser().units), [exercise]),
+    );
   }
 
   /** Text that is not yet read whole is added to, never written over. */
   private addContent(add: (workout: Workout) => Workout): void {
     const { text = '', problems, workout } = this.store.getState();
     if (problems.length === 0) return void this.edit(add);
-    const added = withExerciseCopies(add({ ...workout, blocks: [] }), this.custom);
+    const added = withExerciseCopies(add({ ...workout, blocks: [] }), ownExercises());
     this.type(`${text.trimEnd()}\n\n${formatBlocks(added, currentUser())}`);
   }
 
@@ -92,7 +103,10 @@ export class Editor {
     const { text, problems, workout: before } = this.store.getState();
     const workout = change(before);
     const readsTheSame = workout.sport === before.sport && workout.pool === before.pool;
-    this.commit(text === undefined || readsTheSame ? { workout, text, problems } : this.read(text, workout), group);
+    this.commit(
+      text === undefined || readsTheSame ? { workout, text, problems } : this.read(text, workout),
+      group,
+    );
   }
 
   type(text: string, group?: string): void {
@@ -126,17 +140,27 @@ export class Editor {
     this.commit({ workout: this.original, text: undefined, problems: [] });
   }
 
-  /** Once the workout is saved. */
+  /** Once the workout is saved, or was only looked at. */
   forget(): void {
     keepDraft(this.key, undefined);
   }
 
   private read(text: string, workout: Workout): Version {
     // The name index is kept by the list's identity.
-    this.known ??= [...(workout.exercises ?? []), ...this.custom];
+    const own = ownExercises();
+    if (this.nameable?.own !== own) this.nameable = { own, all: [...own, ...(workout.exercises ?? [])] };
     const { sport, pool } = workout;
-    const { template, problems } = parseWorkout(text, { sport, pool, athlete: currentUser(), exercises: this.known });
-    const read = patched(workout, { ...template, title: template.title || workout.title, exercises: template.exercises });
+    const { template, problems } = parseWorkout(text, {
+      sport,
+      pool,
+      athlete: currentUser(),
+      exercises: this.nameable.all,
+    });
+    const read = patched(workout, {
+      ...template,
+      title: template.title || workout.title,
+      exercises: template.exercises,
+    });
     return { workout: read, text, problems };
   }
 
@@ -153,7 +177,7 @@ export class Editor {
 
   private keep(): void {
     const { workout, text, isTextShown } = this.store.getState();
-    const isBlank = this.key === 'new' && workout.blocks.length === 0 && !workout.title && !workout.note;
+    const isBlank = workout.blocks.length === 0 && !workout.title && !workout.note;
     const isUnchanged = workout === this.original && this.key !== 'copy' && this.key !== 'lent';
     keepDraft(this.key, !text && (isBlank || isUnchanged) ? undefined : { workout, text, isTextShown });
   }
@@ -164,4 +188,5 @@ export const EditorContext = createContext<Editor | undefined>(undefined);
 /** Only inside the builder. */
 export const useEditor = (): Editor => use(EditorContext) as Editor;
 
-export const useEditorState = <Part>(select: (state: EditorState) => Part): Part => useStore(useEditor().store, select);
+export const useEditorState = <Part>(select: (state: EditorState) => Part): Part =>
+  useStore(useEditor().store, select);

@@ -2,7 +2,10 @@ import type { StepOptions } from '@multisport/shared/editing';
 import type { Step, Workout } from '@multisport/shared/records';
 import type { LiveForm } from '@/components/live-form';
 
-type NumberKey<Value> = { [Key in keyof Value]-?: NonNullable<Value[Key]> extends number ? Key : never }[keyof Value] & string;
+type NumberKey<Value> = {
+  [Key in keyof Value]-?: NonNullable<Value[Key]> extends number ? Key : never;
+}[keyof Value] &
+  string;
 
 interface NumberBinding {
   grow: true;

@@ -19,24 +19,37 @@ export function LoadFields({ form, options, setting }: StepFieldsProps): ReactNo
   const [isByDivision, setByDivision] = useState(value.loadKgBy !== undefined);
   const [isTyped, setTyped] = useState(false);
   // Kilograms typed by someone who uses them need no unit of their own.
-  const kept = (chosen: LoadUnit): LoadUnit | undefined => (chosen === 'kg' && ownUnit === 'kg' ? undefined : chosen);
+  const kept = (chosen: LoadUnit): LoadUnit | undefined =>
+    chosen === 'kg' && ownUnit === 'kg' ? undefined : chosen;
 
   const changeUnit = (next: LoadUnit): void => {
     // The number stays while it was typed by hand, since the unit is then being corrected.
     const moved = (loadKg: number): number => (isTyped ? loadToKg(loadFromKg(loadKg, unit), next) : loadKg);
-    const byDivision = value.loadKgBy && Object.entries(value.loadKgBy).map(([division, kg]) => [division, moved(kg)]);
-    change({ loadUnit: kept(next), loadKg: value.loadKg && moved(value.loadKg), loadKgBy: byDivision && Object.fromEntries(byDivision) });
+    const byDivision =
+      value.loadKgBy && Object.entries(value.loadKgBy).map(([division, kg]) => [division, moved(kg)]);
+    change({
+      loadUnit: kept(next),
+      loadKg: value.loadKg && moved(value.loadKg),
+      loadKgBy: byDivision && Object.fromEntries(byDivision),
+    });
   };
   const enter = (fields: Pick<typeof value, 'loadKg' | 'loadKgBy'>): void => {
     setTyped(true);
     change({ ...fields, loadUnit: value.loadUnit ?? kept(unit) });
   };
   const enterFor = (division: Division, loadKg: number | undefined): void => {
-    const loads = Object.entries({ ...value.loadKgBy, [division]: loadKg }).filter(([, kg]) => kg !== undefined);
+    const loads = Object.entries({ ...value.loadKgBy, [division]: loadKg }).filter(
+      ([, kg]) => kg !== undefined,
+    );
     const loadKgBy = loads.length > 0 ? Object.fromEntries(loads) : undefined;
     enter({ loadKgBy, loadKg: loadKgBy?.men ?? loads[0]?.[1] });
   };
-  const shared = { grow: true, loadUnit: unit, unit: undefined, trailing: <UnitToggle units={LOAD_UNITS} value={unit} onChange={changeUnit} /> };
+  const shared = {
+    grow: true,
+    loadUnit: unit,
+    unit: undefined,
+    trailing: <UnitToggle units={LOAD_UNITS} value={unit} onChange={changeUnit} />,
+  };
   const pair = (divisions: readonly Division[]): ReactNode => (
     <Row top>
       {divisions.map((division) => (
@@ -58,7 +71,9 @@ export function LoadFields({ form, options, setting }: StepFieldsProps): ReactNo
       {isByDivision ? (
         <>
           {pair(['men', 'women'])}
-          {(setting.sport === 'hyrox' || value.loadKgBy?.menPro || value.loadKgBy?.womenPro) ? pair(['menPro', 'womenPro']) : null}
+          {setting.sport === 'hyrox' || value.loadKgBy?.menPro || value.loadKgBy?.womenPro
+            ? pair(['menPro', 'womenPro'])
+            : null}
         </>
       ) : (
         <Row top>

@@ -1,12 +1,13 @@
 import { finishedWorkout, titleFromContent } from '@multisport/shared/editing';
 import type { Athlete, PlannedWorkout, Workout } from '@multisport/shared/records';
 import type { LocalDate } from '@multisport/shared/units';
+import { withExerciseCopies } from '@multisport/shared/workout';
 import { goBack, openTab, showToast } from '@/components/ui';
 import { dayName, scheduleWorkouts, workoutTitle } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { newId } from '@/platform/ids';
 import { currentUser, saveRecord } from '@/store';
-import type { Editor } from './editor';
+import { ownExercises, type Editor } from './editor';
 import { lender } from './open-builder';
 
 /** What Save is for. With none of these it makes a new template. */
@@ -23,10 +24,14 @@ export const titleFor = (workout: Workout, athlete: Athlete): string =>
 /** The workout as it would be saved, or else nothing and a word on what is missing. */
 export function readyWorkout(editor: Editor): (Workout & { estDurationSec: number }) | undefined {
   const user = currentUser();
-  const workout = finishedWorkout({ ...editor.workout, title: titleFor(editor.workout, user) }, user);
+  const workout = finishedWorkout(
+    withExerciseCopies({ ...editor.workout, title: titleFor(editor.workout, user) }, ownExercises()),
+    user,
+  );
   const hasProblems = editor.store.getState().problems.length > 0;
   if (hasProblems) editor.showText(true);
-  if (hasProblems || workout.blocks.length === 0) return void showToast(t(hasProblems ? 'needsFixing' : 'needsStep'));
+  if (hasProblems || workout.blocks.length === 0)
+    return void showToast(t(hasProblems ? 'needsFixing' : 'needsStep'));
   return workout;
 }
 
@@ -40,7 +45,12 @@ function saveTemplate(workout: Workout & { estDurationSec: number }, id = newId(
 function savePlan(plan: PlannedWorkout, templateSnapshot: Workout): void {
   const { originalSnapshot, adaptedReason: _reason, proposal: _proposal, ...rest } = plan;
   const status = plan.status === 'skipped' ? 'skipped' : 'planned';
-  saveRecord('plannedWorkout', { ...rest, status, templateSnapshot, ...(originalSnapshot && { adaptationDeclined: true }) });
+  saveRecord('plannedWorkout', {
+    ...rest,
+    status,
+    templateSnapshot,
+    ...(originalSnapshot && { adaptationDeclined: true }),
+  });
 }
 
 interface Scheduling {

@@ -3,7 +3,7 @@ import { isStorableText, LIMITS, poolSchema, type Pool } from '@multisport/share
 import { useState, type ReactNode } from 'react';
 import { useLiveForm } from '@/components/live-form';
 import { Chip, ChipGroup, Column, IconButton, NumberField, Row, TextField } from '@/components/ui';
-import { SportChips } from '@/features/workout-view';
+import { SportChips, useSportsInOrder } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
 import { useEditor, useEditorState } from './editor';
@@ -50,7 +50,12 @@ function PoolChoice(): ReactNode {
             onPress={() => choose(each)}
           />
         ))}
-        <Chip tone="swim" label={t('otherPool')} selected={isOther} onPress={() => choose(pool ?? USUAL_POOLS[0], true)} />
+        <Chip
+          tone="swim"
+          label={t('otherPool')}
+          selected={isOther}
+          onPress={() => choose(pool ?? USUAL_POOLS[0], true)}
+        />
         <Chip tone="swim" label={t('openWater')} selected={!pool} onPress={() => choose(undefined)} />
       </ChipGroup>
       {isOther && pool && <OtherPool pool={pool} onChange={(typed) => choose(typed, true)} />}
@@ -63,10 +68,17 @@ export function Setting(): ReactNode {
   const editor = useEditor();
   const { units } = useUser();
   const sport = useEditorState((state) => state.workout.sport);
+  const inOrder = useSportsInOrder();
+  // The sport that it opened with comes first, where a phone shows it.
+  const [sports] = useState(() => [...new Set([sport, ...inOrder])]);
   const title = useEditorState((state) => state.workout.title);
   return (
     <Column gap="xs">
-      <SportChips value={sport} onChange={(chosen) => editor.editSetting((workout) => changeSport(workout, chosen, units))} />
+      <SportChips
+        sports={sports}
+        value={sport}
+        onChange={(chosen) => editor.editSetting((workout) => changeSport(workout, chosen, units))}
+      />
       {sport === 'swim' && <PoolChoice />}
       <Row>
         <TextField
@@ -76,9 +88,17 @@ export function Setting(): ReactNode {
           placeholder={t('name')}
           maxLength={LIMITS.nameChars}
           value={title}
-          onChange={(typed) => isStorableText(typed) && editor.editSetting((workout) => ({ ...workout, title: typed }), 'title')}
+          onChange={(typed) =>
+            isStorableText(typed) && editor.editSetting((workout) => ({ ...workout, title: typed }), 'title')
+          }
         />
-        <IconButton icon="note-text-outline" size={20} fill="field" label={t('details')} onPress={() => editor.open({ kind: 'details' })} />
+        <IconButton
+          icon="note-text-outline"
+          size={20}
+          fill="field"
+          label={t('details')}
+          onPress={() => editor.open({ kind: 'details' })}
+        />
       </Row>
     </Column>
   );

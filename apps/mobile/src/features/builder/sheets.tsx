@@ -1,4 +1,10 @@
-import { duplicateBlock, insertSteps, moveBlock, newExerciseStep, removeBlock } from '@multisport/shared/editing';
+import {
+  duplicateBlock,
+  insertSteps,
+  moveBlock,
+  newExerciseStep,
+  removeBlock,
+} from '@multisport/shared/editing';
 import { useState, type ReactNode } from 'react';
 import { MenuSheet, onDemand, Sheet, SwitchRow } from '@/components/ui';
 import { ExercisePicker } from '@/features/library';
@@ -26,8 +32,16 @@ function BlockMenu({ index }: { index: number }): ReactNode {
       title={blockName(block, index)}
       onClose={() => editor.open(undefined)}
       entries={[
-        { icon: 'tune-variant', title: t('blockSettings'), onPress: () => editor.open({ kind: 'block', index }) },
-        { icon: 'content-copy', title: t('duplicate'), onPress: () => editor.edit((workout) => duplicateBlock(workout, index)) },
+        {
+          icon: 'tune-variant',
+          title: t('blockSettings'),
+          onPress: () => editor.open({ kind: 'block', index }),
+        },
+        {
+          icon: 'content-copy',
+          title: t('duplicate'),
+          onPress: () => editor.edit((workout) => duplicateBlock(workout, index)),
+        },
         index > 0 && { icon: 'arrow-up', title: t('moveUp'), onPress: move(index - 1) },
         index < blocks.length - 1 && { icon: 'arrow-down', title: t('moveDown'), onPress: move(index + 1) },
         {
@@ -53,7 +67,11 @@ function ScheduleSheet({ purpose }: { purpose: Purpose }): ReactNode {
       onPick={(date) => schedule(editor, purpose, { date, today, alsoSave })}
       onClose={() => editor.open(undefined)}
     >
-      <SwitchRow label={t(purpose.templateId ? 'alsoUpdate' : 'alsoSave')} value={alsoSave} onChange={setAlsoSave} />
+      <SwitchRow
+        label={t(purpose.templateId ? 'alsoUpdate' : 'alsoSave')}
+        value={alsoSave}
+        onChange={setAlsoSave}
+      />
     </DateSheet>
   );
 }
@@ -84,7 +102,14 @@ export function Sheets({ purpose }: { purpose: Purpose }): ReactNode {
         </Sheet>
       );
     case 'pickForBlock':
-      return <ExercisePicker multiple sport={sport} onPick={(picked) => editor.addBlock(sheet.name, picked)} onClose={close} />;
+      return (
+        <ExercisePicker
+          multiple
+          sport={sport}
+          onPick={(picked) => editor.addBlock(sheet.name, picked)}
+          onClose={close}
+        />
+      );
     case 'pickSteps':
       return (
         <ExercisePicker

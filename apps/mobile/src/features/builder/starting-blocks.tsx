@@ -1,4 +1,10 @@
-import { addStartingBlock, isFilledByUser, picksExercises, STARTING_BLOCKS, type StartingBlock } from '@multisport/shared/editing';
+import {
+  addStartingBlock,
+  isFilledByUser,
+  picksExercises,
+  STARTING_BLOCKS,
+  type StartingBlock,
+} from '@multisport/shared/editing';
 import type { Workout } from '@multisport/shared/records';
 import { workoutTimeline } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
@@ -31,7 +37,14 @@ const ICONS = {
 
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%', padding: space.md, borderRadius: radii.md, backgroundColor: palette.field },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    maxWidth: '50%',
+    padding: space.md,
+    borderRadius: radii.md,
+    backgroundColor: palette.field,
+  },
   picture: { height: PICTURE_HEIGHT, marginBottom: space.sm },
 }));
 

@@ -13,7 +13,18 @@ import {
 import { LIMITS, type Step } from '@multisport/shared/records';
 import { useState, type ReactNode } from 'react';
 import { useLiveForm } from '@/components/live-form';
-import { Button, Chip, ChipGroup, DurationField, IconButton, Row, Section, Sheet, TextField } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DurationField,
+  IconButton,
+  Row,
+  Section,
+  Sheet,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import { exerciseName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
@@ -22,16 +33,26 @@ import { AmountFields } from './amount-fields';
 import { useEditor, useEditorState } from './editor';
 import { bindNumber } from './form-fields';
 import { LoadFields } from './load-fields';
+import { useMoreOptions } from './more-options';
+import { SizeLine } from './summary';
 import { SubjectFields } from './subject-fields';
 import { TargetFields } from './target-fields';
 
-function StepActions({ place, whenValid }: { place: StepPlace; whenValid: (proceed: () => void) => () => void }): ReactNode {
+function StepActions({
+  place,
+  whenValid,
+}: {
+  place: StepPlace;
+  whenValid: (proceed: () => void) => () => void;
+}): ReactNode {
   const editor = useEditor();
   const mover = (direction: 1 | -1) => {
     const to = placeBeside(editor.workout, place, direction);
     return {
       disabled: !to,
-      onPress: whenValid(() => to && editor.edit((workout) => moveStep(workout, place, to)) && editor.open(undefined)),
+      onPress: whenValid(
+        () => to && editor.edit((workout) => moveStep(workout, place, to)) && editor.open(undefined),
+      ),
     };
   };
   const duplicate = (): void => {
@@ -50,12 +71,24 @@ function StepActions({ place, whenValid }: { place: StepPlace; whenValid: (proce
       />
       {place.step !== SET_REST && (
         <>
-          <IconButton icon="content-copy" fill="field" size={20} label={t('duplicate')} onPress={whenValid(duplicate)} />
+          <IconButton
+            icon="content-copy"
+            fill="field"
+            size={20}
+            label={t('duplicate')}
+            onPress={whenValid(duplicate)}
+          />
           <IconButton icon="arrow-up" fill="field" size={20} label={t('moveUp')} {...mover(-1)} />
           <IconButton icon="arrow-down" fill="field" size={20} label={t('moveDown')} {...mover(1)} />
         </>
       )}
-      <Button kind="main" tall={false} grow label={commonText('done')} onPress={whenValid(() => editor.open(undefined))} />
+      <Button
+        kind="main"
+        tall={false}
+        grow
+        label={commonText('done')}
+        onPress={whenValid(() => editor.open(undefined))}
+      />
     </Row>
   );
 }
@@ -68,6 +101,7 @@ function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode 
     editor.edit((current) => replaceStep(current, place, edited), 'step'),
   );
   const { value, change } = form;
+  const more = useMoreOptions();
   const options = stepOptions(value, workout, step);
   const parts = { form, options, setting: { sport: workout.sport, pool: workout.pool, exercises } };
   const kindName = t(value.role === 'transition' ? 'transition' : value.kind);
@@ -75,38 +109,77 @@ function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode 
 
   return (
     <Sheet
-      title={value.kind === 'exercise' ? exerciseName(value.exerciseId, exercises) : isBetweenSets ? t('betweenSets') : kindName}
+      title={
+        value.kind === 'exercise'
+          ? exerciseName(value.exerciseId, exercises)
+          : isBetweenSets
+            ? t('betweenSets')
+            : kindName
+      }
       onClose={() => editor.open(undefined)}
       footer={<StepActions place={place} whenValid={form.whenValid} />}
     >
+      <SizeLine />
       <SubjectFields {...parts} />
-      <AmountFields {...parts} hasScheme={workout.blocks[place.block]?.repScheme !== undefined} hasSets={options.hasRest && !isBetweenSets} />
+      <AmountFields
+        {...parts}
+        hasScheme={workout.blocks[place.block]?.repScheme !== undefined}
+        hasSets={options.hasRest && !isBetweenSets}
+      />
+      {more.shows(step.open ?? (value.kind === 'exercise' && workout.sport === 'gym')) && (
+        <SwitchRow
+          label={t(value.kind === 'exercise' ? 'maxReps' : 'endsOnTap')}
+          value={value.open === true}
+          onChange={(open) => change({ open: open || undefined })}
+        />
+      )}
       {options.hasLoad && <LoadFields {...parts} />}
-      <TargetFields {...parts} />
+      <TargetFields
+        {...parts}
+        offersTargets={more.shows(step.targets ?? (value.kind === 'interval' || workout.sport === 'gym'))}
+      />
       {options.hasRest && !isBetweenSets && (
         <Row top>
-          <DurationField bareUnit="s" label={t('restAfter')} placeholder={t('none')} {...bindNumber(form, 'restSec')} />
+          <DurationField
+            bareUnit="s"
+            label={t('restAfter')}
+            placeholder={t('none')}
+            {...bindNumber(form, 'restSec')}
+          />
           {options.hasSendOff && (
-            <DurationField bareUnit="s" label={t(options.sport === 'swim' ? 'sendOff' : 'every')} placeholder={t('none')} {...bindNumber(form, 'everySec')} />
+            <DurationField
+              bareUnit="s"
+              label={t(options.sport === 'swim' ? 'sendOff' : 'every')}
+              placeholder={t('none')}
+              {...bindNumber(form, 'everySec')}
+            />
           )}
         </Row>
       )}
-      {options.roles.length > 1 && (
+      {options.roles.length > 1 && more.shows(step.role) && (
         <Section title={t('role')}>
           <ChipGroup label={t('role')}>
             {[undefined, ...options.roles].map((role) => (
-              <Chip key={role ?? ''} label={role ? workoutText(role) : t('work')} selected={role === value.role} onPress={() => change({ role })} />
+              <Chip
+                key={role ?? ''}
+                label={role ? workoutText(role) : t('work')}
+                selected={role === value.role}
+                onPress={() => change({ role })}
+              />
             ))}
           </ChipGroup>
         </Section>
       )}
-      <TextField
-        label={t('note')}
-        maxLength={LIMITS.noteChars}
-        value={value.note}
-        error={form.errorAt('note')}
-        onChange={(note) => change({ note: note || undefined })}
-      />
+      {more.shows(step.note) && (
+        <TextField
+          label={t('note')}
+          maxLength={LIMITS.noteChars}
+          value={value.note}
+          error={form.errorAt('note')}
+          onChange={(note) => change({ note: note || undefined })}
+        />
+      )}
+      {more.button}
     </Sheet>
   );
 }

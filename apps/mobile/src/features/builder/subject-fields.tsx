@@ -33,7 +33,9 @@ export function SubjectFields({ form: { value, change }, options, setting }: Ste
               icon={SPORT_ICONS[sport]}
               tone={sport}
               selected={sport === options.sport}
-              onPress={() => sport !== options.sport && change({ sport, exerciseId: undefined, targets: undefined })}
+              onPress={() =>
+                sport !== options.sport && change({ sport, exerciseId: undefined, targets: undefined })
+              }
             />
           ))}
         </ChipGroup>
@@ -53,7 +55,11 @@ export function SubjectFields({ form: { value, change }, options, setting }: Ste
         </ChipGroup>
       )}
       {isPicking && (
-        <ExercisePicker sport={options.sport} onPick={([{ id }]) => change({ exerciseId: id })} onClose={() => setPicking(false)} />
+        <ExercisePicker
+          sport={options.sport}
+          onPick={([{ id }]) => change({ exerciseId: id })}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

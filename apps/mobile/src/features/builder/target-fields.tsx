@@ -1,9 +1,9 @@
 import { patched, usualTarget, withTargets } from '@multisport/shared/editing';
 import type { Target, TargetMetric } from '@multisport/shared/records';
-import { lengthUnitFor, METRES_PER, quantityText, roadUnitOf } from '@multisport/shared/units';
+import { lengthUnitFor, METRES_PER, quantityText, roadUnitOf, roundTo } from '@multisport/shared/units';
 import { stepEffort, ZONES } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { Chip, ChipGroup, NumberField, PaceField, Row, Section, Text } from '@/components/ui';
+import { Chip, ChipGroup, DurationField, NumberField, PaceField, Row, Section, Text } from '@/components/ui';
 import { effortQuantity } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
@@ -12,7 +12,12 @@ import type { StepFieldsProps } from './form-fields';
 
 const ERG_SPLIT_M = 500;
 
-export function TargetFields({ form, options, setting }: StepFieldsProps): ReactNode {
+export function TargetFields({
+  form,
+  options,
+  setting,
+  offersTargets,
+}: StepFieldsProps & { offersTargets: boolean }): ReactNode {
   const user = useUser();
   const { value } = form;
   const { sport } = options;
@@ -22,7 +27,8 @@ export function TargetFields({ form, options, setting }: StepFieldsProps): React
   const put = (next: Target[]): void => form.set(withTargets(value, next, user));
   const toggle = (metric: TargetMetric): void => {
     const others = targets.filter((target) => target.metric !== metric);
-    const next = others.length < targets.length ? others : [...targets, usualTarget(metric, value, setting, user)];
+    const next =
+      others.length < targets.length ? others : [...targets, usualTarget(metric, value, setting, user)];
     form.change({ targets: next.length > 0 ? next : undefined });
   };
 
@@ -42,11 +48,40 @@ export function TargetFields({ form, options, setting }: StepFieldsProps): React
       'aria-label': end === 'low' ? name : t('targetHigh', { target: name }),
       value: target[end],
       error: form.errorAt(`targets.${index}.${end}`),
-      onChange: (typed: number | undefined) => put(targets.map((each) => (each === target ? patched(each, { [end]: typed }) : each))),
+      onChange: (typed: number | undefined) =>
+        put(targets.map((each) => (each === target ? patched(each, { [end]: typed }) : each))),
     };
     if (target.metric === 'paceSecPerKm')
-      return <PaceField {...props} unit={t('per', { unit: paceUnit })} storedPerM={METRES_PER.km} shownPerM={paceM} />;
-    return <NumberField {...props} {...(target.metric === 'cssOffsetSec' && { signed: true, unit: t('secPer100') })} />;
+      return (
+        <PaceField
+          {...props}
+          label={end === 'low' ? t('pacePer', { unit: paceUnit }) : props.label}
+          storedPerM={METRES_PER.km}
+          shownPerM={paceM}
+        />
+      );
+    return (
+      <NumberField
+        {...props}
+        {...(target.metric === 'cssOffsetSec' && { signed: true, unit: t('secPer100') })}
+      />
+    );
+  };
+
+  const finishField = (pace: Target): ReactNode => {
+    const distanceKm = (value.distanceM ?? 0) / METRES_PER.km;
+    const enter = (finishSec: number | undefined): void =>
+      put(
+        targets.map((each) =>
+          each === pace ? patched(each, { low: finishSec && roundTo(finishSec / distanceKm, 2) }) : each,
+        ),
+      );
+    const finishSec = pace.low && Math.round(pace.low * distanceKm);
+    return (
+      distanceKm > 0 && (
+        <DurationField grow bareUnit="s" label={t('finishIn')} value={finishSec} onChange={enter} />
+      )
+    );
   };
 
   return (
@@ -54,7 +89,12 @@ export function TargetFields({ form, options, setting }: StepFieldsProps): React
       {options.hasZone && (
         <Section
           title={t('zone')}
-          action={effort && Number.isFinite(effort.low + effort.high) && <Text kind="captionStrong">{quantityText(effortQuantity(effort, context))}</Text>}
+          action={
+            effort &&
+            Number.isFinite(effort.low + effort.high) && (
+              <Text kind="captionStrong">{quantityText(effortQuantity(effort, context))}</Text>
+            )
+          }
         >
           <ChipGroup label={t('zone')}>
             {ZONES.map((zone) => (
@@ -70,7 +110,7 @@ export function TargetFields({ form, options, setting }: StepFieldsProps): React
           </ChipGroup>
         </Section>
       )}
-      {options.targets.length > 0 && (
+      {offersTargets && options.targets.length > 0 && (
         <Section title={t('targets')}>
           <ChipGroup label={t('targets')}>
             {options.targets.map((metric) => (
@@ -87,6 +127,7 @@ export function TargetFields({ form, options, setting }: StepFieldsProps): React
             <Row key={`${target.metric}${index}`} top>
               {field(target, index, 'low')}
               {field(target, index, 'high')}
+              {target.metric === 'paceSecPerKm' && target.high === undefined && finishField(target)}
             </Row>
           ))}
         </Section>

@@ -44,7 +44,8 @@ function runsOf(text: string, problems: readonly NotationProblem[]): { text: str
 function Examples(): ReactNode {
   const editor = useEditor();
   const sport = useEditorState((state) => state.workout.sport);
-  const add = (example: string): void => editor.type(`${Editor.textOf(editor.store.getState()).trimEnd()}\n${example}`.trimStart());
+  const add = (example: string): void =>
+    editor.type(`${Editor.textOf(editor.store.getState()).trimEnd()}\n${example}`.trimStart());
   return (
     <Section title={t('examples')}>
       <Card flush>
@@ -67,7 +68,12 @@ export function TextView(): ReactNode {
   const text = Editor.textOf({ text: typed, workout });
 
   const fix = ({ line, fixedLine }: NotationProblem): void =>
-    editor.type(text.split('\n').map((each, index) => (index === line - 1 ? fixedLine : each)).join('\n'));
+    editor.type(
+      text
+        .split('\n')
+        .map((each, index) => (index === line - 1 ? fixedLine : each))
+        .join('\n'),
+    );
 
   return (
     <>
@@ -97,8 +103,14 @@ export function TextView(): ReactNode {
         <Notice
           key={index}
           tone="bad"
-          text={t('problemAt', { line: problem.line, message: translateMessage(problem.message), suggestion: translateMessage(problem.suggestion) })}
-          action={problem.fixedLine === undefined ? undefined : { label: t('fix'), onPress: () => fix(problem) }}
+          text={t('problemAt', {
+            line: problem.line,
+            message: translateMessage(problem.message),
+            suggestion: translateMessage(problem.suggestion),
+          })}
+          action={
+            problem.fixedLine === undefined ? undefined : { label: t('fix'), onPress: () => fix(problem) }
+          }
         />
       ))}
       <Examples />

@@ -9,7 +9,18 @@ interface UnitToggleProps<Unit> {
 }
 
 /** A field's unit, which a tap changes to the next. */
-export function UnitToggle<Unit extends string>({ units, value, onChange }: UnitToggleProps<Unit>): ReactNode {
+export function UnitToggle<Unit extends string>({
+  units,
+  value,
+  onChange,
+}: UnitToggleProps<Unit>): ReactNode {
   const next = units[(units.indexOf(value) + 1) % units.length] ?? value;
-  return <Button kind="link" label={value} aria-label={t('changeUnit', { unit: value })} onPress={() => onChange(next)} />;
+  return (
+    <Button
+      kind="link"
+      label={value}
+      aria-label={t('changeUnit', { unit: value })}
+      onPress={() => onChange(next)}
+    />
+  );
 }

@@ -9,7 +9,13 @@ interface TestTimes {
   short?: number;
 }
 
-export function CssTest({ unit, onResult }: { unit: 'm' | 'yd'; onResult: (secPer100m: number) => void }): ReactNode {
+export function CssTest({
+  unit,
+  onResult,
+}: {
+  unit: 'm' | 'yd';
+  onResult: (secPer100m: number) => void;
+}): ReactNode {
   const [times, setTimes] = useState<TestTimes>();
   if (!times) return <Button kind="link" label={t('fromTest')} onPress={() => setTimes({})} />;
 

@@ -53,7 +53,13 @@ export function LiftMaxes({ form, wanted }: LiftMaxesProps): ReactNode {
               <Text kind="strong" grow>
                 {name}
               </Text>
-              <IconButton icon="close" size={18} tone="softInk" label={t('removeLift', { name })} onPress={() => remove(id)} />
+              <IconButton
+                icon="close"
+                size={18}
+                tone="softInk"
+                label={t('removeLift', { name })}
+                onPress={() => remove(id)}
+              />
             </Row>
             <Row top>
               {field('oneRepMaxKg', t('oneRepMax'))}

@@ -19,5 +19,7 @@ export function ThresholdPrompt({ workout }: { workout: Workout }): ReactNode {
     router.push({ pathname: '/zones', params: ids ? { lifts: ids } : {} });
   };
   const settings = names.length > 1 ? t('both', { first: names.slice(0, -1).join(', '), last }) : last;
-  return <Notice icon="speedometer" text={t('prompt', { settings })} action={{ label: t('set'), onPress: open }} />;
+  return (
+    <Notice icon="speedometer" text={t('prompt', { settings })} action={{ label: t('set'), onPress: open }} />
+  );
 }

@@ -12,7 +12,15 @@ import { radii, usePalette, zoneTone } from '@/theme';
 const styles = StyleSheet.create({ stripe: { width: 4, height: 18, borderRadius: radii.pill } });
 
 /** The five zones that one threshold gives. */
-export function ZoneTable({ name, sport, threshold }: { name: string; sport: Sport; threshold: Thresholds }): ReactNode {
+export function ZoneTable({
+  name,
+  sport,
+  threshold,
+}: {
+  name: string;
+  sport: Sport;
+  threshold: Thresholds;
+}): ReactNode {
   const palette = usePalette();
   const { units } = useUser();
   if (!Object.values(threshold).some(Boolean)) return null;
@@ -25,7 +33,9 @@ export function ZoneTable({ name, sport, threshold }: { name: string; sport: Spo
           <Text kind="caption" grow>
             {t(`zone${zone}`)}
           </Text>
-          <Text kind="strong">{quantityText(effortQuantity(zoneEffort(zone, sport, threshold), { sport, units }))}</Text>
+          <Text kind="strong">
+            {quantityText(effortQuantity(zoneEffort(zone, sport, threshold), { sport, units }))}
+          </Text>
         </Row>
       ))}
     </Column>

@@ -4,7 +4,19 @@ import { maxHrOf } from '@multisport/shared/workout';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLiveForm } from '@/components/live-form';
-import { Button, Card, Chip, ChipGroup, goBack, NumberField, PaceField, Row, Screen, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  goBack,
+  NumberField,
+  PaceField,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
 import { sportName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { thresholdsText as t } from '@/i18n/en/thresholds';
@@ -35,9 +47,15 @@ export function ZonesScreen(): ReactNode {
   const year = Number(useToday().slice(0, 4));
   const years = t('yearRange', { first: year - AGES.max, last: year - AGES.min });
   const schema = userSchema.pick(FIELDS).extend({
-    birthYear: userSchema.shape.birthYear.unwrap().min(year - AGES.max, years).max(year - AGES.min, years).optional(),
+    birthYear: userSchema.shape.birthYear
+      .unwrap()
+      .min(year - AGES.max, years)
+      .max(year - AGES.min, years)
+      .optional(),
   });
-  const form = useLiveForm<Settings>(settingsOf(user), schema, (settings) => updateUser(settingsOf(settings)));
+  const form = useLiveForm<Settings>(settingsOf(user), schema, (settings) =>
+    updateUser(settingsOf(settings)),
+  );
   const field = (name: Exclude<keyof Settings, 'division' | 'liftMaxes'>) => ({
     value: form.value[name],
     error: form.errorAt(name),
@@ -70,7 +88,11 @@ export function ZonesScreen(): ReactNode {
             shownPerM={METRES_PER[roadUnit]}
             {...field('thresholdPaceSecPerKm')}
           />
-          <ZoneTable name={sportName('run')} sport="run" threshold={{ thresholdPaceSecPerKm: user.thresholdPaceSecPerKm }} />
+          <ZoneTable
+            name={sportName('run')}
+            sport="run"
+            threshold={{ thresholdPaceSecPerKm: user.thresholdPaceSecPerKm }}
+          />
         </Card>
       </Section>
       <Section title={sportName('bike')}>
@@ -90,7 +112,11 @@ export function ZonesScreen(): ReactNode {
             {...field('cssSecPer100m')}
           />
           <CssTest unit={poolUnit} onResult={(cssSecPer100m) => form.change({ cssSecPer100m })} />
-          <ZoneTable name={sportName('swim')} sport="swim" threshold={{ cssSecPer100m: user.cssSecPer100m }} />
+          <ZoneTable
+            name={sportName('swim')}
+            sport="swim"
+            threshold={{ cssSecPer100m: user.cssSecPer100m }}
+          />
         </Card>
       </Section>
       <Section title={t('heartRate')}>
@@ -99,8 +125,14 @@ export function ZonesScreen(): ReactNode {
             <NumberField grow label={t('maxHr')} unit={t('bpm')} {...field('maxHr')} />
             <NumberField grow label={t('birthYear')} {...field('birthYear')} />
           </Row>
-          {!user.maxHr && <Text kind="caption">{t(user.birthYear ? 'assumedFromAge' : 'assumed', { maxHr })}</Text>}
-          <ZoneTable name={t('heartRate')} sport="functional" threshold={{ maxHr: (user.maxHr ?? user.birthYear) && maxHr }} />
+          {!user.maxHr && (
+            <Text kind="caption">{t(user.birthYear ? 'assumedFromAge' : 'assumed', { maxHr })}</Text>
+          )}
+          <ZoneTable
+            name={t('heartRate')}
+            sport="functional"
+            threshold={{ maxHr: (user.maxHr ?? user.birthYear) && maxHr }}
+          />
         </Card>
       </Section>
       <Section title={t('division')}>
@@ -111,7 +143,9 @@ export function ZonesScreen(): ReactNode {
                 key={division}
                 label={t(division)}
                 selected={form.value.division === division}
-                onPress={() => form.change({ division: form.value.division === division ? undefined : division })}
+                onPress={() =>
+                  form.change({ division: form.value.division === division ? undefined : division })
+                }
               />
             ))}
           </ChipGroup>

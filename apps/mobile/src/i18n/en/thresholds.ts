@@ -3,7 +3,8 @@ import { defineText } from '../define-text';
 export const thresholdsText = defineText('thresholds', {
   title: 'Zones and maxes',
   summary: 'Heart rate, pace, FTP, CSS and lifts',
-  intro: 'Workouts show their targets in these numbers. A change applies from now on and leaves your history as it was.',
+  intro:
+    'Workouts show their targets in these numbers. A change applies from now on and leaves your history as it was.',
   heartRate: 'Heart rate',
   maxHr: 'Max heart rate',
   birthYear: 'Birth year',
@@ -37,7 +38,8 @@ export const thresholdsText = defineText('thresholds', {
   womenPro: 'Women Pro',
   menPro: 'Men Pro',
   lifts: 'Lift maxes',
-  liftsHint: 'Percentage sets become a load from these. With no training max, 90% of the one-rep max is used.',
+  liftsHint:
+    'Percentage sets become a load from these. With no training max, 90% of the one-rep max is used.',
   addLift: 'Add a lift',
   oneRepMax: 'One-rep max',
   trainingMax: 'Training max',
