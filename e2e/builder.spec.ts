@@ -36,6 +36,15 @@ async function write(page: Page, text: string): Promise<void> {
   await fill(page, { 'Workout text': text });
 }
 
+/** A write takes a few messages to the database's worker, and each of these round trips queues behind one. */
+async function restart(page: Page, url = page.url()): Promise<void> {
+  for (let trip = 0; trip < 30; trip++) {
+    for (const worker of page.workers()) await worker.evaluate('0');
+    await page.evaluate('0');
+  }
+  await page.goto(url);
+}
+
 async function saved(page: Page, athlete: TestClient): Promise<WorkoutTemplate> {
   await press(page, 'Save');
   await expect.poll(() => athlete.records('workoutTemplate')).toHaveLength(1);
@@ -117,7 +126,7 @@ const BY_TAPPING: Record<string, (page: Page) => Promise<void>> = {
   async R2(page) {
     await press(page, /^Warm-up/, /^10 min/);
     await choice(page, 'Distance').click();
-    await fill(page, { Distance: '2' });
+    await fill(page, { Distance: '2000' });
     await press(page, 'Done', 'Add a block', /^Empty block/, /^Main/);
     await fill(page, { Repeats: '10' });
     await press(page, 'Done', 'Interval');
@@ -133,7 +142,7 @@ const BY_TAPPING: Record<string, (page: Page) => Promise<void>> = {
     await choice(page, 'Recovery').click();
     await press(page, 'Done', 'Add a block', /^Cool-down 10/, /^10 min/);
     await choice(page, 'Distance').click();
-    await fill(page, { Distance: '2' });
+    await fill(page, { Distance: '2000' });
     await press(page, 'Done');
   },
   async B2(page) {
@@ -227,12 +236,12 @@ test('marks what it cannot read, keeps the text through a restart, and repairs i
   await press(page, 'Save');
   await expect(page.getByText('Fix the marked lines first.')).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await expect(field(page, 'Workout text')).toHaveValue(text);
   await press(page, 'Fix');
   await expect(figure(page, 'Volume')).toContainText('3,940 kg');
   expect((await saved(page, athlete)).title).toBe('Bench press +1');
-  await page.goto('/builder');
+  await restart(page, '/builder');
   await expect(page.getByRole('heading', { name: 'New workout' })).toBeVisible();
 });
 
@@ -344,6 +353,6 @@ test('adds an exercise from the library once', async ({ page, openApp }) => {
   await press(page, 'Add to workout');
   await expect(choice(page, 'Gym')).toBeChecked();
   await expect(page).not.toHaveURL(/exerciseId/);
-  await page.reload();
+  await restart(page);
   await expect(page.getByRole('button', { name: /^Deadlift/ })).toHaveCount(1);
 });

@@ -29,6 +29,7 @@ import { Unreadable } from './problems';
 
 const r = String.raw;
 const KG_PER_POOD = 16;
+const MIN_UNMARKED_LOAD = 20;
 const REST = r`(?:rest|off|ri|r)${END}`;
 const CALORIES = r`(?:calories?|k?cals?)${END}`;
 /** Whiteboards leave the unit off these. */
@@ -82,6 +83,7 @@ function stateLadder(reading: StepReading, list: string, unit: string): void {
 }
 
 function stateCount(draft: StepDraft, low: string, high: string, plus: string): void {
+  if ((draft.count ?? hasLength(draft)) && !draft.exercise && draft.words.length === 0) throw NEXT_STEP;
   if (draft.count) throw statedTwice(draft);
   draft.count = rangeOf(low, high);
   if (plus) draft.step.open = true;
@@ -89,6 +91,8 @@ function stateCount(draft: StepDraft, low: string, high: string, plus: string): 
 
 /** Rests and send-offs, which are tried before a plain time. */
 export const PAUSE_PHRASES: readonly Phrase<StepReading>[] = [
+  // In `R 200 jog` the rest is a step of its own.
+  phrase(r`(?:rest|r) ?(?=(?:${TIME}|\d+ ?m?) ?(?:jog|walk|float|easy))`, () => true),
   phrase(r`(?:rest|r) ?(\d+) ?m${END}|(\d+) ?m ?rest${END}(?! ?:?\d)`, (_, after, before) => {
     const wrong = after || before;
     throw new Unreadable('“m” is metres, and a rest is a time.', `Write ${wrong}min.`, {
@@ -120,6 +124,19 @@ export const PAUSE_PHRASES: readonly Phrase<StepReading>[] = [
 ];
 
 export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
+  // `3x5x100` and `225x5x3`: the large number is the load.
+  phrase(
+    r`(${N}) ?x ?(\d+) ?x ?(${N})(?![\d.]| ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|${TIME_UNIT}))`,
+    (reading, first, reps, last) => {
+      const [sets, load] = Number(first) < Number(last) ? [first, last] : [last, first];
+      if (Number(load) < MIN_UNMARKED_LOAD || isEnduranceSport(reading.context.sport)) return false;
+      return Object.assign(reading.draft.step, {
+        sets: Number(sets),
+        reps: Number(reps),
+        loadKg: kilograms(reading, load, ''),
+      });
+    },
+  ),
   phrase(r`shown in (${LOAD_UNIT})`, ({ draft }, unit) => (draft.step.loadUnit = loadUnitNamed(unit))),
   phrase(r`(pro )?(men|women)(?:'s)? (-?${N}) ?(${LOAD_UNIT})?`, (reading, pro, who, amount, unit) => {
     const division = DIVISIONS.find((name) => name === who.toLowerCase() + (pro ? 'Pro' : '')) ?? 'men';
@@ -154,7 +171,10 @@ export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
   ),
   phrase(
     r`(?:@|at |weight ) ?(-?${N})(?![\d.:]| ?(?:[-+%/]|to |${TIME_UNIT}|${LENGTH_UNIT}|${LOAD_UNIT}|(?:x|w|watts?|[rbs]pm|poods?)${END}|(?:rpe|rir)(?! ?\d)))`,
-    (reading, amount) => state(reading.draft, 'loadKg', kilograms(reading, amount, '')),
+    (reading, amount) => {
+      if (Number(amount) >= 6 && Number(amount) <= 10) reading.draft.flags.mayBeRpe = true;
+      state(reading.draft, 'loadKg', kilograms(reading, amount, ''));
+    },
   ),
   phrase(
     r`(?:race|comp|competition|division) (?:weight|load)s?${END}`,
@@ -186,6 +206,13 @@ export const AMOUNT_PHRASES: readonly Phrase<StepReading>[] = [
     );
   }),
   phrase(r`(?:in|under) (${TIME})`, ({ draft }, time) => (draft.finishSec = secondsOf(time))),
+  phrase(
+    r`(25|75|[1-9]?50|[1-9]00)'?s${END}`,
+    (reading, distance) => isSwimming(reading) && stateCount(reading.draft, distance, '', ''),
+  ),
+  phrase(r`(half[ -])?marathon${END}(?! pace| effort)`, ({ draft }, half) =>
+    stateLength(draft, 'distanceM', half ? 21_098 : 42_195),
+  ),
   phrase(r`for (${TIME})`, ({ draft }, time) => state(draft, 'durationSec', secondsOf(time))),
   phrase(r`for (${N}) ?(${LENGTH_UNIT})`, (reading, amount, unit) =>
     state(reading.draft, 'distanceM', metresOf(amount, unit, isSwimming(reading))),

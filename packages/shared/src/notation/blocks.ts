@@ -3,7 +3,7 @@ import { isRecovery } from './draft';
 import { isGroup, takeHead, type Group, type WrittenStep } from './groups';
 import type { ReadingContext } from './lexicon';
 import { checked, Unreadable, type Attempt } from './problems';
-import { isRepeating, type Head } from './read-head';
+import { givesAmounts, isRepeating, type Head } from './read-head';
 import { settleSteps, type Surroundings } from './settle-step';
 import { isUnmeasured, shapeBlock, TABATA, type BlockParts } from './shape-block';
 import { COOL_DOWN, WARM_UP } from './word-phrases';
@@ -21,6 +21,12 @@ const ROLE_NAMES: [StepRole, RegExp][] = [
 
 export const roleOfBlockName = (name: string): StepRole | undefined =>
   ROLE_NAMES.find(([, pattern]) => pattern.test(name))?.[0];
+
+/** Its steps have been checked one by one, and their number is checked with the whole workout's. */
+function checkedBlock(block: Block): Block {
+  checked(blockSchema, { ...block, steps: [] });
+  return block;
+}
 
 function nameFor(head: Head, steps: readonly Step[]): string {
   const role = steps[0]?.role;
@@ -62,7 +68,7 @@ export class SectionReader {
     const block = this.attempt(line, () => {
       const found = parts();
       const shape = shapeBlock(found);
-      return checked(blockSchema, { name: this.section.name ?? nameFor(found.head, found.steps), ...shape });
+      return checkedBlock({ name: this.section.name ?? nameFor(found.head, found.steps), ...shape });
     });
     return block && (block.steps.length > 0 || this.isExact) ? [{ line, block }] : [];
   }
@@ -76,15 +82,26 @@ export class SectionReader {
       ...this.around,
       previous,
       isRepeated: isRepeating(head),
-      hasOwnAmounts:
-        (head.repScheme ?? head.isTabata ?? head.isDeathBy) !== undefined || head.score === 'load',
+      hasOwnAmounts: givesAmounts(head),
       isExact: head.isExact,
     };
-    return (
-      this.attempt(line, () =>
-        settleSteps(draft, this.context, around).map((step) => checked(stepSchema, step)),
-      ) ?? []
-    );
+    const settle = (): Step[] =>
+      settleSteps(draft, this.context, around).map((step) => checked(stepSchema, step));
+    // All that settling looks at. A step that has become rounds has lost its sets.
+    const { role, subject, isRepeated, hasOwnAmounts, isExact } = around;
+    const before = previous && `${previous.kind} ${previous.exerciseId} ${previous.zone}`;
+    const key = [
+      draft.text,
+      draft.step.sets,
+      draft.flags.between,
+      role,
+      subject?.text,
+      before,
+      isRepeated,
+      hasOwnAmounts,
+      isExact,
+    ].join('|');
+    return this.attempt(line, () => this.context.memory.recall('settled', key, settle)) ?? [];
   }
 
   private blocksOf(group: Group): PlacedBlock[] {

@@ -51,12 +51,14 @@ export function tidyLine(line: string, quotes: string[]): Line {
   const trimmed = line.trim();
   const bullet = BULLET.exec(trimmed)?.[0] ?? '';
   const hold = (text: string): string => {
+    if (quotes.includes(text)) return String.fromCharCode(FIRST_QUOTE + quotes.indexOf(text));
     if (quotes.length >= MAX_QUOTES)
       throw new Unreadable(`A workout holds at most ${MAX_QUOTES} notes.`, 'Remove some of them.');
     return String.fromCharCode(FIRST_QUOTE + quotes.push(text) - 1);
   };
   const text = trimmed
     .slice(bullet.length)
+    .replace(/(?<=\d\s*[x×]\s*)\{(\s*\d[^{}]*,[^{}]*)\}/gi, '($1)')
     .replace(QUOTED, (_, straight?: string, curly?: string, braced?: string, comment?: string) =>
       braced === undefined
         ? ` ${hold(straight === undefined ? (curly ?? comment ?? '') : unescaped(straight))} `
@@ -72,10 +74,11 @@ export function tidyLine(line: string, quotes: string[]): Line {
     .replace(/[‐-―−]/g, '-')
     .replace(/[’‘′]/g, "'")
     .replace(/”/g, '"')
-    .replace(/->|→|=>/g, ' then ')
+    .replace(/[-=]>|→| > /g, ' then ')
     .replace(/\[/g, '(')
     .replace(/\]/g, ')')
     .replace(/\s+/g, ' ')
+    .replace(/(?<=\b(?:on|work)) ?[,/] ?(?=[\d:]+ ?[a-z"']* (?:off|rest)\b)/gi, ' ')
     .replace(/(?<=\d ?(?:m|km|k|mi|min|s|yd|h))(?=z\d)/gi, ' ')
     .replace(/(?<![\d:.])(\d{1,2}) (000|500)(?= ?(?:m|yd)\b)/gi, '$1$2')
     .replace(
@@ -107,13 +110,17 @@ export interface Clause {
   isLabel: boolean;
 }
 
+/** `4:30 /km` and `10/side` are one thing each, and so are `95/65` and `z1/z2`. */
+const NOT_PER = r`(?!(?<=(?:\d|min|s) ?/) ?(?:km?|mi(?:le)?|[15]00 ?(?:m|yd?s?)?)\b(?! ?(?:run|row|ski))| ?(?:side|leg|arm|hand)\b(?! [a-z]{5})|(?<=\b[be]/))`;
+const NOT_A_PAIR = r`(?!(?<=\d/)z?\d|(?<=(?:\d|kg|lbs?|#|") ?/) ?[\d.]+ ?(?:${LOAD_UNIT}|[/"),]|in\b|cm|pood|$))`;
+
 const SEPARATOR = new RegExp(
   [
     r`[()]`,
     r`(?<comma>[,;|]|\.(?= |$)|(?<!css) \+ |(?<=[a-z])(?<!css)\+(?= ?\d+ ?[a-z]{3}))`,
     r`(?<then>\b(?:and then|then|followed by|straight into|into)\b)`,
     r`(?<with>\bwith\b|\bw/)`,
-    r`(?<slash>(?<!\d ?)/(?! ?(?:km|k|mi|mile|100 ?(?:m|yd?s?)|100|500 ?m|500|side|leg|arm|hand)\b)|/(?! ?[\d.]+ ?(?:${LOAD_UNIT}|/|"|in\b|cm|cal|pood|\)|,|$))(?<= /)|/(?= ?[a-z]{4}))`,
+    r`(?<slash>/${NOT_PER}${NOT_A_PAIR})`,
     r`(?<colon>:(?!\d\d(?!\d))|(?<=(?:amrap|mom) ?\d\d?):(?=\d+ ?[a-z]{3})|(?<=[a-z]{2}|\dx):(?<!\b(?:on|rest):))`,
     r`(?<tail> (?=for (?:time|load)\b|emom ?x? ?\d+ ?(?:min\w*)?$))`,
   ].join('|'),

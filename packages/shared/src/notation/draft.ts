@@ -33,10 +33,12 @@ export interface StepDraft {
       | 'rest'
       | 'between'
       | 'betweenRounds'
+      | 'betweenSets'
       | 'noZone'
       | 'work'
       | 'raceLoad'
       | 'assisted'
+      | 'mayBeRpe'
       | 'calories',
       true
     >

@@ -5,7 +5,7 @@ import { isEnduranceSport, sportOfStep, zoneOfStep } from '../workout';
 import { metresOf, type ReadingContext } from './lexicon';
 import { isWayToMove } from './settle-step';
 
-export type WritingContext = Omit<ReadingContext, 'quotes'>;
+export type WritingContext = Omit<ReadingContext, 'memory'>;
 
 const ROLE_WORDS: Record<StepRole, string> = {
   warmup: 'warm-up',

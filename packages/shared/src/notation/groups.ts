@@ -2,9 +2,10 @@ import type { Joint } from './clauses';
 import { hasAmount, isRecovery, onlyDescribes, type StepDraft } from './draft';
 import type { ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
-import { isRepeating, mergeHeads, type Head } from './read-head';
+import { givesAmounts, isRepeating, mergeHeads, type Head } from './read-head';
 import { readSteps } from './read-step';
 import { isWayToMove } from './settle-step';
+import { BETWEEN } from './word-phrases';
 
 export interface WrittenStep {
   line: number;
@@ -63,21 +64,27 @@ const isLift = ({ draft }: WrittenStep): boolean =>
 const isOnlyRest = ({ draft }: WrittenStep): boolean =>
   draft.step.restSec !== undefined && !draft.step.kind && !draft.step.exerciseId && !hasAmount(draft);
 
-function describe(step: WrittenStep, more: WrittenStep, context: ReadingContext): void {
-  const [draft = step.draft] = readSteps(`${step.draft.text} ${more.draft.text}`, context);
-  delete draft.flags.between;
+function describe(step: WrittenStep, more: string, context: ReadingContext): void {
+  const [draft = step.draft] = readSteps(`${step.draft.text} ${more}`, context);
   step.draft = draft;
 }
 
+/** `2min between sets` as more about the step before: `2min rest`. */
+const asRest = (text: string): string => text.replace(BETWEEN, /\b(?:rest|off)\b/i.test(text) ? '' : ' rest');
+
 function addBetween(group: Group, added: WrittenStep, context: ReadingContext): void {
   const last = group.children.at(-1);
-  const isForRounds =
-    isRepeating(group.head) && (added.draft.flags.betweenRounds ?? last?.line !== added.line);
-  if (last && !isGroup(last) && hasSets(last) && !isForRounds) {
-    if (isOnlyRest(added) && (isLift(last) || last.draft.ladder)) describe(last, added, context);
-    else if (last.draft.ladder)
+  const { betweenRounds, betweenSets } = added.draft.flags;
+  const step = last && !isGroup(last) ? last : undefined;
+  // A lift's sets are its own, while intervals call the outer level sets.
+  const isPastStep = step?.draft.step.restSec !== undefined || (betweenSets && step && !isLift(step));
+  const isForRounds = isRepeating(group.head) && (betweenRounds || isPastStep || last?.line !== added.line);
+  if (step && hasSets(step) && !isForRounds) {
+    if (isOnlyRest(added) && (isLift(step) || step.draft.ladder))
+      describe(step, asRest(added.draft.text), context);
+    else if (step.draft.ladder)
       throw new Unreadable('A ladder takes only a rest between its steps.', 'List its steps with commas.');
-    else asRounds(group, last).between = added;
+    else asRounds(group, step).between = added;
     return;
   }
   const owner = isRepeating(group.head) || !last || !isGroup(last) ? group : last;
@@ -92,8 +99,9 @@ function addBetween(group: Group, added: WrittenStep, context: ReadingContext): 
 function addRemark(group: Group, { draft }: WrittenStep): boolean {
   if (draft.notes.length === 0 || Object.keys(draft.step).length > 0) return false;
   const last = group.children.at(-1);
-  const { head } = last && isGroup(last) ? last : group;
-  head.note = [head.note, ...draft.notes].filter((note) => note !== undefined).join(', ');
+  const owner = last && isGroup(last) ? last : group;
+  const { head } = owner;
+  owner.head = { ...head, note: [head.note, ...draft.notes].filter((note) => note !== undefined).join(', ') };
   return true;
 }
 
@@ -115,7 +123,7 @@ export function addStep(
 
   if (onlyDescribes(draft) && !isOnlyRest(added)) {
     const isAnotherSet = draft.step.loadKg !== undefined && previous?.draft.step.loadKg !== undefined;
-    if (previous && !isAnotherSet) return describe(previous, added, context);
+    if (previous && !isAnotherSet) return describe(previous, draft.text, context);
     if (addRemark(group, added)) return;
   }
   if (
@@ -123,11 +131,9 @@ export function addStep(
     hasSets(previous) &&
     (previous.draft.step.restSec ?? previous.draft.step.everySec) === undefined
   ) {
-    if (isOnlyRest(added) && !group.head.everySec) return describe(previous, added, context);
-    const isTied = joint === 'with' || joint === 'slash';
-    const isItsRecovery = isTied
-      ? isRecovery(draft) || draft.flags.easy
-      : joint === 'comma' && isRecovery(draft);
+    if (isOnlyRest(added) && !group.head.everySec) return describe(previous, draft.text, context);
+    const isEasy = isRecovery(draft) || (draft.flags.easy && joint === 'with');
+    const isItsRecovery = joint === 'slash' ? !hasSets(added) && !isLift(added) : joint !== 'start' && isEasy;
     if (isItsRecovery && !previous.draft.ladder && !isLift(previous))
       return void asRounds(group, previous).children.push(added);
   }
@@ -138,9 +144,9 @@ export function addStep(
     !draft.step.exerciseId &&
     !draft.sportWord &&
     !isRecovery(draft) &&
-    !isRepeating(group.head) &&
+    !givesAmounts(group.head) &&
     !isOnlyRest(added)
   )
-    return describe(previous, added, context);
+    return describe(previous, draft.text, context);
   group.children.push(added);
 }

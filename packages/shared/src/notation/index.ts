@@ -4,3 +4,4 @@ export { parseWorkout, type NotationOptions, type ParsedWorkout } from './parse'
 export type { NotationProblem } from './problems';
 export { isWayToMove } from './settle-step';
 export { NOTATION_EXAMPLES } from './examples';
+export { NotationMemory } from './memory';

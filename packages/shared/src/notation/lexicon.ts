@@ -1,5 +1,6 @@
 import type { Athlete, Exercise, LoadUnit, Pool, Sport } from '../records';
 import { M_PER_FOOT, METRES_PER, parseDuration, roundTo } from '../units';
+import type { NotationMemory } from './memory';
 import { Unreadable } from './problems';
 
 export interface ReadingContext {
@@ -7,8 +8,7 @@ export interface ReadingContext {
   pool: Pool | undefined;
   athlete: Athlete;
   exercises: readonly Exercise[];
-  /** Quoted text, which stands in a line as one private-use character each. */
-  quotes: string[];
+  memory: NotationMemory;
 }
 
 const r = String.raw;
@@ -33,8 +33,8 @@ export const QUOTE = r`[\ue000-\uf8ff]`;
 export const FIRST_QUOTE = 0xe000;
 export const MAX_QUOTES = 1000;
 
-export const quoteAt = (mark: string, { quotes }: ReadingContext): string =>
-  quotes[mark.charCodeAt(0) - FIRST_QUOTE] ?? mark;
+export const quoteAt = (mark: string, { memory }: ReadingContext): string =>
+  memory.quotes[mark.charCodeAt(0) - FIRST_QUOTE] ?? mark;
 
 export function secondsOf(time: string, bareUnit: 'min' | 's' = 's'): number {
   const [, clock, unit = ''] = /^(\d*:[\d:.]+) ?(.*)$/.exec(time) ?? [];

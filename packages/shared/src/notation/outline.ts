@@ -109,14 +109,16 @@ export class Outline {
   }
 
   private addClauses(text: string, firstJoint: Joint, isBracketed = false): void {
-    splitClauses(text).forEach((clause, index) =>
-      this.attempt(this.line, () =>
-        this.addClause(
-          { ...clause, joint: index === 0 && clause.joint === 'start' ? firstJoint : clause.joint },
-          isBracketed,
+    this.context.memory
+      .recall('clauses', text, () => splitClauses(text))
+      .forEach((clause, index) =>
+        this.attempt(this.line, () =>
+          this.addClause(
+            { ...clause, joint: index === 0 && clause.joint === 'start' ? firstJoint : clause.joint },
+            isBracketed,
+          ),
         ),
-      ),
-    );
+      );
   }
 
   private addClause(clause: Clause, isBracketed: boolean): void {
@@ -149,7 +151,7 @@ export class Outline {
     return this.tryReading(text)?.some((draft) => hasAmount(draft) || draft.flags.between) === true;
   }
 
-  private tryReading(text: string): StepDraft[] | undefined {
+  private tryReading(text: string): readonly StepDraft[] | undefined {
     try {
       return readSteps(text, this.context);
     } catch (error) {
@@ -168,7 +170,7 @@ export class Outline {
     }
     const [subject] = this.tryReading(text) ?? [];
     const section = this.openSection(text);
-    if (subject?.exercise ?? subject?.sportWord) section.subject = subject;
+    if (subject?.exercise ?? subject?.sportWord ?? subject?.implied.zone) section.subject = subject;
   }
 
   private addHead(head: Head, { text: rest, joint, isLabel }: Clause, isBracketed: boolean): void {

@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { knownWorkout } from '../fixtures';
 import type { Block, Sport } from '../records';
 import { workoutTotals } from '../workout';
-import { formatBlocks, parseWorkout, type NotationOptions, type NotationProblem } from '.';
+import {
+  formatBlocks,
+  NOTATION_EXAMPLES,
+  NotationMemory,
+  parseWorkout,
+  type NotationOptions,
+  type NotationProblem,
+} from '.';
 import spellings from './spellings.json';
 
 function blocksOf(text: string, sport: Sport, options: Partial<NotationOptions> = {}): Block[] {
@@ -79,14 +86,29 @@ describe('the notation', () => {
   });
 
   it('case 14: 5 x (400 m at 4:00 /km, 90 s rest) lasts 930 s', () => {
-    const { template } = parseWorkout('5 x (400 m at 4:00 /km, 90 s rest)', { sport: 'run' });
-    expect(workoutTotals(template).durationSec).toBe(930);
+    const blocks = blocksOf('5 x (400 m at 4:00 /km, 90 s rest)', 'run');
+    expect(workoutTotals({ sport: 'run', title: '', blocks }).durationSec).toBe(930);
   });
 
   it.each(spellings)('reads $written', ({ sport, written, plain }) => {
     expect(formatBlocks({ ...parseWorkout(written, { sport: sport as Sport }).template })).toBe(plain);
     expect(problemsOf(written, sport as Sport)).toEqual([]);
   });
+});
+
+it('reads the same with a memory as without, at every keystroke', () => {
+  const memory = new NotationMemory();
+  const exercises: [] = [];
+  for (const { sport, written } of spellings) {
+    for (let end = 1; end <= written.length; end += 4) {
+      const [text, options] = [written.slice(0, end), { sport: sport as Sport, exercises }];
+      expect(parseWorkout(text, { ...options, memory })).toEqual(parseWorkout(text, options));
+    }
+  }
+});
+
+it.each(Object.entries(NOTATION_EXAMPLES))('reads the examples for %s', (sport, examples) => {
+  expect(problemsOf(examples.join('\n'), sport as Sport)).toEqual([]);
 });
 
 describe('what cannot be read', () => {

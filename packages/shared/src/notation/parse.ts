@@ -16,6 +16,7 @@ import { withExerciseCopies } from '../workout';
 import { SectionReader, type PlacedBlock } from './blocks';
 import { tidyLine, unescaped, withQuotes, type Line } from './clauses';
 import type { ReadingContext } from './lexicon';
+import { NotationMemory } from './memory';
 import { isSectionName, Outline } from './outline';
 import { checked, Unreadable, type Attempt, type NotationProblem } from './problems';
 
@@ -33,6 +34,7 @@ export interface NotationOptions {
   athlete?: Athlete;
   /** The writer's own exercises. Those that the text names are copied into the template. */
   exercises?: readonly Exercise[];
+  memory?: NotationMemory;
 }
 
 export interface ParsedWorkout {
@@ -81,7 +83,7 @@ function withinLimits(placed: readonly PlacedBlock[], attempt: Attempt): Block[]
 
 /** Reads a workout as people write one. What it cannot read is reported at its line, never guessed or dropped. */
 export function parseWorkout(text: string, options: NotationOptions): ParsedWorkout {
-  const { sport, athlete = {}, exercises = [] } = options;
+  const { sport, athlete = {}, exercises = [], memory = new NotationMemory() } = options;
   let template: Workout = { sport, title: '', blocks: [] };
   const written = text.length > MAX_TEXT_CHARS ? [] : text.split(/\r\n|[\n\r]/);
   if (written.length === 0 || written.length > MAX_LINES) {
@@ -90,7 +92,8 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
   }
 
   const problems: NotationProblem[] = [];
-  const quotes: string[] = [];
+  const { quotes } = memory;
+  memory.makeRoom();
   const lines = new Map<number, Line>();
   const attempt: Attempt = (line, read) => {
     if (problems.length >= MAX_PROBLEMS) return undefined;
@@ -98,9 +101,9 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
       return read();
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
-      const { indent = 0, text: tidied = '' } = lines.get(line) ?? {};
-      const fixed = error.repair && tidied.replace(error.repair.wrong, () => error.repair?.right ?? '');
-      const fixedLine = fixed && fixed !== tidied && ' '.repeat(indent) + withQuotes(fixed, quotes);
+      const { indent = 0, text: lineText = '' } = lines.get(line) ?? {};
+      const fixed = error.repair && lineText.replace(error.repair.wrong, () => error.repair?.right ?? '');
+      const fixedLine = fixed && fixed !== lineText && ' '.repeat(indent) + withQuotes(fixed, quotes);
       problems.push({
         line,
         message: withQuotes(error.message, quotes),
@@ -111,12 +114,13 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
     }
   };
 
+  const tidied = (line: string): Line => memory.recall('line', line, () => tidyLine(line, quotes));
   written.forEach((line, index) =>
     attempt(index + 1, () => {
       const [fact, , name = 'title', value = ''] = FACT.exec(line.trim()) ?? [];
       const isHeading = fact?.startsWith('#') && (template.title !== '' || isSectionName(value));
       if (fact && !isHeading) template = { ...template, ...factOf(name.toLowerCase(), value, template) };
-      else lines.set(index + 1, tidyLine(isHeading ? `${value}:` : line, quotes));
+      else lines.set(index + 1, tidied(isHeading ? `${value}:` : line));
     }),
   );
 
@@ -125,7 +129,8 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
   const pool =
     template.pool ??
     (isSwimInYards && options.pool?.unit !== 'yd' ? { length: 25, unit: 'yd' } : options.pool);
-  const context: ReadingContext = { sport: template.sport, pool, athlete, exercises, quotes };
+  const context: ReadingContext = { sport: template.sport, pool, athlete, exercises, memory };
+  memory.useFor(context.sport, pool?.length, pool?.unit, athlete.units, athlete.maxHr, exercises);
   const outline = new Outline(context, attempt);
   lines.forEach((line, number) => attempt(number, () => outline.addLine(number, line)));
 

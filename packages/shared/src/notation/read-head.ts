@@ -1,4 +1,5 @@
 import type { Block, ScoreKind } from '../records';
+import { isEnduranceSport } from '../workout';
 import {
   END,
   LENGTH_UNIT,
@@ -20,10 +21,17 @@ export interface Head extends Omit<Block, 'name' | 'repeats' | 'steps' | 'sets' 
   counts: number[];
   /** The 20 minutes of `EMOM 20`. */
   totalSec?: number;
+  /** Each step's time and rest: `40s on 20s off`. */
+  timed?: { durationSec: number; restSec: number };
   isTabata?: boolean;
   isDeathBy?: boolean;
   /** Taken as written: nothing is inferred for the block or its steps. */
   isExact?: boolean;
+}
+
+interface FoundHead {
+  head: Head;
+  rest: string;
 }
 
 interface HeadReading {
@@ -37,6 +45,9 @@ const EMOM = r`(?:emom|otm|every min(?:ute)?(?: on the min(?:ute)?)?|on the minu
 const AMRAP = r`(?:amrap|as many (?:rounds|reps)(?: (?:and|\+|&) reps)? as possible)`;
 const LASTING = r`(?:[ -]*(?:in |for |of |x ?)?${LENGTH}(?![\d.]| ?(?:rounds?|sets?)${END}))?`;
 const minutesOf = (time: string): number => secondsOf(time, 'min');
+
+/** In these sports `400-800-400` and `1min on 1min off` are steps, and not a way to do exercises. */
+const isRaced = ({ sport }: ReadingContext): boolean => isEnduranceSport(sport) || sport === 'triathlon';
 
 const says = (pattern: string, fields: (...groups: string[]) => Partial<Head>): Phrase<HeadReading> =>
   phrase(pattern, ({ head }, ...groups) => Object.assign(head, fields(...groups)));
@@ -58,7 +69,9 @@ const PHRASES: readonly Phrase<HeadReading>[] = [
   says(`exactly${END}`, () => ({ isExact: true })),
   count(r`(\d+) ?rft${END}`, { score: 'time' }),
   count(r`(?:x ?|for |repeat )?(\d+) ?(?:rounds?|rds?|rnds?|times(?: through)?|x through)${END}`),
-  count(r`(?:x ?|for )?(\d+) ?(?:sets?|repeats?|reps)${END}(?=(?: of)?(?: ?\(|$| \d+ rounds?))(?<!reps)`),
+  count(
+    r`(?:x ?|for )?(\d+) ?(?:sets?|repeats?|reps)${END}(?=(?: of)?(?: ?\(|$| \d+ rounds?| \d+ ?x ?(?:\(|${TIME}|\d+ ?${LENGTH_UNIT})))(?<!reps)`,
+  ),
   count(r`(?:repeat )?(\d+) ?x(?= ?(?:\(|$|amrap|emom|\d+ ?x ?(?:\(|${TIME}|\d+ ?${LENGTH_UNIT})))`),
   count(r`(?:repeat ?x?|x) ?(\d+)(?= ?(?:\(|$))`),
   says(r`${LENGTH} ?${AMRAP}${END}(?! ?(?:in |of )?${TIME})`, amrap),
@@ -80,8 +93,19 @@ const PHRASES: readonly Phrase<HeadReading>[] = [
   says(r`scheme (\d+(?:-\d+)*)`, scheme),
   phrase(
     r`(\d+(?: ?[-/] ?\d+){2,}|\d+-\d+(?=(?: reps)?$))(?![\d.]| ?(?:[-/]|${TIME_UNIT}|${LENGTH_UNIT}))(?: reps${END})?`,
-    ({ head, context }, list) =>
-      !/^(?:run|swim|bike|triathlon)$/.test(context.sport) && Object.assign(head, scheme(list)),
+    ({ head, context }, list) => !isRaced(context) && Object.assign(head, scheme(list)),
+  ),
+  phrase(r`(\d\d?) (?:down )?to (\d\d?)(?: reps| ladder)?$`, ({ head }, first, last) => {
+    const step = Math.sign(Number(last) - Number(first));
+    head.repScheme = Array.from(
+      { length: Math.abs(Number(last) - Number(first)) + 1 },
+      (_, round) => Number(first) + step * round,
+    );
+  }),
+  phrase(
+    r`(${TIME}) ?(?:on|work) (${TIME}) ?(?:off|rest)${END}`,
+    ({ head, context }, work, rest) =>
+      !isRaced(context) && (head.timed = { durationSec: secondsOf(work), restSec: secondsOf(rest) }),
   ),
   score('for time|afap|chipper', 'time'),
   score('for rounds(?: and reps)?', 'roundsReps'),
@@ -102,7 +126,11 @@ const FILLER = /(?:[ -]|(?:of|complete|do|perform|each|the following)\b)*/iy;
 const HELD = new RegExp(QUOTE, 'y');
 
 /** Reads how a group is done from the start of a clause, and gives what is left. */
-export function readHead(text: string, context: ReadingContext): { head: Head; rest: string } | undefined {
+export function readHead(text: string, context: ReadingContext): FoundHead | undefined {
+  return context.memory.recall('head', text, () => scanHead(text, context));
+}
+
+function scanHead(text: string, context: ReadingContext): FoundHead | undefined {
   const reading: HeadReading = { head: { counts: [] }, context };
   const skipFiller = (position: number): number => {
     FILLER.lastIndex = position;
@@ -122,7 +150,12 @@ export const mergeHeads = (first: Head, second: Head): Head => ({
   counts: [...first.counts, ...second.counts],
 });
 
+/** Its steps need no amounts of their own. */
+export const givesAmounts = (head: Head): boolean =>
+  (head.repScheme ?? head.isTabata ?? head.isDeathBy ?? head.timed) !== undefined || head.score === 'load';
+
 export const isRepeating = (head: Head): boolean =>
   head.counts.length > 0 ||
   head.score === 'roundsReps' ||
-  (head.repScheme ?? head.everySec ?? head.isTabata ?? head.isDeathBy ?? head.alternate) !== undefined;
+  (head.repScheme ?? head.everySec ?? head.timed ?? head.isTabata ?? head.isDeathBy ?? head.alternate) !==
+    undefined;

@@ -5,10 +5,12 @@ import {
   searchExercises,
   type ExerciseFacts,
 } from '../exercises';
+import { isEnduranceSport } from '../workout';
 import { AMOUNT_PHRASES, LOAD_PHRASES, NEXT_STEP, PAUSE_PHRASES } from './amount-phrases';
 import { emptyDraft, hasAmount, hasLength, state, type StepDraft, type StepReading } from './draft';
 import { phrase, QUOTE, quoteAt, readPhrase, type Phrase, type ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
+import { isWayToMove } from './settle-step';
 import { TARGET_PHRASES } from './target-phrases';
 import { FILLER, NAMED_EFFORT_PHRASES, WORD_PHRASES } from './word-phrases';
 
@@ -91,13 +93,15 @@ function usualMeaning(name: string, { draft, context }: StepReading): string {
 }
 
 function unknownWords({ draft, context }: StepReading): Unreadable {
-  const wrong = draft.words.join(' ');
-  const [nearest] = draft.exercise
-    ? []
-    : [...searchExercises(context.exercises, wrong), ...searchExercises(BUILT_IN_EXERCISES, wrong)];
+  const wrong = hasAmount(draft) || draft.exercise ? draft.words.join(' ') : draft.text;
+  const name = draft.words.join(' ');
+  const found = [context.exercises, BUILT_IN_EXERCISES].flatMap((list) => searchExercises(list, name));
+  const nearest = found.find(
+    (exercise) => !draft.exercise && (!isEnduranceSport(context.sport) || isWayToMove(exercise)),
+  );
   if (nearest)
-    return new Unreadable(`No exercise is called “${wrong}”.`, `Did you mean ${nearest.name}?`, {
-      wrong,
+    return new Unreadable(`No exercise is called “${name}”.`, `Did you mean ${nearest.name}?`, {
+      wrong: name,
       right: nearest.name,
     });
   const suggestion =
@@ -114,6 +118,12 @@ function nameExercise(reading: StepReading): StepDraft {
     draft.words.push('bike');
     delete draft.sportWord;
   }
+  const { durationSec, ...others } = draft.step;
+  const saysOnlyTime =
+    Object.keys({ ...others, ...draft.implied }).length === 0 && !draft.flags.easy && !draft.sportWord;
+  // `3min between sets` is a rest.
+  if (draft.flags.between && durationSec && saysOnlyTime && !draft.percent && draft.words.length === 0)
+    draft.step = { restSec: durationSec };
   if (draft.words.length === 0) return draft;
   const exercise = matchExerciseName(usualMeaning(draft.words.join(' '), reading), context.exercises);
   if (!exercise) throw unknownWords(reading);
@@ -124,7 +134,11 @@ function nameExercise(reading: StepReading): StepDraft {
 }
 
 /** Reads a clause as a step, or as several where it runs on without commas. */
-export function readSteps(text: string, context: ReadingContext): StepDraft[] {
+export function readSteps(text: string, context: ReadingContext): readonly StepDraft[] {
+  return context.memory.recall('steps', text, () => scanSteps(text, context));
+}
+
+function scanSteps(text: string, context: ReadingContext): StepDraft[] {
   if (text.length > MAX_CLAUSE_CHARS)
     throw new Unreadable(`A step is at most ${MAX_CLAUSE_CHARS} characters.`, 'Put a long remark in quotes.');
   const reading = { draft: emptyDraft(text), context };

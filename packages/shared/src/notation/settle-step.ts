@@ -1,6 +1,6 @@
 import { findExercise, type ExerciseFacts } from '../exercises';
-import type { Sport, Step, StepRole, TargetMetric } from '../records';
-import { roundTo } from '../units';
+import { LIMITS, type Sport, type Step, type StepRole, type TargetMetric, type Units } from '../records';
+import { loadUnitOf, roundTo } from '../units';
 import { HYROX_STATIONS, isEnduranceSport, zoneOfStep } from '../workout';
 import { hasAmount, type Range, type StepDraft } from './draft';
 import { metresOf, type ReadingContext } from './lexicon';
@@ -67,7 +67,7 @@ function percentMetric(step: Step, sport: Sport, draft: StepDraft): TargetMetric
   );
 }
 
-function settleLoad(step: Step, draft: StepDraft, isExact: boolean): void {
+function settleLoad(step: Step, draft: StepDraft, isExact: boolean, units?: Units): void {
   if (draft.timesLoad !== undefined) {
     const isPair = draft.timesLoad === 2 && (hasAmount(draft) || draft.exercise?.implements === 2);
     if (!isPair) step[hasAmount(draft) ? 'sets' : 'reps'] = draft.timesLoad;
@@ -79,6 +79,20 @@ function settleLoad(step: Step, draft: StepDraft, isExact: boolean): void {
     step.loadKgBy = { ...station.loadKgBy };
   }
   if (isExact) return;
+  if (draft.flags.mayBeRpe)
+    throw new Unreadable(
+      `“${draft.text}” could state a load or an RPE.`,
+      'Add kg or lb, or write rpe before the number.',
+    );
+  if ((step.sets ?? 1) > LIMITS.repeats && step.reps && step.loadKg === undefined) {
+    const load = `${step.sets}${loadUnitOf(units)} `;
+    const repair = { wrong: String(step.sets), right: load };
+    throw new Unreadable(
+      `Enter 1 to ${LIMITS.repeats} repeats.`,
+      `If it is a load, write ${load}x ${step.reps}.`,
+      repair,
+    );
+  }
   if (step.loadKg === undefined && step.loadKgBy) step.loadKg = Object.values(step.loadKgBy)[0];
   if (draft.step.loadKg === undefined && step.loadKgBy?.men !== undefined) step.loadKg = step.loadKgBy.men;
   if (step.loadKg && (draft.flags.assisted || step.exerciseId?.startsWith('assisted-')))
@@ -96,7 +110,11 @@ function settleEffort(step: Step, draft: StepDraft, around: Surroundings): void 
   if (draft.flags.noZone) return;
   const isEasy =
     draft.flags.easy ?? (step.kind === 'interval' && role !== undefined && role !== 'transition');
-  const zone = zoneOfStep(step, {}) ?? draft.implied.zone ?? (isEasy ? (role ? 1 : 2) : undefined);
+  const zone =
+    zoneOfStep(step, {}) ??
+    draft.implied.zone ??
+    (step.kind === 'interval' && !role && !draft.flags.easy ? around.subject?.implied.zone : undefined) ??
+    (isEasy ? (role ? 1 : 2) : undefined);
   if (zone) step.zone = zone;
 }
 
@@ -135,7 +153,7 @@ function settleOne(draft: StepDraft, context: ReadingContext, around: Surroundin
     step.targets = [...(step.targets ?? []), { metric: 'paceSecPerKm', low }];
   } else if (draft.finishSec !== undefined) step.durationSec = draft.finishSec;
   if (draft.notes.length > 0) step.note = draft.notes.join(', ');
-  settleLoad(step, draft, around.isExact === true);
+  settleLoad(step, draft, around.isExact === true, context.athlete.units);
   settleEffort(step, draft, around);
   if (around.isExact) return step;
 

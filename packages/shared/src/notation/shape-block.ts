@@ -56,10 +56,11 @@ function roundsIn(totalSec: number, roundSec: number): number {
 
 /** The block that a head and its steps stand for. */
 export function shapeBlock({ head, steps, between, takesTurns }: BlockParts): Shape {
-  const { counts: written, totalSec, isTabata, isDeathBy, isExact, ...fields } = head;
+  const { counts: written, totalSec, isTabata, isDeathBy, isExact, timed, ...fields } = head;
   const counts = [...written];
   let block: Shape = { ...fields, repeats: 1, steps };
 
+  if (timed) block.steps = steps.map((step) => (isUnmeasured(step) ? { ...timed, ...step } : step));
   if (isDeathBy) {
     const repScheme = Array.from({ length: DEATH_BY_MINUTES }, (_, minute) => minute + 1);
     block = { repScheme, everySec: 60, open: true, score: 'roundsReps', ...block };

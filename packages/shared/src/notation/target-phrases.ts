@@ -48,16 +48,19 @@ export const TARGET_PHRASES: readonly Phrase<StepReading>[] = [
   target(r`rir ?${RANGE}`, 'rir'),
   target(r`${RANGE} ?rpe${END}(?! ?\d)`, 'rpe'),
   target(r`${RANGE} ?(?:rir|reps? in reserve)${END}(?! ?\d)`, 'rir'),
-  phrase(r`${RANGE} ?bpm${END}`, ({ draft, context: { athlete } }, low, high) => {
-    const { maxHr } = athlete;
-    if (maxHr)
-      addTarget(
-        draft,
-        'pctMaxHr',
-        rangeOf(low, high, (bpm) => roundTo((100 * +bpm) / maxHr, 1)),
-      );
-    else draft.notes.push(`${low}${high && `-${high}`} bpm`);
-  }),
+  phrase(
+    r`(?:(?:hr|heart rate) ?(?=\d{3})|(?=[-\d to]+bpm))${RANGE}(?: ?bpm)?`,
+    ({ draft, context: { athlete } }, low, high) => {
+      const { maxHr } = athlete;
+      if (maxHr)
+        addTarget(
+          draft,
+          'pctMaxHr',
+          rangeOf(low, high, (bpm) => roundTo((100 * +bpm) / maxHr, 1)),
+        );
+      else draft.notes.push(`${low}${high && `-${high}`} bpm`);
+    },
+  ),
   phrase(r`ftp${END}`, ({ draft }) => addTarget(draft, 'pctFtp', { low: 100 })),
   phrase(r`sweet ?-?spot${END}`, ({ draft }) =>
     draft.text.includes('%') ? true : addTarget(draft, 'pctFtp', { low: 88, high: 94 }),
@@ -78,13 +81,10 @@ export const TARGET_PHRASES: readonly Phrase<StepReading>[] = [
     (reading, low, high) => {
       const { draft, context } = reading;
       const sport = draft.sportWord ?? context.sport;
+      const stated = /\d ?(k|mi)(?:m|les?)?\b/i.exec(draft.text)?.[1];
+      const roadUnit = stated ?? roadUnitOf(context.athlete.units);
       const isErg = /\b(?:row|ski)/i.test(draft.text);
-      addPace(
-        reading,
-        low,
-        high,
-        isErg ? '500' : sport === 'swim' ? '100' : roadUnitOf(context.athlete.units),
-      );
+      addPace(reading, low, high, isErg ? '500' : sport === 'swim' ? '100' : roadUnit);
     },
   ),
 ];

@@ -7,6 +7,22 @@ const r = String.raw;
 export const WARM_UP = r`warm[ -]?up|wu|w\.u\.?`;
 export const COOL_DOWN = r`(?:cool|warm|swim)[ -]?down|cd|wd`;
 
+/** What these mean in a pool, and nowhere else. */
+const STROKES: Record<string, string> = {
+  back: 'backstroke',
+  bk: 'backstroke',
+  fly: 'butterfly',
+  fl: 'butterfly',
+  fr: 'freestyle',
+  fs: 'freestyle',
+  br: 'breaststroke',
+};
+
+export const BETWEEN = new RegExp(
+  r`(?:in[ -]?)?(?:between|btw|b/w|after each)(?: (?:each|all))?(?: (rounds?|blocks?)| (sets?)| (?:reps?|repeats?|intervals?|efforts?))?${END}`,
+  'i',
+);
+
 type Read = Phrase<StepReading>[1];
 const word = (words: string, read: Read): Phrase<StepReading> => phrase(`(${words})${END}`, read);
 const role = (words: string, name: StepRole): Phrase<StepReading> =>
@@ -61,17 +77,15 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
     if (!/^j/i.test(text)) draft.notes.push(text);
     if (draft.words.length > 0) draft.words.push(text);
   }),
-  phrase(
-    r`(?:in[ -]?)?(?:between|btw|b/w|after each)(?: (?:each|all))?(?: (rounds?|blocks?)| (?:sets?|reps?|repeats?|intervals?|efforts?))?${END}`,
-    ({ draft }, rounds) => {
-      draft.flags.between = true;
-      if (rounds) draft.flags.betweenRounds = true;
-    },
-  ),
+  phrase(BETWEEN.source, ({ draft }, rounds, sets) => {
+    draft.flags.between = true;
+    if (rounds) draft.flags.betweenRounds = true;
+    if (sets) draft.flags.betweenSets = true;
+  }),
   word('rest(?: as needed)?|off(?! the bike)', ({ draft }) => (draft.flags.rest = true)),
-  word('back|fly', (reading, name) => {
-    if (!isSwimming(reading)) return /^b/i.test(name) && reading.draft.implied.role !== undefined;
-    return state(reading.draft, 'exerciseId', /^b/i.test(name) ? 'backstroke' : 'butterfly');
+  word(Object.keys(STROKES).join('|'), (reading, name) => {
+    if (!isSwimming(reading)) return /^back/i.test(name) && reading.draft.implied.role !== undefined;
+    return state(reading.draft, 'exerciseId', STROKES[name.toLowerCase()]);
   }),
   phrase(r`(?:and|&) (?=(\d)?)`, ({ draft }, digit) => {
     if (draft.exercise ?? draft.words[0] ?? (digit && hasAmount(draft))) throw NEXT_STEP;
@@ -89,21 +103,21 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
   zone('threshold|lt|hard|strong', 4),
   zone('fast', 5),
   noted('half[ -]?marathon (?:pace|effort)|hmp|race (?:pace|effort)', 4),
-  noted('marathon (?:pace|effort)|mp|build(?:ing)?|progressive|negative split', 3),
+  noted('marathon (?:pace|effort)|mp|build(?:ing)?|progressive|neg(?:ative)? split', 3),
   noted('all[ -]?out|max effort|sprints?|time trial|tt|surges?', 5),
   word(
     'amrap|amap|max(?: reps)?|as many (?:reps )?as possible|(?:to |until )?failure|open(?! water)|lap button',
     ({ draft }) => state(draft, 'open', true),
   ),
   noted(
-    'open water|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
+    'open water|ramp|straight(?! [a-z])|continuous|(?:odd|even)s? (?:fast|easy|hard)|fartlek|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
   ),
   phrase(r`(?:(?:each|per|a|/) ?(?:side|leg|arm|hand)|e/s|ea)${END}`, () => true),
 ];
 
 /** Words that carry nothing once the rest is read. */
 export const FILLER = new Set(
-  'at of x a an the on for in to and do each reps rep sets pace effort intensity rx bw bodyweight weighted about approx around using total'.split(
+  'find at of x a an the on for in to and do each reps rep sets pace effort intensity rx bw bodyweight weighted about approx around using total'.split(
     ' ',
   ),
 );

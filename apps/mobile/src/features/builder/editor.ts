@@ -8,7 +8,12 @@ import {
   type StartingBlock,
   type StepPlace,
 } from '@multisport/shared/editing';
-import { formatBlocks, parseWorkout, type NotationProblem } from '@multisport/shared/notation';
+import {
+  formatBlocks,
+  NotationMemory,
+  parseWorkout,
+  type NotationProblem,
+} from '@multisport/shared/notation';
 import type { Exercise, Workout } from '@multisport/shared/records';
 import { withExerciseCopies } from '@multisport/shared/workout';
 import { createContext, use } from 'react';
@@ -41,6 +46,7 @@ interface EditorState extends Version {
 /** One workout being edited: its form, its text, their undo, and the draft that outlasts the app. */
 export class Editor {
   readonly store: StoreApi<EditorState>;
+  private readonly memory = new NotationMemory();
   private lastGroup: string | undefined;
   private nameable: { own: readonly Exercise[]; all: readonly Exercise[] } | undefined;
 
@@ -154,6 +160,7 @@ export class Editor {
       sport,
       pool,
       athlete: currentUser(),
+      memory: this.memory,
       exercises: this.nameable.all,
     });
     const read = patched(workout, {
