@@ -70,7 +70,7 @@ function describe(step: WrittenStep, more: string, context: ReadingContext): voi
 }
 
 /** `2min between sets` as more about the step before: `2min rest`. */
-const asRest = (text: string): string => text.replace(BETWEEN, /\b(?:rest|off)\b/i.test(text) ? '' : ' rest');
+const asRest = (text: string): string => text.replace(BETWEEN, /\b(?:rest|off)\b/i.test(text) ? '' : 'rest');
 
 function addBetween(group: Group, added: WrittenStep, context: ReadingContext): void {
   const last = group.children.at(-1);

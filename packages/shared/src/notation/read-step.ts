@@ -95,7 +95,9 @@ function usualMeaning(name: string, { draft, context }: StepReading): string {
 function unknownWords({ draft, context }: StepReading): Unreadable {
   const wrong = hasAmount(draft) || draft.exercise ? draft.words.join(' ') : draft.text;
   const name = draft.words.join(' ');
-  const found = [context.exercises, BUILT_IN_EXERCISES].flatMap((list) => searchExercises(list, name));
+  const found = [context.exercises, BUILT_IN_EXERCISES].flatMap((list) =>
+    searchExercises<ExerciseFacts>(list, name),
+  );
   const nearest = found.find(
     (exercise) => !draft.exercise && (!isEnduranceSport(context.sport) || isWayToMove(exercise)),
   );

@@ -19,7 +19,7 @@ const STROKES: Record<string, string> = {
 };
 
 export const BETWEEN = new RegExp(
-  r`(?:in[ -]?)?(?:between|btw|b/w|after each)(?: (?:each|all))?(?: (rounds?|blocks?)| (sets?)| (?:reps?|repeats?|intervals?|efforts?))?${END}`,
+  r`(?:\bin[ -]?)?(?:between|btw|b/w|after each)(?: (?:each|all))?(?: (rounds?|blocks?)| (sets?)| (?:reps?|repeats?|intervals?|efforts?))?${END}`,
   'i',
 );
 
