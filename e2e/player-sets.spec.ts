@@ -168,7 +168,7 @@ test('a second workout asks about the first, and a discarded one can be brought 
 
 test('a ticking clock redraws only itself', async ({ page, player }) => {
   // React reports each commit to its developer tools, and flags the components that it ran.
-  await page.addInitScript(() => {
+  await page.addInitScript(`
     const countDrawn = (fiber) => {
       let count = 0;
       for (; fiber; fiber = fiber.sibling) {
@@ -182,7 +182,7 @@ test('a ticking clock redraws only itself', async ({ page, player }) => {
       inject: () => 1,
       onCommitFiberRoot: (_, root) => (globalThis.lastDrawnCount = countDrawn(root.current)),
     };
-  });
+  `);
   await player.start(knownWorkout('G2'));
   await player.set(1).click();
   const drawnAt = async (sec) => {

@@ -7,6 +7,8 @@ interface CheckedNumber {
   field: { value: number | undefined; onChange: (value: number | undefined) => void; onBlur: () => void };
   /** Why what stands in the field was not taken. */
   fault: string | undefined;
+  /** Drops what was typed, when the field comes to stand for something else. */
+  reset: () => void;
 }
 
 /** Passes on only valid numbers, and keeps anything else in the field with its reason. An empty field counts as `whenEmpty`. */
@@ -19,6 +21,7 @@ export function useCheckedNumber(
   const [typed, setTyped] = useState<{ value: number | undefined; fault?: string }>();
   return {
     fault: typed?.fault,
+    reset: () => setTyped(undefined),
     field: {
       value: typed ? typed.value : stored === whenEmpty ? undefined : stored,
       onChange: (value) => {

@@ -3,7 +3,7 @@ import { learnedRestSec } from '@multisport/shared/progression';
 import type { LoadUnit } from '@multisport/shared/records';
 import { loadUnitOf, quantityText } from '@multisport/shared/units';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { markKindName, markName, markQuantity } from '@/features/progress';
 import { exerciseName } from '@/features/workout-view';
@@ -33,6 +33,7 @@ function logSet(slotId: string, values: SetValues, past: LiftingPast | undefined
   const state = usePlayerStore.getState().live?.state;
   const slot = state?.progress.slots.find(({ id }) => id === slotId);
   if (!state || !slot) return;
+  Keyboard.dismiss();
   act({
     type: 'log',
     slotId,
@@ -122,9 +123,10 @@ export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): Re
         ) : null}
       </Row>
       <Headings columnUnit={columnUnit} amount={amountOf(first)} />
-      {rows.map((row) => (
+      {/* By position, so that the next exercise reuses these rows instead of building its own. */}
+      {rows.map((row, position) => (
         <SetRow
-          key={row.slot.id}
+          key={position}
           {...row}
           columnUnit={columnUnit}
           isCurrent={row.slot.id === currentId}

@@ -95,8 +95,8 @@ export const SetRow = memo(function SetRow({
   onLog,
 }: SetRowProps): ReactNode {
   const styles = useTableStyles();
-  const [wasRefused, setRefused] = useState(false);
   const slotId = slot.id;
+  const [{ shownId, wasRefused }, setAttempt] = useState({ shownId: slotId, wasRefused: false });
   const filledIn = prefilled(slot, last);
   const shown = { ...slot.step, ...filledIn };
   const loadUnit = shown.loadUnit ?? columnUnit;
@@ -111,6 +111,11 @@ export const SetRow = memo(function SetRow({
   const count = useCheckedNumber(shown[amount], schema, (value) =>
     act({ type: 'edit', slotId, values: { [amount]: value } }),
   );
+  if (shownId !== slotId) {
+    setAttempt({ shownId: slotId, wasRefused: false });
+    load.reset();
+    count.reset();
+  }
   const done = isDone(slot);
   const isMissing = count.field.value === undefined;
   const fault =
@@ -119,7 +124,7 @@ export const SetRow = memo(function SetRow({
 
   const toggle = (): void => {
     if (done) act({ type: 'unlog', slotId });
-    else if (fault || isMissing) setRefused(true);
+    else if (fault || isMissing) setAttempt({ shownId, wasRefused: true });
     else onLog(slotId, { ...filledIn, ...(shown.loadKg ? { loadUnit } : undefined) });
   };
 

@@ -97,7 +97,7 @@ function Tables(): ReactNode {
   );
   return (
     <>
-      <ExerciseTable key={shownId} card={card} currentId={current?.id} past={past} />
+      <ExerciseTable card={card} currentId={current?.id} past={past} />
       {next && <NextSlot slot={next} />}
       {cards.length > 1 && (
         <Section title={t('allSteps')}>
