@@ -23,8 +23,8 @@ test('a card shows overload from the log, and is edited, saved and started', asy
   await expect(page.getByText('9 messages left today')).toBeVisible();
 
   await card.getByRole('button', { name: 'Edit' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Squat day');
-  await page.getByRole('button', { name: /^(Save|Done)$/ }).click();
+  await page.getByRole('textbox', { name: 'Workout name' }).fill('Squat day');
+  await page.getByRole('button', { name: 'Done' }).click();
   const edited = page.getByRole('article', { name: 'Squat day' });
   await edited.getByRole('button', { name: 'Save to calendar' }).click();
   await expect(edited.getByRole('button', { name: 'On your calendar · Today' })).toBeVisible();
@@ -80,7 +80,7 @@ test('acceptance 8: the eleventh message opens the paywall, is kept, and goes th
   await expect(page.getByText('No messages left today')).toBeVisible();
   await ask(page, 'easy 30 min run');
 
-  await expect(page.getByRole('heading', { name: 'Multisport Pro' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You have used today’s 10 AI messages' })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Yearly.*99\.90.*Save 17%/ })).toBeChecked();
   await expect(page.getByText(/No payment is taken/)).toBeVisible();
   await page.getByRole('button', { name: 'Start 7-day free trial' }).click();

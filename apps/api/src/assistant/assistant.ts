@@ -1,4 +1,11 @@
-import { answer, isHealthTopic, understand, type Reply, type Topic, type Trainee } from '@multisport/shared/planner';
+import {
+  answer,
+  isHealthTopic,
+  understand,
+  type Reply,
+  type Topic,
+  type Trainee,
+} from '@multisport/shared/planner';
 import type { ChatMessage, ChatRequest, User } from '@multisport/shared/records';
 import { workoutTotals } from '@multisport/shared/workout';
 import { Inject, Injectable, Logger } from '@nestjs/common';
@@ -7,6 +14,7 @@ import { RateLimiter } from '../auth/rate-limiter';
 import { Clock } from '../core/clock';
 import type { EventStream } from '../http/event-stream';
 import { RecordStore } from '../sync/record-store';
+import { benchmarkReply } from './benchmark-reply';
 import { LanguageModel, ModelFailure } from './language-model';
 import { MessageCap } from './message-cap';
 import { modelReply } from './model-reply';
@@ -46,7 +54,10 @@ export class Assistant {
   /** Throws before the stream is opened where the message is refused. */
   async chat(userId: string, request: ChatRequest, openStream: () => EventStream): Promise<void> {
     const user = await this.trainees.user(userId);
-    const [trainee, conversation] = await Promise.all([this.trainees.load(user), this.trainees.conversation(userId)]);
+    const [trainee, conversation] = await Promise.all([
+      this.trainees.load(user),
+      this.trainees.conversation(userId),
+    ]);
     const { question, answered } = await this.admit(user, request);
     const stream = openStream();
     const message: ChatMessage = {
@@ -77,36 +88,65 @@ export class Assistant {
       if (!(error instanceof ModelFailure)) this.logger.error(error);
       await this.cap.refund(userId, request);
       if (message.content) await this.keep({ ...message, cards: [], plan: undefined, isPartial: true });
-      stream.send('error', error instanceof ModelFailure ? { code: 'model_failed', message: error.message } : { code: 'internal', message: 'The reply could not be written.' });
+      stream.send(
+        'error',
+        error instanceof ModelFailure
+          ? { code: 'model_failed', message: error.message }
+          : { code: 'internal', message: 'The reply could not be written.' },
+      );
     } finally {
       stream.end();
     }
   }
 
   /** Counts the message and stores it. `answered` is the whole reply that an earlier try already got. */
-  private admit(user: User, request: ChatRequest): Promise<{ question: ChatMessage; answered?: ChatMessage }> {
+  private admit(
+    user: User,
+    request: ChatRequest,
+  ): Promise<{ question: ChatMessage; answered?: ChatMessage }> {
     return this.store.transact(user.id, async (tx) => {
       const { id, content, athleteId } = request;
       const stored = await this.store.get(user.id, 'chatMessage', id, tx);
       const isRetry = stored?.content === content;
-      const reply = isRetry ? await this.store.get(user.id, 'chatMessage', derivedId(id, REPLY_IDS), tx) : undefined;
+      const reply = isRetry
+        ? await this.store.get(user.id, 'chatMessage', derivedId(id, REPLY_IDS), tx)
+        : undefined;
       if (isRetry && reply && !reply.isPartial) return { question: stored, answered: reply };
 
       await this.cap.admit(user, request, tx);
       if (isRetry) return { question: stored };
       const createdAt = new Date(this.clock.nowMs()).toISOString();
-      const question: ChatMessage = { id, userId: user.id, role: 'user', content, cards: [], createdAt, athleteId };
+      const question: ChatMessage = {
+        id,
+        userId: user.id,
+        role: 'user',
+        content,
+        cards: [],
+        createdAt,
+        athleteId,
+      };
       await this.store.save(user.id, [{ collection: 'chatMessage', data: question }], { tx });
       return { question };
     });
   }
 
   /** Fills in `message`, by whichever coach the question is for. */
-  private async write(message: ChatMessage, turn: { user: User; trainee: Trainee; request: ChatRequest; earlier: ChatMessage[]; say: (text: string) => void; signal: AbortSignal }): Promise<void> {
+  private async write(
+    message: ChatMessage,
+    turn: {
+      user: User;
+      trainee: Trainee;
+      request: ChatRequest;
+      earlier: ChatMessage[];
+      say: (text: string) => void;
+      signal: AbortSignal;
+    },
+  ): Promise<void> {
     const { user, trainee, request, earlier, say, signal } = turn;
     const asked = understand(request.content, trainee, earlier);
     const topic = asked.kind === 'topic' ? asked.topic : undefined;
-    const special = asked.kind === 'topic' ? await this.answerers.get(asked.topic)?.(user, trainee, asked.text) : undefined;
+    const special =
+      asked.kind === 'topic' ? await this.answerers.get(asked.topic)?.(user, trainee, asked.text) : undefined;
 
     let reply: Omit<Reply, 'text'>;
     if (!special && !request.builtIn && !isHealthTopic(topic) && this.model.mayRead(user)) {
@@ -120,7 +160,7 @@ export class Assistant {
         return;
       }
     } else {
-      const { text, ...rest } = special ?? answer(asked, trainee);
+      const { text, ...rest } = special ?? benchmarkReply(request.content, trainee) ?? answer(asked, trainee);
       chunksOf(text).forEach(say);
       reply = rest;
     }

@@ -8,7 +8,8 @@ beforeAll(async () => void (server = await startTestServer()));
 beforeEach(() => server.clock.set('2026-03-04T12:00:00Z'));
 afterAll(() => server.close());
 
-const leftFor = async (client: TestClient) => (await client.request<AssistantStatus>('GET', '/ai/status')).body.messagesLeft;
+const leftFor = async (client: TestClient) =>
+  (await client.request<AssistantStatus>('GET', '/ai/status')).body.messagesLeft;
 const moveTo = (client: TestClient, timeZone: string) => client.save('user', { ...client.user, timeZone });
 
 async function admittedOf(client: TestClient, count: number): Promise<number> {
@@ -24,20 +25,35 @@ describe('chat', () => {
     expect(events.join(' ')).toMatch(/^(text ){2,}cards$/);
     expect(cards.map((card) => describeFault(workoutTemplateSchema, card))).toEqual([undefined]);
     expect(cards[0]).toMatchObject({ source: 'ai', date: '2026-03-04' });
-    expect(await athlete.records('chatMessage')).toMatchObject([{ role: 'user' }, { role: 'assistant', content: text, cards, writtenBy: 'rules' }]);
+    expect(await athlete.records('chatMessage')).toMatchObject([
+      { role: 'user' },
+      { role: 'assistant', content: text, cards, writtenBy: 'rules' },
+    ]);
     expect(await athlete.records('plannedWorkout')).toEqual([]);
   });
 
   it('changes its last workout on a follow-up', async () => {
     const athlete = await server.signIn();
     await askCoach(athlete, '60 min ride');
-    expect((await askCoach(athlete, 'make it shorter')).cards).toMatchObject([{ sport: 'bike', estDurationSec: 2700 }]);
+    expect((await askCoach(athlete, 'make it shorter')).cards).toMatchObject([
+      { sport: 'bike', estDurationSec: 2700 },
+    ]);
+  });
+
+  it('knows a benchmark by name', async () => {
+    expect((await askCoach(await server.signIn(), 'Give me Fran!')).cards).toMatchObject([
+      { title: 'Fran', benchmarkId: 'fran' },
+    ]);
   });
 
   it('takes loads from the athlete’s own log', async () => {
     const [athlete, stranger] = [await server.signIn(), await server.signIn()];
     const setsLogged = [1, 2, 3].map(() => setOf('back-squat', 5, 100));
-    await athlete.save('session', sessionOn('2026-02-24', 'gym', { setsLogged }), sessionOn('2026-02-28', 'gym', { setsLogged }));
+    await athlete.save(
+      'session',
+      sessionOn('2026-02-24', 'gym', { setsLogged }),
+      sessionOn('2026-02-28', 'gym', { setsLogged }),
+    );
     expect((await askCoach(athlete, 'leg day')).cards?.[0]?.overloadNotes?.[0]).toContain('102.5 kg');
     expect((await askCoach(stranger, 'leg day')).cards?.[0]?.overloadNotes).toBeUndefined();
   });
@@ -53,7 +69,10 @@ describe('the cap', () => {
   it('acceptance 8: admits exactly ten of thirty messages sent at once', async () => {
     const athlete = await server.signIn();
     expect(await admittedOf(athlete, 30)).toBe(10);
-    expect(await askCoach(athlete, 'one more')).toMatchObject({ status: 402, error: { code: 'message_cap' } });
+    expect(await askCoach(athlete, 'one more')).toMatchObject({
+      status: 402,
+      error: { code: 'message_cap' },
+    });
     expect(await athlete.records('chatMessage')).toHaveLength(20);
   });
 
@@ -61,7 +80,10 @@ describe('the cap', () => {
     const athlete = await server.signIn();
     const id = crypto.randomUUID();
     const first = await askCoach(athlete, 'easy run', { id });
-    expect(await askCoach(athlete, 'easy run', { id })).toMatchObject({ text: first.text, cards: first.cards });
+    expect(await askCoach(athlete, 'easy run', { id })).toMatchObject({
+      text: first.text,
+      cards: first.cards,
+    });
     expect(await leftFor(athlete)).toBe(9);
     await askCoach(athlete, 'easy ride', { id });
     expect(await leftFor(athlete)).toBe(8);

@@ -2,7 +2,22 @@ import { findExercise } from '../exercises';
 import type { ChatMessage } from '../records';
 import { briefSchema } from './brief';
 import { readRequest, type Earlier, type Request, type Topic } from './reading';
-import { adjustReply, agendaReply, exerciseNamedIn, HEALTH_ADVICE, helpReply, liftReply, readinessReply, reviewReply, said, trainingReply, zonesReply, type Reply } from './replies';
+import {
+  adjustReply,
+  agendaReply,
+  exerciseNamedIn,
+  HEALTH_ADVICE,
+  helpReply,
+  liftReply,
+  METHOD,
+  MISSED_ADVICE,
+  readinessReply,
+  reviewReply,
+  said,
+  trainingReply,
+  zonesReply,
+  type Reply,
+} from './replies';
 import type { Trainee } from './trainee';
 
 type EarlierMessage = Pick<ChatMessage, 'cards' | 'brief' | 'plan'>;
@@ -12,24 +27,38 @@ function earlierOf(conversation: readonly EarlierMessage[]): Earlier | undefined
   const brief = briefSchema.safeParse(message?.brief).data;
   if (!message || !brief) return undefined;
   const lengthsMin = message.cards.map(({ estDurationSec = 0 }) => estDurationSec / 60).sort((a, b) => a - b);
-  const counts = (message.plan?.weeks ?? []).map(({ start }, index, weeks) =>
-    message.cards.filter(({ date = '' }) => date >= start && date < (weeks[index + 1]?.start ?? '9999')).length);
+  const cardsByWeek = (message.plan?.weeks ?? []).map(({ start }, index, weeks) =>
+    message.cards.filter(({ date = '' }) => date >= start && date < (weeks[index + 1]?.start ?? '9999')),
+  );
+  const [fullest = []] = cardsByWeek.sort((a, b) => b.length - a.length);
   return {
     brief,
     minutes: Math.min(brief.minutes ?? Infinity, lengthsMin[Math.floor(lengthsMin.length / 2)] ?? 0),
-    daysPerWeek: Math.max(1, ...counts),
+    daysPerWeek: fullest.length || 1,
+    sports: fullest.map(({ sport }) => sport),
   };
 }
 
 /** `conversation` is what came before, oldest first. */
-export function understand(message: string, { athlete, today }: Trainee, conversation: readonly EarlierMessage[] = []): Request {
+export function understand(
+  message: string,
+  { athlete, today }: Trainee,
+  conversation: readonly EarlierMessage[] = [],
+): Request {
   return readRequest(message, athlete, today, earlierOf(conversation));
 }
 
 function techniqueReply(text: string, trainee: Trainee): Reply {
   const name = findExercise(exerciseNamedIn(text))?.name;
-  if (!name) return helpReply(trainee, 'I do not know that exercise. The library, under Workouts, lists the ones I do.');
-  return said([`Open ${name} in the exercise library, under Workouts, for pictures, instructions and form cues.`], [`Workout with ${name.toLowerCase()}`]);
+  if (!name)
+    return helpReply(
+      trainee,
+      'I do not know that exercise. The library, under Workouts, lists the ones I do.',
+    );
+  return said(
+    [`Open ${name} in the exercise library, under Workouts, for pictures, instructions and form cues.`],
+    [`Workout with ${name.toLowerCase()}`],
+  );
 }
 
 const TOPIC_REPLIES: Record<Topic, (text: string, trainee: Trainee) => Reply> = {
@@ -44,12 +73,18 @@ const TOPIC_REPLIES: Record<Topic, (text: string, trainee: Trainee) => Reply> = 
   zones: zonesReply,
   liftProgress: (text, trainee) => {
     const exerciseId = exerciseNamedIn(text);
-    return exerciseId && findExercise(exerciseId)?.pattern !== 'engine' ? liftReply(exerciseId, trainee) : reviewReply('month', trainee);
+    return exerciseId && findExercise(exerciseId)?.pattern !== 'engine'
+      ? liftReply(exerciseId, trainee)
+      : reviewReply('month', trainee);
   },
   technique: techniqueReply,
-  nutrition: (_, trainee) => helpReply(trainee, 'I do not give advice on food or supplements; a registered dietitian can.'),
+  missed: () => said([MISSED_ADVICE], ['What’s on today?', 'Plan my week']),
+  method: () => said(METHOD, ['Plan my week']),
+  nutrition: (_, trainee) =>
+    helpReply(trainee, 'I do not give advice on food or supplements; a registered dietitian can.'),
   thanks: () => said(['You are welcome. Enjoy the training.']),
-  help: (_, trainee) => helpReply(trainee, 'Hello. I am the built-in coach, and I work from rules and your training log.'),
+  help: (_, trainee) =>
+    helpReply(trainee, 'Hello. I am the built-in coach, and I work from rules and your training log.'),
 };
 
 /** The built-in coach's reply. */

@@ -1,12 +1,52 @@
 import { z } from 'zod';
 import { EQUIPMENT } from '../exercises';
-import { AIMS, dateField, EXPERIENCE_LEVELS, numberField, sportField, textField, wholeField } from '../records';
+import {
+  AIMS,
+  dateField,
+  EXPERIENCE_LEVELS,
+  numberField,
+  sportField,
+  textField,
+  wholeField,
+} from '../records';
 import { RACE_IDS } from './races';
 
-export const FOCUSES = ['full', 'upper', 'lower', 'push', 'pull', 'chest', 'back', 'shoulders', 'arms', 'glutes', 'core', 'mobility'] as const;
+export const FOCUSES = [
+  'full',
+  'upper',
+  'lower',
+  'push',
+  'pull',
+  'chest',
+  'back',
+  'shoulders',
+  'arms',
+  'glutes',
+  'core',
+  'mobility',
+] as const;
 export type Focus = (typeof FOCUSES)[number];
 
-const STYLES = ['recovery', 'easy', 'long', 'tempo', 'threshold', 'intervals', 'hills', 'technique', 'test', 'brick', 'amrap', 'emom', 'forTime', 'tabata', 'stations', 'simulation'] as const;
+const STYLES = [
+  'recovery',
+  'easy',
+  'long',
+  'tempo',
+  'threshold',
+  'intervals',
+  'hills',
+  'technique',
+  'test',
+  'brick',
+  'amrap',
+  'emom',
+  'forTime',
+  'tabata',
+  'stations',
+  'simulation',
+  'walk',
+  'row',
+] as const;
 export type Style = (typeof STYLES)[number];
 
 export const PLAN_WEEKS_MAX = 52;
@@ -29,11 +69,16 @@ export const briefSchema = z
     longMinutes: minutes.describe('The time available for a long weekend workout.'),
     weeklyMinutes: wholeField(20, 1800),
     distanceM: numberField(100, 300_000).describe('For a single run, ride or swim.'),
-    repeats: z.object({ count: wholeField(1, 50), distanceM: numberField(25, 20_000).optional(), durationSec: wholeField(10, 3600).optional() }),
+    repeats: z.object({
+      count: wholeField(1, 50),
+      distanceM: numberField(25, 20_000).optional(),
+      durationSec: wholeField(10, 3600).optional(),
+    }),
     daysPerWeek: wholeField(1, 7),
     daysBySport: z.partialRecord(sportField, wholeField(1, 7)),
     weekdays: z.array(weekday).max(7).describe('Days to train on; 0 is Sunday.'),
     restDays: z.array(weekday).max(7),
+    sportDays: z.array(z.object({ weekday, sport: sportField })).max(7),
     longDay: weekday,
     weeks: wholeField(1, PLAN_WEEKS_MAX),
     date: dateField.describe('The day of a workout, or the first day of a week or plan.'),
@@ -49,7 +94,10 @@ export const briefSchema = z
     avoidFocus: z.array(z.enum(FOCUSES)).max(4),
     style: z.enum(STYLES),
     include: z.array(textField(80)).max(8).describe('Exercise ids to use.'),
-    avoid: z.array(textField(40)).max(20).describe('Words such as "burpee"; exercises with one in their id are left out.'),
+    avoid: z
+      .array(textField(40))
+      .max(20)
+      .describe('Words such as "burpee"; exercises with one in their id are left out.'),
     effort: wholeField(-2, 2).describe('Easier below 0, harder above.'),
     experience: z.enum(EXPERIENCE_LEVELS),
     aim: z.enum(AIMS),

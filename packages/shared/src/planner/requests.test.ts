@@ -3,7 +3,13 @@ import { answer, understand, type Brief, type Reply, type Topic, type Trainee } 
 
 /** A Wednesday. */
 const today = '2026-03-04';
-const trainee: Trainee = { athlete: { experience: 'intermediate', sports: ['run', 'gym'] }, today, sessions: [], planned: [], goals: [] };
+const trainee: Trainee = {
+  athlete: { experience: 'intermediate', sports: ['run', 'gym'] },
+  today,
+  sessions: [],
+  planned: [],
+  goals: [],
+};
 
 function chat(...messages: string[]): Reply {
   const replies: Reply[] = [];
@@ -12,7 +18,10 @@ function chat(...messages: string[]): Reply {
 }
 
 const REQUESTS: [string, Brief][] = [
-  ['45 min dumbbell upper body', { scope: 'workout', sports: ['gym'], minutes: 45, equipment: ['dumbbell'], focus: ['upper'] }],
+  [
+    '45 min dumbbell upper body',
+    { scope: 'workout', sports: ['gym'], minutes: 45, equipment: ['dumbbell'], focus: ['upper'] },
+  ],
   ['45-MINUTE Upper-Body w/ DBs!!', { minutes: 45, equipment: ['dumbbell'], focus: ['upper'] }],
   ['forty five minutes, dumbells only, legs', { minutes: 45, equipment: ['dumbbell'], focus: ['lower'] }],
   ['I’ve got half an hour and a kettlebell', { minutes: 30, equipment: ['kettlebell'] }],
@@ -39,7 +48,10 @@ const REQUESTS: [string, Brief][] = [
   ['easy 10k', { scope: 'workout', sports: ['run'], distanceM: 10_000 }],
   ['8 mile long run on Sunday', { sports: ['run'], style: 'long', date: '2026-03-08' }],
   ['6x400m on the track', { sports: ['run'], repeats: { count: 6, distanceM: 400 } }],
-  ['4 × 8 min threshold on the turbo', { sports: ['bike'], style: 'threshold', repeats: { count: 4, durationSec: 480 } }],
+  [
+    '4 × 8 min threshold on the turbo',
+    { sports: ['bike'], style: 'threshold', repeats: { count: 4, durationSec: 480 } },
+  ],
   ['hill repeats', { sports: ['run'], style: 'hills' }],
   ['VO2 max bike intervals 1 hr', { sports: ['bike'], style: 'intervals', minutes: 60 }],
   ['sweet spot for 75 minutes', { sports: ['bike'], style: 'tempo', minutes: 75 }],
@@ -58,6 +70,20 @@ const REQUESTS: [string, Brief][] = [
   ['I am injury free and want a 30 min run', { sports: ['run'], minutes: 30 }],
   ['sick of running, give me a swim', { sports: ['swim'] }],
 
+  ['long ride 4h', { sports: ['bike'], style: 'long', minutes: 240 }],
+  ['2x20 at FTP', { sports: ['bike'], repeats: { count: 2, durationSec: 1200 } }],
+  ['30/30s on the bike', { sports: ['bike'], repeats: { count: 12, durationSec: 30 } }],
+  ['what should I do on my rest day', { focus: ['mobility'] }],
+  ['knee friendly leg workout', { focus: ['lower'], avoid: expect.arrayContaining(['lunge']) }],
+  ['walk 30 min', { style: 'walk', minutes: 30 }],
+  ['rowing workout 30 min', { style: 'row', minutes: 30 }],
+  ['10k in 50 minutes', { race: 'run-10k', goalSec: 3000 }],
+  ['improve my bench press', { scope: 'plan', include: ['bench-press'] }],
+  ['getting back into running after a break', { scope: 'plan', effort: -1 }],
+  ['I’m 55 and haven’t exercised in years', { scope: 'plan', experience: 'beginner' }],
+  ['running and lifting 5 days a week for 8 weeks', { daysPerWeek: 5, sports: ['run', 'gym'] }],
+  ['hyrox doubles in 6 weeks 4x week', { race: 'hyrox-full', daysPerWeek: 4 }],
+
   ['plan my week', { scope: 'week', sports: ['run', 'gym'] }],
   ['Plan next week please', { scope: 'week', date: '2026-03-09' }],
   ['no running this week', { scope: 'week', sports: ['gym'], avoidSports: ['run'] }],
@@ -70,11 +96,20 @@ const REQUESTS: [string, Brief][] = [
   ['swim 3x/week', { scope: 'week', sports: ['swim'], daysBySport: { swim: 3 } }],
   ['deload week', { scope: 'week', effort: -1 }],
 
-  ['first half marathon in 12 weeks, 4 days a week', { scope: 'plan', race: 'run-half', weeks: 12, daysPerWeek: 4, firstTime: true }],
+  [
+    'first half marathon in 12 weeks, 4 days a week',
+    { scope: 'plan', race: 'run-half', weeks: 12, daysPerWeek: 4, firstTime: true },
+  ],
   ['half-marathon in three months', { race: 'run-half', weeks: 13 }],
   ['I signed up for a marthon on October 11th', { race: 'run-marathon', raceDate: '2026-10-11' }],
-  ['marathon 2026-06-28, long runs on Saturday', { race: 'run-marathon', raceDate: '2026-06-28', longDay: 6 }],
-  ['sub 3:30 marathon in 18 weeks, I run 50 km a week', { race: 'run-marathon', goalSec: 12_600, weeks: 18, currentWeeklyM: 50_000 }],
+  [
+    'marathon 2026-06-28, long runs on Saturday',
+    { race: 'run-marathon', raceDate: '2026-06-28', longDay: 6 },
+  ],
+  [
+    'sub 3:30 marathon in 18 weeks, I run 50 km a week',
+    { race: 'run-marathon', goalSec: 12_600, weeks: 18, currentWeeklyM: 50_000 },
+  ],
   ['help me break 20 minutes in the 5k', { race: 'run-5k', goalSec: 1200 }],
   ['sub-2 half', { race: 'run-half', goalSec: 7200 }],
   ['10K plan', { scope: 'plan', race: 'run-10k' }],
@@ -89,8 +124,14 @@ const REQUESTS: [string, Brief][] = [
   ['olympic distance tri on the 12th of July', { race: 'tri-olympic', raceDate: '2026-07-12' }],
   ['Hyrox in 10 weeks', { race: 'hyrox-full', weeks: 10 }],
   ['8-week strength program, 3 days a week', { scope: 'plan', sports: ['gym'], weeks: 8, daysPerWeek: 3 }],
-  ['4 day upper/lower split to build muscle', { scope: 'plan', sports: ['gym'], daysPerWeek: 4, aim: 'muscle' }],
-  ['I’m a beginner, 6 week plan to lose weight at home', { scope: 'plan', weeks: 6, experience: 'beginner', aim: 'weightLoss', equipment: ['bodyweight'] }],
+  [
+    '4 day upper/lower split to build muscle',
+    { scope: 'plan', sports: ['gym'], daysPerWeek: 4, aim: 'muscle' },
+  ],
+  [
+    'I’m a beginner, 6 week plan to lose weight at home',
+    { scope: 'plan', weeks: 6, experience: 'beginner', aim: 'weightLoss', equipment: ['bodyweight'] },
+  ],
   ['4 weeks of crossfit and running', { scope: 'plan', weeks: 4, sports: ['crossfit', 'run'] }],
   ['I want to get stronger', { scope: 'plan', sports: ['gym'], aim: 'strength' }],
   ['I want to start running', { scope: 'plan', sports: ['run'], fromScratch: true }],
@@ -117,6 +158,7 @@ const FOLLOW_UPS: [string, string, Brief][] = [
   [HALF, 'not on Tuesdays', { race: 'run-half', restDays: [2] }],
   [HALF, 'I can go longer on weekends', { race: 'run-half', daysPerWeek: 4, longMinutes: 360 }],
   ['plan my week, 5 days', 'no running this week', { scope: 'week', daysPerWeek: 5, sports: ['gym'] }],
+  ['plan my week', 'less running, more lifting', { daysBySport: { run: 1, gym: 3 } }],
   ['plan my week', 'swap running for cycling', { scope: 'week', sports: ['gym', 'bike'] }],
 ];
 
@@ -133,6 +175,9 @@ const TOPICS: [string, Topic][] = [
   ['how do I do a romanian deadlift', 'technique'],
   ['what should I eat before a run', 'nutrition'],
   ['hi', 'help'],
+  ['I missed yesterday’s workout', 'missed'],
+  ['why so many easy runs?', 'method'],
+  ['my shoulder is a bit tight', 'pain'],
   ['thanks!', 'thanks'],
   ['my knee hurts when I run', 'pain'],
   ['I think I pulled my hamstring, give me a leg workout', 'pain'],
@@ -164,21 +209,43 @@ describe('the built-in coach understands', () => {
     expect(chat(HALF, '30 min core workout').cards).toHaveLength(1);
   });
 
+  it('which sport goes on which day', () => {
+    const { cards } = chat('Monday run, Wednesday gym, Saturday bike');
+    expect(cards.map(({ date, sport }) => `${date} ${sport}`)).toEqual([
+      '2026-03-04 gym',
+      '2026-03-07 bike',
+      '2026-03-09 run',
+    ]);
+  });
+
   it('every choice that it offers', () => {
-    for (const first of [UPPER, HALF, 'easy run', 'plan my week', 'hello', 'my zones', 'marathon in 6 weeks', 'how recovered am I']) {
+    for (const first of [
+      UPPER,
+      HALF,
+      'easy run',
+      'plan my week',
+      'hello',
+      'my zones',
+      'marathon in 6 weeks',
+      'how recovered am I',
+    ]) {
       const reply = chat(first);
-      for (const choice of reply.choices) expect(understand(choice, trainee, [reply]).kind, choice).toMatch(/training|topic/);
+      for (const choice of reply.choices)
+        expect(understand(choice, trainee, [reply]).kind, choice).toMatch(/training|topic/);
     }
   });
 });
 
 describe('the built-in coach is honest', () => {
-  it.each(['asdf qwerty', 'what is the capital of France?', '🙂', 'write me a poem', 'see you tomorrow'])('says that it does not understand "%s", and offers choices', (message) => {
-    const reply = chat(UPPER, message);
-    expect(reply.text).toContain('did not understand');
-    expect(reply.cards).toEqual([]);
-    expect(reply.choices).toContain('Plan my week');
-  });
+  it.each(['asdf qwerty', 'what is the capital of France?', '🙂', 'write me a poem', 'see you tomorrow'])(
+    'says that it does not understand "%s", and offers choices',
+    (message) => {
+      const reply = chat(UPPER, message);
+      expect(reply.text).toContain('did not understand');
+      expect(reply.cards).toEqual([]);
+      expect(reply.choices).toContain('Plan my week');
+    },
+  );
 
   it.each([
     ['2 minute workout', '10 minutes to 6 hours'],
@@ -186,19 +253,23 @@ describe('the built-in coach is honest', () => {
     ['marathon in 200 weeks', '1 to 52 weeks'],
     ['10k race on 31 April', 'not a date'],
     ['half marathon on 2025-05-01', 'has passed'],
+    ['race on saturday, what should I do', 'Which race'],
     ['tennis workout', 'do not coach tennis'],
     ['I just ran 5k', 'cannot log'],
   ])('names the cause for "%s"', (message, cause) => {
     expect(chat(message)).toMatchObject({ text: expect.stringContaining(cause), cards: [] });
   });
 
-  it.each(['my knee hurts', 'I have the flu', 'I fainted at the gym'])('advises rest and a professional for "%s"', (message) => {
-    const { text, cards } = chat(message);
-    expect(text).toMatch(/rest/i);
-    expect(text).toMatch(/doctor/);
-    expect(text).toContain('cannot diagnose');
-    expect(cards).toEqual([]);
-  });
+  it.each(['my knee hurts', 'I have the flu', 'I fainted at the gym'])(
+    'advises rest and a professional for "%s"',
+    (message) => {
+      const { text, cards } = chat(message);
+      expect(text).toMatch(/rest/i);
+      expect(text).toMatch(/doctor/);
+      expect(text).toContain('cannot diagnose');
+      expect(cards).toEqual([]);
+    },
+  );
 
   it('says what it assumed, and only that', () => {
     expect(chat('leg day').text).toMatch(/I assumed:.*You have about 55 min.*fully equipped gym/s);

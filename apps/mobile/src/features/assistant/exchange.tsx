@@ -7,11 +7,19 @@ import { assistantText as t } from '@/i18n/en/assistant';
 import { saveRecord } from '@/store';
 import { radii, space, themedStyles } from '@/theme';
 import { PlanCard } from './plan-card';
+import { Prose } from './prose';
 import { send, withdraw, type Turn } from './turn';
 import { WorkoutCard } from './workout-card';
 
 const useStyles = themedStyles((palette) => ({
-  question: { alignSelf: 'flex-end', maxWidth: '85%', paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: radii.lg, backgroundColor: palette.field },
+  question: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radii.lg,
+    backgroundColor: palette.field,
+  },
 }));
 
 export function Question({ text }: { text: string }): ReactNode {
@@ -30,16 +38,17 @@ function ReplyText({ text, writtenBy }: { text: string; writtenBy: ChatMessage['
         <Icon name={writtenBy === 'model' ? 'creation' : 'whistle-outline'} size={16} tone="accent" />
         <Text kind="label">{t(writtenBy === 'model' ? 'byModel' : 'byRules')}</Text>
       </Row>
-      {text.split(/\n{2,}/).filter(Boolean).map((paragraph, index) => (
-        <Text key={index} selectable tone={index > 0 && paragraph.includes(':\n•') ? 'softInk' : 'ink'}>{paragraph}</Text>
-      ))}
+      <Prose text={text} />
     </Column>
   );
 }
 
 export function Answer({ message }: { message: ChatMessage }): ReactNode {
   const changeCard = (changed: ChatCard): void =>
-    saveRecord('chatMessage', { ...message, cards: message.cards.map((card) => (card.id === changed.id ? changed : card)) });
+    saveRecord('chatMessage', {
+      ...message,
+      cards: message.cards.map((card) => (card.id === changed.id ? changed : card)),
+    });
   return (
     <>
       <ReplyText text={message.content} writtenBy={message.writtenBy} />
@@ -57,14 +66,31 @@ export function Answer({ message }: { message: ChatMessage }): ReactNode {
 export function UnfinishedAnswer({ turn }: { turn: Turn }): ReactNode {
   const { state, text, failure, request, writtenBy } = turn;
   if (state === 'offline') {
-    return <Notice icon="cloud-off-outline" tone="caution" text={commonText('offline')} action={{ label: commonText('cancel'), onPress: () => withdraw(turn) }} />;
+    return (
+      <Notice
+        icon="cloud-off-outline"
+        tone="caution"
+        text={commonText('offline')}
+        action={{ label: commonText('cancel'), onPress: () => withdraw(turn) }}
+      />
+    );
   }
   return (
     <>
       {(text || state === 'sending') && <ReplyText text={text || t('writing')} writtenBy={writtenBy} />}
-      {failure && <Notice tone={failure.code === 'stopped' ? 'softInk' : 'bad'} text={failure.message} action={{ label: commonText('retry'), onPress: () => void send(turn) }} />}
+      {failure && (
+        <Notice
+          tone={failure.code === 'stopped' ? 'softInk' : 'bad'}
+          text={failure.message}
+          action={{ label: commonText('retry'), onPress: () => void send(turn) }}
+        />
+      )}
       {failure && writtenBy === 'model' && (
-        <Button icon="whistle-outline" label={t('useBuiltIn')} onPress={() => void send({ request: { ...request, builtIn: true }, writtenBy: 'rules' })} />
+        <Button
+          icon="whistle-outline"
+          label={t('useBuiltIn')}
+          onPress={() => void send({ request: { ...request, builtIn: true }, writtenBy: 'rules' })}
+        />
       )}
     </>
   );

@@ -26,9 +26,21 @@ function WeekBars({ minutes, shown }: { minutes: number[]; shown: number }): Rea
   const styles = useStyles();
   const most = Math.max(1, ...minutes);
   return (
-    <View accessible role="img" aria-label={t('weeklyTime', { minutes: minutes.join(', ') })} style={styles.bars}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('weeklyTime', { minutes: minutes.join(', ') })}
+      style={styles.bars}
+    >
       {minutes.map((value, index) => (
-        <View key={index} style={[styles.bar, index === shown && styles.shownBar, { height: Math.max(4, (BARS_HEIGHT * value) / most) }]} />
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            index === shown && styles.shownBar,
+            { height: Math.max(4, (BARS_HEIGHT * value) / most) },
+          ]}
+        />
       ))}
     </View>
   );
@@ -44,12 +56,30 @@ function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutlin
   const program = { programId: message.id, programTitle: plan.title };
   return (
     <>
-      {unsaved.length > 0 && replaced.length > 0 && <SwitchRow label={t('replace', { count: replaced.length })} value={replaces} onChange={setReplaces} />}
-      {unsaved.length > 0 && (
-        <Button kind="main" tall={false} icon="calendar-plus" label={t('savePlan', { count: unsaved.length })} onPress={() => saveToCalendar(unsaved, today, { program, replaced: replaces ? replaced : [] })} />
+      {unsaved.length > 0 && replaced.length > 0 && (
+        <SwitchRow label={t('replace', { count: replaced.length })} value={replaces} onChange={setReplaces} />
       )}
-      {unsaved.length === 0 && ahead.length > 0 && <Button icon="check" label={t('onCalendar')} onPress={() => openTab(`/calendar?date=${ahead[0]?.date ?? today}`)} />}
-      <Button icon="bookmark-outline" label={t('saveProgram')} onPress={() => saveAsProgram(plan.title, plan.weeks[0]?.start ?? today, message.cards)} />
+      {unsaved.length > 0 && (
+        <Button
+          kind="main"
+          tall={false}
+          icon="calendar-plus"
+          label={t('savePlan', { count: unsaved.length })}
+          onPress={() => saveToCalendar(unsaved, today, { program, replaced: replaces ? replaced : [] })}
+        />
+      )}
+      {unsaved.length === 0 && ahead.length > 0 && (
+        <Button
+          icon="check"
+          label={t('onCalendar')}
+          onPress={() => openTab(`/calendar?date=${ahead[0]?.date ?? today}`)}
+        />
+      )}
+      <Button
+        icon="bookmark-outline"
+        label={t('saveProgram')}
+        onPress={() => saveAsProgram(plan.title, plan.weeks[0]?.start ?? today, message.cards)}
+      />
     </>
   );
 }
@@ -66,19 +96,34 @@ export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactN
   const [shown, setShown] = useState(0);
   const weeks = plan.weeks.map(({ start, phase }) => {
     const end = shiftDate(start, 6);
-    return { phase, start, end, cards: message.cards.filter(({ date = start }) => date >= start && date <= end) };
+    return {
+      phase,
+      start,
+      end,
+      cards: message.cards.filter(({ date = start }) => date >= start && date <= end),
+    };
   });
   const [first, week, last] = [weeks[0], weeks[shown], weeks.at(-1)];
   if (!first || !week || !last) return null;
   // The race itself would hide the taper.
-  const minutes = weeks.map(({ cards, phase }) => Math.round(cards.slice(0, phase === 'race' ? -1 : undefined).reduce((sum, card) => sum + (card.estDurationSec ?? 0), 0) / 60));
+  const minutes = weeks.map(({ cards, phase }) =>
+    Math.round(
+      cards
+        .slice(0, phase === 'race' ? -1 : undefined)
+        .reduce((sum, card) => sum + (card.estDurationSec ?? 0), 0) / 60,
+    ),
+  );
 
   return (
     <Card flush role="article" aria-label={plan.title}>
       <Column style={styles.padded}>
         <Column gap="xs">
-          <Text kind="label">{dateRangeText(first.start, last.end)}</Text>
-          <Text kind="heading" role="heading" aria-level={2}>{plan.title}</Text>
+          <Text kind="label">
+            {dateRangeText(first.cards[0]?.date ?? first.start, last.cards.at(-1)?.date ?? last.end)}
+          </Text>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {plan.title}
+          </Text>
         </Column>
         {weeks.length > 1 && <WeekBars minutes={minutes} shown={shown} />}
       </Column>
@@ -90,7 +135,11 @@ export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactN
           onStep={(direction) => setShown((shown + direction + weeks.length) % weeks.length)}
         />
       )}
-      <CardRows cards={week.cards} athlete={user} renderButtons={(card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />} />
+      <CardRows
+        cards={week.cards}
+        athlete={user}
+        renderButtons={(card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />}
+      />
       <Column gap="sm" style={styles.padded}>
         <PlanButtons message={message} plan={plan} />
       </Column>

@@ -2,11 +2,24 @@ import { HISTORY_DAYS, trainingReply, type Brief } from '@multisport/shared/plan
 import { shiftDate } from '@multisport/shared/units';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Chip, ChipGroup, Column, openTab, Row, Screen, Section, Stepper, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  Column,
+  openTab,
+  Row,
+  Screen,
+  Section,
+  Stepper,
+  Text,
+} from '@/components/ui';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { usePlans, useRecords, useSessionsBetween, useToday, useUser } from '@/store';
 import { saveToCalendar } from './card-actions';
 import { CardRows } from './card-rows';
+import { Prose } from './prose';
 
 const MINUTES = [undefined, 30, 45, 60, 90];
 const EQUIPMENT = [undefined, 'dumbbell', 'kettlebell', 'bodyweight'] as const;
@@ -19,17 +32,29 @@ export function PlanWeekScreen(): ReactNode {
   const calendar = usePlans(today, shiftDate(today, 6));
   const goals = useRecords('goal');
   const [wishes, setWishes] = useState<Pick<Brief, 'daysPerWeek' | 'minutes' | 'equipment'>>({});
-  if (!sessions || !calendar) return <Screen width="form" title={t('planWeek')} subtitle={t('planWeekDetail')} />;
+  if (!sessions || !calendar)
+    return <Screen width="form" title={t('planWeek')} subtitle={t('planWeekDetail')} />;
 
-  const { cards, text } = trainingReply({ scope: 'week', ...wishes }, { athlete, today, sessions, planned: calendar, goals });
-  const needsEquipment = wishes.equipment ?? cards.some(({ sport }) => !isEnduranceSport(sport) && sport !== 'triathlon');
+  const { cards, text } = trainingReply(
+    { scope: 'week', ...wishes },
+    { athlete, today, sessions, planned: calendar, goals },
+  );
+  const needsEquipment =
+    wishes.equipment ?? cards.some(({ sport }) => !isEnduranceSport(sport) && sport !== 'triathlon');
   const accept = (): void => {
     openTab('/');
     saveToCalendar(cards, today);
   };
 
   return (
-    <Screen width="form" title={t('planWeek')} subtitle={t('planWeekDetail')} footer={cards.length > 0 && <Button kind="main" icon="calendar-plus" label={t('accept')} onPress={accept} />}>
+    <Screen
+      width="form"
+      title={t('planWeek')}
+      subtitle={t('planWeekDetail')}
+      footer={
+        cards.length > 0 && <Button kind="main" icon="calendar-plus" label={t('accept')} onPress={accept} />
+      }
+    >
       {cards.length > 0 && (
         <>
           <Card flush role="group" aria-label={t('workouts')}>
@@ -38,23 +63,41 @@ export function PlanWeekScreen(): ReactNode {
           <Section title={t('adjust')}>
             <Card gap="sm">
               <Row>
-                <Text kind="strong" grow>{t('days')}</Text>
-                <Stepper label={t('days')} value={cards.length} min={1} max={7} onChange={(daysPerWeek) => setWishes({ ...wishes, daysPerWeek })} />
+                <Text kind="strong" grow>
+                  {t('days')}
+                </Text>
+                <Stepper
+                  label={t('days')}
+                  value={cards.length}
+                  min={1}
+                  max={7}
+                  onChange={(daysPerWeek) => setWishes({ ...wishes, daysPerWeek })}
+                />
               </Row>
               <Column gap="none">
                 <Text kind="strong">{t('timeEach')}</Text>
-                <ChipGroup label={t('timeEach')}>
+                <ChipGroup scroll label={t('timeEach')}>
                   {MINUTES.map((minutes) => (
-                    <Chip key={minutes ?? 0} label={minutes ? t('minutes', { count: minutes }) : t('suggested')} selected={minutes === wishes.minutes} onPress={() => setWishes({ ...wishes, minutes })} />
+                    <Chip
+                      key={minutes ?? 0}
+                      label={minutes ? t('minutes', { count: minutes }) : t('suggested')}
+                      selected={minutes === wishes.minutes}
+                      onPress={() => setWishes({ ...wishes, minutes })}
+                    />
                   ))}
                 </ChipGroup>
               </Column>
               {needsEquipment ? (
                 <Column gap="none">
                   <Text kind="strong">{t('equipment')}</Text>
-                  <ChipGroup label={t('equipment')}>
+                  <ChipGroup scroll label={t('equipment')}>
                     {EQUIPMENT.map((item) => (
-                      <Chip key={item ?? ''} label={t(item ?? 'fullGym')} selected={item === wishes.equipment?.[0]} onPress={() => setWishes({ ...wishes, equipment: item && [item] })} />
+                      <Chip
+                        key={item ?? ''}
+                        label={t(item ?? 'fullGym')}
+                        selected={item === wishes.equipment?.[0]}
+                        onPress={() => setWishes({ ...wishes, equipment: item && [item] })}
+                      />
                     ))}
                   </ChipGroup>
                 </Column>
@@ -64,7 +107,7 @@ export function PlanWeekScreen(): ReactNode {
         </>
       )}
       <Section title={t('why')}>
-        <Text tone="softInk">{text}</Text>
+        <Prose text={text} />
       </Section>
     </Screen>
   );

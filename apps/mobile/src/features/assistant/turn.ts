@@ -3,7 +3,17 @@ import { create } from 'zustand';
 import { openPaywall } from '@/features/billing';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { watchConnectivity } from '@/platform/connectivity';
-import { api, describeApiError, onAccountClose, readDeviceValue, readEventStream, setDeviceValue, syncNow, useDeviceValue } from '@/store';
+import {
+  api,
+  describeApiError,
+  flushToDisk,
+  onAccountClose,
+  readDeviceValue,
+  readEventStream,
+  setDeviceValue,
+  syncNow,
+  useDeviceValue,
+} from '@/store';
 
 /** The latest message, from when it is sent until its reply has synced. It is kept on disk. */
 export interface Turn {
@@ -71,7 +81,10 @@ function retryLater(turn: Turn, waitMs: number): void {
 }
 
 /** Also the way to retry: the server knows a message by its id and charges for it once. */
-export async function send({ request, writtenBy }: Pick<Turn, 'request' | 'writtenBy'>, retryMs = FIRST_RETRY_MS): Promise<void> {
+export async function send(
+  { request, writtenBy }: Pick<Turn, 'request' | 'writtenBy'>,
+  retryMs = FIRST_RETRY_MS,
+): Promise<void> {
   endAttempt?.();
   const attempt = new AbortController();
   endAttempt = () => {
@@ -86,7 +99,8 @@ export async function send({ request, writtenBy }: Pick<Turn, 'request' | 'writt
   let isOpen = false;
   let ending: Partial<Turn> = { state: 'failed', failure: { code: 'broken', message: t('brokeOff') } };
   const onEvent = (name: string, data: unknown): void => {
-    if (name === 'text') useArriving.setState(({ text }) => ({ text: text + (data as { text: string }).text }));
+    if (name === 'text')
+      useArriving.setState(({ text }) => ({ text: text + (data as { text: string }).text }));
     if (name === 'error') ending = { state: 'failed', failure: data as Turn['failure'] };
     if (name === 'cards') {
       const { cards, message } = data as { cards: ChatCard[]; message: ChatMessage };
@@ -97,7 +111,14 @@ export async function send({ request, writtenBy }: Pick<Turn, 'request' | 'writt
     isOpen = true;
     setDeviceValue(TURN, turn);
   };
-  const refusal = await readEventStream('/ai/chat', { body: request, signal: attempt.signal, onOpen, onEvent }).then(() => undefined, describeApiError);
+  const refusal = await readEventStream('/ai/chat', {
+    body: request,
+    signal: attempt.signal,
+    onOpen,
+    onEvent,
+  }).then(() => undefined, describeApiError);
+  // The notice that a message is kept must be true by the time that it shows.
+  if (refusal && !attempt.signal.aborted) await flushToDisk();
   if (attempt.signal.aborted) return;
   endAttempt = undefined;
 

@@ -1,7 +1,7 @@
 import { defineText } from '../define-text';
 
 export const billingText = defineText('billing', {
-  title: 'Multisport Pro',
+  title: 'Pro',
   subscription: 'Subscription',
   free: 'Free',
   pro: 'Pro',

@@ -37,8 +37,19 @@ function equipmentOf(wanted: Mention[], refused: Mention[]): Brief['equipment'] 
   return named ?? (refused.some(({ isAnyEquipment }) => isAnyEquipment) ? ['bodyweight'] : place);
 }
 
+/** "Monday run, Wednesday gym", or "run on Monday, gym on Wednesday". */
+function sportDaysOf(wanted: Mention[]): Brief['sportDays'] {
+  const parts = wanted.filter(({ sport, weekdays }) => sport ?? weekdays?.length === 1);
+  const pairs = parts.flatMap((part, index) => {
+    const { sport, weekdays: [weekday] = [] } = { ...part, ...parts[index + 1] };
+    return index % 2 === 0 && sport && weekday !== undefined ? { weekday, sport } : [];
+  });
+  return pairs.length > 1 && pairs.length <= 7 && 2 * pairs.length === parts.length ? pairs : undefined;
+}
+
 function briefOfMentions(mentions: Mention[]): Brief {
   const wanted = mentions.filter(({ refused }) => !refused);
+  const sportDays = sportDaysOf(wanted);
   const refused = mentions.filter((mention) => mention.refused);
   const styles = unique(wanted.map(({ style }) => style));
   return {
@@ -53,6 +64,7 @@ function briefOfMentions(mentions: Mention[]): Brief {
     effort: refused.some(({ style }) => style === 'intervals' || style === 'tempo') ? -1 : undefined,
     aim: wanted.find(({ aim }) => aim)?.aim,
     experience: wanted.find(({ experience }) => experience)?.experience,
+    sportDays,
     weekdays: unique(wanted.flatMap(({ weekdays }) => weekdays ?? [])),
     restDays: unique(refused.flatMap(({ weekdays }) => weekdays ?? [])),
     include: unique(wanted.map(({ exerciseId }) => exerciseId))?.slice(0, 8),
@@ -70,10 +82,12 @@ function usualFinishSec({ legsM }: Race): number {
 
 const PLAN_WORDS = /\b(?:plans?|programs?|programmes?|block|schedule|split|ppl|push pull legs)\b/;
 const RACE_WORDS =
-  /\b(?:race|event|train(?:ing)? (?:me )?for|prep\w*|ready for|first|signed up|entered|sub ?\d+|break|under|pb|pr|faster|improve|goal|build up to|get me to)\b/;
+  /\b(?:race|event|train(?:ing)? (?:me )?for|prep\w*|ready for|first|signed up|entered|sub ?\d+|break|under|pb|pr|faster|improve|goal|build up to|get me to|without stopping|\d+ ?km? in \d+(?::\d\d| min\w*))\b/;
 const WISH_WORDS =
   /\b(?:want to|like to|help me|how (?:do|can|should) i|goal|trying to|need to|get|lose|build|start)\b/;
 const WEEK_WORDS = /\b(?:week|weekly|weeks)\b/;
+const LONG_TERM_WORDS =
+  /\b(?:improve|increase|get faster|get(?:ting)? back (?:in)?to|havent (?:exercised|trained|worked out)|(?:do a|first) (?:pull|push|chin) ?up)\b/;
 const ONE_WORKOUT_WORDS = /\b(?:workout|session|wod|sim|simulation|pace|brick|today|tonight|tomorrow)\b/;
 
 function raceOf(
@@ -103,7 +117,7 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
     new RegExp(`\\b(?:start|starting|from|beginning) (?:on |next |this )?(${ANY_WEEKDAY})\\b`),
   )?.[0];
   const fromScratch =
-    /\bc25k|\bcouch (?:to|2)|\bnever (?:run|ran)\b(?! an? )|\bfrom (?:scratch|zero|nothing)|\b(?:start|new to|get into) running|\brun ?(?:\/|and)? ?walk/.test(
+    /\bc25k|\bcouch (?:to|2)|\bnever (?:run|ran)\b(?! an? )|\bfrom (?:scratch|zero|nothing)|\b(?:start|new to|get into) running|\brunwalk/.test(
       text,
     ) || Boolean(unread.take(/\bcant run (?:yet|at all|for long|far)/));
   const currentWeeklyM = takeWeeklyDistanceM(unread);
@@ -157,6 +171,9 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
     ...(brief.sports ?? []),
     fromScratch ? 'run' : undefined,
   ]);
+  for (const { sport } of amounts.daysBySport ? [] : (brief.sportDays ?? [])) {
+    brief.daysBySport = { ...brief.daysBySport, [sport]: (brief.daysBySport?.[sport] ?? 0) + 1 };
+  }
   if (!race) brief.distanceM = distanceM;
   if (!race && namedRace) brief.style ??= 'tempo';
   if (fromScratch) brief.fromScratch = true;
@@ -183,6 +200,7 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
   else if (isAhead && !calendar && !isOneWorkout) brief.scope = 'plan';
   else if (countsDays || spansDays) brief.scope = 'week';
   else if (isOneWorkout) brief.scope = 'workout';
+  else if (LONG_TERM_WORDS.test(text)) brief.scope = 'plan';
   else if ((brief.aim ?? brief.fromScratch) && !brief.minutes && WISH_WORDS.test(text)) brief.scope = 'plan';
   if (brief.scope === 'plan') brief.weeks = weeks;
 
@@ -209,6 +227,8 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
     problem = `${calendar.date} is not a date on the calendar. Which day did you mean?`;
   else if (calendar && calendar.date < today)
     problem = `${calendar.date} has passed. Which day did you mean?`;
+  else if (/\b(?:a|my|^) ?race (?:is )?(?:on|this|next|in)\b/.test(text) && !race)
+    problem = 'Which race is it? Give me the distance and the day, such as "10K race on 14 June".';
   const stated = Object.fromEntries(Object.entries(brief).filter(([, value]) => value !== undefined));
   return { brief: stated, minutesChange, notes, problem };
 }

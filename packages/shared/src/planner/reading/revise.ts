@@ -1,5 +1,7 @@
+import type { Sport } from '../../records';
 import { MINUTES_RANGE, type Brief, type Focus } from '../brief';
 import { clamp, nearestFive } from '../numbers';
+import { mentionsIn } from './mentions';
 import type { Stated } from './read-brief';
 
 /** The last thing that was written, for a follow-up to change. */
@@ -8,12 +10,14 @@ export interface Earlier {
   /** The usual length of its workouts. */
   minutes: number;
   daysPerWeek: number;
+  /** The sport of each workout in its fullest week. */
+  sports: Sport[];
 }
 
 const SHORTER = /\b(?:shorter|shorten|quicker|too long|less time|cut it (?:down|short)|trim)\b/;
 const LONGER = /\b(?:longer(?! (?:on|at) (?:the )?weekend)|lengthen|extend|too short|more time)\b/;
 const EASIER =
-  /\b(?:easier|lighter|gentler|too (?:hard|much|tough|intense|heavy|difficult)|less (?:intense|volume|intensity)|tone it down|dial it back|deload|(?:not|nothing) (?:too |so )?hard|tired|exhausted|sore|fatigued|low energy)\b/;
+  /\b(?:easier|lighter|gentler|too (?:hard|much|tough|intense|heavy|difficult)|less (?:intense|volume|intensity)|tone it down|dial it back|deload|taper week|get(?:ting)? back (?:in)?to|after a (?:long )?break|(?:not|nothing) (?:too |so )?hard|tired|exhausted|sore|fatigued|low energy)\b/;
 const HARDER =
   /\b(?:harder|tougher|heavier|too (?:easy|light)|more (?:intense|challenging|volume|intensity)|push me|hard|tough|intense|brutal|challenging|killer)\b/;
 const ANOTHER =
@@ -23,7 +27,7 @@ const FEWER_DAYS =
 const MORE_DAYS = /\b(?:more (?:days?|sessions|workouts)|(?:add an?|another|extra) day)\b/;
 const POINTS_BACK =
   /\b(?:it|that|them|instead|same|actually|swap|replace|switch|add|also|too|as well|what about|how about|remove|drop|move|change)\b/;
-const ADDS = /\b(?:add|also|too|as well|include|plus|more|some)\b/;
+const ADDS = /\b(?:less|fewer|add|also|too|as well|include|plus|more|some)\b/;
 
 export const asksForChange = (text: string): boolean =>
   [SHORTER, LONGER, EASIER, HARDER, ANOTHER, FEWER_DAYS, MORE_DAYS].some((pattern) => pattern.test(text));
@@ -58,6 +62,21 @@ function revisedMinutes(text: string, stated: Stated, earlier: Earlier): number 
     stated.minutesChange ?? (SHORTER.test(text) || share === 0.5 ? -step : LONGER.test(text) ? step : 0);
   if (change === 0) return undefined;
   return clamp(nearestFive(earlier.minutes + change), MINUTES_RANGE.min, MINUTES_RANGE.max);
+}
+
+/** "More lifting, less running" moves one day each. */
+function leanedDays(text: string, { sports }: Earlier): Brief['daysBySport'] {
+  const leans = mentionsIn(text).filter(({ sport, lean, refused }) => sport && lean !== 0 && !refused);
+  if (leans.length === 0) return undefined;
+  const daysOf = (sport: Sport): number =>
+    sports.filter((other) => other === sport).length +
+    (leans.find((mention) => mention.sport === sport)?.lean ?? 0);
+  return Object.fromEntries(
+    joined(
+      sports,
+      leans.flatMap(({ sport }) => sport ?? []),
+    ).map((sport) => [sport, clamp(daysOf(sport), 1, 7)]),
+  );
 }
 
 export function revise(text: string, stated: Stated, earlier: Earlier): Brief {
@@ -105,6 +124,14 @@ export function revise(text: string, stated: Stated, earlier: Earlier): Brief {
     });
   else if (said.distanceM) next.minutes = undefined;
 
+  const daysBySport = next.scope === 'workout' ? undefined : leanedDays(text, earlier);
+  if (daysBySport)
+    Object.assign(next, {
+      daysBySport,
+      sports: Object.keys(daysBySport),
+      daysPerWeek: undefined,
+      weekdays: undefined,
+    });
   const dayChange = FEWER_DAYS.test(text) ? -1 : Number(MORE_DAYS.test(text));
   if (dayChange)
     Object.assign(next, {

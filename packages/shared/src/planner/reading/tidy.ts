@@ -46,6 +46,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bw\/o\b/g, 'without'],
   [/\bw\//g, 'with '],
   [/\bwork out\b/g, 'workout'],
+  [/\brun ?(?:\/|and)? ?walk\b/g, 'runwalk'],
   [/\bzone ?([1-5])\b/g, 'z$1'],
   [/\bdo not\b/g, 'dont'],
   [/\bcan ?not\b/g, 'cant'],

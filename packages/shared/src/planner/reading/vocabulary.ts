@@ -20,6 +20,8 @@ export interface Meaning {
   movement?: string[];
   /** The exercise meant, when asked for by this word alone. */
   exerciseId?: string;
+  /** The words themselves refuse what they name. */
+  isRefusal?: boolean;
 }
 
 const movement = (words: string, stem: string, exerciseId: string): [string, Meaning] => [
@@ -47,7 +49,8 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['barbells?|(?:squat|power) rack', { equipment: ['barbell'] }],
   ['(?:resistance )?bands?', { equipment: ['band'] }],
   ['(?:pull|chin) ?up bar', { equipment: ['pull-up-bar'] }],
-  ['rowing(?: machine)?|rower|ergs?|ski ?erg|(?:air|assault) bike', { equipment: ['erg'] }],
+  ['rowing(?! machine)', { sport: 'functional', style: 'row', equipment: ['erg'] }],
+  ['rowing machine|rower|ergs?|ski ?erg|(?:air|assault) bike', { equipment: ['erg'] }],
   ['cables?(?: machines?)?', { equipment: ['cable'] }],
   ['machines?', { equipment: ['machine'] }],
   ['(?:jump|skipping) rope', { equipment: ['jump-rope'] }],
@@ -93,6 +96,10 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   movement('curls?', 'curl', 'dumbbell-curl'),
   movement('swings', 'swing', 'kettlebell-swing'),
   movement('thrusters?', 'thruster', 'thruster'),
+  [
+    'knee friendly|easy on (?:the|my) knees',
+    { movement: ['lunge', 'jump', 'burpee', 'split-squat', 'step-up', 'leg-extension'], isRefusal: true },
+  ],
   ['jumping|jumps|impact|plyo(?:metric)?s?', { movement: ['jump', 'burpee', 'under', 'high-knees'] }],
 
   ['push(?:,|/| )+pull(?:,|/| |and)+legs?|ppl|upper(?:/| )lower|split', { sport: 'gym' }],
@@ -111,8 +118,12 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['arms?|biceps?|triceps?|bis|tris', { focus: 'arms' }],
   ['glutes?|butt|booty', { focus: 'glutes' }],
   ['core|abs?|abdominals?|6 pack', { focus: 'core' }],
-  ['mobility|stretch(?:es|ing)?|flexibility|yoga|loosen up', { focus: 'mobility' }],
+  [
+    'mobility|stretch(?:es|ing)?|flexibility|yoga|loosen up|(?<!(?:more|extra|another|add a|a|as|2) )rest day|(?<=need a )rest day|warm ?up|cool ?down|doms',
+    { focus: 'mobility' },
+  ],
 
+  ['walk(?:s|ing)?', { sport: 'functional', style: 'walk' }],
   ['bricks?', { sport: 'triathlon', style: 'brick' }],
   ['amraps?', { style: 'amrap' }],
   ['emoms?', { style: 'emom' }],
@@ -150,7 +161,7 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
     'hypertrophy|body ?building|muscles?|bulk(?:ing)?|get big(?:ger)?|mass|pump|tone|toning',
     { aim: 'muscle' },
   ],
-  ['power ?lifting|stronger|get strong|heavy|5 ?x ?5', { aim: 'strength' }],
+  ['power ?lifting|stronger|get strong|heavy|5 ?x ?5|5/?3/?1', { aim: 'strength' }],
   ['gym', { sport: 'gym', isAnyEquipment: true }],
   ['weights', { sport: 'gym', isAnyEquipment: true }],
   ['strength|lift(?:s|ing)?|weight ?(?:training|lifting)|resistance', { sport: 'gym' }],
@@ -158,13 +169,13 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
     '(?:lose|losing|burn|drop) (?:some |belly )?(?:weight|fat|\\d+ ?(?:kg|lbs?|pounds|kilos))|(?:weight|fat) loss|slim(?:ming)?',
     { aim: 'weightLoss' },
   ],
-  ['cardio|endurance|stamina', { aim: 'endurance' }],
+  ['cardio|endurance|stamina|get faster', { aim: 'endurance' }],
   [
     'get(?:ting)? (?:fit(?:ter)?|(?:back )?in(?:to)? shape)|healthy?|general fitness|stay (?:fit|active)',
     { aim: 'health' },
   ],
   [
-    'beginners?|novice|newbie|(?<=im )new|new to|just starting|out of shape|unfit',
+    'beginners?|novice|newbie|(?<=im )new|new to|just starting|out of shape|unfit|havent (?:exercised|trained|worked out)',
     { experience: 'beginner' },
   ],
   ['intermediate', { experience: 'intermediate' }],

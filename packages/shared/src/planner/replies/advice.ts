@@ -1,7 +1,14 @@
 import { findExercise, matchExerciseName } from '../../exercises';
 import { workSetsOf } from '../../progression';
 import { formatClock, formatLoad, loadUnitOf, paceQuantity } from '../../units';
-import { isEnduranceSport, maxHrOf, zoneEffort, ZONES, type Effort, type EnduranceSport } from '../../workout';
+import {
+  isEnduranceSport,
+  maxHrOf,
+  zoneEffort,
+  ZONES,
+  type Effort,
+  type EnduranceSport,
+} from '../../workout';
 import { mentionsIn } from '../reading';
 import type { Trainee } from '../trainee';
 import { fromTheLog, settingFor } from '../workouts';
@@ -27,6 +34,14 @@ export const HEALTH_ADVICE = {
   ],
 };
 
+export const MISSED_ADVICE =
+  'One missed workout changes nothing. Let it go and carry on with the plan; do not squeeze it in beside a hard day. If you missed a week or more, ask me for a new plan, which will start from your log.';
+
+export const METHOD = [
+  'Fitness is built while you recover. So most endurance work is easy, which lets you do enough of it and arrive fresh at the one to three hard days, and those are kept apart.',
+  'Volume rises by about a tenth a week, every fourth week is lighter, and a taper sheds fatigue before a race. Three or four days a week suit most people, and nearly everyone does best with at least one day off.',
+];
+
 const ZONE_USES = ['recovery', 'easy', 'tempo', 'threshold', 'short intervals'];
 const THRESHOLD_TESTS = { run: 'Running threshold test', bike: 'FTP test', swim: 'CSS test' };
 
@@ -38,15 +53,25 @@ function effortWords({ kind, low, high }: Effort, sport: EnduranceSport, { athle
 
 export function zonesReply(text: string, trainee: Trainee): Reply {
   const { athlete, today } = trainee;
-  const sport = [...mentionsIn(text).map((mention) => mention.sport ?? ''), ...(athlete.sports ?? [])].find(isEnduranceSport) ?? 'run';
+  const sport =
+    [...mentionsIn(text).map((mention) => mention.sport ?? ''), ...(athlete.sports ?? [])].find(
+      isEnduranceSport,
+    ) ?? 'run';
   const maxHr = maxHrOf(athlete, Number(today.slice(0, 4)));
-  const efforts = ZONES.map((zone) => zoneEffort(zone, sport, /\b(?:heart|hr)\b/.test(text) ? { maxHr } : { ...athlete, maxHr }));
+  const efforts = ZONES.map((zone) =>
+    zoneEffort(zone, sport, /\b(?:heart|hr)\b/.test(text) ? { maxHr } : { ...athlete, maxHr }),
+  );
   const byHeart = efforts[0]?.kind === 'bpm';
   return said(
     [
       `Your ${SPORT_WORDS[sport].activity} zones:`,
-      bullets(efforts.map((effort, index) => `Zone ${index + 1}, ${ZONE_USES[index]}: ${effortWords(effort, sport, trainee)}`)),
-      byHeart && `These come from ${athlete.maxHr ? 'your' : 'an estimated'} max heart rate of ${maxHr}. A test gives you zones by pace or power, which you can enter in Settings.`,
+      bullets(
+        efforts.map(
+          (effort, index) => `Zone ${index + 1}, ${ZONE_USES[index]}: ${effortWords(effort, sport, trainee)}`,
+        ),
+      ),
+      byHeart &&
+        `These come from ${athlete.maxHr ? 'your' : 'an estimated'} max heart rate of ${maxHr}. A test gives you zones by pace or power, which you can enter in Settings.`,
     ],
     byHeart ? [THRESHOLD_TESTS[sport]] : [],
   );
@@ -68,22 +93,37 @@ export function liftReply(exerciseId: string, trainee: Trainee): Reply {
   const setting = settingFor({}, trainee);
   const name = findExercise(exerciseId)?.name.toLowerCase() ?? '';
   const visits = (setting.visits.get(exerciseId) ?? []).map(workSetsOf).filter((sets) => sets.length > 0);
-  const { note } = fromTheLog({ kind: 'exercise', exerciseId, sets: visits[0]?.length ?? 3, reps: 8 }, setting);
+  const { note } = fromTheLog(
+    { kind: 'exercise', exerciseId, sets: visits[0]?.length ?? 3, reps: 8 },
+    setting,
+  );
   const lines = visits.slice(0, 3).map((sets, index) => {
-    const written = sets.map(({ reps, loadKg, loadUnit, durationSec }) => (reps === 0 && durationSec ? formatClock(durationSec) : loadKg ? `${reps} × ${formatLoad(loadKg, loadUnit ?? loadUnitOf(trainee.athlete.units))}` : `${reps} reps`));
+    const written = sets.map(({ reps, loadKg, loadUnit, durationSec }) =>
+      reps === 0 && durationSec
+        ? formatClock(durationSec)
+        : loadKg
+          ? `${reps} × ${formatLoad(loadKg, loadUnit ?? loadUnitOf(trainee.athlete.units))}`
+          : `${reps} reps`,
+    );
     return `${['Last time', 'The time before', 'Before that'][index]}: ${written.join(', ')}`;
   });
   return said(
     lines.length > 0
       ? [`${capitalized(name)}, from your log:`, bullets(lines), note]
-      : [note ?? `Your recent log has no ${name}. Start light, and add weight set by set until 8 reps leave about 3 in reserve. Log it, and I will take it from there.`],
+      : [
+          note ??
+            `Your recent log has no ${name}. Start light, and add weight set by set until 8 reps leave about 3 in reserve. Log it, and I will take it from there.`,
+        ],
     [`Workout with ${name}`],
   );
 }
 
 export function helpReply({ athlete }: Trainee, opening: string): Reply {
   return said(
-    [opening, 'I write a workout, a week or a plan toward a race, and I can review your training. Tell me the sport, the time you have and any equipment, or pick one of these.'],
+    [
+      opening,
+      'I write a workout, a week or a plan toward a race, and I can review your training. Tell me the sport, the time you have and any equipment, or pick one of these.',
+    ],
     suggestedPrompts(athlete),
   );
 }

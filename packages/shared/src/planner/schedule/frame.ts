@@ -21,7 +21,8 @@ export interface Span {
 }
 
 export function spanOf({ brief, athlete, today }: Setting, race: Race | undefined): Span {
-  if (brief.scope === 'week') return { firstDay: brief.date ?? today, firstWeekStart: brief.date ?? today, weeks: 1 };
+  if (brief.scope === 'week')
+    return { firstDay: brief.date ?? today, firstWeekStart: brief.date ?? today, weeks: 1 };
   const weekOf = (date: LocalDate): LocalDate => weekStartOf(date, athlete.weekStartsOn);
   const nextWeek = shiftDate(weekOf(today), 7);
   const raceIsNear = brief.raceDate !== undefined && daysBetween(nextWeek, brief.raceDate) < 14;
@@ -30,7 +31,12 @@ export function spanOf({ brief, athlete, today }: Setting, race: Race | undefine
   const firstDay = brief.raceDate && wanted > brief.raceDate ? today : wanted;
   const firstWeekStart = weekOf(firstDay);
   if (race && brief.raceDate) {
-    return { firstDay, firstWeekStart, weeks: Math.min(PLAN_WEEKS_MAX + 1, 1 + daysBetween(firstWeekStart, weekOf(brief.raceDate)) / 7), raceDay: brief.raceDate };
+    return {
+      firstDay,
+      firstWeekStart,
+      weeks: Math.min(PLAN_WEEKS_MAX + 1, 1 + daysBetween(firstWeekStart, weekOf(brief.raceDate)) / 7),
+      raceDay: brief.raceDate,
+    };
   }
   const weeks = brief.weeks ?? (race?.usualWeeks ?? USUAL_PLAN_WEEKS) + (brief.fromScratch ? 2 : 0);
   const lastDay = shiftDate(firstWeekStart, 7 * weeks - 1);
@@ -43,29 +49,68 @@ const COVERS: Partial<Record<Sport, Sport[]>> = { triathlon: ['swim', 'bike', 'r
 
 /** The sports that were named, else the profile's, else the log's. The race's own comes first. */
 export function sportsOf({ brief, athlete }: Setting, habits: Habits, race: Race | undefined): Sport[] {
-  const liftsWeights = brief.aim === 'muscle' || brief.aim === 'strength' || Boolean(brief.focus ?? brief.include);
+  const liftsWeights =
+    brief.aim === 'muscle' || brief.aim === 'strength' || Boolean(brief.focus ?? brief.include);
   const cardio = athlete.sports?.filter(isEnduranceSport) ?? [];
-  const implied: Sport[] = liftsWeights ? ['gym'] : brief.aim === 'endurance' ? (cardio.length > 0 ? cardio : ['run']) : [];
-  const named = [...(race ? [race.sport] : []), ...(brief.sports ?? []), ...(brief.sports && brief.aim !== 'muscle' && brief.aim !== 'strength' ? [] : implied)];
-  
-  const lists: Sport[][] = [named, athlete.sports ?? [], Object.keys(habits.bySport) as Sport[], ['functional', 'run'], ['gym', 'bike', 'swim', 'crossfit']];
-  const allowed = lists.map((list) => [...new Set(list)].filter((sport) => !brief.avoidSports?.includes(sport))).find((list) => list.length > 0) ?? ['functional'];
-  return allowed.filter((sport) => brief.daysBySport?.[sport] ?? !allowed.some((other) => COVERS[other]?.includes(sport)));
+  const implied: Sport[] = liftsWeights
+    ? ['gym']
+    : brief.aim === 'endurance'
+      ? cardio.length > 0
+        ? cardio
+        : ['run']
+      : [];
+  const named = [
+    ...(race ? [race.sport] : []),
+    ...(brief.sports ?? []),
+    ...(brief.sports && brief.aim !== 'muscle' && brief.aim !== 'strength' ? [] : implied),
+  ];
+
+  const lists: Sport[][] = [
+    named,
+    athlete.sports ?? [],
+    Object.keys(habits.bySport) as Sport[],
+    ['functional', 'run'],
+    ['gym', 'bike', 'swim', 'crossfit'],
+  ];
+  const allowed = lists
+    .map((list) => [...new Set(list)].filter((sport) => !brief.avoidSports?.includes(sport)))
+    .find((list) => list.length > 0) ?? ['functional'];
+  return allowed.filter(
+    (sport) => brief.daysBySport?.[sport] ?? !allowed.some((other) => COVERS[other]?.includes(sport)),
+  );
 }
 
-export function daysPerWeekOf(sports: readonly Sport[], { brief, level }: Setting, habits: Habits, race: Race | undefined): number {
+export function daysPerWeekOf(
+  sports: readonly Sport[],
+  { brief, level }: Setting,
+  habits: Habits,
+  race: Race | undefined,
+): number {
   const counted = sumOf(Object.values(brief.daysBySport ?? {}));
   const uncounted = sports.filter((sport) => !brief.daysBySport?.[sport]).length;
   const stated = brief.daysPerWeek ?? (counted ? counted + uncounted : brief.weekdays?.length);
   if (stated) return Math.min(7, stated);
-  if (brief.weeklyMinutes) return clamp(Math.round(brief.weeklyMinutes / (brief.minutes ?? 65)), Math.min(2, Math.floor(brief.weeklyMinutes / 20)), 6);
-  const byProfile = byLevel(level, [3, 4, 5]);
-  const usual = habits.daysPerWeek ? Math.round(habits.daysPerWeek) : byProfile + Number(daysNeededBy(sports) >= byProfile || sports.includes('triathlon'));
+  if (brief.weeklyMinutes)
+    return clamp(
+      Math.round(brief.weeklyMinutes / (brief.minutes ?? 65)),
+      Math.min(2, Math.floor(brief.weeklyMinutes / 20)),
+      6,
+    );
+  const byProfile = byLevel(brief.fromScratch ? 'beginner' : level, [3, 4, 5]);
+  const usual = habits.daysPerWeek
+    ? Math.round(habits.daysPerWeek)
+    : byProfile + Number(daysNeededBy(sports) >= byProfile || sports.includes('triathlon'));
   const forRace = race ? (race.taperWeeks >= 3 ? 4 : 3) : 2;
   // Days freed by leaving a sport out are not all handed to the others.
   const inKeptSports = sumOf(sports.map((sport) => (habits.bySport[sport]?.timesPerWeek ?? 2) + 1));
   return clamp(Math.min(usual, brief.avoidSports ? Math.round(inKeptSports) : 7), forRace, 6);
 }
 
-export const plannedWithin = ({ planned }: Trainee, { firstDay, firstWeekStart, weeks }: Span): PlannedWorkout[] =>
-  planned.filter(({ date, status }) => status !== 'skipped' && date >= firstDay && date < shiftDate(firstWeekStart, 7 * weeks));
+export const plannedWithin = (
+  { planned }: Trainee,
+  { firstDay, firstWeekStart, weeks }: Span,
+): PlannedWorkout[] =>
+  planned.filter(
+    ({ date, status }) =>
+      status !== 'skipped' && date >= firstDay && date < shiftDate(firstWeekStart, 7 * weeks),
+  );

@@ -20,6 +20,7 @@ export interface Recipe {
   isLight?: boolean;
   /** Tells apart the workouts of one kind in a week. */
   turn: number;
+  hasSiblings?: boolean;
   /** The rung of the run-walk ladder, for someone who cannot run throughout yet. */
   runWalkRung?: number;
   racePaceSecPerKm?: number;
@@ -59,12 +60,19 @@ export function settingFor(brief: Brief, { athlete, sessions, today }: Trainee):
     aim: brief.aim ?? aims.find((aim) => aim === 'strength' || aim === 'muscle') ?? aims[0],
     effort: brief.effort ?? 0,
     variant: brief.variant ?? 0,
-    pool: sessions.findLast(({ pool }) => pool)?.pool ?? { length: 25, unit: athlete.units === 'imperial' ? 'yd' : 'm' },
+    pool: sessions.findLast(({ pool }) => pool)?.pool ?? {
+      length: 25,
+      unit: athlete.units === 'imperial' ? 'yd' : 'm',
+    },
     visits: visitsByExercise(sessions),
     canRun: !brief.avoidSports?.includes('run'),
     canUse: (id) => {
       const exercise = findExercise(id);
-      return exercise !== undefined && canDoWith(exercise, atHand) && !brief.avoid?.some((word) => id.includes(word));
+      return (
+        exercise !== undefined &&
+        canDoWith(exercise, atHand) &&
+        !brief.avoid?.some((word) => id.includes(word))
+      );
     },
   };
 }

@@ -39,7 +39,8 @@ function schemeFor(exerciseId: string, isMain: boolean, minutes: number, { aim, 
     const reps = isHeavy ? byLevel(level, [3, 5, 8]) : byLevel(level, [8, 10, 14]) - (perSide ? 2 : 0);
     return range(reps + (exerciseId === 'air-squat' ? 4 : 0), isHeavy ? 120 : 60);
   }
-  if (pattern === 'isolation' || pattern === 'trunk' || exerciseId.includes('swing')) return range(aim === 'strength' ? 10 : 12, 60);
+  if (pattern === 'isolation' || pattern === 'trunk' || exerciseId.includes('swing'))
+    return range(aim === 'strength' ? 10 : 12, 60);
   const isHeavyBar = isMain && equipment[0] === 'barbell' && !/romanian|thrust/.test(exerciseId);
   if (isHeavyBar && (aim === 'strength' || exerciseId.endsWith('deadlift'))) return range(4, 180);
   if (isHeavyBar) return range(6, 150);
@@ -54,18 +55,27 @@ export function writeStrength(recipe: Recipe, setting: Setting): Draft {
   const isLoaded = (step: Step): boolean => findExercise(step.exerciseId)?.measure === 'loadReps';
   const blocksOf = (lifts: Step[]): Block[] =>
     lifts.map((lift, index) => {
-      const needsRamp = index < MAIN_LIFTS && minutes >= 30 && isLoaded(lift) && findExercise(lift.exerciseId)?.pattern !== 'isolation';
+      const needsRamp =
+        index < MAIN_LIFTS &&
+        minutes >= 30 &&
+        isLoaded(lift) &&
+        findExercise(lift.exerciseId)?.pattern !== 'isolation';
       return once(findExercise(lift.exerciseId)?.name ?? '', ...(needsRamp ? [rampSet(lift)] : []), lift);
     });
 
   // Sized on the middle week of a wave, so that the same exercises return every week of a plan.
   const fits = (lifts: Prescription[]): boolean => {
-    const middle = lifts.map(({ step }) => progressed(step, { ...recipe, stage: 1, isLight: false }, setting));
+    const middle = lifts.map(({ step }) =>
+      progressed(step, { ...recipe, stage: 1, isLight: false }, setting),
+    );
     return secondsOf(blocksOf(middle), 'gym', setting) <= mainPartSec(minutes);
   };
   const usualSets = minutes <= 20 || (level === 'beginner' && minutes <= 35) || effort < 0 ? 2 : 3;
   const mostSets = byLevel(level, [20, 26, 30]);
-  const withSets = (lift: Prescription, sets: number): Prescription => ({ ...lift, step: { ...lift.step, sets } });
+  const withSets = (lift: Prescription, sets: number): Prescription => ({
+    ...lift,
+    step: { ...lift.step, sets },
+  });
   let lifts: Prescription[] = [];
   const take = (next: Prescription[]): boolean => {
     const isTaken = next.reduce((sum, { step }) => sum + (step.sets ?? 1), 0) <= mostSets && fits(next);
@@ -74,12 +84,19 @@ export function writeStrength(recipe: Recipe, setting: Setting): Draft {
   };
   for (const id of chooseExercises(focus, recipe.turn, setting)) {
     const lift = fromTheLog(schemeFor(id, lifts.length < MAIN_LIFTS, minutes, setting), setting);
-    const sets = usualSets + Number(lifts.length < MAIN_LIFTS && minutes >= 55 && level !== 'beginner' && effort >= 0);
+    const sets =
+      usualSets + Number(lifts.length < MAIN_LIFTS && minutes >= 55 && level !== 'beginner' && effort >= 0);
     if (!take([...lifts, withSets(lift, sets)])) take([...lifts, withSets(lift, 2)]);
   }
   const setsEach = byLevel(level, [3, 4, 5]) + Math.min(0, effort);
   for (let sets = 3; sets <= setsEach; sets++) {
-    lifts.forEach((_, raised) => take(lifts.map((lift, index) => (index === raised && lift.step.sets === sets - 1 ? withSets(lift, sets) : lift))));
+    lifts.forEach((_, raised) =>
+      take(
+        lifts.map((lift, index) =>
+          index === raised && lift.step.sets === sets - 1 ? withSets(lift, sets) : lift,
+        ),
+      ),
+    );
   }
 
   const reserve = isLight ? 4 : clamp(byLevel(level, [3, 2, 2]) - effort, 1, 4);
@@ -92,7 +109,9 @@ export function writeStrength(recipe: Recipe, setting: Setting): Draft {
   const lightMin = Math.min(minutes, Math.ceil(secondsOf(main, 'gym', setting) / 60) + 8);
   const needsLoads = steps.some((step) => isLoaded(step) && step.loadKg === undefined);
   return {
-    title: focus.map((name, index) => (index > 0 ? TITLES[name].toLowerCase() : TITLES[name])).join(' and '),
+    title:
+      focus.map((name, index) => (index > 0 ? TITLES[name].toLowerCase() : TITLES[name])).join(' and ') +
+      (recipe.hasSiblings ? ` ${'ABCDEFG'.charAt(recipe.turn)}` : ''),
     blocks: withBookends(main, isLight ? { ...recipe, minutes: lightMin } : recipe, setting),
     note: needsLoads
       ? `Where no load is given, pick one that leaves ${reserve} reps in reserve. Once logged, it is your starting point.`

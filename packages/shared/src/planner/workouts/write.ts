@@ -1,7 +1,9 @@
 import type { Block, Sport, Step, Workout } from '../../records';
 import { workoutTotals } from '../../workout';
+import type { Style } from '../brief';
 import type { Race } from '../races';
 import { writeMobility } from './bookends';
+import { writeRow, writeWalk } from './cardio';
 import { writeCircuit, writeCrossfit } from './conditioning';
 import { hyroxRace, writeHyrox } from './hyrox';
 import { once, type Draft, type Recipe, type Setting } from './recipe';
@@ -14,7 +16,17 @@ export interface Written {
   overloadNotes: string[];
 }
 
-const WRITERS: Record<Sport, (recipe: Recipe, setting: Setting) => Draft> = {
+type Writer = (recipe: Recipe, setting: Setting) => Draft;
+
+const FUNCTIONAL_WRITERS: Partial<Record<Style, Writer>> = {
+  amrap: writeCrossfit,
+  emom: writeCrossfit,
+  forTime: writeCrossfit,
+  walk: writeWalk,
+  row: writeRow,
+};
+
+const WRITERS: Record<Sport, Writer> = {
   gym: writeStrength,
   run: writeRunOrRide,
   bike: writeRunOrRide,
@@ -22,13 +34,21 @@ const WRITERS: Record<Sport, (recipe: Recipe, setting: Setting) => Draft> = {
   crossfit: writeCrossfit,
   hyrox: writeHyrox,
   functional: (recipe, setting) =>
-    recipe.style === 'amrap' || recipe.style === 'emom' || recipe.style === 'forTime' ? writeCrossfit(recipe, setting) : writeCircuit(recipe, setting),
+    (FUNCTIONAL_WRITERS[recipe.style ?? 'easy'] ?? writeCircuit)(recipe, setting),
   triathlon: writeBrick,
 };
 
-function finished({ overloadNotes = [], ...draft }: Draft, sport: Sport, setting: Setting, pool = false): Written {
+function finished(
+  { overloadNotes = [], ...draft }: Draft,
+  sport: Sport,
+  setting: Setting,
+  pool = false,
+): Written {
   const workout: Workout = { sport, ...draft, source: 'ai', ...(pool && { pool: setting.pool }) };
-  return { workout: { ...workout, estDurationSec: workoutTotals(workout, setting.athlete).durationSec }, overloadNotes };
+  return {
+    workout: { ...workout, estDurationSec: workoutTotals(workout, setting.athlete).durationSec },
+    overloadNotes,
+  };
 }
 
 export function writeWorkout(recipe: Recipe, setting: Setting): Written {
@@ -40,10 +60,18 @@ export function writeWorkout(recipe: Recipe, setting: Setting): Written {
 export function writeRaceDay(race: Race, paceSecPerKm: number | undefined, setting: Setting): Written {
   const legs = (['swim', 'bike', 'run'] as const).filter((sport) => race.legsM[sport]);
   const blocks = legs.flatMap((sport, index): Block[] => {
-    const leg: Step = { kind: 'interval', sport, distanceM: race.legsM[sport], zone: setting.level === 'beginner' ? Math.max(2, race.zone - 1) : race.zone };
+    const leg: Step = {
+      kind: 'interval',
+      sport,
+      distanceM: race.legsM[sport],
+      zone: setting.level === 'beginner' ? Math.max(2, race.zone - 1) : race.zone,
+    };
     if (paceSecPerKm) leg.targets = [{ metric: 'paceSecPerKm', low: paceSecPerKm }];
     const transition = once(`T${index}`, { kind: 'interval', role: 'transition', open: true });
-    return [...(index > 0 ? [transition] : []), once(legs.length > 1 ? { swim: 'Swim', bike: 'Bike', run: 'Run' }[sport] : 'Race', leg)];
+    return [
+      ...(index > 0 ? [transition] : []),
+      once(legs.length > 1 ? { swim: 'Swim', bike: 'Bike', run: 'Run' }[sport] : 'Race', leg),
+    ];
   });
   const draft: Draft = {
     title: `Race day: ${race.name}`,
