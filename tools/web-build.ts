@@ -49,13 +49,17 @@ async function deferSharedChunk(folder: string): Promise<void> {
   );
 }
 
+/** Workbox keeps one file at a time, so the hundreds of pictures follow later and do not hold up going offline. */
 async function writeServiceWorker(folder: string): Promise<void> {
-  const { generateSW } = await import('workbox-build');
+  const { generateSW, getManifest } = await import('workbox-build');
+  const { manifestEntries } = await getManifest({ globDirectory: folder, globPatterns: ['**/*.webp'] });
+  await writeFile(join(folder, 'pictures.json'), JSON.stringify(manifestEntries.map(({ url }) => `/${url}`)));
   await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // Fonts and SQLite are exported under a folder named node_modules, which is ignored by default.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/*.webp'],
+    runtimeCaching: [{ urlPattern: /\.webp$/, handler: 'CacheFirst', options: { cacheName: 'pictures' } }],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 20_000_000,
     navigateFallback: '/index.html',

@@ -42,10 +42,8 @@ export function RootLayout(): ReactNode {
   // Text functions are plain calls, so a change of language draws the app anew.
   const { language } = useTranslation(undefined, { i18n, useSuspense: false }).i18n;
   useEffect(() => {
-    const timer = setTimeout(() => {
-      keepAppFiles();
-      preloadSheets().catch(() => undefined);
-    }, SETTLE_MS);
+    keepAppFiles();
+    const timer = setTimeout(() => preloadSheets().catch(() => undefined), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
 
