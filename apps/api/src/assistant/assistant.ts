@@ -12,9 +12,11 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { v5 as derivedId, v7 as newId } from 'uuid';
 import { RateLimiter } from '../auth/rate-limiter';
 import { Clock } from '../core/clock';
+import type { Db } from '../db/database';
 import type { EventStream } from '../http/event-stream';
 import { RecordStore } from '../sync/record-store';
 import { benchmarkReply } from './benchmark-reply';
+import { CoachedAthletes, replyAbout, type Subject } from './coached-athletes';
 import { LanguageModel, ModelFailure } from './language-model';
 import { MessageCap } from './message-cap';
 import { modelReply } from './model-reply';
@@ -22,6 +24,16 @@ import { Trainees } from './trainees';
 
 /** Gives nothing to leave the question to the usual coach. `text` is the message in lower case, tidied. */
 export type TopicAnswerer = (user: User, trainee: Trainee, text: string) => Promise<Reply | undefined>;
+
+interface Turn {
+  user: User;
+  subject: Subject;
+  trainee: Trainee;
+  request: ChatRequest;
+  earlier: ChatMessage[];
+  say: (text: string) => void;
+  signal: AbortSignal;
+}
 
 const REPLY_IDS = '6f1d5c0e-8b0a-4a53-9d56-3a7f0c2e41b7';
 /** Pro has no cap and a retry is free, so this is what bounds the operator's bill. */
@@ -40,6 +52,7 @@ export class Assistant {
   constructor(
     @Inject(RecordStore) private readonly store: RecordStore,
     @Inject(Trainees) private readonly trainees: Trainees,
+    @Inject(CoachedAthletes) private readonly athletes: CoachedAthletes,
     @Inject(MessageCap) private readonly cap: MessageCap,
     @Inject(LanguageModel) private readonly model: LanguageModel,
     @Inject(RateLimiter) private readonly limiter: RateLimiter,
@@ -54,11 +67,13 @@ export class Assistant {
   /** Throws before the stream is opened where the message is refused. */
   async chat(userId: string, request: ChatRequest, openStream: () => EventStream): Promise<void> {
     const user = await this.trainees.user(userId);
+    const subject = await this.athletes.subjectOf(user, request);
+    const athleteId = subject.athlete?.id;
     const [trainee, conversation] = await Promise.all([
-      this.trainees.load(user),
+      this.trainees.load(subject.athlete ?? user),
       this.trainees.conversation(userId),
     ]);
-    const { question, answered } = await this.admit(user, request);
+    const { question, answered } = await this.admit(user, { ...request, athleteId });
     const stream = openStream();
     const message: ChatMessage = {
       id: derivedId(request.id, REPLY_IDS),
@@ -69,6 +84,7 @@ export class Assistant {
       createdAt: new Date(Date.parse(question.createdAt) + 1).toISOString(),
       replyTo: question.id,
       writtenBy: 'rules',
+      athleteId,
     };
     const say = (text: string): void => {
       message.content += text;
@@ -78,8 +94,10 @@ export class Assistant {
     try {
       if (answered) say(answered.content);
       else {
-        const earlier = conversation.filter(({ id }) => id !== question.id && id !== message.id);
-        await this.write(message, { user, trainee, request, earlier, say, signal: stream.closed });
+        const earlier = conversation.filter(
+          (other) => other.athleteId === athleteId && other.id !== question.id && other.id !== message.id,
+        );
+        await this.write(message, { user, subject, trainee, request, earlier, say, signal: stream.closed });
         await this.keep(message);
       }
       const { cards, ...rest } = answered ?? message;
@@ -87,7 +105,8 @@ export class Assistant {
     } catch (error) {
       if (!(error instanceof ModelFailure)) this.logger.error(error);
       await this.cap.refund(userId, request);
-      if (message.content) await this.keep({ ...message, cards: [], plan: undefined, isPartial: true });
+      if (message.content && message.writtenBy === 'model')
+        await this.keep({ ...message, cards: [], plan: undefined, isPartial: true });
       stream.send(
         'error',
         error instanceof ModelFailure
@@ -125,28 +144,21 @@ export class Assistant {
         createdAt,
         athleteId,
       };
-      await this.store.save(user.id, [{ collection: 'chatMessage', data: question }], { tx });
+      await this.keep(question, tx);
       return { question };
     });
   }
 
   /** Fills in `message`, by whichever coach the question is for. */
-  private async write(
-    message: ChatMessage,
-    turn: {
-      user: User;
-      trainee: Trainee;
-      request: ChatRequest;
-      earlier: ChatMessage[];
-      say: (text: string) => void;
-      signal: AbortSignal;
-    },
-  ): Promise<void> {
-    const { user, trainee, request, earlier, say, signal } = turn;
-    const asked = understand(request.content, trainee, earlier);
+  private async write(message: ChatMessage, turn: Turn): Promise<void> {
+    const { user, subject, trainee, request, earlier, say, signal } = turn;
+    const asked = understand(subject.content, trainee, earlier);
     const topic = asked.kind === 'topic' ? asked.topic : undefined;
-    const special =
-      asked.kind === 'topic' ? await this.answerers.get(asked.topic)?.(user, trainee, asked.text) : undefined;
+    const special = subject.athlete
+      ? replyAbout(subject.athlete, user.id, asked, trainee)
+      : asked.kind === 'topic'
+        ? await this.answerers.get(asked.topic)?.(user, trainee, asked.text)
+        : undefined;
 
     let reply: Omit<Reply, 'text'>;
     if (!special && !request.builtIn && !isHealthTopic(topic) && this.model.mayRead(user)) {
@@ -174,8 +186,12 @@ export class Assistant {
     Object.assign(message, reply, { cards });
   }
 
-  private keep(message: ChatMessage): Promise<void> {
+  private keep(message: ChatMessage, openTx?: Db): Promise<void> {
     const data = { ...message, content: message.content.replace(UNSTORABLE, '') };
-    return this.store.save(message.userId, [{ collection: 'chatMessage', data }]);
+    const save = async (tx: Db): Promise<void> => {
+      await this.athletes.requireLink(message, tx);
+      await this.store.save(message.userId, [{ collection: 'chatMessage', data }], { tx });
+    };
+    return this.store.transact(message.userId, save, openTx);
   }
 }

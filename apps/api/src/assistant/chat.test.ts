@@ -1,7 +1,14 @@
 import { sessionOn, setOf } from '@multisport/shared/fixtures';
 import { describeFault, workoutTemplateSchema, type AssistantStatus } from '@multisport/shared/records';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { askCoach, startTestServer, Subscriptions, type TestClient, type TestServer } from '../testing';
+import {
+  askCoach,
+  linkCoach,
+  startTestServer,
+  Subscriptions,
+  type TestClient,
+  type TestServer,
+} from '../testing';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -62,6 +69,41 @@ describe('chat', () => {
     const athlete = await server.signIn();
     expect((await askCoach(athlete, content)).status).toBe(400);
     expect(await leftFor(athlete)).toBe(10);
+  });
+});
+
+describe('a coach', () => {
+  async function coachWith(...names: string[]): Promise<[TestClient, ...TestClient[]]> {
+    const coach = await server.signIn();
+    await coach.save('user', { ...coach.user, role: 'coach', sports: ['gym'] });
+    const athletes = await Promise.all(names.map(() => server.signIn()));
+    for (const [index, athlete] of athletes.entries()) {
+      await athlete.save('user', { ...athlete.user, displayName: names[index] ?? '', sports: ['swim'] });
+      await linkCoach(coach, athlete);
+    }
+    return [coach, ...athletes];
+  }
+
+  it('gets an athlete’s next week by name, hidden from the athlete and erased with the link', async () => {
+    const [coach, athlete = coach] = await coachWith('Zoë Berg');
+    await askCoach(coach, 'leg day');
+    const { cards = [], message } = await askCoach(coach, 'Plan zoë’s week, 3 days');
+    expect(message).toMatchObject({ athleteId: athlete.user.id, plan: { weeks: [{ start: '2026-03-09' }] } });
+    expect(cards.map(({ sport }) => sport)).toEqual(['swim', 'swim', 'swim']);
+    expect([await athlete.records('chatMessage'), await athlete.records('plannedWorkout')]).toEqual([[], []]);
+
+    await athlete.request('DELETE', `/links/${(await athlete.records('coachLink'))[0]?.id}`);
+    expect((await coach.records('chatMessage')).map(({ athleteId }) => athleteId)).toEqual([
+      undefined,
+      undefined,
+    ]);
+    expect((await askCoach(coach, 'plan next week', { athleteId: athlete.user.id })).status).toBe(403);
+  });
+
+  it('is asked for the full name where two athletes share one', async () => {
+    const [coach, , second] = await coachWith('Kim Berg', 'Kim Dahl');
+    expect((await askCoach(coach, 'easy swim for Kim')).error?.message).toContain('in full');
+    expect((await askCoach(coach, 'easy swim for Kim Dahl')).message?.athleteId).toBe(second?.user.id);
   });
 });
 

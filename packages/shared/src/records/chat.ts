@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateField, idField, instantField, nameField, noteField, textField } from './fields';
+import { thresholdsSchema, userSchema } from './user';
 import { workoutSchema } from './workout';
 
 export const CHAT_MESSAGE_CHARS = 2000;
@@ -40,6 +41,10 @@ export const chatMessageSchema = z.object({
   isPartial: z.boolean().optional(),
   /** A coach's request about one of their athletes. */
   athleteId: idField.optional(),
+  /** What it takes to show that athlete's targets. */
+  athlete: thresholdsSchema
+    .extend(userSchema.pick({ displayName: true, experience: true, division: true }).shape)
+    .optional(),
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
