@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { knownWorkout, sessionOn, setOf } from '@multisport/shared/fixtures';
+import { shiftDate } from '@multisport/shared/units';
 import { expect, test, waitUntilKeptOffline } from './support';
 
 const TODAY = '2027-01-06';
@@ -228,6 +229,28 @@ test('History is filtered, searched and totalled by week', async ({ page, athlet
   await page.reload();
   await page.getByRole('searchbox').fill('squat');
   await expect(rows).toHaveText([/Legs/]);
+});
+
+test('a search from far down the list starts at the top and keeps the keyboard', async ({
+  page,
+  athlete,
+  openApp,
+}) => {
+  const runs = Array.from({ length: 60 }, (_, at) =>
+    sessionOn(shiftDate(TODAY, -at), 'run', {
+      id: randomUUID(),
+      athleteId: athlete.user.id,
+      title: `Loop ${at}`,
+    }),
+  );
+  await athlete.save('session', ...runs);
+  await openApp('/history');
+  await page.getByRole('button', { name: /Loop 0/ }).hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(page.getByRole('button', { name: /Loop 0/ })).not.toBeInViewport();
+  await page.getByRole('searchbox').pressSequentially('loop', { delay: 100 });
+  await expect(page.getByRole('searchbox')).toHaveValue('loop');
+  await expect(page.getByRole('button', { name: /Loop 0/ })).toBeInViewport();
 });
 
 test('a near miss is offered, and a link and an unlink by hand both stick', async ({

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { sessionOn, setOf } from '../fixtures';
 import { historyItems, historyRows, historySearch } from '.';
 
-const rows = historyRows([
+const sessions = [
   sessionOn('2025-01-05', 'run', { distanceM: 10_000, title: 'Long run', notes: 'Café stop, knee sore' }),
   sessionOn('2025-01-06', 'run', {
     distanceM: 3000,
@@ -15,9 +15,10 @@ const rows = historyRows([
     startAt: '2025-01-06T07:00:00Z',
     setsLogged: [setOf('back-squat', 5, 100)],
   }),
-]);
+];
 const search = historySearch((session) => session.sport, []);
-const titles = (filter) => historyItems(rows, filter, {}).flatMap((item) => item.session?.title ?? []);
+const titles = (filter) =>
+  historyItems(historyRows(sessions, {}), filter).flatMap((item) => item.session?.title ?? []);
 
 test('History is newest first', () => {
   expect(titles({})).toEqual(['Legs', 'Утренний бег', 'Long run', 'Parkrun (PB?)']);
@@ -27,7 +28,9 @@ test.each([
   [1, [3000, 15_000]],
   [0, [13_000, 5000]],
 ])('case 15: weeks that start on day %i total %j m', (weekStartsOn, distances) => {
-  const weeks = historyItems(rows, { sport: 'run' }, { weekStartsOn }).filter((item) => item.kind === 'week');
+  const weeks = historyItems(historyRows(sessions, { weekStartsOn }), { sport: 'run' }).filter(
+    (item) => item.kind === 'week',
+  );
   expect(weeks.map((week) => week.distanceM)).toEqual(distances);
 });
 

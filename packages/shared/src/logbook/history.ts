@@ -9,6 +9,7 @@ export interface HistoryRow<S extends ListedSession = ListedSession> {
   kind: 'session';
   session: S;
   date: LocalDate;
+  weekStart: LocalDate;
 }
 
 export interface HistoryWeek {
@@ -20,16 +21,27 @@ export interface HistoryWeek {
   load: number;
 }
 
-/** Newest first. Sorted once, so that a filter or a keystroke only has to walk the list. */
+/** Newest first. Worked out once, so that a filter or a keystroke only has to walk the list. */
 export function historyRows<S extends ListedSession>(
   sessions: readonly S[],
-  timeZone?: string,
+  { timeZone, weekStartsOn }: Pick<Athlete, 'timeZone' | 'weekStartsOn'>,
 ): HistoryRow<S>[] {
   const byStart = (a: S, b: S): number =>
     Date.parse(b.startAt) - Date.parse(a.startAt) || (a.id < b.id ? 1 : -1);
-  return sessions
-    .map((session) => ({ kind: 'session' as const, session, date: sessionDate(session, timeZone) }))
+  const rows = sessions
+    .map((session) => ({
+      kind: 'session' as const,
+      session,
+      date: sessionDate(session, timeZone),
+      weekStart: '',
+    }))
     .sort((a, b) => (a.date === b.date ? byStart(a.session, b.session) : a.date < b.date ? 1 : -1));
+  let weekStart: LocalDate | undefined;
+  for (const row of rows) {
+    if (!weekStart || row.date < weekStart) weekStart = weekStartOf(row.date, weekStartsOn);
+    row.weekStart = weekStart;
+  }
+  return rows;
 }
 
 const spaced = (text: string): string => ` ${plainWords(text).join(' ')}`;
@@ -76,17 +88,16 @@ export function historySearch(
 export function historyItems<S extends ListedSession>(
   rows: readonly HistoryRow<S>[],
   { sport, matches }: { sport?: Sport; matches?: (row: HistoryRow) => boolean },
-  { weekStartsOn }: Pick<Athlete, 'weekStartsOn'>,
 ): (HistoryWeek | HistoryRow<S>)[] {
   const items: (HistoryWeek | HistoryRow<S>)[] = [];
   let week: HistoryWeek | undefined;
   for (const row of rows) {
-    const { session, date } = row;
+    const { session, weekStart } = row;
     if ((sport && session.sport !== sport) || (matches && !matches(row))) continue;
-    if (!week || date < week.start) {
+    if (week?.start !== weekStart) {
       week = {
         kind: 'week',
-        start: weekStartOf(date, weekStartsOn),
+        start: weekStart,
         count: 0,
         durationSec: 0,
         distanceM: 0,

@@ -2,6 +2,7 @@ import {
   historyItems,
   historyRows,
   historySearch,
+  type HistoryRow,
   type HistoryWeek,
   type ListedSession,
 } from '@multisport/shared/logbook';
@@ -15,9 +16,9 @@ import {
   quantityText,
   shiftDate,
 } from '@multisport/shared/units';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
 import { joinParts, SportChips, sportName } from '@/features/workout-view';
@@ -48,6 +49,7 @@ const useStyles = themedStyles((palette) => ({
 
 const NEAR_WEEKS = ['thisWeek', 'lastWeek'] as const;
 const SESSIONS_AT_ONCE = 100;
+const DRAWN_AHEAD_PX = 200;
 const NOT_ANCHORED = { disabled: true };
 
 function WeekHeading({ week, sport }: { week: HistoryWeek; sport: Sport | undefined }): ReactNode {
@@ -90,16 +92,18 @@ export function HistoryScreen(): ReactNode {
   const isOffline = useIsOffline();
   const [sport, setSport] = useState<Sport>();
   const [query, setQuery] = useState('');
+  const list = useRef<FlashListRef<HistoryWeek | HistoryRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sport, query]);
   const isSearching = query.trim() !== '';
   // A summary holds no sets, and a search looks at the exercises too.
   useEffect(() => {
     if (isSearching) void readWholeHistory();
   }, [isSearching]);
 
-  const rows = useMemo(() => historyRows(sessions, user.timeZone), [sessions, user.timeZone]);
+  const rows = useMemo(() => historyRows(sessions, user), [sessions, user]);
   const search = useMemo(() => historySearch(labelOf, exercises), [exercises]);
   const questions = useMemo(() => mergeQuestions(sessions), [sessions]);
-  const items = historyItems(rows, { sport, matches: isSearching ? search(query) : undefined }, user);
+  const items = historyItems(rows, { sport, matches: isSearching ? search(query) : undefined });
   const log = (): void => router.push({ pathname: '/log', params: sport && { sport } });
   const showEverything = (): void => {
     setSport(undefined);
@@ -131,12 +135,11 @@ export function HistoryScreen(): ReactNode {
       </View>
       <SportChips value={sport} onChange={setSport} onAll={() => setSport(undefined)} />
       <FlashList
-        // A new filter starts at the top.
-        key={sport}
+        ref={list}
         data={items}
         maintainVisibleContentPosition={NOT_ANCHORED}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        drawDistance={DRAWN_AHEAD_PX}
         contentContainerStyle={styles.content}
         keyExtractor={(item) => (item.kind === 'week' ? item.start : item.session.id)}
         getItemType={(item) => item.kind}
