@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { get, useController, useForm, type FieldError } from 'react-hook-form';
 import { z } from 'zod';
 
 export interface LiveForm<Value> {
   /** What the fields show, which may be unreadable or past a limit. */
   value: Value;
-  set: (value: Value) => void;
+  update: (edit: (value: Value) => Value) => void;
+  setterOf: (name: keyof Value) => (field: unknown) => void;
   /** `undefined` takes a field out. */
   change: (fields: Partial<Value>) => void;
   /** By path, such as `targets.0.low`. */
@@ -36,21 +37,40 @@ export function useLiveForm<Value extends object>(
   });
   const { field, fieldState } = useController({ control, name: 'whole' });
   const value = field.value as Value;
+  const latest = useRef({ value, field, schema, onValid, handleSubmit });
+  useLayoutEffect(() => {
+    latest.current = { value, field, schema, onValid, handleSubmit };
+  });
 
-  const set = (next: Value): void => {
-    field.onChange(next);
-    const refused = schema.safeParse(next).error?.issues.map(({ path }) => path[0] as keyof Value) ?? [];
-    const kept = withoutUnset({
-      ...next,
-      ...Object.fromEntries(refused.map((name) => [name, opened[name]])),
-    });
-    if (refused.length === 0 || schema.safeParse(kept).success) onValid(kept);
-  };
+  // These never change, so that a keystroke draws only its own field again.
+  const [actions] = useState((): Omit<LiveForm<Value>, 'value' | 'errorAt'> => {
+    const update = (edit: (value: Value) => Value): void => {
+      const form = latest.current;
+      const next = (form.value = withoutUnset(edit(form.value)));
+      form.field.onChange(next);
+      const refused =
+        form.schema.safeParse(next).error?.issues.map(({ path }) => path[0] as keyof Value) ?? [];
+      const kept = withoutUnset({
+        ...next,
+        ...Object.fromEntries(refused.map((name) => [name, opened[name]])),
+      });
+      if (refused.length === 0 || form.schema.safeParse(kept).success) form.onValid(kept);
+    };
+    const setters = new Map<keyof Value, (field: unknown) => void>();
+    return {
+      update,
+      change: (fields) => update((before) => ({ ...before, ...fields })),
+      setterOf: (name) => {
+        const setter = setters.get(name) ?? ((typed) => update((before) => ({ ...before, [name]: typed })));
+        setters.set(name, setter);
+        return setter;
+      },
+      whenValid: (proceed) => () => void latest.current.handleSubmit(proceed)(),
+    };
+  });
   return {
+    ...actions,
     value,
-    set,
-    change: (fields) => set(withoutUnset({ ...value, ...fields })),
     errorAt: (path) => (get(fieldState.error, path) as FieldError | undefined)?.message,
-    whenValid: (proceed) => () => void handleSubmit(proceed)(),
   };
 }

@@ -4,7 +4,7 @@ import { findExercise, type ExerciseFacts } from '../exercises';
 import { KNOWN_WORKOUTS, knownWorkout } from '../fixtures';
 import { formatBlocks, parseWorkout } from '../notation';
 import { SPORTS, workoutSchema, type Sport, type Workout } from '../records';
-import { workoutTotals } from '../workout';
+import { passedLimit, workoutTotals } from '../workout';
 import {
   addExercises,
   addStartingBlock,
@@ -15,7 +15,6 @@ import {
   finishedWorkout,
   moveBlock,
   moveStep,
-  passedLimit,
   placeBeside,
   removeStep,
   SET_REST,
@@ -103,11 +102,11 @@ describe('edits', () => {
   });
 
   it('name the limit that they pass', () => {
-    expect(passedLimit(duplicateBlock(written('A: 1min z2\n'.repeat(50)), 0))).toMatch(/50 blocks/);
-    expect(passedLimit(duplicateStep(written('1min z2\n'.repeat(200)), { block: 0, step: 0 }))).toMatch(
-      /200 steps/,
-    );
-    expect(passedLimit(knownWorkout('H1'))).toBeUndefined();
+    expect(passedLimit(duplicateBlock(written('A: 1min z2\n'.repeat(50)), 0).blocks)).toMatch(/50 blocks/);
+    expect(
+      passedLimit(duplicateStep(written('1min z2\n'.repeat(200)), { block: 0, step: 0 }).blocks),
+    ).toMatch(/200 steps/);
+    expect(passedLimit(knownWorkout('H1').blocks)).toBeUndefined();
   });
 
   it('keep a rep scheme as long as the rounds', () => {

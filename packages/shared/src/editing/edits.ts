@@ -1,12 +1,4 @@
-import {
-  workoutSchema,
-  type Block,
-  type Pool,
-  type Sport,
-  type Step,
-  type Units,
-  type Workout,
-} from '../records';
+import { type Block, type Pool, type Sport, type Step, type Units, type Workout } from '../records';
 import { METRES_PER } from '../units';
 import { isEnduranceSport, resolveStep, sportOfStep } from '../workout';
 
@@ -141,10 +133,6 @@ export function changeSport(workout: Workout, sport: Sport, units?: Units): Work
     blocks: withEachStep(workout.blocks, carried),
   });
 }
-
-/** The message that names the limit which these blocks pass, if they pass one. */
-export const passedLimit = ({ blocks }: Workout): string | undefined =>
-  workoutSchema.shape.blocks.safeParse(blocks).error?.issues[0]?.message;
 
 const USUAL_REPS = 10;
 

@@ -8,8 +8,8 @@ import {
   type TargetMetric,
   type Workout,
 } from '../records';
-import { sportOfStep, typicalOn, zoneOfStep } from '../workout';
-import { editBlock, passedLimit, patched, replaceStep, type StepPlace } from './edits';
+import { passedLimit, sportOfStep, typicalOn, zoneOfStep } from '../workout';
+import { editBlock, patched, replaceStep, type StepPlace } from './edits';
 import { poolDistanceM } from './new-steps';
 import { amountsOf, type AmountField } from './step-options';
 
@@ -35,7 +35,7 @@ export function measuredBy(step: Step, field: AmountField, workout: Pick<Workout
 }
 
 /** Where a new target starts: the middle of the step's zone, in this athlete's numbers where they are known. */
-export function usualTarget(
+function usualTarget(
   metric: TargetMetric,
   step: Step,
   workout: Pick<Workout, 'sport'>,
@@ -58,6 +58,19 @@ export function usualTarget(
     rir: 2,
   };
   return { metric, low: Math.round(usual[metric]) };
+}
+
+export function withTargetToggled(
+  step: Step,
+  metric: TargetMetric,
+  workout: Pick<Workout, 'sport'>,
+  athlete: Athlete,
+): Step {
+  const { targets = [] } = step;
+  const others = targets.filter((target) => target.metric !== metric);
+  const next =
+    others.length < targets.length ? others : [...targets, usualTarget(metric, step, workout, athlete)];
+  return patched(step, { targets: next.length > 0 ? next : undefined });
 }
 
 /** The zone follows the targets where they tell it. */
@@ -83,13 +96,13 @@ export function stepSchemaAt(workout: Workout, place: StepPlace): typeof stepSch
       'repsMax',
       (step.repsMax ?? Infinity) < (step.reps ?? 0) && 'Enter at least the lower number of reps.',
     );
-    if (context.issues.length === 0) refuse('sets', passedLimit(replaceStep(workout, place, step)));
+    if (context.issues.length === 0) refuse('sets', passedLimit(replaceStep(workout, place, step).blocks));
   });
 }
 
 export function blockSchemaAt(workout: Workout, index: number): typeof blockSchema {
   return blockSchema.superRefine((block: Block, context) => {
-    const message = context.issues.length === 0 && passedLimit(editBlock(workout, index, () => block));
+    const message = context.issues.length === 0 && passedLimit(editBlock(workout, index, () => block).blocks);
     if (message)
       for (const field of ['repeats', 'sets']) context.addIssue({ code: 'custom', path: [field], message });
   });

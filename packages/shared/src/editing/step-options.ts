@@ -54,9 +54,7 @@ const including = <Item>(usual: readonly Item[], present: readonly (Item | undef
 export const amountsOf = (step: Step): AmountField[] =>
   AMOUNT_FIELDS.filter((field) => step[field] !== undefined);
 
-/** `opened` is the step before this edit, whose fields stay on offer while they are empty. */
-export function stepOptions(edited: Step, workout: Pick<Workout, 'sport'>, opened = edited): StepOptions {
-  const step = { ...opened, ...edited };
+export function stepOptions(step: Step, workout: Pick<Workout, 'sport'>): StepOptions {
   const sport = sportOfStep(step, workout.sport);
   const { isWhiteboard } = SPORT_OPTIONS[workout.sport];
   const isExercise = step.kind === 'exercise';

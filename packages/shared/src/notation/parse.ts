@@ -1,6 +1,4 @@
 import {
-  countUnrolledSteps,
-  LIMITS,
   poolSchema,
   SPORTS,
   workoutSchema,
@@ -12,7 +10,7 @@ import {
   type Workout,
 } from '../records';
 import { parseDecimal } from '../units';
-import { withExerciseCopies } from '../workout';
+import { passedLimit, withExerciseCopies } from '../workout';
 import { SectionReader, type PlacedBlock } from './blocks';
 import { tidyLine, unescaped, withQuotes, type Line } from './clauses';
 import type { ReadingContext } from './lexicon';
@@ -66,19 +64,11 @@ function factOf(name: string, written: string, known: Workout): Partial<Workout>
 }
 
 function withinLimits(placed: readonly PlacedBlock[], attempt: Attempt): Block[] {
-  const blocks: Block[] = [];
-  let stepCount = 0;
-  for (const { line, block } of placed) {
-    stepCount += block.steps.length;
-    const isOver =
-      blocks.push(block) > LIMITS.blocks ||
-      stepCount > LIMITS.authoredSteps ||
-      countUnrolledSteps(blocks) > LIMITS.unrolledSteps;
-    if (!isOver) continue;
-    attempt(line, () => checked(workoutSchema.shape.blocks, blocks));
-    return blocks.slice(0, -1);
-  }
-  return blocks;
+  const blocks = placed.map(({ block }) => block);
+  if (!passedLimit(blocks)) return blocks;
+  const over = blocks.findIndex((_, index) => passedLimit(blocks.slice(0, index + 1)));
+  attempt(placed[over]?.line ?? 1, () => checked(workoutSchema.shape.blocks, blocks.slice(0, over + 1)));
+  return blocks.slice(0, over);
 }
 
 /** Reads a workout as people write one. What it cannot read is reported at its line, never guessed or dropped. */

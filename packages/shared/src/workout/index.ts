@@ -10,3 +10,4 @@ export * from './exercise-copies';
 export * from './thresholds';
 export * from './search';
 export * from './scaling';
+export * from './passed-limit';

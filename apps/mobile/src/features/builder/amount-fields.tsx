@@ -2,10 +2,10 @@ import { amountsOf, measuredBy, type AmountField } from '@multisport/shared/edit
 import { lengthUnitFor, METRES_PER, poolLengthM, roundTo, type LengthUnit } from '@multisport/shared/units';
 import { resolveStep } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { DistanceField, DurationField, NumberField, Row, Segments } from '@/components/ui';
+import { DistanceField, Row, Segments } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
-import { bindNumber, type StepFieldsProps } from './form-fields';
+import { bindNumber, BoundDuration, BoundNumber, type StepFieldsProps } from './form-fields';
 import { UnitToggle } from './unit-toggle';
 
 const ROAD_UNITS: readonly LengthUnit[] = ['m', 'km', 'mi'];
@@ -70,7 +70,7 @@ export function AmountFields({
   ...props
 }: StepFieldsProps & { hasScheme: boolean; hasSets: boolean }): ReactNode {
   const { form, options, setting } = props;
-  const { value } = form;
+  const { value, update } = form;
   // A field stays while it is empty, as it is for a moment between two numbers.
   const [shown, setShown] = useState(() =>
     [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1),
@@ -78,7 +78,7 @@ export function AmountFields({
   const isExercise = value.kind === 'exercise';
   const measure = (field: AmountField): void => {
     setShown([field]);
-    form.set(measuredBy(value, field, setting));
+    update((step) => measuredBy(step, field, setting));
   };
 
   return (
@@ -93,7 +93,7 @@ export function AmountFields({
       )}
       <Row top>
         {hasSets && (
-          <NumberField
+          <BoundNumber
             label={t(isExercise ? 'sets' : 'stepRepeats')}
             placeholder="1"
             {...bindNumber(form, 'sets')}
@@ -101,17 +101,17 @@ export function AmountFields({
         )}
         {shown.includes('reps') && (
           <>
-            <NumberField
+            <BoundNumber
               label={t('reps')}
               placeholder={hasScheme ? t('byScheme') : undefined}
               {...bindNumber(form, 'reps')}
             />
-            <NumberField label={t('repsMax')} {...bindNumber(form, 'repsMax')} />
+            <BoundNumber label={t('repsMax')} {...bindNumber(form, 'repsMax')} />
           </>
         )}
         {shown.includes('distanceM') && <StepDistance {...props} />}
         {shown.includes('durationSec') && (
-          <DurationField
+          <BoundDuration
             label={t('durationSec')}
             bareUnit={value.kind === 'interval' ? 'min' : 's'}
             hint={t(value.kind === 'interval' ? 'minutesHint' : 'secondsHint')}
@@ -119,7 +119,7 @@ export function AmountFields({
           />
         )}
         {shown.includes('calories') && (
-          <NumberField label={t('calories')} {...bindNumber(form, 'calories')} />
+          <BoundNumber label={t('calories')} {...bindNumber(form, 'calories')} />
         )}
       </Row>
     </>

@@ -28,7 +28,7 @@ function UnreadSteps({ count }: { count: number }): ReactNode {
 
 export function BlockList(): ReactNode {
   const editor = useEditor();
-  const blocks = useEditorState((state) => state.workout.blocks);
+  const blocks = useEditorState((state) => state.covered ?? state.workout.blocks);
   const problemCount = useEditorState((state) => state.problems.length);
   const sport = useEditorState((state) => state.workout.sport);
   const pool = useEditorState((state) => state.workout.pool);

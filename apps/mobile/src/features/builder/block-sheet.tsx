@@ -10,24 +10,13 @@ import { LIMITS, type Block } from '@multisport/shared/records';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { useLiveForm, type LiveForm } from '@/components/live-form';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  DurationField,
-  NumberField,
-  Row,
-  Section,
-  Sheet,
-  SwitchRow,
-  TextField,
-} from '@/components/ui';
+import { Button, Chip, ChipGroup, Row, Section, Sheet, SwitchRow, TextField } from '@/components/ui';
 import { scoreName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
 import { PUNCTUATED_KEYPAD } from '@/platform/keypads';
 import { useEditor } from './editor';
-import { bindNumber } from './form-fields';
+import { bindNumber, BoundDuration, BoundNumber } from './form-fields';
 import { useMoreOptions } from './more-options';
 import { SizeLine } from './summary';
 
@@ -42,7 +31,7 @@ function RepSchemeField({ form }: { form: LiveForm<Block> }): ReactNode {
       .filter(Boolean)
       .map(Number);
     setTyped(text);
-    form.set(withRepScheme(form.value, reps.length > 0 ? reps : undefined));
+    form.update((block) => withRepScheme(block, reps.length > 0 ? reps : undefined));
   };
   const isUnread = repScheme?.some((reps) => !Number.isInteger(reps) || reps > LIMITS.reps);
   return (
@@ -92,11 +81,11 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
         onChange={(name) => change({ name })}
       />
       <Row top>
-        <NumberField
+        <BoundNumber
           label={t(isEnduranceSport(workout.sport) ? 'blockRepeats' : 'rounds')}
           {...bindNumber(form, 'repeats')}
         />
-        <NumberField label={t('blockSets')} placeholder="1" {...bindNumber(form, 'sets')} />
+        <BoundNumber label={t('blockSets')} placeholder="1" {...bindNumber(form, 'sets')} />
       </Row>
       {options.hasRepScheme && <RepSchemeField form={form} />}
       <Section title={t('scoring')}>
@@ -119,8 +108,8 @@ function BlockForm({ index, block }: { index: number; block: Block }): ReactNode
       </Section>
       {options.hasClock && (
         <Row top>
-          <DurationField label={t('cap')} {...bindNumber(form, 'capSec')} />
-          <DurationField label={t('roundEvery')} {...bindNumber(form, 'everySec')} />
+          <BoundDuration label={t('cap')} {...bindNumber(form, 'capSec')} />
+          <BoundDuration label={t('roundEvery')} {...bindNumber(form, 'everySec')} />
         </Row>
       )}
       {options.hasSuperset && more.shows(block.alternate ?? workout.sport === 'gym') && (

@@ -1,5 +1,5 @@
 import type { Workout } from '@multisport/shared/records';
-import { readDeviceValue, setDeviceValue } from '@/store';
+import { readDeviceValue, setDeviceValue, useAccountPhase } from '@/store';
 
 export interface Draft {
   workout: Workout;
@@ -13,5 +13,7 @@ export type DraftKey = 'new' | 'copy' | 'lent' | `template:${string}` | `plan:${
 
 export const readDraft = (key: DraftKey): Draft | undefined => readDeviceValue<Draft>(`builderDraft:${key}`);
 
-export const keepDraft = (key: DraftKey, draft: Draft | undefined): void =>
-  setDeviceValue(`builderDraft:${key}`, draft);
+/** The builder also tidies up as it closes, which an expired sign-in may have caused. */
+export function keepDraft(key: DraftKey, draft: Draft | undefined): void {
+  if (useAccountPhase.getState().name === 'signedIn') setDeviceValue(`builderDraft:${key}`, draft);
+}

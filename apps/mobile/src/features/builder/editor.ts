@@ -3,7 +3,6 @@ import {
   addExercises,
   addStartingBlock,
   changeSport,
-  passedLimit,
   patched,
   type StartingBlock,
   type StepPlace,
@@ -15,7 +14,7 @@ import {
   type NotationProblem,
 } from '@multisport/shared/notation';
 import type { Exercise, Workout } from '@multisport/shared/records';
-import { withExerciseCopies } from '@multisport/shared/workout';
+import { passedLimit, withExerciseCopies } from '@multisport/shared/workout';
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { showToast, showUndo } from '@/components/ui';
@@ -24,6 +23,8 @@ import { currentUser, listOf, useReplicaState } from '@/store';
 import { keepDraft, type Draft, type DraftKey } from './drafts';
 
 const MAX_UNDO_STEPS = 100;
+/** Long enough for a keystroke to be painted before its draft is written. */
+const KEEP_TYPING_AFTER_MS = 120;
 
 /** Read when they are needed, since a picker may have added one a moment ago. */
 export const ownExercises = (): readonly Exercise[] => listOf(useReplicaState.getState().records.exercise);
@@ -41,12 +42,15 @@ interface Version extends Draft {
 interface EditorState extends Version {
   past: Version[];
   sheet?: OpenSheet;
+  /** The blocks as they were when a form opened over the list, which is not laid out again at every key. */
+  covered?: Workout['blocks'];
 }
 
 /** One workout being edited: its form, its text, their undo, and the draft that outlasts the app. */
 export class Editor {
   readonly store: StoreApi<EditorState>;
   private readonly memory = new NotationMemory();
+  private keepTimer: ReturnType<typeof setTimeout> | undefined;
   private lastGroup: string | undefined;
   private nameable: { own: readonly Exercise[]; all: readonly Exercise[] } | undefined;
 
@@ -70,7 +74,7 @@ export class Editor {
   /** A change to the blocks. Changes of one `group` in a row are undone as one. */
   edit(change: (workout: Workout) => Workout, group?: string): boolean {
     const workout = withExerciseCopies(change(this.workout), ownExercises());
-    const limit = passedLimit(workout);
+    const limit = passedLimit(workout.blocks);
     if (limit) showToast(translateMessage(limit));
     else this.commit({ workout, text: undefined, problems: [] }, group);
     return !limit;
@@ -132,13 +136,14 @@ export class Editor {
 
   open(sheet: OpenSheet | undefined): void {
     this.lastGroup = undefined;
-    this.store.setState({ sheet });
+    const isForm = sheet?.kind === 'step' || sheet?.kind === 'block';
+    this.store.setState({ sheet, covered: isForm ? this.workout.blocks : undefined });
   }
 
   undo(): void {
     const { past } = this.store.getState();
     this.lastGroup = undefined;
-    this.store.setState({ ...past.at(-1), past: past.slice(0, -1), sheet: undefined });
+    this.store.setState({ ...past.at(-1), past: past.slice(0, -1), sheet: undefined, covered: undefined });
     this.keep();
   }
 
@@ -148,7 +153,7 @@ export class Editor {
 
   /** Once the workout is saved, or was only looked at. */
   forget(): void {
-    keepDraft(this.key, undefined);
+    this.write(undefined);
   }
 
   private read(text: string, workout: Workout): Version {
@@ -179,14 +184,21 @@ export class Editor {
       ...version,
       past: isSameGroup ? past : [...past.slice(1 - MAX_UNDO_STEPS), { workout, text, problems }],
     });
-    this.keep();
+    if (!isSameGroup) this.keep();
+    else this.keepTimer ??= setTimeout(() => this.keep(), KEEP_TYPING_AFTER_MS);
+  }
+
+  private write(draft: Draft | undefined): void {
+    clearTimeout(this.keepTimer);
+    this.keepTimer = undefined;
+    keepDraft(this.key, draft);
   }
 
   private keep(): void {
     const { workout, text, isTextShown } = this.store.getState();
     const isBlank = workout.blocks.length === 0 && !workout.title && !workout.note;
     const isUnchanged = workout === this.original && this.key !== 'copy' && this.key !== 'lent';
-    keepDraft(this.key, !text && (isBlank || isUnchanged) ? undefined : { workout, text, isTextShown });
+    this.write(!text && (isBlank || isUnchanged) ? undefined : { workout, text, isTextShown });
   }
 }
 

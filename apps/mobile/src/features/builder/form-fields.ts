@@ -1,6 +1,12 @@
 import type { StepOptions } from '@multisport/shared/editing';
 import type { Step, Workout } from '@multisport/shared/records';
+import { memo } from 'react';
 import type { LiveForm } from '@/components/live-form';
+import { DurationField, NumberField } from '@/components/ui';
+
+/** With `bindNumber`, these draw again only when their own value changes. */
+export const BoundNumber = memo(NumberField);
+export const BoundDuration = memo(DurationField);
 
 type NumberKey<Value> = {
   [Key in keyof Value]-?: NonNullable<Value[Key]> extends number ? Key : never;
@@ -20,7 +26,7 @@ export function bindNumber<Value>(form: LiveForm<Value>, name: NumberKey<Value>)
     grow: true,
     value: form.value[name] as number | undefined,
     error: form.errorAt(name),
-    onChange: (value) => form.change({ [name]: value } as Partial<Value>),
+    onChange: form.setterOf(name),
   };
 }
 

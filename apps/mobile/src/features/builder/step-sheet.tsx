@@ -17,7 +17,6 @@ import {
   Button,
   Chip,
   ChipGroup,
-  DurationField,
   IconButton,
   Row,
   Section,
@@ -31,7 +30,7 @@ import { builderText as t } from '@/i18n/en/builder';
 import { workoutText } from '@/i18n/en/workout-view';
 import { AmountFields } from './amount-fields';
 import { useEditor, useEditorState } from './editor';
-import { bindNumber } from './form-fields';
+import { bindNumber, BoundDuration } from './form-fields';
 import { LoadFields } from './load-fields';
 import { useMoreOptions } from './more-options';
 import { SizeLine } from './summary';
@@ -102,8 +101,10 @@ function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode 
   );
   const { value, change } = form;
   const more = useMoreOptions();
-  const options = stepOptions(value, workout, step);
-  const parts = { form, options, setting: { sport: workout.sport, pool: workout.pool, exercises } };
+  // From the step as it was opened, so that a field stays on offer while it is empty.
+  const options = stepOptions({ ...step, sport: value.sport }, workout);
+  const setting = { sport: workout.sport, pool: workout.pool, exercises };
+  const parts = { form, options, setting };
   const kindName = t(value.role === 'transition' ? 'transition' : value.kind);
   const isBetweenSets = place.step === SET_REST;
 
@@ -140,14 +141,14 @@ function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode 
       />
       {options.hasRest && !isBetweenSets && (
         <Row top>
-          <DurationField
+          <BoundDuration
             bareUnit="s"
             label={t('restAfter')}
             placeholder={t('none')}
             {...bindNumber(form, 'restSec')}
           />
           {options.hasSendOff && (
-            <DurationField
+            <BoundDuration
               bareUnit="s"
               label={t(options.sport === 'swim' ? 'sendOff' : 'every')}
               placeholder={t('none')}

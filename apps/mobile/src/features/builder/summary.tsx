@@ -1,8 +1,10 @@
-import { workoutTimeline } from '@multisport/shared/workout';
+import type { User, Workout } from '@multisport/shared/records';
+import { durationQuantity, quantityText } from '@multisport/shared/units';
+import { totalsOfTimeline, workoutTimeline, type TimedStep } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Text } from '@/components/ui';
-import { WorkoutFigures, workoutSizeText, ZoneProfile } from '@/features/workout-view';
+import { WorkoutFigures, ZoneProfile } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
 import { radii, themedStyles, useSurroundings } from '@/theme';
@@ -18,12 +20,21 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-/** The totals in a line, for a sheet that covers them. */
+const timelines = new WeakMap<Workout, { user: User; steps: TimedStep[] }>();
+
+/** Worked out once for both of the views below. */
+function timelineOf(workout: Workout, user: User): TimedStep[] {
+  const known = timelines.get(workout);
+  const steps = known?.user === user ? known.steps : workoutTimeline(workout, user);
+  timelines.set(workout, { user, steps });
+  return steps;
+}
+
+/** The duration in a line, for a sheet that covers the totals. */
 export function SizeLine(): ReactNode {
-  const size = workoutSizeText(
-    useEditorState((state) => state.workout),
-    useUser(),
-  );
+  const workout = useEditorState((state) => state.workout);
+  const { durationSec } = totalsOfTimeline(timelineOf(workout, useUser()), workout);
+  const size = quantityText(durationQuantity(durationSec));
   return <Text kind="caption">{t('wholeWorkout', { size })}</Text>;
 }
 
@@ -33,7 +44,7 @@ export function Summary(): ReactNode {
   const workout = useEditorState((state) => state.workout);
   const styles = useStyles();
   const height = useSurroundings().hasTwoPanes ? 120 : 48;
-  const steps = workoutTimeline(workout, user);
+  const steps = timelineOf(workout, user);
   return (
     <Column gap="sm">
       <WorkoutFigures workout={workout} steps={steps} athlete={user} />

@@ -1,4 +1,4 @@
-import { patched, usualTarget, withTargets } from '@multisport/shared/editing';
+import { patched, withTargets, withTargetToggled } from '@multisport/shared/editing';
 import type { Target, TargetMetric } from '@multisport/shared/records';
 import { lengthUnitFor, METRES_PER, quantityText, roadUnitOf, roundTo } from '@multisport/shared/units';
 import { stepEffort, ZONES } from '@multisport/shared/workout';
@@ -11,6 +11,7 @@ import { zoneTone } from '@/theme';
 import type { StepFieldsProps } from './form-fields';
 
 const ERG_SPLIT_M = 500;
+const NO_TARGETS: Target[] = [];
 
 export function TargetFields({
   form,
@@ -19,18 +20,14 @@ export function TargetFields({
   offersTargets,
 }: StepFieldsProps & { offersTargets: boolean }): ReactNode {
   const user = useUser();
-  const { value } = form;
+  const { value, change, update } = form;
+  const { zone: chosenZone, targets = NO_TARGETS } = value;
   const { sport } = options;
-  const targets = value.targets ?? [];
   const context = { sport, pool: setting.pool, units: user.units };
   const effort = form.errorAt('targets.0.low') ? undefined : stepEffort(value, sport, user);
-  const put = (next: Target[]): void => form.set(withTargets(value, next, user));
-  const toggle = (metric: TargetMetric): void => {
-    const others = targets.filter((target) => target.metric !== metric);
-    const next =
-      others.length < targets.length ? others : [...targets, usualTarget(metric, value, setting, user)];
-    form.change({ targets: next.length > 0 ? next : undefined });
-  };
+  const put = (next: Target[]): void => update((step) => withTargets(step, next, user));
+  const toggle = (metric: TargetMetric): void =>
+    update((step) => withTargetToggled(step, metric, setting, user));
 
   const poolUnit = lengthUnitFor(100, context);
   const [paceUnit, paceM] =
@@ -103,8 +100,8 @@ export function TargetFields({
                 label={t('shortZone', { zone })}
                 icon="circle-medium"
                 tone={zoneTone(zone)}
-                selected={zone === value.zone}
-                onPress={() => form.change({ zone: zone === value.zone ? undefined : zone })}
+                selected={zone === chosenZone}
+                onPress={() => change({ zone: zone === chosenZone ? undefined : zone })}
               />
             ))}
           </ChipGroup>

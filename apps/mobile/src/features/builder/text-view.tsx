@@ -1,5 +1,5 @@
-import { NOTATION_EXAMPLES, type NotationProblem } from '@multisport/shared/notation';
-import type { ReactNode } from 'react';
+import { MAX_TEXT_CHARS, NOTATION_EXAMPLES, type NotationProblem } from '@multisport/shared/notation';
+import { memo, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Card, Item, Notice, Section, Text } from '@/components/ui';
 import { translateMessage } from '@/i18n';
@@ -8,6 +8,10 @@ import { FACES, radii, space, themedStyles, tint, usePalette } from '@/theme';
 import { Editor, useEditor, useEditorState } from './editor';
 
 const MAX_LISTED_PROBLEMS = 5;
+/** A keystroke lays out only its own run again. */
+const LINES_PER_RUN = 24;
+/** One past what the notation reads, so that a longer paste is refused by name and never laid out. */
+const MAX_KEPT_CHARS = MAX_TEXT_CHARS + 1;
 const type = { fontFamily: FACES.regular, fontSize: 17, lineHeight: 26 };
 
 const useStyles = themedStyles((palette) => ({
@@ -35,11 +39,26 @@ function runsOf(text: string, problems: readonly NotationProblem[]): { text: str
     const isMarked = marked.has(index);
     // A view gives no height to a closing empty line.
     const shown = line || ' ';
-    if (last?.isMarked === isMarked) last.text += `\n${shown}`;
+    if (last?.isMarked === isMarked && index % LINES_PER_RUN !== 0) last.text += `\n${shown}`;
     else runs.push({ text: shown, isMarked });
   });
   return runs;
 }
+
+const MirroredRun = memo(function MirroredRun({
+  text,
+  isMarked,
+}: {
+  text: string;
+  isMarked: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text aria-hidden style={[styles.mirror, isMarked && styles.marked]}>
+      {text}
+    </Text>
+  );
+});
 
 function Examples(): ReactNode {
   const editor = useEditor();
@@ -80,12 +99,11 @@ export function TextView(): ReactNode {
       {/* An unseen copy of the text under the input gives it its height and marks its lines. */}
       <View style={styles.page}>
         {runsOf(text, problems).map((run, index) => (
-          <Text key={index} aria-hidden style={[styles.mirror, run.isMarked && styles.marked]}>
-            {run.text}
-          </Text>
+          <MirroredRun key={index} {...run} />
         ))}
         <TextInput
           multiline
+          maxLength={MAX_KEPT_CHARS}
           scrollEnabled={false}
           aria-label={t('workoutText')}
           autoCapitalize="none"

@@ -59,7 +59,7 @@ export function ZonesScreen(): ReactNode {
   const field = (name: Exclude<keyof Settings, 'division' | 'liftMaxes'>) => ({
     value: form.value[name],
     error: form.errorAt(name),
-    onChange: (value: number | undefined) => form.change({ [name]: value }),
+    onChange: form.setterOf(name),
   });
   const roadUnit = roadUnitOf(user.units);
   const poolUnit = user.units === 'imperial' ? 'yd' : 'm';

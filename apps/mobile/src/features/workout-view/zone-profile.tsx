@@ -1,4 +1,5 @@
 import type { Athlete } from '@multisport/shared/records';
+import { roundTo } from '@multisport/shared/units';
 import { zoneOfStep, type TimedStep } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -43,6 +44,14 @@ function barsOf(steps: readonly TimedStep[], athlete: Athlete): Bar[] {
   });
 }
 
+/** A bar too narrow for its corners to show is drawn square, which keeps a long workout's path short. */
+function barPath(left: number, wide: number, tall: number, floor: number): string {
+  const [x, w, h] = [roundTo(left, 2), roundTo(wide, 2), Math.round(tall)];
+  if (wide < 2) return `M${x} ${floor}v${-h}h${w}V${floor}z`;
+  const r = roundTo(Math.min(3, wide / 2, tall / 2), 2);
+  return `M${x} ${floor}v${r - h}q0 ${-r} ${r} ${-r}h${w - 2 * r}q${r} 0 ${r} ${r}V${floor}z`;
+}
+
 /** One path for each colour, however many steps there are. */
 function pathsOf(
   bars: readonly Bar[],
@@ -58,12 +67,9 @@ function pathsOf(
   let left = 0;
   for (const { tone, level, sec, stepIndex } of bars) {
     const wide = narrowest + (spare * sec) / totalSec;
-    const [x, w, r, h] = [left, wide, Math.min(3, wide / 2, (level * height) / 2), level * height].map(
-      (value) => Math.round(value * 100) / 100,
-    ) as [number, number, number, number];
     const isDim = currentIndex !== undefined && stepIndex !== currentIndex;
     const path = paths.get(`${tone}${isDim}`) ?? { tone, isDim, d: '' };
-    path.d += `M${x} ${height}v${r - h}q0 ${-r} ${r} ${-r}h${w - 2 * r}q${r} 0 ${r} ${r}V${height}z`;
+    path.d += barPath(left, wide, level * height, height);
     paths.set(`${tone}${isDim}`, path);
     left += wide + gap;
   }
