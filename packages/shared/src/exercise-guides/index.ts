@@ -1,3 +1,2 @@
-export type { ExerciseGuide } from './guide';
 export * from './media';
 export * from './texts';

@@ -8,7 +8,7 @@ import {
   canDoWith,
   countSessionsByExercise,
   entriesOfExercise,
-  filterExercises,
+  exercisesTagged,
   findNamesake,
   orderLibrary,
   matchExerciseName,
@@ -44,7 +44,7 @@ describe('the catalog', () => {
       ...MUSCLES.map((muscle) => ({ muscles: [muscle] })),
       ...EQUIPMENT.map((item) => ({ equipment: [item] })),
     ];
-    expect(filters.filter((filter) => filterExercises(BUILT_IN_EXERCISES, filter).length === 0)).toEqual([]);
+    expect(filters.filter((filter) => exercisesTagged(BUILT_IN_EXERCISES, filter).length === 0)).toEqual([]);
   });
 
   it('gives no name or alias to two exercises', () => {
@@ -125,7 +125,7 @@ describe('searchExercises', () => {
 
 describe('filters', () => {
   it('acceptance 3: chest and dumbbell leave only exercises tagged with both', () => {
-    const ids = filterExercises(BUILT_IN_EXERCISES, { muscles: ['chest'], equipment: ['dumbbell'] }).map(
+    const ids = exercisesTagged(BUILT_IN_EXERCISES, { muscles: ['chest'], equipment: ['dumbbell'] }).map(
       ({ id }) => id,
     );
     expect(ids).toEqual([

@@ -1,7 +1,7 @@
 import type { ExerciseFacts, Modality } from './facts';
 
 /** Choices within one kind widen the list; each further kind narrows it. */
-export interface ExerciseFilters {
+export interface TagFilters {
   muscles?: readonly string[];
   sports?: readonly string[];
   equipment?: readonly string[];
@@ -10,12 +10,12 @@ export interface ExerciseFilters {
 const hasAny = (tags: readonly string[], wanted: readonly string[] = []): boolean =>
   wanted.length === 0 || wanted.some((tag) => tags.includes(tag));
 
-export const hasFilters = ({ muscles, sports, equipment }: ExerciseFilters): boolean =>
+export const hasFilters = ({ muscles, sports, equipment }: TagFilters): boolean =>
   [muscles, sports, equipment].some((tags) => tags?.length);
 
-export function filterExercises<Item extends ExerciseFacts>(
+export function exercisesTagged<Item extends ExerciseFacts>(
   exercises: readonly Item[],
-  filters: ExerciseFilters,
+  filters: TagFilters,
 ): readonly Item[] {
   if (!hasFilters(filters)) return exercises;
   return exercises.filter(

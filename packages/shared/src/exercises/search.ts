@@ -7,6 +7,8 @@ import { nameWords, plainWords } from './words';
 const COST = { wholeName: 0, name: 1, alias: 3, tag: 5, prefix: 1, typo: 10 };
 const NO_MATCH = 255;
 const MIN_TYPO_LENGTH = 4;
+/** Short names also get typed as one word, such as "wallball". */
+const MAX_JOINED_LENGTH = 13;
 const MAX_QUERY_WORDS = 12;
 
 /** A word, the position of every exercise that has it, and the cost of each. */
@@ -47,7 +49,8 @@ function buildIndex(exercises: readonly ExerciseFacts[]): SearchIndex {
     [exercise.name, ...(exercise.aliases ?? [])].forEach((name, rank) => {
       const words = nameWords(name);
       const whole = words.join('');
-      add([...words, ...plainWords(name), whole], rank === 0 ? COST.name : COST.alias);
+      const joined = whole.length <= MAX_JOINED_LENGTH ? [whole] : [];
+      add([...words, ...plainWords(name), ...joined], rank === 0 ? COST.name : COST.alias);
       entryOf(index.wholeNames, whole, () => []).push(position);
     });
     for (const tag of [...exercise.muscleGroups, ...exercise.equipment, ...exercise.sports]) {

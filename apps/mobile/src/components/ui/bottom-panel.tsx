@@ -62,6 +62,9 @@ export function BottomPanel({ title, onClose, tall, footer, children }: SheetCon
         snapPoints={tall ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!tall}
         enablePanDownToClose
+        // Over-drag pads the sheet past the screen, and a browser scrolls into that padding when focus moves.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}

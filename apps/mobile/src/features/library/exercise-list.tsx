@@ -1,9 +1,9 @@
 import {
-  filterExercises,
+  exercisesTagged,
   hasFilters,
   searchExercises,
   type ExerciseFacts,
-  type ExerciseFilters,
+  type TagFilters,
 } from '@multisport/shared/exercises';
 import type { Sport } from '@multisport/shared/records';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -12,8 +12,8 @@ import { Button, Chip, Column, EmptyState, IconButton, Row, SearchField, Text } 
 import { joinParts } from '@/features/workout-view';
 import { libraryText as t } from '@/i18n/en/library';
 import { ExerciseForm } from './exercise-form';
-import { ExerciseRow } from './exercise-row';
-import { FilterBar, FilterSheet } from './filter-bar';
+import { LibraryRow } from './library-row';
+import { FilterBar, TagSheet } from './filter-bar';
 import { useLibrary } from './use-library';
 
 interface ExerciseListProps {
@@ -55,14 +55,14 @@ function NoMatch({
 export function ExerciseList({ sport, chosen, offersArchived, onPress }: ExerciseListProps): ReactNode {
   const { active, archived, isOrderedByUse } = useLibrary(sport);
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState<ExerciseFilters>({});
+  const [filters, setFilters] = useState<TagFilters>({});
   const [wantsArchived, setWantsArchived] = useState(false);
-  const [sheet, setSheet] = useState<keyof ExerciseFilters | 'create'>();
+  const [sheet, setSheet] = useState<keyof TagFilters | 'create'>();
   const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
   const list = useRef<FlashListRef<ExerciseFacts>>(null);
 
   const showsArchived = wantsArchived && archived.length > 0;
-  const matches = filterExercises(searchExercises(showsArchived ? archived : active, query), filters);
+  const matches = exercisesTagged(searchExercises(showsArchived ? archived : active, query), filters);
   const isFiltered = hasFilters(filters);
   const typed = query.trim();
 
@@ -75,7 +75,7 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
     setQuery(text);
     scrollToTop();
   };
-  const filter = (next: ExerciseFilters): void => {
+  const filter = (next: TagFilters): void => {
     setFilters(next);
     scrollToTop();
   };
@@ -115,11 +115,7 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
-          <ExerciseRow
-            exercise={item}
-            isChosen={chosen?.some(({ id }) => id === item.id)}
-            onPress={onPress}
-          />
+          <LibraryRow exercise={item} isChosen={chosen?.some(({ id }) => id === item.id)} onPress={onPress} />
         )}
         ListEmptyComponent={
           <NoMatch
@@ -133,7 +129,7 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
         <ExerciseForm name={typed} sport={sport} onSaved={onPress} onClose={closeSheet} />
       ) : (
         sheet && (
-          <FilterSheet
+          <TagSheet
             kind={sheet}
             filters={filters}
             matchCount={matches.length}

@@ -22,7 +22,7 @@ import { libraryText as t, termText } from '@/i18n/en/library';
 import { saveRecord, useRecord, useWholeHistory } from '@/store';
 import { ExerciseForm } from './exercise-form';
 import { ExerciseHistory } from './exercise-history';
-import { ExerciseMedia } from './exercise-media';
+import { Demonstration } from './demonstration';
 import { useExerciseGuide } from './use-guides';
 import { exerciseCaption, tagList } from './wording';
 
@@ -134,7 +134,7 @@ export function ExerciseScreen(): ReactNode {
           action={{ label: t('restore'), onPress: () => restore(own) }}
         />
       )}
-      {!own && <ExerciseMedia key={id} exercise={exercise} />}
+      {!own && <Demonstration key={id} exercise={exercise} />}
       <Guide exerciseId={id} />
       <Section title={t('history')}>
         {entries && <ExerciseHistory exercise={exercise} entries={entries} />}

@@ -1,4 +1,4 @@
-import { EQUIPMENT, type ExerciseFilters } from '@multisport/shared/exercises';
+import { EQUIPMENT, type TagFilters } from '@multisport/shared/exercises';
 import { MUSCLES, SPORTS, type Sport } from '@multisport/shared/records';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,7 +8,7 @@ import { libraryText as t } from '@/i18n/en/library';
 import { TagChips } from './tag-chips';
 import { tagName } from './wording';
 
-type Kind = keyof ExerciseFilters;
+type Kind = keyof TagFilters;
 
 const KINDS: Record<Kind, { tags: readonly string[]; nameOf: (tag: string) => string }> = {
   muscles: { tags: MUSCLES, nameOf: tagName },
@@ -23,7 +23,7 @@ function chipLabel(kind: Kind, [first, ...others]: readonly string[] = []): stri
 }
 
 interface FilterBarProps {
-  filters: ExerciseFilters;
+  filters: TagFilters;
   /** Further chips. */
   children?: ReactNode;
   onOpen: (kind: Kind) => void;
@@ -51,15 +51,15 @@ export function FilterBar({ filters, onOpen, children }: FilterBarProps): ReactN
   );
 }
 
-interface FilterSheetProps {
-  filters: ExerciseFilters;
-  onChange: (filters: ExerciseFilters) => void;
+interface TagSheetProps {
+  filters: TagFilters;
+  onChange: (filters: TagFilters) => void;
   kind: Kind;
   matchCount: number;
   onClose: () => void;
 }
 
-export function FilterSheet({ kind, filters, matchCount, onChange, onClose }: FilterSheetProps): ReactNode {
+export function TagSheet({ kind, filters, matchCount, onChange, onClose }: TagSheetProps): ReactNode {
   const chosen = filters[kind] ?? [];
   const choose = (tags: string[]): void => onChange({ ...filters, [kind]: tags });
   const footer = (

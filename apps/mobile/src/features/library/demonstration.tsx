@@ -22,10 +22,19 @@ const styles = StyleSheet.create({
   },
   pictures: { flexGrow: 1, flexBasis: 0 },
   half: { flex: 1 },
-  moment: { position: 'absolute', bottom: 2, left: space.sm, color: PALETTES.dark.softInk },
+  moment: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: 6,
+    paddingTop: 2,
+    borderRadius: radii.sm,
+    color: PALETTES.dark.softInk,
+    backgroundColor: PALETTES.dark.field,
+  },
 });
 
-export function ExerciseMedia({ exercise: { id, name } }: { exercise: ExerciseFacts }): ReactNode {
+export function Demonstration({ exercise: { id, name } }: { exercise: ExerciseFacts }): ReactNode {
   const guides = useGuides();
   const [hasVideoFailed, setVideoFailed] = useState(false);
   const pictures = (['start', 'end'] as const).map((moment) => (

@@ -12,18 +12,18 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
 });
 
-interface ExerciseRowProps {
+interface LibraryRowProps {
   exercise: ExerciseFacts;
   /** Makes the row a checkbox. */
   isChosen?: boolean;
   onPress: (exercise: ExerciseFacts) => void;
 }
 
-export const ExerciseRow = memo(function ExerciseRow({
+export const LibraryRow = memo(function LibraryRow({
   exercise,
   isChosen,
   onPress,
-}: ExerciseRowProps): ReactNode {
+}: LibraryRowProps): ReactNode {
   const caption = exerciseCaption(exercise);
   const isCheckbox = isChosen !== undefined;
   // Custom exercises all have one tile, which a reused row then need not draw again.
