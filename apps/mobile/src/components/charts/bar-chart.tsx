@@ -114,8 +114,19 @@ export function BarChart(props: BarChartProps): ReactNode {
                     )}
                   </View>
                   {!axis && (
-                    <AxisText kind="captionStrong" centred numberOfLines={1} style={styles.label}>
-                      {total > 0 ? format(total) : bar.parts ? ' ' : unknownText}
+                    <AxisText
+                      kind={total > 0 ? 'captionStrong' : 'caption'}
+                      centred
+                      numberOfLines={1}
+                      style={styles.label}
+                    >
+                      {total > 0
+                        ? format(total)
+                        : !bar.parts
+                          ? unknownText
+                          : bar.planned
+                            ? `(${format(bar.planned)})`
+                            : ' '}
                     </AxisText>
                   )}
                   {(bars.length - 1 - index) % labelEvery === 0 && (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import { chartText } from '@/i18n/en/charts';
-import { space, usePalette, type Tone } from '@/theme';
-import { usePlanOutline } from './meter';
+import { space, tint, usePalette, type Tone } from '@/theme';
+import { PENDING_OPACITY, usePlanOutline } from './meter';
 
 const styles = StyleSheet.create({
   legend: { columnGap: space.md },
@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
 export interface LegendEntry {
   label: string;
   tone: Tone;
+  isPending?: boolean;
 }
 
 export function Legend({
@@ -24,7 +25,10 @@ export function Legend({
 }): ReactNode {
   const palette = usePalette();
   const outline = usePlanOutline();
-  const swatches = entries.map(({ label, tone }) => ({ label, style: { backgroundColor: palette[tone] } }));
+  const swatches = entries.map(({ label, tone, isPending }) => ({
+    label,
+    style: { backgroundColor: isPending ? tint(palette[tone], PENDING_OPACITY) : palette[tone] },
+  }));
   return (
     <Row wrap gap="xs" aria-hidden style={styles.legend}>
       {[...swatches, ...(hasPlan ? [{ label: chartText('planned'), style: outline }] : [])].map(

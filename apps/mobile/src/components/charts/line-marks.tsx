@@ -64,6 +64,8 @@ export function LineMarks({
         xAxisThickness={0}
         yAxisExtraHeight={0}
         disableScroll
+        // It runs its animations' timers even when nothing is animated.
+        animationDuration={0}
         color={color}
         thickness={2}
         strokeDashArray={isDashed ? [5, 4] : undefined}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type DimensionValue, type ViewStyle } from 'react-native';
-import { radii, themedStyles, usePalette, type Tone } from '@/theme';
+import { radii, themedStyles, tint, usePalette, type Tone } from '@/theme';
 
 const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
@@ -19,6 +19,8 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
+export const PENDING_OPACITY = 0.35;
+
 /** In every chart a plan is this outline, and what was done is a fill. */
 export const usePlanOutline = (): ViewStyle => useStyles().outline;
 
@@ -28,6 +30,8 @@ export const percentOf = (value: number, whole: number): DimensionValue =>
 export interface MeterProps {
   value: number;
   planned?: number;
+  /** Still to come, drawn faintly after the value. */
+  pending?: number;
   /** The value at the far end. */
   max: number;
   /** A line across, such as a race's distance. */
@@ -39,7 +43,16 @@ export interface MeterProps {
 }
 
 /** A horizontal bar. It is decoration: put its numbers in text beside it. */
-export function Meter({ value, planned = 0, max, mark, band, tone, hasTrack }: MeterProps): ReactNode {
+export function Meter({
+  value,
+  planned = 0,
+  pending = 0,
+  max,
+  mark,
+  band,
+  tone,
+  hasTrack,
+}: MeterProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -50,6 +63,14 @@ export function Meter({ value, planned = 0, max, mark, band, tone, hasTrack }: M
         />
       )}
       {planned > 0 && <View style={[styles.bar, styles.outline, { width: percentOf(planned, max) }]} />}
+      {pending > 0 && (
+        <View
+          style={[
+            styles.bar,
+            { width: percentOf(value + pending, max), backgroundColor: tint(palette[tone], PENDING_OPACITY) },
+          ]}
+        />
+      )}
       {value > 0 && (
         <View style={[styles.bar, { width: percentOf(value, max), backgroundColor: palette[tone] }]} />
       )}

@@ -7,7 +7,7 @@ import {
   type TrainingRecords,
   type View,
 } from '@multisport/shared/weeks';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Pager, Row, Segments } from '@/components/ui';
 import { DateSheet, SportChips } from '@/features/workout-view';
@@ -90,6 +90,12 @@ export function AthleteProgress({
   const [view, setView] = useState<View>('all');
   const [period, setPeriod] = useState<'week' | 'trends'>('week');
   const [range, setRange] = useState<Range>('twelveWeeks');
+  const { athlete, sessions, measurements } = records;
+  // Without the plans, so that stepping to another week leaves the chips alone.
+  const sports = useMemo(
+    () => sportsInOrder(indexTraining({ athlete, sessions, measurements }), today),
+    [athlete, sessions, measurements, today],
+  );
   const log = indexTraining(records);
   const weekStart = weekStartOf(date, log.athlete.weekStartsOn);
   const Controls = isWide ? Row : Column;
@@ -99,7 +105,7 @@ export function AthleteProgress({
       <Column gap="lg">
         <Column gap="sm">
           <SportChips
-            sports={sportsInOrder(log, today)}
+            sports={sports}
             value={view === 'all' ? undefined : view}
             onChange={setView}
             onAll={() => setView('all')}

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { Children, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
 import { Button, Card, Column, Icon, Row, Text } from '@/components/ui';
+import { joinParts } from '@/features/workout-view';
 import { progressText } from '@/i18n/en/progress';
 import { space, TARGET_SIZE, useSurroundings } from '@/theme';
-import { useViewer } from './viewer';
+import { useViewer, ViewerContext } from './viewer';
 
 const styles = StyleSheet.create({
   meterRow: { minHeight: 26 },
@@ -46,17 +47,31 @@ export function Panel({
   );
 }
 
+/** Drawn just after what comes before it, so that a tap's answer does not wait for what a phone shows further down. */
+export function Later({ children }: { children: ReactNode }): ReactNode {
+  const viewer = useDeferredValue(useViewer());
+  return <ViewerContext value={viewer}>{useDeferredValue(children, null)}</ViewerContext>;
+}
+
 /** Two children side by side on a wide window, and one under the other on a phone. */
-export function Panes({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+export function Panes({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
   const { hasTwoPanes } = useSurroundings();
-  if (!hasTwoPanes) return children;
+  if (!hasTwoPanes) {
+    return (
+      <>
+        {first}
+        <Later>{second}</Later>
+      </>
+    );
+  }
   return (
     <Row top gap="lg">
-      {Children.map(children, (pane) => (
-        <Column grow gap="lg">
-          {pane}
-        </Column>
-      ))}
+      <Column grow gap="lg">
+        {first}
+      </Column>
+      <Column grow gap="lg">
+        {second}
+      </Column>
     </Row>
   );
 }
@@ -89,6 +104,8 @@ export function Gap({ text, offersZones }: { text: string; offersZones?: boolean
 interface MeterRowProps extends MeterProps {
   name: string;
   amount: string;
+  /** What only the bar shows, for a screen reader. */
+  aside?: string;
 }
 
 const DIGIT_WIDTH = 7;
@@ -108,11 +125,12 @@ export function MeterRows({ rows }: { rows: readonly MeterRowProps[] }): ReactNo
 function MeterRow({
   name,
   amount,
+  aside,
   amountWidth,
   ...meter
 }: MeterRowProps & { amountWidth: number }): ReactNode {
   return (
-    <Row accessible role="group" aria-label={`${name}: ${amount}`} style={styles.meterRow}>
+    <Row accessible role="group" aria-label={joinParts(name, amount, aside)} style={styles.meterRow}>
       <Text style={styles.name}>{name}</Text>
       <View style={styles.meter}>
         <Meter {...meter} />

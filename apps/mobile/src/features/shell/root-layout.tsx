@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
 import { PlayerHost } from '@/features/player';
+import { ProgressScreen } from '@/features/progress';
 import { i18n } from '@/i18n';
 import { keepAppFiles } from '@/platform/app-files';
 import { deferSharedChunk } from '@/platform/shared-chunk';
@@ -43,7 +44,7 @@ export function RootLayout(): ReactNode {
   const { language } = useTranslation(undefined, { i18n, useSuspense: false }).i18n;
   useEffect(() => {
     keepAppFiles();
-    const timer = setTimeout(() => preloadSheets().catch(() => undefined), SETTLE_MS);
+    const timer = setTimeout(() => Promise.allSettled([preloadSheets(), ProgressScreen.preload()]), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
 

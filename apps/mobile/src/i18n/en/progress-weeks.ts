@@ -26,8 +26,7 @@ export const weekText = defineText('progressWeeks', {
   setsByDay: 'Hard sets by day',
   setsUnit: 'sets',
   setsPerMuscle: 'Sets per muscle',
-  muscleKey:
-    'Done / with the workouts still planned. An indirect set counts half. The shade is the aim of {{low}}–{{high}} sets.',
+  muscleKey: 'An indirect set counts half. The grey band is the aim of {{low}}–{{high}} sets.',
   changeBand: 'Change aim',
   bandTitle: 'Weekly sets per muscle',
   bandLow: 'At least',
@@ -141,6 +140,7 @@ export const weekText = defineText('progressWeeks', {
   patternsByDay: 'Sets by movement pattern',
   total: 'All',
   setsDone: 'Done',
+  stillPlanned: 'Still to come',
   patternCell: '{{day}} {{done}}',
   patternCellPlanned: '{{day}} {{done}} of {{planned}} planned',
   neglected: 'Not trained, and not in what is left of the plan: {{patterns}}.',

@@ -2,6 +2,7 @@ import { formatDecimal } from '@multisport/shared/units';
 import type { GymWeek, TopSet } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Legend, type LegendEntry } from '@/components/charts';
 import { Button, Card, Column, Icon, Item, Row, Section, Sheet, Stepper, Text } from '@/components/ui';
 
 import { joinParts } from '@/features/workout-view';
@@ -11,7 +12,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { updateUser } from '@/store';
 import { COUNT_SCALE } from '../figure-wording';
 import { markKindName, markName, markQuantity, setText } from '../mark-wording';
-import { Gap, MeterRows, Panel, Panes } from '../panels';
+import { Gap, Later, MeterRows, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, oneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -58,15 +59,31 @@ function Muscles({ week: { muscles, sessionsWithoutSets } }: { week: GymWeek }):
   const { log, isOwn } = useViewer();
   const [isEditing, setEditing] = useState(false);
   const band = log.athlete.weeklySetsBand ?? USUAL_BAND;
-  const max = Math.max(band[1], ...muscles.map(({ done, stillPlanned }) => done + stillPlanned));
-  const rows = muscles.map(({ kind, done, stillPlanned }) => {
-    const planned = stillPlanned > 0 ? done + stillPlanned : 0;
+  const max = Math.max(
+    band[1],
+    ...muscles.map(({ done, planned, stillPlanned }) => Math.max(planned, done + stillPlanned)),
+  );
+  const rows = muscles.map(({ kind, done, planned, stillPlanned }) => {
     const doneText = formatDecimal(done, 1);
     const amount = planned
       ? t('doneOfPlanned', { done: doneText, planned: formatDecimal(planned, 1) })
       : doneText;
-    return { name: termText(kind), tone: 'gym' as const, value: done, amount, planned, max, band };
+    const aside = stillPlanned > 0 ? `${t('stillPlanned')} ${formatDecimal(stillPlanned, 1)}` : undefined;
+    return {
+      name: termText(kind),
+      tone: 'gym' as const,
+      value: done,
+      pending: stillPlanned,
+      amount,
+      aside,
+      planned,
+      max,
+      band,
+    };
   });
+  const key: LegendEntry[] = [{ label: t('setsDone'), tone: 'gym' }];
+  if (rows.some(({ pending }) => pending > 0))
+    key.push({ label: t('stillPlanned'), tone: 'gym', isPending: true });
   const edit = isOwn && muscles.length > 0 && (
     <Button kind="link" label={t('changeBand')} onPress={() => setEditing(true)} />
   );
@@ -75,6 +92,7 @@ function Muscles({ week: { muscles, sessionsWithoutSets } }: { week: GymWeek }):
       {muscles.length > 0 && (
         <>
           <MeterRows rows={rows} />
+          {rows.some(({ planned }) => planned > 0) && <Legend entries={key} hasPlan />}
           <Text kind="caption">{t('muscleKey', { low: band[0], high: band[1] })}</Text>
         </>
       )}
@@ -142,7 +160,7 @@ export function GymBody({ week }: { week: GymWeek }): ReactNode {
     <Panes>
       <>
         {(week.muscles.length > 0 || week.sessionsWithoutSets > 0) && <Muscles week={week} />}
-        {week.topSets.length > 0 && <TopSets topSets={week.topSets} />}
+        <Later>{week.topSets.length > 0 && <TopSets topSets={week.topSets} />}</Later>
       </>
       <>
         {hasSets && (

@@ -18,6 +18,7 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
   const { log } = useViewer();
   const scale = roadScale(log.athlete.units);
   const { unit } = scale;
+  const hasZones = week.zones.some(({ kind, done }) => kind !== 0 && done > 0);
   const hardDates = week.days.filter(({ isHard }) => isHard).map(({ date }) => date);
   const longRuns = week.longRuns.map(({ weekStart, distanceM }, index): Bar => {
     const isThisWeek = index === week.longRuns.length - 1;
@@ -39,7 +40,7 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
           days={week.days}
           kinds={RUN_ZONES}
           tallies={week.zones}
-          lookOf={zoneLook}
+          lookOf={(zone) => ({ ...zoneLook(zone), ...(!hasZones && zone === 0 && { tone: 'run' }) })}
           scale={scale}
           badgeOn={(date) =>
             hardDates.includes(date) ? { icon: 'fire', tone: 'zone5', name: t('hardDay') } : undefined

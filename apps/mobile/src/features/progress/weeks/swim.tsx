@@ -144,7 +144,10 @@ export function SwimBody({ week }: { week: SwimWeek }): ReactNode {
             title={t('distanceByStroke', { unit: week.unit })}
             days={week.days}
             kinds={STROKES}
-            lookOf={strokeLook}
+            lookOf={(stroke) => ({
+              ...strokeLook(stroke),
+              ...(week.strokes.length === 1 && { tone: 'swim' }),
+            })}
             scale={scale}
             tallies={week.strokes}
           >
