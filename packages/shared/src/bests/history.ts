@@ -23,7 +23,7 @@ export interface DatedMark extends Mark {
 export type Bests = ReadonlyMap<string, Mark>;
 
 /** A mark that beat an earlier one. A first attempt beats nothing, so it is no record. */
-export interface PersonalRecord {
+export interface NewBest {
   mark: Mark;
   previous: Mark;
 }
@@ -71,8 +71,8 @@ export function bestsOf(sessions: readonly Session[], context: BestsContext = {}
 }
 
 /** At most one record for each exercise: the first of estimated max, heaviest and most reps. */
-export function recordsAmong(marks: readonly Mark[], bests: Bests): PersonalRecord[] {
-  const records: PersonalRecord[] = [];
+export function recordsAmong(marks: readonly Mark[], bests: Bests): NewBest[] {
+  const records: NewBest[] = [];
   for (const mark of marks) {
     const previous = bests.get(mark.key);
     if (!previous || !beats(mark, previous)) continue;
@@ -90,7 +90,7 @@ export function recordOfSet(
   set: MarkedSet,
   bests: Bests,
   { earlierSets = [], bodyweightKg }: { earlierSets?: readonly MarkedSet[]; bodyweightKg?: number } = {},
-): PersonalRecord | undefined {
+): NewBest | undefined {
   const today = new Map<string, Mark>();
   for (const earlier of earlierSets) {
     if (earlier.exerciseId !== set.exerciseId) continue;
@@ -103,11 +103,7 @@ export function recordOfSet(
   return recordsAmong(fresh, bests)[0];
 }
 
-export function recordOfScore(
-  benchmarkId: string,
-  result: BlockResult,
-  bests: Bests,
-): PersonalRecord | undefined {
+export function recordOfScore(benchmarkId: string, result: BlockResult, bests: Bests): NewBest | undefined {
   const mark = markOfScore(benchmarkId, result);
   return mark && recordsAmong([mark], bests)[0];
 }
@@ -117,7 +113,7 @@ export function recordsOfSession(
   session: Session,
   history: readonly Session[],
   context: BestsContext = {},
-): PersonalRecord[] {
+): NewBest[] {
   const startMs = Date.parse(session.startAt);
   const earlier = history.filter(({ id, startAt }) => id !== session.id && Date.parse(startAt) < startMs);
   return recordsAmong(marksOfSession(session, context), bestsOf(earlier, context));

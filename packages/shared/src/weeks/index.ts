@@ -9,15 +9,7 @@ export { type OverviewWeek } from './overview';
 export { impliedSession } from './planned';
 export * from './races';
 export { type RunWeek, type RunZone } from './run';
-export {
-  entriesOn,
-  isStillPlanned,
-  type Day,
-  type Entry,
-  type PlannedEntry,
-  type Tally,
-  type WeekDates,
-} from './span';
+export { entriesOn, type Day, type Entry, type Tally } from './span';
 export * from './sums';
 export { STROKES, poolUnitOf, type Stroke, type SwimPace, type SwimWeek } from './swim';
 export * from './training-log';

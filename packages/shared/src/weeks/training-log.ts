@@ -4,7 +4,7 @@ import {
   recordsAmong,
   type BestsContext,
   type DatedMark,
-  type PersonalRecord,
+  type NewBest,
 } from '../bests';
 import { findExercise, type ExerciseFacts } from '../exercises';
 import type { Athlete, Goal, Measurement, PlannedWorkout, Session } from '../records';
@@ -27,7 +27,7 @@ export interface TrainingRecords {
 interface Ledger {
   /** Every Session's mark for each key, oldest first. */
   marksByKey: ReadonlyMap<string, readonly DatedMark[]>;
-  recordsBySessionId: ReadonlyMap<string, readonly PersonalRecord[]>;
+  recordsBySessionId: ReadonlyMap<string, readonly NewBest[]>;
 }
 
 interface SessionIndex {
@@ -50,7 +50,7 @@ const EMPTY_LEDGER: Ledger = { marksByKey: new Map(), recordsBySessionId: new Ma
 
 function ledgerOf(inOrder: readonly Session[], context: BestsContext): Ledger {
   const marksByKey = new Map<string, DatedMark[]>();
-  const recordsBySessionId = new Map<string, PersonalRecord[]>();
+  const recordsBySessionId = new Map<string, NewBest[]>();
   const bests = new Map<string, DatedMark>();
   for (const session of inOrder) {
     const marks = marksOfSession(session, context);
@@ -125,7 +125,7 @@ export function indexTraining(records: TrainingRecords): TrainingLog {
   };
 }
 
-export const recordsSetIn = (session: Session, log: TrainingLog): readonly PersonalRecord[] =>
+export const recordsSetIn = (session: Session, log: TrainingLog): readonly NewBest[] =>
   log.ledger().recordsBySessionId.get(session.id) ?? NONE;
 
 export const marksUnder = (key: string, log: TrainingLog): readonly DatedMark[] =>

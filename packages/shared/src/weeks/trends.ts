@@ -1,4 +1,4 @@
-import { beats, type DatedMark, type MarkKind, type PersonalRecord } from '../bests';
+import { beats, type DatedMark, type MarkKind, type NewBest } from '../bests';
 import type { Thresholds } from '../records';
 import { shiftDate, weekStartOf, type LocalDate } from '../units';
 import { readGauge, type FigureId, type Gauge } from './figure';
@@ -173,8 +173,8 @@ export function thresholdTrend(
 const LATEST_RECORDS = 12;
 
 /** Of all sports, newest first. */
-export function latestRecords(since: LocalDate, log: TrainingLog): (Entry & PersonalRecord)[] {
-  const records: (Entry & PersonalRecord)[] = [];
+export function latestRecords(since: LocalDate, log: TrainingLog): (Entry & NewBest)[] {
+  const records: (Entry & NewBest)[] = [];
   for (const date of log.dates.filter((logged) => logged >= since).reverse()) {
     if (records.length >= LATEST_RECORDS) break;
     for (const session of log.sessionsOn(date)) {

@@ -1,4 +1,4 @@
-import { recordOfSet, type MarkedSet, type PersonalRecord } from '@multisport/shared/bests';
+import { recordOfSet, type MarkedSet, type NewBest } from '@multisport/shared/bests';
 import { isDone, type SetValues, type Slot } from '@multisport/shared/player';
 import { lastTimeSets } from '@multisport/shared/progression';
 import type { SetLog } from '@multisport/shared/records';
@@ -70,7 +70,7 @@ export function recordOfSlot(
   slot: Slot,
   slots: readonly Slot[],
   past: LiftingPast | undefined,
-): PersonalRecord | undefined {
+): NewBest | undefined {
   const endSec = slot.outcome?.endSec ?? Infinity;
   const earlierSets = slots
     .filter((other) => isDone(other) && (other.outcome?.endSec ?? 0) < endSec)
