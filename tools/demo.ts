@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { startServerProcess } from '@multisport/api/testing';
 import { localDateAt } from '@multisport/shared/units';
-import { addDemoAthletes, athleteSignIns } from './demo/athletes';
+import { addDemoRoster, demoSignIns } from './demo/athletes';
 import { ROOT_DIR } from './paths';
 
 const DATA_DIR = `${resolve(ROOT_DIR, process.env.DATA_DIR || 'data')}-demo`;
@@ -21,7 +21,7 @@ if (!existsSync(SEEDED_FILE)) {
   console.log(`Generating the demo's people in ${DATA_DIR}.`);
   const server = await startServerProcess({ DATA_DIR, SIGNIN_CALLS_PER_CALLER: '1000' });
   try {
-    await addDemoAthletes(server, today, timeZone);
+    await addDemoRoster(server, { today, timeZone });
   } finally {
     await server.stop();
   }
@@ -31,5 +31,5 @@ if (!existsSync(SEEDED_FILE)) {
 await import('./start');
 console.log(`
 Sign in with one of these addresses. Its six-digit code is then printed here.
-${athleteSignIns(today).join('\n')}
+${demoSignIns(today).join('\n')}
 Delete ${DATA_DIR} to generate the demo again, up to that day.`);

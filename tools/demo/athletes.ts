@@ -1,37 +1,63 @@
-import type { ServerProcess, TestClient } from '@multisport/api/testing';
-import { demoAthlete, demoChanges, demoSquad } from '@multisport/shared/demo';
+import { addCoachedAthlete, type ServerProcess, type TestClient } from '@multisport/api/testing';
+import { reviewWeekStart } from '@multisport/shared/coaching';
+import { demoAthlete, demoSquad, type DemoAthlete } from '@multisport/shared/demo';
 import { SPORTS } from '@multisport/shared/records';
-import type { LocalDate } from '@multisport/shared/units';
+import { shiftDate, type LocalDate } from '@multisport/shared/units';
 
-const PUSH_BATCH = 100;
+const COACH_EMAIL = 'demo-coach@example.com';
+const NOTES: Record<number, string> = {
+  1: 'Left knee sore from about halfway.',
+  8: 'Slept badly, everything felt heavy.',
+  21: 'Could I do more of these? Felt strong.',
+};
 
-/** Signs the 30 demo athletes up and pushes their records, as their phones would. Gives each one's client. */
-export async function addDemoAthletes(
-  server: Pick<ServerProcess, 'signIn'>,
-  today: LocalDate,
-  timeZone: string,
-): Promise<TestClient[]> {
-  const clients: TestClient[] = [];
-  for (const options of demoSquad(today, timeZone)) {
-    const client = await server.signIn(options.user.email);
-    const athlete = demoAthlete({ ...options, user: { ...options.user, id: client.user.id } });
-    const changes = demoChanges(athlete, Date.now());
-    for (let from = 0; from < changes.length; from += PUSH_BATCH) {
-      const [refusal] = (await client.push(changes.slice(from, from + PUSH_BATCH))).rejected;
-      if (refusal) throw new Error(`A record of ${options.user.email} was refused: ${refusal.message}`);
-    }
-    Object.assign(client.user, athlete.user);
-    clients.push(client);
-  }
-  return clients;
+/** A few athletes leave a note, and a few have nothing planned, so that the roster has something to say. */
+function withNews(athlete: DemoAthlete, index: number, draftWeek: LocalDate): DemoAthlete {
+  const noted = athlete.sessions.filter(({ localDate = '' }) => localDate < draftWeek).at(-1);
+  const sessions = athlete.sessions.map((session) =>
+    session === noted && NOTES[index] ? { ...session, notes: NOTES[index] } : session,
+  );
+  const isUnplanned = index % 7 === 2;
+  const plans = athlete.plans.filter(({ date }) => !isUnplanned || date < draftWeek);
+  return {
+    ...athlete,
+    sessions: isUnplanned ? sessions.filter(({ localDate = '' }) => localDate < draftWeek) : sessions,
+    plans,
+  };
 }
 
-/** The first athlete of each sport. */
-export function athleteSignIns(today: LocalDate): string[] {
+/** Signs a coach and the 30 demo athletes up, and stores their records as their phones would. Gives the coach. */
+export async function addDemoRoster(
+  server: Pick<ServerProcess, 'signIn'>,
+  { today, timeZone, weeks }: { today: LocalDate; timeZone: string; weeks?: number },
+): Promise<TestClient> {
+  const coach = await server.signIn(COACH_EMAIL);
+  Object.assign(coach.user, { displayName: 'Demo coach', role: 'coach', sports: [...SPORTS], timeZone });
+  await coach.save('user', coach.user);
+  const reviewWeek = reviewWeekStart(today, coach.user);
+
+  for (const [index, options] of demoSquad(today, timeZone).entries()) {
+    const client = await server.signIn(options.user.email);
+    // An interrupted first run has already stored some of them.
+    if ((await client.records('coachLink')).length > 0) continue;
+    const athlete = demoAthlete({ ...options, weeks, user: { ...options.user, id: client.user.id } });
+    await addCoachedAthlete(
+      coach,
+      client,
+      withNews(athlete, index, shiftDate(reviewWeek, 7)),
+      shiftDate(reviewWeek, -7),
+    );
+  }
+  return coach;
+}
+
+/** The coach, and the first athlete of each sport. */
+export function demoSignIns(today: LocalDate): string[] {
   const lines = demoSquad(today)
     .slice(0, SPORTS.length)
     .map(({ user }) => `  ${user.email.padEnd(32)}${user.displayName}`);
   return [
+    `  ${COACH_EMAIL.padEnd(32)}Demo coach, whose roster is all 30 athletes`,
     ...lines,
     '  With -2 in place of -1 the athlete has a second sport, and with -3 uses imperial units.',
   ];

@@ -48,11 +48,12 @@ export function saveRoute(route: Route): void {
 }
 
 /** From this device where it has been recorded or seen before, else from the server. */
-export async function fetchRoute(id: string): Promise<Route> {
-  const { replica } = openAccount();
+export async function fetchRoute(id: string, athleteId?: string): Promise<Route> {
+  const { replica, userId } = openAccount();
   const [stored] = await readRecords(replica.disk, 'collection = ? AND id = ?', [ROUTES, id]);
   if (stored?.data) return stored.data as Route;
-  const route = routeSchema.parse((await api.get(`/routes/${id}`, { timeout: 120_000 })).data);
+  const owner = athleteId && athleteId !== userId ? `/athletes/${athleteId}` : '';
+  const route = routeSchema.parse((await api.get(`${owner}/routes/${id}`, { timeout: 120_000 })).data);
   // An athlete's route, which a coach fetches, must not outlast the link.
   if (replica.state.records.session.has(route.sessionId))
     replica.disk.write(putRecords([{ collection: ROUTES, id, updatedAt: 0, data: route }]));

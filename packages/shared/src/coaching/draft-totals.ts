@@ -13,7 +13,7 @@ export interface WeekAmounts {
   load: number;
 }
 
-export type Caution = { kind: 'loadJump'; percent: number } | { kind: 'hardDays'; first: LocalDate };
+export type Caution = { kind: 'loadJump'; percent: number } | { kind: 'hardDays'; firsts: LocalDate[] };
 
 export interface DraftTotals {
   changeCount: number;
@@ -71,7 +71,7 @@ export function draftTotals({ weekStart, items }: WeekDraft, log: CoachedLog): D
     after,
     cautions: [
       ...(percent ? [{ kind: 'loadJump', percent } as const] : []),
-      ...backToBack.map((first) => ({ kind: 'hardDays', first }) as const),
+      ...(backToBack.length > 0 ? [{ kind: 'hardDays', firsts: backToBack } as const] : []),
     ],
   };
 }

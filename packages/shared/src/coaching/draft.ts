@@ -29,6 +29,10 @@ export const isCoachEditable = (plan: PlannedWorkout): boolean =>
 export const isChanged = (item: DraftItem): boolean =>
   item.before ? Boolean(item.isRemoved) || !isSameDated(item, item.before) : !item.isRemoved;
 
+/** Whether publishing would change the athlete's calendar. */
+export const hasUnpublished = ({ items }: WeekDraft): boolean =>
+  items.some((item) => (item.isAssigned ? isChanged(item) : !item.isRemoved));
+
 /** Last week's workouts a week on, but for days that are over and workouts that already stand on their day. */
 export function lastWeekAgain({ weekStart, today, plans }: DraftContext): DatedWorkout[] {
   const standing = plansOfWeek(plans, weekStart).filter((plan) => !isCoachEditable(plan));

@@ -109,3 +109,9 @@ export function reviewDays(first: LocalDate, dayCount: number, log: CoachedLog):
       .map((entry) => reviewEntry(entry, date, log)),
   }));
 }
+
+/** The workout to open first: one with news for the coach, else one that went off plan, else one with repeats. */
+export const mostTelling = (entries: readonly ReviewEntry[]): ReviewEntry | undefined =>
+  entries.find(({ openNote, crossedEdit }) => openNote ?? crossedEdit) ??
+  entries.find(({ outcome }) => outcome === 'partial' || outcome === 'over') ??
+  entries.find(({ review }) => review?.repeats.length);

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button, Notice, Screen } from '@/components/ui';
+import { InviteCodeField, joinCoach } from '@/features/coaching';
 import { accountText as t } from '@/i18n/en/account';
 import { updateUser, useUser } from '@/store';
 import { deviceTimeZone, ProfileFields, type Profile } from './profile-fields';
@@ -8,18 +9,25 @@ export function OnboardingScreen(): ReactNode {
   const user = useUser();
   const [answers, setAnswers] = useState<Partial<Profile>>({});
   const [wasTried, setTried] = useState(false);
+  const [invite, setInvite] = useState<{ code: string; refusal?: string; isBusy?: boolean }>({ code: '' });
   const profile = { ...user, ...answers };
   const hasSport = profile.sports.length > 0;
 
-  const finish = (): void => {
+  const finish = async (): Promise<void> => {
     setTried(true);
-    if (hasSport) updateUser({ ...answers, timeZone: deviceTimeZone() });
+    if (!hasSport) return;
+    const { code } = invite;
+    setInvite({ code, isBusy: true });
+    const refusal = code.trim() ? (await joinCoach(code))?.message : undefined;
+    setInvite({ code, refusal });
+    if (!refusal) updateUser({ ...answers, timeZone: deviceTimeZone() });
   };
 
   const footer = (
     <>
       {wasTried && !hasSport && <Notice tone="bad" text={t('noSport')} />}
-      <Button kind="main" label={t('start')} onPress={finish} />
+      {invite.refusal && <Notice tone="bad" text={invite.refusal} />}
+      <Button kind="main" label={t('start')} busy={invite.isBusy} onPress={finish} />
     </>
   );
   return (
@@ -31,6 +39,7 @@ export function OnboardingScreen(): ReactNode {
       footer={footer}
     >
       <ProfileFields profile={profile} onChange={(fields) => setAnswers({ ...answers, ...fields })} />
+      <InviteCodeField isOptional value={invite.code} onChange={(code) => setInvite({ code })} />
     </Screen>
   );
 }

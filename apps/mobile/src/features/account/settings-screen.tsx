@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
 import { SubscriptionItem } from '@/features/billing';
+import { CoachItem } from '@/features/coaching';
 import { joinParts, sportName } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
 import { thresholdsText } from '@/i18n/en/thresholds';
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactNode {
             detail={thresholdsText('summary')}
             onPress={() => router.push('/zones')}
           />
+          <CoachItem />
           <Item
             icon="volume-high"
             title={t('cues')}

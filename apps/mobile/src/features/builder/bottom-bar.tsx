@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, Row } from '@/components/ui';
+import { Button, goBack, Row } from '@/components/ui';
+import { AssignButton } from '@/features/coaching';
 import { builderText as t } from '@/i18n/en/builder';
 import { useEditor } from './editor';
 import { readyWorkout, type Purpose } from './saving';
@@ -23,6 +24,20 @@ export function BottomBar({ purpose }: { purpose: Purpose }): ReactNode {
           icon="calendar-outline"
           label={t('schedule')}
           onPress={() => readyWorkout(editor) && editor.open({ kind: 'schedule' })}
+        />
+      )}
+      {isOwnToPlace && (
+        <AssignButton
+          subject={() => {
+            const workout = readyWorkout(editor);
+            return workout && { workout };
+          }}
+          onAssigned={() => {
+            // Edits of a saved template are still to be saved or dropped.
+            if (purpose.templateId) return;
+            editor.forget();
+            goBack();
+          }}
         />
       )}
     </Row>

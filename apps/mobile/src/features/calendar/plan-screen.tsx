@@ -2,6 +2,7 @@ import type { PlannedWorkout } from '@multisport/shared/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, EmptyState, Notice, Row, Screen, Tag } from '@/components/ui';
+import { WorkoutComments } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
 import { ThresholdPrompt } from '@/features/thresholds';
 import {
@@ -58,6 +59,7 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
       <WorkoutOverview workout={workout} athlete={user}>
         <ThresholdPrompt workout={workout} />
       </WorkoutOverview>
+      <WorkoutComments plan={plan} />
     </Screen>
   );
 }

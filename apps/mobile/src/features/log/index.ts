@@ -10,3 +10,5 @@ export const PlanComparison = onDemand(
   async () => (await import('./comparison/plan-comparison')).PlanComparison,
 );
 export const RpePicker = onDemand(async () => (await import('./rpe-picker')).RpePicker);
+export { outcomeMark } from './comparison/outcome';
+export const RepeatBars = onDemand(async () => (await import('./comparison/repeat-bars')).RepeatBars);

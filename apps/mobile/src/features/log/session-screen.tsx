@@ -13,6 +13,7 @@ import { shiftDate, wallClockAt } from '@multisport/shared/units';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Card, Column, goBack, IconButton, MenuSheet, Screen, showUndo, Text } from '@/components/ui';
+import { WorkoutComments } from '@/features/coaching';
 import { dayName, joinParts } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import {
@@ -99,6 +100,7 @@ function OwnSession({ session }: { session: Session }): ReactNode {
             <RpePicker onChange={(rpe) => saveRecord('session', withRpe(session, rpe, user))} />
           </Card>
         )}
+        <WorkoutComments plan={plan} sessionId={session.id} />
       </SessionBody>
       {sheet === 'menu' && (
         <MenuSheet

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { openTab, type IconName } from '@/components/ui';
+import { useIsCoach } from '@/features/coaching';
 import { shellText } from '@/i18n/en/shell';
 
 export interface Destination {
@@ -15,11 +16,13 @@ const TABS = [
   { href: '/calendar', name: 'calendar', icon: 'calendar-blank-outline' },
   { href: '/workouts', name: 'workouts', icon: 'view-agenda-outline' },
   { href: '/progress', name: 'progress', icon: 'chart-bar' },
+  { href: '/roster', name: 'roster', icon: 'account-group' },
 ] as const;
 
 export function useDestinations(): Destination[] {
   const pathname = usePathname();
-  return TABS.map(({ href, name, icon }) => ({
+  const isCoach = useIsCoach();
+  return TABS.filter(({ name }) => name !== 'roster' || isCoach).map(({ href, name, icon }) => ({
     href,
     icon,
     label: shellText(name),

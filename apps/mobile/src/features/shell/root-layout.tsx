@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
+import { CoachNotifications } from '@/features/coaching';
 import { PlayerHost } from '@/features/player';
 import { ProgressScreen } from '@/features/progress';
 import { i18n } from '@/i18n';
@@ -34,6 +35,7 @@ function SignedInFrame(): ReactNode {
           <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
         </WithSyncBanner>
         <PlayerHost />
+        <CoachNotifications />
       </View>
     </View>
   );

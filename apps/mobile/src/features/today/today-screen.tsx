@@ -10,6 +10,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, EmptyState, IconButton, Item, Row, Screen, Section } from '@/components/ui';
+import { CoachNews } from '@/features/coaching';
 import {
   dayName,
   joinParts,
@@ -86,6 +87,7 @@ export function TodayScreen(): ReactNode {
       {todaysPlans.map((plan, index) => (
         <PlanCard key={plan.id} plan={plan} isNext={index === 0} />
       ))}
+      <CoachNews />
       {todaysPlans.length === 0 && (
         <Card flush>
           <EmptyState icon="calendar-blank-outline" title={t('empty')}>

@@ -9,6 +9,7 @@ import {
   goBack,
   IconButton,
   MenuSheet,
+  Row,
   Screen,
   showToast,
   showUndo,
@@ -17,6 +18,7 @@ import {
 } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
+import { AssignButton } from '@/features/coaching';
 import { DateSheet, workoutTitle } from '@/features/workout-view';
 import { workoutsText as t } from '@/i18n/en/workouts';
 import { newId } from '@/platform/ids';
@@ -78,13 +80,17 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
         <IconButton icon="trash-can-outline" tone="softInk" label={t('deleteProgram')} onPress={remove} />
       }
       footer={
-        <Button
-          kind="main"
-          icon="calendar-plus"
-          label={t('putOnCalendar')}
-          disabled={days.length === 0}
-          onPress={() => setSheet({ isScheduling: true })}
-        />
+        <Row>
+          <AssignButton tall disabled={days.length === 0} subject={() => ({ program })} />
+          <Button
+            grow
+            kind="main"
+            icon="calendar-plus"
+            label={t('putOnCalendar')}
+            disabled={days.length === 0}
+            onPress={() => setSheet({ isScheduling: true })}
+          />
+        </Row>
       }
     >
       <TextField

@@ -16,6 +16,7 @@ import {
 } from '@/components/ui';
 import { openBuilderOn } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
+import { AssignButton } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
 import { ThresholdPrompt } from '@/features/thresholds';
 import { exportEntry, WorkoutExportSheet } from '@/features/workout-export';
@@ -72,6 +73,7 @@ export function TemplateScreen(): ReactNode {
   const footer = (
     <Row>
       <Button grow tall icon="calendar-plus" label={t('schedule')} onPress={() => setSheet('schedule')} />
+      <AssignButton tall subject={() => ({ workout })} />
       <Button grow kind="main" icon="play" label={t('start')} onPress={() => beginWorkout({ workout })} />
     </Row>
   );

@@ -51,7 +51,7 @@ export function SessionBody({
   history,
   children,
 }: SessionBodyProps): ReactNode {
-  const { points, failure, retry } = useRecording(session.routeId);
+  const { points, failure, retry } = useRecording(session);
   // The replay reads the account's own records.
   const isOwn = useUser().id === session.athleteId;
   const exercises = [...own, ...(session.performed?.exercises ?? [])];

@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@multisport/shared/records';
+import type { RoutePoint, Session } from '@multisport/shared/records';
 import { useEffect, useState } from 'react';
 import { describeApiError, fetchRoute } from '@/store';
 
@@ -11,21 +11,21 @@ interface Recording {
   retry: () => void;
 }
 
-export function useRecording(routeId: string | undefined): Recording {
+export function useRecording({ routeId, athleteId }: Pick<Session, 'routeId' | 'athleteId'>): Recording {
   const [answer, setAnswer] = useState<{ routeId: string; points?: RoutePoint[]; failure?: string }>();
   const current = answer?.routeId === routeId ? answer : undefined;
   const isAnswered = current !== undefined;
   useEffect(() => {
     if (!routeId || isAnswered) return;
     let isWanted = true;
-    fetchRoute(routeId).then(
+    fetchRoute(routeId, athleteId).then(
       ({ points }) => isWanted && setAnswer({ routeId, points }),
       (error: unknown) => isWanted && setAnswer({ routeId, failure: describeApiError(error).message }),
     );
     return () => {
       isWanted = false;
     };
-  }, [routeId, isAnswered]);
+  }, [routeId, athleteId, isAnswered]);
   return {
     points: current?.points ?? NO_POINTS,
     failure: current?.failure,

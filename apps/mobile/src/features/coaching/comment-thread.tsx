@@ -1,0 +1,76 @@
+import { LIMITS, type Comment } from '@multisport/shared/records';
+import { localDateAt } from '@multisport/shared/units';
+import { useState, type ReactNode } from 'react';
+import { Column, IconButton, Text, TextField } from '@/components/ui';
+import { dayName, joinParts } from '@/features/workout-view';
+import { coachedText as t } from '@/i18n/en/coached';
+import { newId } from '@/platform/ids';
+import { useToday, useUser } from '@/store';
+import { useCall } from './use-call';
+
+interface CommentThreadProps {
+  thread: readonly Comment[];
+  nameOf: (authorId: string) => string;
+  isReply?: boolean;
+  /** Absent where nobody would read it. The id stays the same for a second try. */
+  onSend?: (comment: { id: string; text: string }) => Promise<unknown>;
+}
+
+export function CommentThread({
+  thread,
+  nameOf,
+  isReply = thread.length > 0,
+  onSend,
+}: CommentThreadProps): ReactNode {
+  const user = useUser();
+  const today = useToday();
+  const [typed, setTyped] = useState(() => ({ id: newId(), text: '' }));
+  const { isBusy, failure, run } = useCall();
+  const text = typed.text.trim();
+  const label = t(isReply ? 'reply' : 'comment');
+
+  const send = async (): Promise<void> => {
+    if (!text || isBusy || !onSend) return;
+    if (await run(() => onSend({ id: typed.id, text }))) setTyped({ id: newId(), text: '' });
+  };
+
+  return (
+    <Column gap="sm">
+      {thread.map(({ id, authorId, createdAt, moveTo, text: said }) => (
+        <Column key={id} gap="none">
+          <Text kind="caption">
+            {joinParts(
+              authorId === user.id ? t('you') : nameOf(authorId),
+              dayName(localDateAt(Date.parse(createdAt), user.timeZone), today),
+              moveTo && t('moveWanted', { day: dayName(moveTo, today) }),
+            )}
+          </Text>
+          <Text selectable>{said}</Text>
+        </Column>
+      ))}
+      {onSend && (
+        <TextField
+          hideLabel
+          label={label}
+          placeholder={label}
+          error={failure}
+          maxLength={LIMITS.noteChars}
+          returnKeyType="send"
+          value={typed.text}
+          onChange={(next) => setTyped({ ...typed, text: next })}
+          onSubmitEditing={send}
+          trailing={
+            <IconButton
+              icon="send"
+              size={20}
+              tone={text ? 'accent' : 'faintInk'}
+              label={t('send')}
+              disabled={!text || isBusy}
+              onPress={send}
+            />
+          }
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,118 @@
+import { draftTotals, hasUnpublished, type Caution, type RosterRow } from '@multisport/shared/coaching';
+import { formatDecimal, shiftDate } from '@multisport/shared/units';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Icon, Notice, Row, showUndo, Text } from '@/components/ui';
+import { joinParts } from '@/features/workout-view';
+import { commonText, dateText } from '@/i18n';
+import { coachingText as t } from '@/i18n/en/coaching';
+import { newId } from '@/platform/ids';
+import { useSurroundings } from '@/theme';
+import { keptText, undoPublication } from '../data/publications';
+import { useCall } from '../use-call';
+import { timeText } from '../workout-wording';
+import type { DraftEditor } from './use-draft';
+
+const styles = StyleSheet.create({ wide: { flexDirection: 'row', alignItems: 'center' } });
+
+const changeOf = (before: string, after: string): string =>
+  before === after ? after : t('changedTo', { before, after });
+
+function cautionText(caution: Caution): string {
+  if (caution.kind === 'loadJump') return t('cautionLoad', caution);
+  const days = caution.firsts.map(
+    (first) => `${dateText(first, 'EEE')}–${dateText(shiftDate(first, 1), 'EEE')}`,
+  );
+  return t('cautionHard', { days: days.join(', ') });
+}
+
+interface DraftFooterProps {
+  row: RosterRow;
+  next: RosterRow | undefined;
+  editor: DraftEditor;
+  onOpen: (athleteId: string) => void;
+}
+
+/** The week's totals and cautions stay in view beside the button that publishes it. */
+export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: DraftFooterProps): ReactNode {
+  const { isWide } = useSurroundings();
+  const { isBusy, failure, run } = useCall();
+  const [kept, setKept] = useState('');
+  const { draft, log, publicationId, saveFailure, undo } = editor;
+  const { changeCount, before, after, cautions } = draftTotals(draft, log);
+  const isPublished = publicationId !== null && !hasUnpublished(draft);
+
+  const approve = async (): Promise<void> => {
+    const id = newId();
+    const left = keptText(await editor.publish(id));
+    setKept(left);
+    showUndo(
+      t(next ? 'published' : 'allReviewed', { name }),
+      async () => (await undoPublication(id, athleteId)) && onOpen(athleteId),
+    );
+    // What could not be published must be read before moving on.
+    if (next && !left) onOpen(next.athleteId);
+  };
+
+  return (
+    <>
+      {saveFailure && (
+        <Notice
+          tone="bad"
+          text={t('notSaved', { reason: saveFailure })}
+          action={{ label: commonText('retry'), onPress: editor.saveAgain }}
+        />
+      )}
+      {failure && <Notice tone="bad" text={failure} />}
+      {kept ? <Notice tone="caution" text={kept} /> : null}
+      <Column gap="sm" style={isWide && styles.wide}>
+        <Column gap="none" grow={isWide} role="status" aria-label={t('totals')}>
+          {cautions.map((caution) => (
+            <Row key={caution.kind} gap="xs">
+              <Icon name="alert-outline" size={14} tone="caution" />
+              <Text kind="caption" tone="caution" grow>
+                {cautionText(caution)}
+              </Text>
+            </Row>
+          ))}
+          <Text kind="caption">
+            {joinParts(
+              isPublished ? t('isPublished') : t('changes', { count: changeCount }),
+              t('timeTotal', { value: changeOf(timeText(before.durationSec), timeText(after.durationSec)) }),
+              t('loadTotal', { value: changeOf(formatDecimal(before.load), formatDecimal(after.load)) }),
+            )}
+          </Text>
+        </Column>
+        {isPublished ? (
+          <Row>
+            <Button
+              tall
+              grow={!isWide}
+              label={t('undoPublish')}
+              onPress={() => undoPublication(publicationId, athleteId)}
+            />
+            {next && (
+              <Button
+                kind="main"
+                grow={!isWide}
+                label={t('nextAthlete')}
+                onPress={() => onOpen(next.athleteId)}
+              />
+            )}
+          </Row>
+        ) : (
+          <Row>
+            <Button tall label={commonText('undo')} disabled={!undo} onPress={undo} />
+            <Button
+              kind="main"
+              grow={!isWide}
+              label={t(next ? 'approveNext' : 'approve')}
+              busy={isBusy}
+              onPress={() => run(approve)}
+            />
+          </Row>
+        )}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  currentDraft,
+  DRAFT_WORKOUTS,
+  type DraftContext,
+  type DraftReply,
+  type PublishReply,
+  type RosterRow,
+  type WeekDraft,
+} from '@multisport/shared/coaching';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { showToast } from '@/components/ui';
+import { coachingText as t } from '@/i18n/en/coaching';
+import { newId } from '@/platform/ids';
+import { describeApiError } from '@/store';
+import { cache, callAthlete, refresh } from '../data/cache';
+import { draftKey, draftWeekStart, useSavedDraft, type AthleteLog, type Fetched } from '../data/queries';
+
+export interface DraftEditor {
+  log: AthleteLog;
+  draft: WeekDraft;
+  context: DraftContext;
+  publicationId: string | null;
+  /** Why the last edit has not reached the server. */
+  saveFailure: string | undefined;
+  edit: (next: WeekDraft) => void;
+  saveAgain: () => void;
+  /** Absent with no edit to take back. */
+  undo: (() => void) | undefined;
+  publish: (id: string) => Promise<PublishReply>;
+}
+
+const newIds = (): string[] => Array.from({ length: DRAFT_WORKOUTS }, () => newId());
+
+/** The copies of last week keep their ids while the calendar changes under them. */
+function idsInTurn(ids: readonly string[]): () => string {
+  const left = [...ids];
+  return () => left.pop() ?? newId();
+}
+
+/** Each edit shows at once and is saved behind it. Saves and the publish go out in order. */
+export function useDraft(
+  row: RosterRow,
+  log: AthleteLog | undefined,
+): { saved: Fetched<DraftReply>; editor?: DraftEditor } {
+  const { athleteId } = row;
+  const weekStart = draftWeekStart(row);
+  const saved = useSavedDraft(row);
+  const [own, setOwn] = useState(() => ({ weekStart, ids: newIds(), earlier: [] as WeekDraft[] }));
+  if (own.weekStart !== weekStart) setOwn({ weekStart, ids: newIds(), earlier: [] });
+  const scope = { id: athleteId };
+  const saving = useMutation(
+    { scope, mutationFn: (draft: WeekDraft) => callAthlete('PUT', athleteId, '/draft', draft) },
+    cache,
+  );
+  const publishing = useMutation(
+    {
+      scope,
+      mutationFn: (request: { id: string; draft: WeekDraft }) =>
+        callAthlete<PublishReply>('POST', athleteId, '/publish', request),
+    },
+    cache,
+  );
+  if (!log || !saved.data) return { saved };
+
+  const { publicationId } = saved.data;
+  const context = { weekStart, today: log.today, plans: log.plans, newId };
+  // A week that was published empty stays empty.
+  const stored = saved.data.draft ?? (publicationId ? { weekStart, items: [] } : null);
+  const draft = currentDraft(stored, { ...context, newId: idsInTurn(own.ids) });
+  const previous = own.earlier.at(-1);
+
+  const save = (next: WeekDraft, earlier: WeekDraft[]): void => {
+    cache.setQueryData<DraftReply>(draftKey(row), { draft: next, publicationId });
+    setOwn({ ...own, earlier });
+    saving.mutate(next);
+  };
+  const editor: DraftEditor = {
+    log,
+    draft,
+    context,
+    publicationId,
+    saveFailure: saving.error ? describeApiError(saving.error).message : undefined,
+    edit: (next) =>
+      next.items.length > DRAFT_WORKOUTS
+        ? showToast(t('weekFull', { count: DRAFT_WORKOUTS }))
+        : save(next, [...own.earlier, draft]),
+    saveAgain: () => saving.mutate(draft),
+    undo: previous && (() => save(previous, own.earlier.slice(0, -1))),
+    async publish(id) {
+      const reply = await publishing.mutateAsync({ id, draft });
+      cache.setQueryData<DraftReply>(draftKey(row), { draft: null, publicationId: id });
+      setOwn({ ...own, earlier: [] });
+      saving.reset();
+      void refresh(athleteId);
+      return reply;
+    },
+  };
+  return { saved, editor };
+}

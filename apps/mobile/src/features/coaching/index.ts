@@ -1,0 +1,20 @@
+import { onDemand } from '@/components/ui';
+import type { sendToDraft as SendToDraft } from './coach-screens';
+
+export { useIsCoach } from './links';
+export {
+  AssignButton,
+  AssignSheet,
+  CoachItem,
+  CoachNews,
+  CoachNotifications,
+  WorkoutComments,
+} from './mounts';
+export { joinCoach, InviteCodeField } from './athlete-side/join';
+
+export const RosterScreen = onDemand(async () => (await import('./coach-screens')).RosterScreen);
+export const AthleteScreen = onDemand(async () => (await import('./coach-screens')).AthleteScreen);
+export const CoachScreen = onDemand(async () => (await import('./athlete-side/coach-screen')).CoachScreen);
+
+export const sendToDraft: typeof SendToDraft = async (...call) =>
+  (await import('./coach-screens')).sendToDraft(...call);

@@ -1,0 +1,79 @@
+import { firstChangedStep, isSameWorkout, percentTargetOf } from '@multisport/shared/coaching';
+import type { Athlete, Step, Workout } from '@multisport/shared/records';
+import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
+import {
+  athleteLoadKg,
+  isEnduranceSport,
+  isWorkStep,
+  volumeDials,
+  workoutTotals,
+  zoneOfStep,
+} from '@multisport/shared/workout';
+import { amountText, joinParts, loadText } from '@/features/workout-view';
+import { coachingText as t } from '@/i18n/en/coaching';
+
+export const timeText = (durationSec: number): string => quantityText(durationQuantity(durationSec));
+
+/** The one amount that a coach knows a workout by: `13 sets`, `6 × 800 m`, `18 km`, `45 min`. */
+export function amountOf(workout: Workout, athlete: Athlete): string {
+  const { sport, pool, blocks } = workout;
+  const context = { sport, pool, units: athlete.units };
+  const totals = workoutTotals(workout, athlete);
+  if (totals.hardSets) return t('sets', { count: totals.hardSets });
+  if (!isEnduranceSport(sport)) return timeText(totals.durationSec);
+
+  const [dial, ...otherDials] = volumeDials(workout);
+  const [work, ...otherWork] = blocks[dial?.blockIndex ?? 0]?.steps.filter(isWorkStep) ?? [];
+  const isSeries =
+    (dial?.field === 'repeats' || dial?.field === 'sets') && otherDials.length + otherWork.length === 0;
+  const amount = work && amountText(work, context);
+  if (isSeries && amount) return t('repeatsOf', { count: dial.value, amount });
+  const isByDistance = blocks.every(({ steps }) =>
+    steps.every((step) => !isWorkStep(step) || step.distanceM),
+  );
+  const distanceM = totals.distanceM[sport];
+  return isByDistance && distanceM ? formatDistance(distanceM, context) : timeText(totals.durationSec);
+}
+
+/** In this athlete's kilograms where they have a max, else as the percentage. */
+export function stepLoadText(step: Step, athlete: Athlete): string | undefined {
+  const percent = percentTargetOf(step);
+  const load = loadText({ ...step, loadKg: athleteLoadKg(step, athlete) }, athlete);
+  return joinParts(percent && t('percent', { value: percent.low }), load) || undefined;
+}
+
+function stepFacts(step: Step, { sport, pool }: Workout, athlete: Athlete): (string | undefined)[] {
+  const zone = zoneOfStep(step, athlete);
+  const load = loadText({ ...step, loadKg: athleteLoadKg(step, athlete) }, athlete);
+  return [
+    load,
+    stepLoadText(step, athlete),
+    zone && t('zone', { zone }),
+    amountText(step, { sport, pool, units: athlete.units }),
+  ];
+}
+
+/** The fewest words that tell two versions of a workout apart. Nothing where they are the same. */
+export function differenceOf(
+  before: Workout,
+  after: Workout,
+  athlete: Athlete,
+): { before: string; after: string } | undefined {
+  if (isSameWorkout(before, after)) return undefined;
+  const amounts = { before: amountOf(before, athlete), after: amountOf(after, athlete) };
+  const nameOf = ({ title }: Workout): string => title.replace(/[\d.,]+/g, '');
+  if (before.sport !== after.sport || nameOf(before) !== nameOf(after))
+    return { ...amounts, before: before.title || amounts.before };
+
+  const [was, now] = firstChangedStep(before, after) ?? [];
+  const [wasFacts, nowFacts] =
+    was && now ? [stepFacts(was, before, athlete), stepFacts(now, after, athlete)] : [[], []];
+  const at = nowFacts.findIndex((fact, index) => fact !== wasFacts[index]);
+  const isAmount = amounts.before !== amounts.after;
+  if (isAmount && (at < 0 || at === nowFacts.length - 1)) return amounts;
+  if (at < 0) return { before: amounts.before, after: t('edited') };
+  return {
+    before: joinParts(isAmount && amounts.before, wasFacts[at]) || amounts.before,
+    after: joinParts(isAmount && amounts.after, nowFacts[at]) || amounts.after,
+  };
+}
