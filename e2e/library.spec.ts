@@ -180,6 +180,10 @@ test.describe('offline', () => {
   test('the pictures stand in for the video', async ({ page, context, openApp }) => {
     await openApp('/');
     await waitUntilKeptOffline(page);
+    // Pictures are fetched in the background, after the app itself is kept.
+    const keptPictures = (): Promise<string> =>
+      page.evaluate(async () => (await (await caches.open('pictures')).keys()).map(({ url }) => url).join());
+    await expect.poll(keptPictures, { timeout: 60_000 }).toContain('sled-push-start');
     await context.setOffline(true);
     await page.goto('/exercise/sled-push');
     await expect(page.getByText('The video needs a connection.')).toBeVisible();
