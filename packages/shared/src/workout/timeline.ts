@@ -75,12 +75,11 @@ export function workoutTimeline(workout: Workout, athlete: Athlete = {}): TimedS
   const steps = unrollWorkout(workout, athlete).map((played, index, all): TimedStep => {
     const { everySec, durationSec = 0, restSec = 0 } = played.step;
     const workSec = Math.min(estimateWorkSec(played, athlete, all[index - 1]), everySec ?? Infinity);
-    return {
-      ...played,
+    return Object.assign(played, {
       workSec,
       waitSec: (everySec ? everySec - workSec : 0) + restSec,
       fixedSec: (everySec ?? durationSec * sidesOf(played.exercise)) + restSec,
-    };
+    });
   });
   fitRounds(steps, workout.blocks);
   fitCaps(steps, workout.blocks);

@@ -97,7 +97,19 @@ export function unrollWorkout(workout: Workout, athlete: Athlete = {}): Unrolled
               ? { ...facts.step, reps: schemeReps }
               : facts.step;
           const key = `${blockIndex}.${stepIndex}.${(blockSet * block.repeats + round) * sets + setIndex}`;
-          unrolled.push({ ...facts, step, key, blockIndex, stepIndex, blockSet, round, setIndex, scored });
+          const { sport, exercise } = facts;
+          unrolled.push({
+            step,
+            sport,
+            exercise,
+            key,
+            blockIndex,
+            stepIndex,
+            blockSet,
+            round,
+            setIndex,
+            scored,
+          });
         }
       }
       if (block.setRest && blockSet < blockSets - 1) {

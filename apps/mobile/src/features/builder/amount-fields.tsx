@@ -2,12 +2,14 @@ import { amountsOf, measuredBy, type AmountField } from '@multisport/shared/edit
 import { lengthUnitFor, METRES_PER, poolLengthM, roundTo, type LengthUnit } from '@multisport/shared/units';
 import { resolveStep } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { DistanceField, Row, Segments } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
 import { bindNumber, BoundDuration, BoundNumber, type StepFieldsProps } from './form-fields';
 import { UnitToggle } from './unit-toggle';
 
+const MIN_SEGMENT_WIDTH = 90;
 const ROAD_UNITS: readonly LengthUnit[] = ['m', 'km', 'mi'];
 const WATER_UNITS: readonly LengthUnit[] = ['m', 'yd'];
 
@@ -75,6 +77,7 @@ export function AmountFields({
   const [shown, setShown] = useState(() =>
     [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1),
   );
+  const isCramped = useWindowDimensions().width / options.amounts.length < MIN_SEGMENT_WIDTH;
   const isExercise = value.kind === 'exercise';
   const measure = (field: AmountField): void => {
     setShown([field]);
@@ -86,7 +89,10 @@ export function AmountFields({
       {options.amounts.length > 1 && (
         <Segments
           label={t('measure')}
-          options={options.amounts.map((field) => ({ value: field, label: t(field) }))}
+          options={options.amounts.map((field) => ({
+            value: field,
+            label: t(isCramped && field === 'distanceM' ? 'shortDistance' : field),
+          }))}
           value={shown[0]}
           onChange={measure}
         />

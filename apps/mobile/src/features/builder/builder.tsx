@@ -1,3 +1,4 @@
+import { patched } from '@multisport/shared/editing';
 import { findExercise } from '@multisport/shared/exercises';
 import type { Workout } from '@multisport/shared/records';
 import { router } from 'expo-router';
@@ -41,8 +42,22 @@ interface BuilderProps {
   exerciseId?: string;
 }
 
-function Prompt(): ReactNode {
-  return <ThresholdPrompt workout={useEditorState((state) => state.workout)} />;
+function Reminders(): ReactNode {
+  const editor = useEditor();
+  const workout = useEditorState((state) => state.workout);
+  const unmark = (): void => editor.editSetting((marked) => patched(marked, { benchmarkId: undefined }));
+  return (
+    <>
+      <ThresholdPrompt workout={workout} />
+      {workout.benchmarkId ? (
+        <Notice
+          icon="trophy-outline"
+          text={t('isBenchmark')}
+          action={{ label: t('unmark'), onPress: unmark }}
+        />
+      ) : null}
+    </>
+  );
 }
 
 function Views(): ReactNode {
@@ -86,7 +101,7 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
           {restored}
           <Setting />
           <Summary />
-          <Prompt />
+          <Reminders />
           <BottomBar purpose={purpose} />
         </ScrollView>
         <ScrollView
@@ -111,7 +126,7 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
         {restored}
         <Setting />
         <Views />
-        <Prompt />
+        <Reminders />
       </ScrollView>
     </Column>
   );

@@ -11,7 +11,7 @@ import {
   type StepPlace,
 } from '@multisport/shared/editing';
 import { LIMITS, type Step } from '@multisport/shared/records';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useLiveForm } from '@/components/live-form';
 import {
   Button,
@@ -37,22 +37,16 @@ import { SizeLine } from './summary';
 import { SubjectFields } from './subject-fields';
 import { TargetFields } from './target-fields';
 
-function StepActions({
-  place,
-  whenValid,
-}: {
-  place: StepPlace;
-  whenValid: (proceed: () => void) => () => void;
-}): ReactNode {
+type IfValid = (proceed: () => void) => void;
+
+function StepActions({ place, ifValid }: { place: StepPlace; ifValid: IfValid }): ReactNode {
   const editor = useEditor();
   const mover = (direction: 1 | -1) => {
     const to = placeBeside(editor.workout, place, direction);
-    return {
-      disabled: !to,
-      onPress: whenValid(
-        () => to && editor.edit((workout) => moveStep(workout, place, to)) && editor.open(undefined),
-      ),
+    const move = (): void => {
+      if (to && editor.edit((workout) => moveStep(workout, place, to))) editor.open(undefined);
     };
+    return { disabled: !to, onPress: () => ifValid(move) };
   };
   const duplicate = (): void => {
     if (editor.edit((workout) => duplicateStep(workout, place)))
@@ -75,7 +69,7 @@ function StepActions({
             fill="field"
             size={20}
             label={t('duplicate')}
-            onPress={whenValid(duplicate)}
+            onPress={() => ifValid(duplicate)}
           />
           <IconButton icon="arrow-up" fill="field" size={20} label={t('moveUp')} {...mover(-1)} />
           <IconButton icon="arrow-down" fill="field" size={20} label={t('moveDown')} {...mover(1)} />
@@ -86,40 +80,30 @@ function StepActions({
         tall={false}
         grow
         label={commonText('done')}
-        onPress={whenValid(() => editor.open(undefined))}
+        onPress={() => ifValid(() => editor.open(undefined))}
       />
     </Row>
   );
 }
 
-function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode {
+function StepForm({ place, step, ref }: { place: StepPlace; step: Step; ref: Ref<IfValid> }): ReactNode {
   const editor = useEditor();
   const [workout] = useState(editor.workout);
   const exercises = useEditorState((state) => state.workout.exercises);
   const form = useLiveForm(step, stepSchemaAt(workout, place), (edited) =>
     editor.edit((current) => replaceStep(current, place, edited), 'step'),
   );
-  const { value, change } = form;
+  const { value, change, whenValid } = form;
+  useImperativeHandle(ref, () => (proceed) => whenValid(proceed)(), [whenValid]);
   const more = useMoreOptions();
   // From the step as it was opened, so that a field stays on offer while it is empty.
   const options = stepOptions({ ...step, sport: value.sport }, workout);
   const setting = { sport: workout.sport, pool: workout.pool, exercises };
   const parts = { form, options, setting };
-  const kindName = t(value.role === 'transition' ? 'transition' : value.kind);
   const isBetweenSets = place.step === SET_REST;
 
   return (
-    <Sheet
-      title={
-        value.kind === 'exercise'
-          ? exerciseName(value.exerciseId, exercises)
-          : isBetweenSets
-            ? t('betweenSets')
-            : kindName
-      }
-      onClose={() => editor.open(undefined)}
-      footer={<StepActions place={place} whenValid={form.whenValid} />}
-    >
+    <>
       <SizeLine />
       <SubjectFields {...parts} />
       <AmountFields
@@ -181,11 +165,29 @@ function StepForm({ place, step }: { place: StepPlace; step: Step }): ReactNode 
         />
       )}
       {more.button}
-    </Sheet>
+    </>
   );
 }
 
+/** The form is a child of its own, so that a keystroke does not draw the sheet around it again. */
 export function StepSheet({ place }: { place: StepPlace }): ReactNode {
-  const [step] = useState(stepAt(useEditor().workout, place));
-  return step && <StepForm place={place} step={step} />;
+  const editor = useEditor();
+  const [step] = useState(stepAt(editor.workout, place));
+  const ifValid = useRef<IfValid>(null);
+  const name = useEditorState(({ workout }) =>
+    exerciseName(stepAt(workout, place)?.exerciseId, workout.exercises),
+  );
+  if (!step) return null;
+
+  const kind =
+    place.step === SET_REST ? 'betweenSets' : step.role === 'transition' ? 'transition' : step.kind;
+  return (
+    <Sheet
+      title={kind === 'exercise' ? name : t(kind)}
+      onClose={() => editor.open(undefined)}
+      footer={<StepActions place={place} ifValid={(proceed) => ifValid.current?.(proceed)} />}
+    >
+      <StepForm ref={ifValid} place={place} step={step} />
+    </Sheet>
+  );
 }

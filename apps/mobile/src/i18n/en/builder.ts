@@ -8,6 +8,8 @@ export const builderText = defineText('builder', {
   benchmark: 'Counts as a benchmark',
   benchmarkHint:
     'Results of one benchmark are compared with each other. Take it off if you change the workout.',
+  isBenchmark: 'Results count toward a benchmark’s records. Turn that off if you change the work.',
+  unmark: 'Turn off',
   none: 'None',
   view: 'View',
   blankProfile: 'The profile appears as you add steps',
@@ -78,6 +80,7 @@ export const builderText = defineText('builder', {
   byScheme: 'Scheme',
   durationSec: 'Time',
   distanceM: 'Distance',
+  shortDistance: 'Dist.',
   calories: 'Calories',
   sets: 'Sets',
   stepRepeats: 'Repeats',
