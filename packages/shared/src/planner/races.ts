@@ -20,7 +20,15 @@ function single(
   name: string,
   [distanceM, usualWeeks, taperWeeks, longMin, zone]: [number, number, number, number, number],
 ): Race {
-  return { name, sport, legsM: { [sport]: distanceM }, usualWeeks, taperWeeks, peakLongMin: { [sport]: longMin }, zone };
+  return {
+    name,
+    sport,
+    legsM: { [sport]: distanceM },
+    usualWeeks,
+    taperWeeks,
+    peakLongMin: { [sport]: longMin },
+    zone,
+  };
 }
 
 type ByLeg = [swim: number, bike: number, run: number];
@@ -47,12 +55,25 @@ export const RACES = {
   'bike-100mi': single('bike', '100-mile ride', [160_934, 14, 2, 290, 2]),
   'swim-1500': single('swim', '1,500 m swim', [1500, 8, 1, 55, 4]),
   'swim-5k': single('swim', '5 km swim', [5000, 12, 2, 95, 3]),
-  'tri-super-sprint': triathlon('super sprint triathlon', TRIATHLON_LEGS_M['tri-super-sprint'], [30, 55, 35], [8, 1, 4]),
+  'tri-super-sprint': triathlon(
+    'super sprint triathlon',
+    TRIATHLON_LEGS_M['tri-super-sprint'],
+    [30, 55, 35],
+    [8, 1, 4],
+  ),
   'tri-sprint': triathlon('sprint triathlon', TRIATHLON_LEGS_M['tri-sprint'], [40, 80, 50], [10, 1, 4]),
   'tri-olympic': triathlon('Olympic triathlon', TRIATHLON_LEGS_M['tri-olympic'], [50, 120, 75], [12, 2, 3]),
   'tri-half': triathlon('half-distance triathlon', TRIATHLON_LEGS_M['tri-half'], [60, 210, 110], [18, 2, 3]),
   'tri-full': triathlon('full-distance triathlon', TRIATHLON_LEGS_M['tri-full'], [85, 330, 160], [26, 3, 2]),
-  'hyrox-full': { name: 'HYROX', sport: 'hyrox', legsM: {}, usualWeeks: 12, taperWeeks: 2, peakLongMin: { run: 75 }, zone: 4 },
+  'hyrox-full': {
+    name: 'HYROX',
+    sport: 'hyrox',
+    legsM: {},
+    usualWeeks: 12,
+    taperWeeks: 2,
+    peakLongMin: { run: 75 },
+    zone: 4,
+  },
 } satisfies Record<string, Race>;
 
 export type RaceId = keyof typeof RACES;

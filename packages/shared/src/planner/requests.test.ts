@@ -112,6 +112,8 @@ const REQUESTS: [string, Brief][] = [
   ],
   ['help me break 20 minutes in the 5k', { race: 'run-5k', goalSec: 1200 }],
   ['sub-2 half', { race: 'run-half', goalSec: 7200 }],
+  ['10k race on Saturday', { race: 'run-10k', raceDate: '2026-03-07' }],
+  ['marathon on 11 October, 60 min per workout', { race: 'run-marathon', minutes: 60 }],
   ['10K plan', { scope: 'plan', race: 'run-10k' }],
   ['10km race on 17/5/2026', { race: 'run-10k', raceDate: '2026-05-17' }],
   ['couch to 5k', { race: 'run-5k', fromScratch: true }],

@@ -42,7 +42,9 @@ export interface Habits {
 export function habitsOf(trainee: Trainee): Habits {
   const { today, athlete } = trainee;
   const dateOf = (session: Session): LocalDate => sessionDate(session, athlete.timeZone);
-  const ages = trainee.sessions.map((session) => daysBetween(dateOf(session), today)).filter((age) => age >= 0);
+  const ages = trainee.sessions
+    .map((session) => daysBetween(dateOf(session), today))
+    .filter((age) => age >= 0);
   // Today is not over, so an empty today must not shorten the four weeks.
   const lastDay = ages.includes(0) ? today : shiftDate(today, -1);
   const recent = sessionsBetween(trainee, shiftDate(lastDay, 1 - RECENT_DAYS), lastDay);
@@ -51,7 +53,8 @@ export function habitsOf(trainee: Trainee): Habits {
   const minutesBySport = new Map<Sport, number[]>();
   for (const session of recent) {
     for (const { sport, durationSec } of session.legs?.length ? session.legs : [session]) {
-      if (sport !== 'transition') minutesBySport.set(sport, [...(minutesBySport.get(sport) ?? []), durationSec / 60]);
+      if (sport !== 'transition')
+        minutesBySport.set(sport, [...(minutesBySport.get(sport) ?? []), durationSec / 60]);
     }
   }
   const bySport: Habits['bySport'] = {};

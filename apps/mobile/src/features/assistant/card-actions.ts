@@ -1,4 +1,4 @@
-import type { ChatCard, PlannedWorkout, Workout } from '@multisport/shared/records';
+import type { Athlete, ChatCard, ChatMessage, PlannedWorkout, PlanOutline, Program, User, Workout } from '@multisport/shared/records';
 import { daysBetween, shiftDate, type LocalDate } from '@multisport/shared/units';
 import { router } from 'expo-router';
 import { showToast, showUndo } from '@/components/ui';
@@ -11,6 +11,9 @@ const RECENT_DAYS = 28;
 const AHEAD_DAYS = 400;
 
 export const workoutOf = ({ date: _date, overloadNotes: _notes, ...workout }: ChatCard): Workout => workout;
+
+/** Whose targets a reply's cards show: the user's, or those of the athlete that a coach asked about. */
+export const readerOf = ({ athlete }: ChatMessage, user: User): Athlete => (athlete ? { ...athlete, units: user.units } : user);
 
 /** The calendar as far as a card can reach. A saved card is known by its id, which its plan keeps. */
 export function useCalendar(): readonly PlannedWorkout[] {
@@ -38,9 +41,14 @@ export function saveToCalendar(cards: readonly ChatCard[], today: LocalDate, { p
   });
 }
 
-export function saveAsProgram(title: string, firstDay: LocalDate, cards: readonly ChatCard[]): void {
+export function programOf(plan: PlanOutline, cards: readonly ChatCard[]): Pick<Program, 'title' | 'days'> {
+  const firstDay = plan.weeks[0]?.start ?? '';
   const days = cards.map((card) => ({ dayOffset: Math.max(0, daysBetween(firstDay, card.date ?? firstDay)), workout: { ...workoutOf(card), id: undefined } }));
+  return { title: plan.title, days };
+}
+
+export function saveAsProgram(program: Pick<Program, 'title' | 'days'>): void {
   const id = newId();
-  saveRecord('program', { id, ownerId: currentUser().id, title, days });
+  saveRecord('program', { ...program, id, ownerId: currentUser().id });
   showToast(t('programSaved'), { label: t('open'), onPress: () => router.push(`/program/${id}`) });
 }

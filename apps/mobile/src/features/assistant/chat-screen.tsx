@@ -1,7 +1,7 @@
 import { suggestedPrompts } from '@multisport/shared/planner';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
-import { Button, Card, Chip, ChipGroup, Column, EmptyState, IconButton, Item, MenuSheet, Screen, showUndo } from '@/components/ui';
+import { Button, Card, Chip, ChipGroup, Column, EmptyState, IconButton, Item, MenuSheet, Notice, Screen, showUndo } from '@/components/ui';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { newId } from '@/platform/ids';
 import { removeRecords, saveRecords, useRecords, useToday, useUser } from '@/store';
@@ -10,6 +10,7 @@ import { Answer, Question, UnfinishedAnswer } from './exchange';
 import { exchangesOf } from './exchanges';
 import { allowModel, ModelConsent } from './model-consent';
 import { dropTurn, refreshStatus, resumeTurn, send, useStatus, useTurn } from './turn';
+import { useSubject } from './use-subject';
 
 const PAGE_EXCHANGES = 6;
 
@@ -29,12 +30,16 @@ export function ChatScreen(): ReactNode {
   const exchanges = exchangesOf(messages, turn);
   const latest = exchanges.at(-1);
   const model = status?.model;
+  const subject = useSubject(exchanges);
   const usesModel = model !== undefined && user.allowsLanguageModel === true;
-  const choices = latest?.answer?.choices ?? [];
+  const continues = latest !== undefined && latest.answer?.athleteId === subject.athleteId;
+  const openers = subject.athleteId ? [t('nextWeekPrompt'), t('reviewPrompt')] : suggestedPrompts(user);
+  const ownChoices = continues ? latest.answer?.choices : undefined;
+  const choices = exchanges.length === 0 || latest?.turn ? [] : ownChoices?.length ? ownChoices : openers;
 
   const ask = (content: string): void => {
     followsLatest.current = true;
-    void send({ request: { id: newId(), content, builtIn: !usesModel }, writtenBy: usesModel ? 'model' : 'rules' });
+    void send({ request: { id: newId(), content, builtIn: !usesModel, athleteId: subject.athleteId }, writtenBy: usesModel && !subject.athleteId ? 'model' : 'rules' });
   };
   // A reply is read from its start, so the view rests on the question rather than on the end of a long card.
   const follow = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -67,7 +72,8 @@ export function ChatScreen(): ReactNode {
       footer={
         <>
           {model && user.allowsLanguageModel === undefined && <ModelConsent model={model} />}
-          {choices.length > 0 && (
+          {subject.athleteId && <Notice icon="account-outline" text={t('aboutAthlete', { name: subject.name ?? t('yourAthlete') })} action={{ label: t('aboutMe'), onPress: subject.leave }} />}
+{choices.length > 0 && (
             <ChipGroup scroll label={t('suggestions')}>
               {choices.map((choice) => <Chip key={choice} label={choice} onPress={() => ask(choice)} />)}
             </ChipGroup>
@@ -78,9 +84,9 @@ export function ChatScreen(): ReactNode {
     >
       {exchanges.length === 0 && (
         <>
-          <EmptyState icon="creation" title={t('emptyTitle')} detail={t('emptyDetail')} />
+          <EmptyState icon="creation" title={t('emptyTitle')} detail={t(user.role === 'coach' ? 'coachDetail' : 'emptyDetail')} />
           <Card flush role="group" aria-label={t('suggestions')}>
-            {suggestedPrompts(user).map((prompt) => <Item key={prompt} title={prompt} onPress={() => ask(prompt)} />)}
+            {openers.map((prompt) => <Item key={prompt} title={prompt} onPress={() => ask(prompt)} />)}
           </Card>
         </>
       )}

@@ -56,7 +56,7 @@ export function Answer({ message }: { message: ChatMessage }): ReactNode {
       {message.plan ? (
         <PlanCard message={message} plan={message.plan} onChangeCard={changeCard} />
       ) : (
-        message.cards.map((card, index) => <WorkoutCard key={index} card={card} onChange={changeCard} />)
+        message.cards.map((card, index) => <WorkoutCard key={index} card={card} message={message} onChange={changeCard} />)
       )}
     </>
   );

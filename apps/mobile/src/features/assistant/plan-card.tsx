@@ -4,12 +4,14 @@ import { shiftDate } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Column, openTab, Pager, SwitchRow, Text } from '@/components/ui';
+import { AssignButton } from '@/features/coaching';
 import { dateRangeText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { useToday, useUser } from '@/store';
 import { space, themedStyles } from '@/theme';
-import { saveAsProgram, savedAs, saveToCalendar, useCalendar } from './card-actions';
+import { programOf, readerOf, saveAsProgram, savedAs, saveToCalendar, useCalendar } from './card-actions';
 import { CardRows } from './card-rows';
+import { DraftButton } from './draft-button';
 import { CardButtons } from './workout-card';
 
 const BARS_HEIGHT = 56;
@@ -78,8 +80,8 @@ function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutlin
       <Button
         icon="bookmark-outline"
         label={t('saveProgram')}
-        onPress={() => saveAsProgram(plan.title, plan.weeks[0]?.start ?? today, message.cards)}
-      />
+        onPress={() => saveAsProgram(programOf(plan, message.cards))} />
+<AssignButton program={programOf(plan, message.cards)} />
     </>
   );
 }
@@ -137,11 +139,10 @@ export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactN
       )}
       <CardRows
         cards={week.cards}
-        athlete={user}
-        renderButtons={(card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />}
+        athlete={readerOf(message, user)} renderButtons={message.athleteId ? undefined : (card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />}
       />
       <Column gap="sm" style={styles.padded}>
-        <PlanButtons message={message} plan={plan} />
+        {message.athleteId ? <DraftButton message={message} athleteId={message.athleteId} /> : <PlanButtons message={message} plan={plan} />}
       </Column>
     </Card>
   );

@@ -80,6 +80,12 @@ function retryLater(turn: Turn, waitMs: number): void {
   };
 }
 
+/** From then on the synced messages alone tell the story, and go when they are erased. */
+async function forgetOnceSynced(): Promise<void> {
+  const turn = readDeviceValue<Turn>(TURN);
+  if ((await syncNow()) && turn?.state === 'answered' && turn === readDeviceValue(TURN)) dropTurn();
+}
+
 /** Also the way to retry: the server knows a message by its id and charges for it once. */
 export async function send(
   { request, writtenBy }: Pick<Turn, 'request' | 'writtenBy'>,
@@ -129,7 +135,7 @@ export async function send(
   } else {
     if (refusal && !isOpen) ending = { state: 'failed', failure: refusal };
     setDeviceValue(TURN, { ...turn, text: useArriving.getState().text, ...ending });
-    void syncNow();
+    void forgetOnceSynced();
   }
   refreshStatus();
 }
@@ -144,4 +150,5 @@ export function stop(turn: Turn): void {
 export function resumeTurn(): void {
   const turn = readDeviceValue<Turn>(TURN);
   if (!endAttempt && (turn?.state === 'sending' || turn?.state === 'offline')) void send(turn);
+  if (turn?.state === 'answered') void forgetOnceSynced();
 }

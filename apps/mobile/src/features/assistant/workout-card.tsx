@@ -1,15 +1,17 @@
-import type { ChatCard } from '@multisport/shared/records';
+import type { ChatCard, ChatMessage } from '@multisport/shared/records';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
+import { AssignButton } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
 import { DateSheet, dayName, joinParts, saveAsNewTemplate, SportIcon, sportName, withEstimate, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { useToday, useUser } from '@/store';
-import { dayOf, savedAs, saveToCalendar, useCalendar, workoutOf } from './card-actions';
+import { dayOf, readerOf, savedAs, saveToCalendar, useCalendar, workoutOf } from './card-actions';
 import { CardDetails } from './card-details';
+import { DraftButton } from './draft-button';
 
 interface CardProps {
   card: ChatCard;
@@ -51,7 +53,7 @@ export function CardButtons({ card, onChange, onAct }: CardProps): ReactNode {
   );
 }
 
-export function WorkoutCard({ card, onChange }: CardProps): ReactNode {
+export function WorkoutCard({ card, onChange, message }: CardProps & { message: ChatMessage }): ReactNode {
   const user = useUser();
   const today = useToday();
   const plan = savedAs(card, useCalendar());
@@ -67,10 +69,11 @@ export function WorkoutCard({ card, onChange }: CardProps): ReactNode {
           </Row>
           <Text kind="heading" role="heading" aria-level={2}>{workoutTitle(card)}</Text>
         </Column>
-        {!plan && <Button kind="link" label={t('otherDay')} onPress={() => setMoving(true)} />}
+        {!plan && !message.athleteId && <Button kind="link" label={t('otherDay')} onPress={() => setMoving(true)} />}
       </Row>
-      <CardDetails card={card} athlete={user} />
-      <CardButtons card={card} onChange={onChange} />
+      <CardDetails card={card} athlete={readerOf(message, user)} />
+{message.athleteId ? <DraftButton message={message} athleteId={message.athleteId} /> : <CardButtons card={card} onChange={onChange} />}
+{!message.athleteId && <AssignButton workout={workoutOf(card)} />}
       {isMoving && (
         <DateSheet title={t('saveToCalendar')} confirmLabel={commonText('save')} initial={day} onPick={(date) => saveToCalendar([{ ...card, date }], today)} onClose={() => setMoving(false)} />
       )}

@@ -12,10 +12,14 @@ export type Request =
   | { kind: 'problem'; problem: string }
   | { kind: 'unknown' };
 
-const ASKS_FOR_TRAINING = /\b(?:workouts?|session|routine|exercises?|train|training|sweat|surprise me|what should i do|something (?:quick|short|easy|hard|to do))\b/;
-const IS_QUESTION = /^(?:why|who|when|where|which|is|are|does|do you|did|was|will|whats?(?! (?:should|about|can i|(?:is )?a good))|how(?! (?:about|do i (?:train|get|prepare|start|improve|build)|(?:should|can) i (?:train|get|prepare|start|improve|build))))\b/;
-const REPORTS_A_WORKOUT = /^(?:log\b|(?:i )?(?:just )?(?:ran|did|swam|rode|cycled|finished|lifted)\b)(?!.*\b(?:give|plan|what|need|want|suggest|today|tomorrow|now)\b)/;
-const OTHER_SPORTS = /\b(tennis|golf|football|soccer|basketball|boxing|skiing|bouldering|pilates|hiking|dance|dancing|rugby|surfing|padel)\b/;
+const ASKS_FOR_TRAINING =
+  /\b(?:workouts?|session|routine|exercises?|train|training|sweat|surprise me|what should i do|something (?:quick|short|easy|hard|to do))\b/;
+const IS_QUESTION =
+  /^(?:why|who|when|where|which|is|are|does|do you|did|was|will|whats?(?! (?:should|about|can i|(?:is )?a good))|how(?! (?:about|do i (?:train|get|prepare|start|improve|build)|(?:should|can) i (?:train|get|prepare|start|improve|build))))\b/;
+const REPORTS_A_WORKOUT =
+  /^(?:log\b|(?:i )?(?:just )?(?:ran|did|swam|rode|cycled|finished|lifted)\b)(?!.*\b(?:give|plan|what|need|want|suggest|today|tomorrow|now)\b)/;
+const OTHER_SPORTS =
+  /\b(tennis|golf|football|soccer|basketball|boxing|skiing|bouldering|pilates|hiking|dance|dancing|rugby|surfing|padel)\b/;
 
 const OUT_OF_RANGE: Partial<Record<keyof Brief, string>> = {
   minutes: `I write workouts of ${MINUTES_RANGE.min} minutes to ${MINUTES_RANGE.max / 60} hours. How long do you have?`,
@@ -29,8 +33,17 @@ const OUT_OF_RANGE: Partial<Record<keyof Brief, string>> = {
 function checked(brief: Brief, notes: string[], today: LocalDate): Request {
   const field = briefSchema.safeParse(brief).error?.issues[0]?.path[0] as keyof Brief | undefined;
   const isTooFar = brief.raceDate !== undefined && daysBetween(today, brief.raceDate) > 7 * PLAN_WEEKS_MAX;
-  if (isTooFar) return { kind: 'problem', problem: `That race is more than ${PLAN_WEEKS_MAX} weeks away. Ask for a general plan now, and for the race plan nearer the day.` };
-  if (field) return { kind: 'problem', problem: OUT_OF_RANGE[field] ?? 'One of those numbers is beyond what I can plan for. Could you check it?' };
+  if (isTooFar)
+    return {
+      kind: 'problem',
+      problem: `That race is more than ${PLAN_WEEKS_MAX} weeks away. Ask for a general plan now, and for the race plan nearer the day.`,
+    };
+  if (field)
+    return {
+      kind: 'problem',
+      problem:
+        OUT_OF_RANGE[field] ?? 'One of those numbers is beyond what I can plan for. Could you check it?',
+    };
   return { kind: 'training', brief, notes };
 }
 
@@ -40,28 +53,46 @@ export function readRequest(message: string, athlete: Athlete, today: LocalDate,
   const topic = topicOf(text);
   const stated = readBrief(text, athlete, today);
   const { brief, notes, problem } = stated;
-  const outranksTopic = !isHealthTopic(topic) && (brief.race !== undefined || (topic === 'adjustToday' && brief.sports !== undefined && !/\btodays\b/.test(text)));
+  const outranksTopic =
+    !isHealthTopic(topic) &&
+    (brief.race !== undefined ||
+      (topic === 'adjustToday' && brief.sports !== undefined && !/\btodays\b/.test(text)));
   if (topic && !outranksTopic) return { kind: 'topic', topic, text };
   if (problem) return { kind: 'problem', problem };
   if (REPORTS_A_WORKOUT.test(text) && !brief.race) {
-    return { kind: 'problem', problem: 'I cannot log for you. Use "Log a session" on Today, and what I plan next will take it into account.' };
+    return {
+      kind: 'problem',
+      problem:
+        'I cannot log for you. Use "Log a session" on Today, and what I plan next will take it into account.',
+    };
   }
   const otherSport = OTHER_SPORTS.exec(text)?.[1];
   if (otherSport && !brief.sports && !brief.focus) {
-    return { kind: 'problem', problem: `I do not coach ${otherSport}. I plan gym, running, cycling, swimming, CrossFit, HYROX, functional training and triathlon.` };
+    return {
+      kind: 'problem',
+      problem: `I do not coach ${otherSport}. I plan gym, running, cycling, swimming, CrossFit, HYROX, functional training and triathlon.`,
+    };
   }
   if (IS_QUESTION.test(text) && !brief.race) return { kind: 'unknown' };
 
   // A day or a weekday alone asks for nothing: "see you tomorrow".
-  const saysSomething = Object.keys(brief).some((key) => key !== 'date' && !(key === 'scope' && brief.scope === 'workout'));
-  const changes = asksForChange(text) || stated.minutesChange !== undefined || /\bhalf (?:as|the)\b/.test(text);
+  const saysSomething = Object.keys(brief).some(
+    (key) => key !== 'date' && !(key === 'scope' && brief.scope === 'workout'),
+  );
+  const changes =
+    asksForChange(text) || stated.minutesChange !== undefined || /\bhalf (?:as|the)\b/.test(text);
   const movesDay = brief.date !== undefined && /\b(?:move|start|make|instead|do it|put)\b/.test(text);
   if (earlier && (saysSomething || changes || movesDay) && isFollowUp(text, stated, earlier)) {
     return checked(revise(text, stated, earlier), notes, today);
   }
   if (saysSomething || ASKS_FOR_TRAINING.test(text)) {
-    const minutes = brief.minutes ?? (/\b(?:quick|short)\b/.test(text) && !brief.distanceM && !brief.race ? 20 : undefined);
-    return checked({ ...brief, ...(minutes && { minutes }), ...(effortIn(text) && { effort: effortIn(text) }) }, notes, today);
+    const minutes =
+      brief.minutes ?? (/\b(?:quick|short)\b/.test(text) && !brief.distanceM && !brief.race ? 20 : undefined);
+    return checked(
+      { ...brief, ...(minutes && { minutes }), ...(effortIn(text) && { effort: effortIn(text) }) },
+      notes,
+      today,
+    );
   }
   return changes ? { kind: 'topic', topic: 'adjustToday', text } : { kind: 'unknown' };
 }

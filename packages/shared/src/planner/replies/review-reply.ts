@@ -11,13 +11,18 @@ const BIG_RISE = 1.3;
 const BIG_DROP = 0.7;
 const HARD_RPE = 7;
 
-const minutesOf = (sessions: readonly Session[]): number => sumOf(sessions.map(({ durationSec }) => durationSec)) / 60;
+const minutesOf = (sessions: readonly Session[]): number =>
+  sumOf(sessions.map(({ durationSec }) => durationSec)) / 60;
 const loadOf = (sessions: readonly Session[]): number => sumOf(sessions.map(({ loadScore }) => loadScore));
 
-function periodOf(text: string, { today, athlete }: Trainee): { name: string; from: LocalDate; to: LocalDate } {
+function periodOf(
+  text: string,
+  { today, athlete }: Trainee,
+): { name: string; from: LocalDate; to: LocalDate } {
   const weekStart = weekStartOf(today, athlete.weekStartsOn);
   if (/\bmonth\b/.test(text)) return { name: 'the last four weeks', from: shiftDate(today, -27), to: today };
-  if (/\blast week\b/.test(text)) return { name: 'last week', from: shiftDate(weekStart, -7), to: shiftDate(weekStart, -1) };
+  if (/\blast week\b/.test(text))
+    return { name: 'last week', from: shiftDate(weekStart, -7), to: shiftDate(weekStart, -1) };
   if (/\bthis week\b/.test(text)) return { name: 'this week so far', from: weekStart, to: today };
   return { name: 'the last seven days', from: shiftDate(today, -6), to: today };
 }
@@ -28,7 +33,12 @@ function sportLines(sessions: readonly Session[], { athlete }: Trainee): string[
     const totals = own.map((session) => sessionTotals(session));
     const metres = isEnduranceSport(sport) ? sumOf(totals.map(({ distanceM }) => distanceM[sport] ?? 0)) : 0;
     const sets = sumOf(totals.map(({ hardSets }) => hardSets));
-    const figures = [counted(own.length, 'session'), timeWords(minutesOf(own)), metres > 0 && formatDistance(metres, { units: athlete.units, sport }), sets > 0 && counted(sets, 'hard set')];
+    const figures = [
+      counted(own.length, 'session'),
+      timeWords(minutesOf(own)),
+      metres > 0 && formatDistance(metres, { units: athlete.units, sport }),
+      sets > 0 && counted(sets, 'hard set'),
+    ];
     return `${capitalized(SPORT_WORDS[sport].activity)}: ${figures.filter(Boolean).join(', ')}`;
   });
 }
@@ -38,24 +48,39 @@ function loadRatio(trainee: Trainee, from: LocalDate, to: LocalDate): number | u
   const hasOlderLog = sessionsBetween(trainee, '1900-01-01', shiftDate(from, -21)).length > 0;
   const usual = loadOf(sessionsBetween(trainee, shiftDate(from, -28), shiftDate(from, -1))) / 28;
   const days = daysBetween(from, to) + 1;
-  return hasOlderLog && usual > 0 && days >= 7 ? loadOf(sessionsBetween(trainee, from, to)) / days / usual : undefined;
+  return hasOlderLog && usual > 0 && days >= 7
+    ? loadOf(sessionsBetween(trainee, from, to)) / days / usual
+    : undefined;
 }
 
 function loadComment(ratio: number | undefined): string | false {
   if (ratio === undefined) return false;
   const percent = Math.round(Math.abs(ratio - 1) * 100);
-  if (ratio > BIG_RISE) return `Your load was ${percent}% above the four weeks before. That is a big step, so hold it there or ease off before adding more.`;
-  if (ratio < BIG_DROP) return `Your load was ${percent}% below the four weeks before. If that was a planned rest, good; otherwise come back to your usual level without making up for it.`;
+  if (ratio > BIG_RISE)
+    return `Your load was ${percent}% above the four weeks before. That is a big step, so hold it there or ease off before adding more.`;
+  if (ratio < BIG_DROP)
+    return `Your load was ${percent}% below the four weeks before. If that was a planned rest, good; otherwise come back to your usual level without making up for it.`;
   return `Your load was in line with the four weeks before${percent >= 5 ? ` (${ratio > 1 ? 'up' : 'down'} ${percent}%)` : ''}. Steady is what works.`;
 }
 
 export function reviewReply(text: string, trainee: Trainee): Reply {
   const { name, from, to } = periodOf(text, trainee);
   const sessions = sessionsBetween(trainee, from, to);
-  const { completed, due } = complianceOf(trainee.planned.filter(({ date }) => date >= from && date <= to), trainee.today);
-  const planComment = due > 0 && `You completed ${completed} of the ${counted(due, 'planned workout')} that ${due === 1 ? 'was' : 'were'} due.`;
+  const { completed, due } = complianceOf(
+    trainee.planned.filter(({ date }) => date >= from && date <= to),
+    trainee.today,
+  );
+  const planComment =
+    due > 0 &&
+    `You completed ${completed} of the ${counted(due, 'planned workout')} that ${due === 1 ? 'was' : 'were'} due.`;
   if (sessions.length === 0) {
-    return said([`Nothing is logged for ${name}. If you trained, add it with "Log a session" on Today. If not, start again with something easy.`, planComment], ['Plan my week', 'Easy 30 min workout']);
+    return said(
+      [
+        `Nothing is logged for ${name}. If you trained, add it with "Log a session" on Today. If not, start again with something easy.`,
+        planComment,
+      ],
+      ['Plan my week', 'Easy 30 min workout'],
+    );
   }
   const rated = sessions.filter(({ sport, rpe }) => isEnduranceSport(sport) && rpe);
   const hard = rated.filter(({ rpe = 0 }) => rpe >= HARD_RPE);
@@ -65,7 +90,9 @@ export function reviewReply(text: string, trainee: Trainee): Reply {
       bullets(sportLines(sessions, trainee)),
       planComment,
       loadComment(loadRatio(trainee, from, to)),
-      rated.length >= 3 && hard.length * 2 > rated.length && `You rated ${hard.length} of ${rated.length} endurance sessions 7 or higher. Most should feel easy, so slow the easy ones down.`,
+      rated.length >= 3 &&
+        hard.length * 2 > rated.length &&
+        `You rated ${hard.length} of ${rated.length} endurance sessions 7 or higher. Most should feel easy, so slow the easy ones down.`,
     ],
     ['Plan next week'],
   );
@@ -80,15 +107,26 @@ export function readinessReply(trainee: Trainee): Reply {
     [
       `I can only go by your log here, not by sleep or heart data. It shows ${counted(lastDays.length, 'session')} since yesterday.`,
       loadComment(ratio),
-      needsEasyDay ? 'I would keep today easy, or rest.' : 'Nothing in it speaks against training as planned. If you feel unusually tired, trust that and go easy.',
+      needsEasyDay
+        ? 'I would keep today easy, or rest.'
+        : 'Nothing in it speaks against training as planned. If you feel unusually tired, trust that and go easy.',
     ],
     ['Make today’s workout easier', '20 min mobility'],
   );
 }
 
 export function agendaReply({ planned, today }: Trainee): Reply {
-  const ahead = planned.filter(({ date, status }) => date >= today && daysBetween(today, date) < 7 && (status === 'planned' || status === 'adapted'));
-  if (ahead.length === 0) return said(['Nothing is planned for the next seven days.'], ['Plan my week', 'A workout for today']);
-  const lines = ahead.sort((a, b) => a.date.localeCompare(b.date)).map(({ date, templateSnapshot }) => `${capitalized(dayWords(date, today))}: ${templateSnapshot.title}`);
-  return said([ahead[0]?.date === today ? 'Coming up:' : 'Nothing is planned for today. Coming up:', bullets(lines)], ['How was my week?']);
+  const ahead = planned.filter(
+    ({ date, status }) =>
+      date >= today && daysBetween(today, date) < 7 && (status === 'planned' || status === 'adapted'),
+  );
+  if (ahead.length === 0)
+    return said(['Nothing is planned for the next seven days.'], ['Plan my week', 'A workout for today']);
+  const lines = ahead
+    .sort((a, b) => a.date.localeCompare(b.date))
+    .map(({ date, templateSnapshot }) => `${capitalized(dayWords(date, today))}: ${templateSnapshot.title}`);
+  return said(
+    [ahead[0]?.date === today ? 'Coming up:' : 'Nothing is planned for today. Coming up:', bullets(lines)],
+    ['How was my week?'],
+  );
 }

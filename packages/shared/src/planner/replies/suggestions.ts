@@ -14,5 +14,13 @@ const BY_SPORT: Record<Sport, [workout: string, plan: string]> = {
 /** Things to ask, in this athlete's own sports. */
 export function suggestedPrompts({ sports = [] }: Athlete): string[] {
   const [first = 'gym', second = first] = sports;
-  return [...new Set([BY_SPORT[first][0], BY_SPORT[second][0], BY_SPORT[first][1], 'Plan my week', 'How was my week?'])];
+  return [
+    ...new Set([
+      BY_SPORT[first][0],
+      BY_SPORT[second][0],
+      BY_SPORT[first][1],
+      'Plan my week',
+      'How was my week?',
+    ]),
+  ];
 }

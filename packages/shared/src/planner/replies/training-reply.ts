@@ -23,19 +23,40 @@ function withGoals(brief: Brief, { goals, today, athlete }: Trainee, notes: stri
     notes.push('the lifts in your goals come first');
   }
 
-  const next = brief.race ? nextRace(active.filter(({ metric }) => metric === `race:${brief.race}`), today) : nextRace(active, today, brief.sports?.[0]);
+  const next = brief.race
+    ? nextRace(
+        active.filter(({ metric }) => metric === `race:${brief.race}`),
+        today,
+      )
+    : nextRace(active, today, brief.sports?.[0]);
   const race = RACE_IDS.find((id) => id === next?.raceId);
-  const isOpen = brief.scope === 'plan' && !brief.weeks && !brief.raceDate && !brief.avoidSports?.includes(race ? RACES[race].sport : 'run') && (brief.race !== undefined || !(brief.aim ?? brief.focus));
+  const isOpen =
+    brief.scope === 'plan' &&
+    !brief.weeks &&
+    !brief.raceDate &&
+    !brief.avoidSports?.includes(race ? RACES[race].sport : 'run') &&
+    (brief.race !== undefined || !(brief.aim ?? brief.focus));
   if (!next || !race || !isOpen || daysBetween(today, next.goal.dueDate) > 7 * PLAN_WEEKS_MAX) return filled;
   notes.push(`this is for the ${RACES[race].name} in your goals, on ${dayWords(next.goal.dueDate, today)}`);
-  return { goalSec: next.goal.target >= 600 && next.goal.target <= 72_000 ? Math.round(next.goal.target) : undefined, ...filled, race, raceDate: next.goal.dueDate };
+  return {
+    goalSec: next.goal.target >= 600 && next.goal.target <= 72_000 ? Math.round(next.goal.target) : undefined,
+    ...filled,
+    race,
+    raceDate: next.goal.dueDate,
+  };
 }
 
 /** Writes what a brief asks for. `notes` are assumptions already made in reading it. */
 export function trainingReply(asked: Brief, trainee: Trainee, notes: readonly string[] = []): Reply {
-  const scope = asked.scope ?? (asked.race ?? asked.weeks ? 'plan' : asked.daysPerWeek ? 'week' : 'workout');
-  const isCurrent = (date: string | undefined): string | undefined => (date && date >= trainee.today ? date : undefined);
+  const scope =
+    asked.scope ?? ((asked.race ?? asked.weeks) ? 'plan' : asked.daysPerWeek ? 'week' : 'workout');
+  const isCurrent = (date: string | undefined): string | undefined =>
+    date && date >= trainee.today ? date : undefined;
   const allNotes = [...notes];
-  const brief = withGoals({ ...asked, scope, date: isCurrent(asked.date), raceDate: isCurrent(asked.raceDate) }, trainee, allNotes);
+  const brief = withGoals(
+    { ...asked, scope, date: isCurrent(asked.date), raceDate: isCurrent(asked.raceDate) },
+    trainee,
+    allNotes,
+  );
   return (scope === 'workout' ? workoutReply : planReply)(settingFor(brief, trainee), trainee, allNotes);
 }

@@ -70,5 +70,7 @@ const EQUIPMENT_WORDS: Partial<Record<Equipment, string>> = {
 
 export function equipmentWords(equipment: readonly Equipment[]): string {
   const items = equipment.filter((item) => item !== 'bodyweight');
-  return items.length > 0 ? `only ${listed(items.map((item) => EQUIPMENT_WORDS[item] ?? `a ${item.replace('-', ' ')}`))}` : 'no equipment';
+  return items.length > 0
+    ? `only ${listed(items.map((item) => EQUIPMENT_WORDS[item] ?? `a ${item.replace('-', ' ')}`))}`
+    : 'no equipment';
 }

@@ -12,6 +12,7 @@ export interface Layout {
   hardDays?: readonly number[];
 }
 
+const FIRST_DAY_BONUS = 5;
 const WEEKEND = [6, 0];
 const worksLegs = ({ kind, focus }: Slot): boolean =>
   kind === 'strength' && (focus === 'full' || focus === 'lower' || focus === 'glutes');
@@ -42,7 +43,7 @@ function dayCost(
   { longDay, sportDays, firstDay, hardDays = [] }: Layout,
   isMainLong: boolean,
 ): number {
-  let cost = day === firstDay ? (isDemanding(slot) ? -2 : -5) : 0;
+  let cost = day === firstDay ? -FIRST_DAY_BONUS * (isDemanding(slot) ? 0.4 : 1) : 0;
   if (isDemanding(slot) && hardDays.some((hard) => (hard + 1) % 7 === day || (day + 1) % 7 === hard))
     cost += 100;
   if (sportDays?.some(({ weekday, sport }) => weekday === day && sport !== slot.sport)) cost += 300;
@@ -59,6 +60,8 @@ export function layOutWeek(slots: readonly Slot[], layout: Layout): number[] {
   const days: number[] = [];
 
   const place = (cost: number): void => {
+    // Only the bonus for the first day can bring a cost down again.
+    if (cost - FIRST_DAY_BONUS >= best.cost) return;
     const slot = slots[days.length];
     if (!slot) {
       if (cost >= best.cost) return;

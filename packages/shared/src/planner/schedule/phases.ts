@@ -23,12 +23,21 @@ export function phasesOf(weeks: number, taperWeeks: number): PlanWeek[] {
   let stage = -1;
   const build = Array.from({ length: buildWeeks }, (_, index): PlanWeek => {
     const leadsIntoTaper = taper.length > 0 && index === buildWeeks - 1;
-    if ((index + 1) % LIGHTER_EVERY === 0 && !leadsIntoTaper) return { phase: 'lighter', stage, share: LIGHTER_SHARE };
+    if ((index + 1) % LIGHTER_EVERY === 0 && !leadsIntoTaper)
+      return { phase: 'lighter', stage, share: LIGHTER_SHARE };
     const isPeak = taper.length > 0 && index >= Math.max(buildWeeks - PEAK_WEEKS, buildWeeks * 0.6);
-    return { phase: isPeak ? 'peak' : index < Math.floor(buildWeeks * BASE_SHARE) ? 'base' : 'build', stage: ++stage, share: 1 };
+    return {
+      phase: isPeak ? 'peak' : index < Math.floor(buildWeeks * BASE_SHARE) ? 'base' : 'build',
+      stage: ++stage,
+      share: 1,
+    };
   });
   return [
     ...build,
-    ...taper.map((share, index): PlanWeek => ({ phase: index === taper.length - 1 ? 'race' : 'taper', stage: Math.max(0, stage), share })),
+    ...taper.map((share, index): PlanWeek => ({
+      phase: index === taper.length - 1 ? 'race' : 'taper',
+      stage: Math.max(0, stage),
+      share,
+    })),
   ];
 }

@@ -48,7 +48,11 @@ const SPLITS: Focus[][] = [
 function gymSlots(count: number, { level, brief }: Setting): Sketch[] {
   const days = Math.min(count, byLevel(level, [4, 6, 6]));
   const named = brief.focus?.filter((focus) => focus !== 'mobility') ?? [];
-  if (named.length === 0) return inTurn(SPLITS, days - 1).map(lift);
+  if (named.length === 0) {
+    const allowed = (focus: Focus): Focus =>
+      brief.avoidFocus?.includes(focus) ? (focus === 'lower' ? 'core' : 'lower') : focus;
+    return inTurn(SPLITS, days - 1).map((focus) => lift(allowed(focus)));
+  }
   // One body part cannot be trained every day, so past three days the rest of the body gets its turn.
   const rotation: Focus[] =
     named.length === 1 && named[0] !== 'full' && days > 2

@@ -34,9 +34,13 @@ const LONG_RUN_SHARE = [1, 0.68, 0.58, 0.52];
 export function usualMinutes(slot: Pick<Slot, 'sport' | 'kind'>, { level }: Setting, habits: Habits): number {
   if (slot.kind === 'mobility') return MOBILITY_MIN;
   const habit = habits.bySport[slot.sport];
-  if (habit && !isEnduranceSport(slot.sport)) return clamp(nearestFive(habit.weeklyMin / habit.timesPerWeek), SHORTEST_MIN, 90);
+  if (habit && !isEnduranceSport(slot.sport))
+    return clamp(nearestFive(habit.weeklyMin / habit.timesPerWeek), SHORTEST_MIN, 90);
   const usual = USUAL_MIN[slot.sport];
-  return byLevel(level, (slot.kind === 'hard' ? usual.hard : slot.kind === 'long' ? usual.long : undefined) ?? usual.easy);
+  return byLevel(
+    level,
+    (slot.kind === 'hard' ? usual.hard : slot.kind === 'long' ? usual.long : undefined) ?? usual.easy,
+  );
 }
 
 export function easyMinutesFor(distanceM: number, sport: Sport, { athlete }: Setting): number {
@@ -45,7 +49,12 @@ export function easyMinutesFor(distanceM: number, sport: Sport, { athlete }: Set
 }
 
 /** What the athlete says they do outranks the log, which may be incomplete. */
-export function currentHabit(sport: Sport, slots: readonly Slot[], setting: Setting, habits: Habits): Omit<Habit, 'timesPerWeek'> | undefined {
+export function currentHabit(
+  sport: Sport,
+  slots: readonly Slot[],
+  setting: Setting,
+  habits: Habits,
+): Omit<Habit, 'timesPerWeek'> | undefined {
   const { currentWeeklyM } = setting.brief;
   const isMainSport = slots.find((slot) => isEnduranceSport(slot.sport))?.sport === sport;
   if (!currentWeeklyM || !isMainSport) return habits.bySport[sport];
@@ -53,7 +62,11 @@ export function currentHabit(sport: Sport, slots: readonly Slot[], setting: Sett
   return { weeklyMin, longestMin: clamp(weeklyMin * 0.38, 30, sport === 'bike' ? 240 : 130) };
 }
 
-export function peakLongMin(race: Race | undefined, sport: EnduranceSport, { level }: Setting): number | undefined {
+export function peakLongMin(
+  race: Race | undefined,
+  sport: EnduranceSport,
+  { level }: Setting,
+): number | undefined {
   const usual = race?.peakLongMin[sport];
   if (!usual) return undefined;
   // A slow runner needs as long on their feet as anyone for a long race, but not for a short one.
@@ -63,34 +76,60 @@ export function peakLongMin(race: Race | undefined, sport: EnduranceSport, { lev
 const limitOf = (slot: Slot, { brief }: Setting): number =>
   (slot.kind === 'long' ? (brief.longMinutes ?? brief.minutes) : brief.minutes) ?? Infinity;
 
-function startOfSport(sport: EnduranceSport, own: Slot[], all: readonly Slot[], setting: Setting, habits: Habits, race: Race | undefined): number[] {
+function startOfSport(
+  sport: EnduranceSport,
+  own: Slot[],
+  all: readonly Slot[],
+  setting: Setting,
+  habits: Habits,
+  race: Race | undefined,
+): number[] {
   const { minutes, scope, effort = 0 } = setting.brief;
   const habit = currentHabit(sport, all, setting, habits);
   const ease = 1 + (minutes ? 0 : effort * (effort < 0 ? 0.15 : 0.05));
   if (!habit) {
     return own.map((slot) => {
-      const forRace = slot.kind === 'long' && !setting.brief.fromScratch ? 0.4 * (peakLongMin(race, sport, setting) ?? 0) : 0;
-      const usual = Math.max(usualMinutes(slot, setting, habits), forRace) * (habits.isReturning ? RETURNING_SHARE : 1);
+      const forRace =
+        slot.kind === 'long' && !setting.brief.fromScratch
+          ? 0.4 * (peakLongMin(race, sport, setting) ?? 0)
+          : 0;
+      const usual =
+        Math.max(usualMinutes(slot, setting, habits), forRace) * (habits.isReturning ? RETURNING_SHARE : 1);
       const asked = (minutes ?? 0) * (scope === 'week' ? 1 : setting.level === 'beginner' ? 0.6 : 0.9);
       return Math.min(limitOf(slot, setting), Math.max(usual * ease, asked));
     });
   }
-  if (minutes && !setting.brief.longMinutes && minutes * own.length <= habit.weeklyMin * (1 + WEEKLY_GROWTH)) return own.map(() => minutes);
+  if (minutes && !setting.brief.longMinutes && minutes * own.length <= habit.weeklyMin * (1 + WEEKLY_GROWTH))
+    return own.map(() => minutes);
 
   const shape = own.map((slot) => usualMinutes(slot, setting, habits));
   const scale = (habit.weeklyMin * ease) / sumOf(shape);
   const longIndex = own.findIndex(({ kind }) => kind === 'long');
   const longest = habit.longestMin * Math.min(1, ease);
-  const longMin = longIndex < 0 ? 0 : Math.min(longest + 5, Math.max((shape[longIndex] ?? 0) * scale, Math.min(longest, habit.weeklyMin * 0.45)));
+  const longMin =
+    longIndex < 0
+      ? 0
+      : Math.min(
+          longest + 5,
+          Math.max((shape[longIndex] ?? 0) * scale, Math.min(longest, habit.weeklyMin * 0.45)),
+        );
   const otherScale = (habit.weeklyMin * ease - longMin) / (sumOf(shape) - (shape[longIndex] ?? 0));
   return own.map((slot, index) => {
-    const wanted = index === longIndex ? longMin : Math.min((shape[index] ?? 0) * otherScale, longMin || longest, (shape[index] ?? 0) * 1.8);
+    const wanted =
+      index === longIndex
+        ? longMin
+        : Math.min((shape[index] ?? 0) * otherScale, longMin || longest, (shape[index] ?? 0) * 1.8);
     return Math.min(limitOf(slot, setting), Math.max(SHORTEST_MIN + (index === longIndex ? 5 : 0), wanted));
   });
 }
 
 /** Minutes for each slot in the first week. */
-export function startingMinutes(slots: readonly Slot[], setting: Setting, habits: Habits, race: Race | undefined): number[] {
+export function startingMinutes(
+  slots: readonly Slot[],
+  setting: Setting,
+  habits: Habits,
+  race: Race | undefined,
+): number[] {
   const { minutes, weeklyMinutes, scope } = setting.brief;
   const starts = slots.map((slot) => {
     if (!isEnduranceSport(slot.sport)) return minutes ?? usualMinutes(slot, setting, habits);
@@ -102,20 +141,38 @@ export function startingMinutes(slots: readonly Slot[], setting: Setting, habits
     const mayGrow = scope === 'week' && !(isEnduranceSport(slot.sport) && habits.bySport[slot.sport]);
     const scaled = (starts[index] ?? 0) * (mayGrow ? scale : Math.min(1, scale));
     const limit = Math.min(limitOf(slot, setting), 360);
-    return scaled >= limit ? limit : clamp(scaled < 30 && minutes ? Math.round(scaled) : nearestFive(scaled), 10, limit);
+    return scaled >= limit
+      ? limit
+      : clamp(scaled < 30 && minutes ? Math.round(scaled) : nearestFive(scaled), 10, limit);
   });
 }
 
 /** Minutes for each slot at each stage of the build. The long workout grows first, and the others with what is left. */
-export function buildMinutes(slots: readonly Slot[], starts: number[], stages: number, setting: Setting, habits: Habits, race: Race | undefined): number[][] {
+export function buildMinutes(
+  slots: readonly Slot[],
+  starts: number[],
+  stages: number,
+  setting: Setting,
+  habits: Habits,
+  race: Race | undefined,
+): number[][] {
   const { weeklyMinutes = Infinity, minutes } = setting.brief;
   const peaks = slots.map((slot, index) => {
     const start = starts[index] ?? 0;
     if (!isEnduranceSport(slot.sport)) return start;
     const longPeak = peakLongMin(race, slot.sport, setting);
-    const usual = Math.min(Math.max(start * 1.35, usualMinutes(slot, setting, habits) * 1.2, minutes ?? 0), { run: 150, bike: 300, swim: 90 }[slot.sport]);
-    const wanted = slot.kind === 'long' ? (longPeak ?? usual) : Math.min(Math.max(usual, (longPeak ?? 0) * 0.37), (longPeak ?? Infinity) * 0.8);
-    return Math.max(start, Math.min(limitOf(slot, setting), slot.style === 'recovery' ? start : nearestFive(wanted)));
+    const usual = Math.min(
+      Math.max(start * 1.35, usualMinutes(slot, setting, habits) * 1.2, minutes ?? 0),
+      { run: 150, bike: 300, swim: 90 }[slot.sport],
+    );
+    const wanted =
+      slot.kind === 'long'
+        ? (longPeak ?? usual)
+        : Math.min(Math.max(usual, (longPeak ?? 0) * 0.37), (longPeak ?? Infinity) * 0.8);
+    return Math.max(
+      start,
+      Math.min(limitOf(slot, setting), slot.style === 'recovery' ? start : nearestFive(wanted)),
+    );
   });
 
   const table = [starts];
@@ -126,7 +183,8 @@ export function buildMinutes(slots: readonly Slot[], starts: number[], stages: n
     for (const sport of new Set(slots.map((slot) => slot.sport).filter(isEnduranceSport))) {
       const own = slots.flatMap((slot, index) => (slot.sport === sport ? index : []));
       const totalOf = (list: number[]): number => sumOf(own.map((index) => at(list, index)));
-      const ceiling = totalOf(before) + nearestFive(Math.max(LEAST_GROWTH_MIN, totalOf(before) * WEEKLY_GROWTH));
+      const ceiling =
+        totalOf(before) + nearestFive(Math.max(LEAST_GROWTH_MIN, totalOf(before) * WEEKLY_GROWTH));
       const mayGrow = (index: number): boolean => {
         const isLong = slots[index]?.kind === 'long';
         // Before a race the long workout peaks a week early, so that it is done twice.
@@ -134,9 +192,18 @@ export function buildMinutes(slots: readonly Slot[], starts: number[], stages: n
         const onSchedule = nearestFive(at(starts, index) + (at(peaks, index) - at(starts, index)) * progress);
         const grown = at(next, index) + 5;
         const share = isLong && sport === 'run' ? (LONG_RUN_SHARE[own.length - 1] ?? 0.47) : 1;
-        return grown <= Math.min(onSchedule, at(peaks, index), at(before, index) + (isLong ? LONG_STEP_MIN[sport] : 10), share * (totalOf(next) + 5));
+        return (
+          grown <=
+          Math.min(
+            onSchedule,
+            at(peaks, index),
+            at(before, index) + (isLong ? LONG_STEP_MIN[sport] : 10),
+            share * (totalOf(next) + 5),
+          )
+        );
       };
-      const urgency = (index: number): number => (slots[index]?.kind === 'long' ? 0 : at(next, index) / at(peaks, index));
+      const urgency = (index: number): number =>
+        slots[index]?.kind === 'long' ? 0 : at(next, index) / at(peaks, index);
       while (totalOf(next) + 5 <= ceiling && sumOf(next) + 5 <= weeklyMinutes) {
         const [index] = own.filter(mayGrow).sort((a, b) => urgency(a) - urgency(b));
         if (index === undefined) break;

@@ -6,10 +6,10 @@ import { habitsOf, sessionsBetween, type Habits, type Trainee } from '../trainee
 import { clamp } from '../numbers';
 import { RUN_WALK_RUNGS, writeRaceDay, writeWorkout, type Setting, type Written } from '../workouts';
 import { daysPerWeekOf, plannedWithin, spanOf, sportsOf, type Span } from './frame';
-import { layOutWeek, type Layout } from './layout';
-import { isBuilding, phasesOf, type PlanWeek } from './phases';
+import { isBuilding, phasesOf } from './phases';
+import { placeWorkouts } from './placing';
 import { recipeFor, type Aiming } from './recipes';
-import { eased, isDemanding, slotsFor, type Slot } from './slots';
+import { slotsFor, type Slot } from './slots';
 import { buildMinutes, startingMinutes } from './volume';
 
 export interface PlanDay extends Written {
@@ -25,13 +25,6 @@ export interface Plan {
   sports: Sport[];
   aiming: Aiming;
   habits: Habits;
-}
-
-interface Placed {
-  date: LocalDate;
-  slot: Slot;
-  minutes: number;
-  week: PlanWeek;
 }
 
 const HARD_RPE = 7;
@@ -102,44 +95,6 @@ function weekSurroundings(
   };
 }
 
-/** Race week is short and easy, with no lifting and nothing hard in the last three days. */
-function beforeRace(placed: Placed, raceDay: LocalDate): Placed {
-  const daysLeft = daysBetween(placed.date, raceDay);
-  const { slot } = placed;
-  if (slot.kind === 'strength' && daysLeft <= 5) {
-    return {
-      ...placed,
-      minutes: Math.min(placed.minutes, 20),
-      slot: { sport: 'functional', kind: 'mobility', focus: 'mobility', turn: 0 },
-    };
-  }
-  if (daysLeft <= 3 || (daysLeft <= 7 && slot.kind === 'hard' && slot.turn > 0))
-    return {
-      ...placed,
-      minutes: Math.min(placed.minutes, daysLeft <= 2 ? 45 : 70),
-      slot: slot.kind === 'mobility' ? slot : { ...eased(slot), isBrick: false },
-    };
-  return slot.kind === 'long' && daysLeft <= 6
-    ? { ...placed, minutes: Math.min(placed.minutes, 120), slot: eased(slot) }
-    : placed;
-}
-
-/** Where the days on offer force two demanding workouts together, the hard one is made easy. */
-function separateHardDays(all: Placed[], hardDates: LocalDate[]): void {
-  const byDate = new Map(all.map((placed) => [placed.date, placed]));
-  for (const placed of all) {
-    const [before, after] = [shiftDate(placed.date, -1), shiftDate(placed.date, 1)];
-    const [yesterday, tomorrow] = [byDate.get(before)?.slot, byDate.get(after)?.slot];
-    const clashes =
-      (yesterday && isDemanding(yesterday)) ||
-      (tomorrow && tomorrow.kind === 'long' && isDemanding(tomorrow)) ||
-      hardDates.includes(before) ||
-      hardDates.includes(after);
-    if (clashes && (placed.slot.kind === 'hard' || (isDemanding(placed.slot) && yesterday?.kind === 'long')))
-      placed.slot = eased(placed.slot);
-  }
-}
-
 /** A week or a plan of weeks. `setting.brief.scope` says which. */
 export function writePlan(setting: Setting, trainee: Trainee): Plan {
   const { brief } = setting;
@@ -176,50 +131,7 @@ export function writePlan(setting: Setting, trainee: Trainee): Plan {
     race,
   );
 
-  const layouts = new Map<string, number[]>();
-  const placed = phases.flatMap((week, weekIndex): Placed[] => {
-    const { raceDay } = span;
-    const isRaceWeek = week.phase === 'race' && raceDay !== undefined;
-    const open = datesFrom(shiftDate(span.firstWeekStart, 7 * weekIndex), 7).filter(
-      (date) => isOpen(date) && (!isRaceWeek || daysBetween(date, raceDay) > 1),
-    );
-    // The race takes the place of the week's longest workout.
-    const wanted = isRaceWeek
-      ? slots.filter(
-          (slot) =>
-            slot !== (slots.find(({ kind, sport }) => kind === 'long' && sport === 'run') ?? slots[0]),
-        )
-      : slots;
-    const own = wanted.slice(0, open.length);
-    const layout: Layout = {
-      weekdays: open.map(weekdayOf),
-      longDay: brief.longDay,
-      sportDays: brief.sportDays,
-      hardDays: (isRaceWeek ? [shiftDate(raceDay, -1), shiftDate(raceDay, -2)] : hardDates).map(weekdayOf),
-      firstDay:
-        brief.scope === 'week' && span.firstDay === setting.today ? weekdayOf(span.firstDay) : undefined,
-    };
-    const key = `${layout.weekdays.join()} ${isRaceWeek}`;
-    const weekdays = layouts.get(key) ?? layOutWeek(own, layout);
-    layouts.set(key, weekdays);
-    const lifted: Slot[] = [];
-    return open.flatMap((date) => {
-      const slot = own[weekdays.indexOf(weekdayOf(date))];
-      if (!slot) return [];
-      // Strength workout A comes before B.
-      const turn =
-        slot.kind === 'strength' ? lifted.filter(({ focus }) => focus === slot.focus).length : slot.turn;
-      lifted.push(slot);
-      const entry = {
-        date,
-        slot: { ...slot, turn },
-        week,
-        minutes: table[week.stage]?.[slots.indexOf(slot)] ?? 0,
-      };
-      return raceDay ? beforeRace(entry, raceDay) : entry;
-    });
-  });
-  separateHardDays(placed, hardDates);
+  const placed = placeWorkouts({ span, phases, slots, table, isOpen, hardDates }, setting);
 
   const weeks = phases.map((week, index) => ({
     start: shiftDate(span.firstWeekStart, 7 * index),
@@ -234,12 +146,10 @@ export function writePlan(setting: Setting, trainee: Trainee): Plan {
       }),
   }));
   if (race && span.raceDay)
-    weeks
-      .at(-1)
-      ?.days.push({
-        ...writeRaceDay(race, aiming.racePaceSecPerKm, setting),
-        date: span.raceDay,
-        kind: 'race',
-      });
+    weeks.at(-1)?.days.push({
+      ...writeRaceDay(race, aiming.racePaceSecPerKm, setting),
+      date: span.raceDay,
+      kind: 'race',
+    });
   return { span, weeks, slots, sports, aiming, habits };
 }

@@ -1,7 +1,15 @@
 import { findExercise } from '../../exercises';
 import { overloadFor, plannedFor, workSetsOf } from '../../progression';
 import type { LoadUnit, Step } from '../../records';
-import { daysBetween, formatLoad, loadFromKg, loadToKg, loadUnitOf, localDateAt, PLATE_STEP } from '../../units';
+import {
+  daysBetween,
+  formatLoad,
+  loadFromKg,
+  loadToKg,
+  loadUnitOf,
+  localDateAt,
+  PLATE_STEP,
+} from '../../units';
 import type { Recipe, Setting } from './recipe';
 
 const EPLEY_DIVISOR = 30;
@@ -42,38 +50,64 @@ export function fromTheLog(step: Step, setting: Setting): Prescription {
     const maxKg = athlete.liftMaxes?.[id]?.oneRepMaxKg ?? athlete.liftMaxes?.[id]?.trainingMaxKg;
     if (!maxKg) return { step };
     const loadKg = roundedDownKg(loadForRepsKg(maxKg, step.repsMax ?? step.reps), unit);
-    return { step: loaded(step, loadKg), note: `${name}: ${formatLoad(loadKg, unit)}, from your max of ${formatLoad(maxKg, unit)}.` };
+    return {
+      step: loaded(step, loadKg),
+      note: `${name}: ${formatLoad(loadKg, unit)}, from your max of ${formatLoad(maxKg, unit)}.`,
+    };
   }
 
   const lastTime = `${top.reps} × ${formatLoad(top.loadKg, unit)}`;
-  const changesReps = brief.aim !== undefined && (top.reps < step.reps || top.reps > (step.repsMax ?? step.reps));
+  const changesReps =
+    brief.aim !== undefined && (top.reps < step.reps || top.reps > (step.repsMax ?? step.reps));
   if (top.loadKg > 0 && changesReps) {
     const maxKg = top.loadKg * (1 + (top.reps + 1) / EPLEY_DIVISOR);
-    const loadKg = roundedDownKg(Math.min(loadForRepsKg(maxKg, step.repsMax ?? step.reps), top.loadKg * 1.1), unit);
-    return { step: loaded(step, loadKg), note: `${name}: ${formatLoad(loadKg, unit)} for these reps, from your last ${lastTime}.` };
+    const loadKg = roundedDownKg(
+      Math.min(loadForRepsKg(maxKg, step.repsMax ?? step.reps), top.loadKg * 1.1),
+      unit,
+    );
+    return {
+      step: loaded(step, loadKg),
+      note: `${name}: ${formatLoad(loadKg, unit)} for these reps, from your last ${lastTime}.`,
+    };
   }
 
   const asked = plannedFor(top, visit)?.step;
-  const usual: Step = asked?.repsMax && top.reps <= asked.repsMax
-    ? { ...step, reps: asked.reps, repsMax: asked.repsMax }
-    : { ...step, reps: Math.min(30, Math.max(top.reps, asked?.reps ?? 0, 3)), repsMax: undefined };
-  if (top.loadKg > 0 && (top.reps < 3 || daysBetween(localDateAt(visit.startMs, athlete.timeZone), today) > STALE_DAYS)) {
+  const usual: Step =
+    asked?.repsMax && top.reps <= asked.repsMax
+      ? { ...step, reps: asked.reps, repsMax: asked.repsMax }
+      : { ...step, reps: Math.min(30, Math.max(top.reps, asked?.reps ?? 0, 3)), repsMax: undefined };
+  if (
+    top.loadKg > 0 &&
+    (top.reps < 3 || daysBetween(localDateAt(visit.startMs, athlete.timeZone), today) > STALE_DAYS)
+  ) {
     const loadKg = roundedDownKg(top.loadKg * LIGHT_SHARE, unit);
-    return { step: loaded(usual, loadKg), note: `${name}: ${formatLoad(loadKg, unit)}, 10% under your last ${lastTime}${top.reps < 3 ? '' : ', as it has been a while'}.` };
+    return {
+      step: loaded(usual, loadKg),
+      note: `${name}: ${formatLoad(loadKg, unit)}, 10% under your last ${lastTime}${top.reps < 3 ? '' : ', as it has been a while'}.`,
+    };
   }
 
   const overload = setting.effort < 0 ? undefined : overloadFor(loaded(usual, top.loadKg), history, athlete);
   const earned = 'You hit every rep twice in a row.';
   if (overload?.kind === 'load') {
-    const change = overload.loadKg > 0 ? `up to ${formatLoad(overload.loadKg, unit)} from ${formatLoad(top.loadKg, unit)}` : `less help, ${formatLoad(-overload.loadKg, unit)}`;
+    const change =
+      overload.loadKg > 0
+        ? `up to ${formatLoad(overload.loadKg, unit)} from ${formatLoad(top.loadKg, unit)}`
+        : `less help, ${formatLoad(-overload.loadKg, unit)}`;
     return { step: loaded(usual, overload.loadKg), note: `${name}: ${change}. ${earned}` };
   }
   if (overload?.kind === 'reps') {
-    return { step: { ...usual, reps: overload.reps, repsMax: undefined }, note: `${name}: up to ${overload.reps} reps. ${earned}` };
+    return {
+      step: { ...usual, reps: overload.reps, repsMax: undefined },
+      note: `${name}: up to ${overload.reps} reps. ${earned}`,
+    };
   }
   return {
     step: loaded(usual, top.loadKg),
-    note: top.loadKg > 0 ? `${name}: stay at ${formatLoad(top.loadKg, unit)} until you hit every rep twice in a row.` : undefined,
+    note:
+      top.loadKg > 0
+        ? `${name}: stay at ${formatLoad(top.loadKg, unit)} until you hit every rep twice in a row.`
+        : undefined,
   };
 }
 
@@ -88,15 +122,22 @@ export function progressed(step: Step, { stage, isLight }: Recipe, { effort }: S
   if (step.durationSec && !isLight) next.durationSec = step.durationSec + 5 * wave;
   if (step.loadKg && step.loadKg > 0 && step.loadUnit) {
     const stepKg = loadToKg(PLATE_STEP[step.loadUnit], step.loadUnit);
-    const raises = Math.min(Math.floor(stage / (step.repsMax ? WAVE_WEEKS : 2)), Math.floor((step.loadKg * MOST_PLANNED_GAIN) / stepKg));
+    const raises = Math.min(
+      Math.floor(stage / (step.repsMax ? WAVE_WEEKS : 2)),
+      Math.floor((step.loadKg * MOST_PLANNED_GAIN) / stepKg),
+    );
     const loadKg = loadToKg(loadFromKg(step.loadKg + raises * stepKg, step.loadUnit), step.loadUnit);
-    next.loadKg = isLight || effort < 0 ? Math.min(loadKg, roundedDownKg(loadKg * LIGHT_SHARE, step.loadUnit)) : loadKg;
+    next.loadKg =
+      isLight || effort < 0 ? Math.min(loadKg, roundedDownKg(loadKg * LIGHT_SHARE, step.loadUnit)) : loadKg;
   }
   return next;
 }
 
 export function rampSet(work: Step): Step {
   const { exerciseId, loadKg, loadUnit } = work;
-  const load = loadKg && loadKg > 0 && loadUnit ? { loadKg: roundedDownKg(loadKg * 0.55, loadUnit), loadUnit } : { note: 'About half your working load' };
+  const load =
+    loadKg && loadKg > 0 && loadUnit
+      ? { loadKg: roundedDownKg(loadKg * 0.55, loadUnit), loadUnit }
+      : { note: 'About half your working load' };
   return { kind: 'exercise', exerciseId, role: 'warmup', reps: 8, restSec: 45, ...load };
 }

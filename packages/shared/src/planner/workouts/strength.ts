@@ -47,28 +47,27 @@ function schemeFor(exerciseId: string, isMain: boolean, minutes: number, { aim, 
   return range(isMain || perSide ? 8 : 10, isMain ? 120 : 90);
 }
 
-export function writeStrength(recipe: Recipe, setting: Setting): Draft {
-  const { minutes, isLight, stage } = recipe;
-  const { level, effort } = setting;
-  const named = (recipe.focus ?? []).filter((name) => name !== 'mobility');
-  const focus = named.length > 0 ? named : ['full' as const];
-  const isLoaded = (step: Step): boolean => findExercise(step.exerciseId)?.measure === 'loadReps';
-  const blocksOf = (lifts: Step[]): Block[] =>
-    lifts.map((lift, index) => {
-      const needsRamp =
-        index < MAIN_LIFTS &&
-        minutes >= 30 &&
-        isLoaded(lift) &&
-        findExercise(lift.exerciseId)?.pattern !== 'isolation';
-      return once(findExercise(lift.exerciseId)?.name ?? '', ...(needsRamp ? [rampSet(lift)] : []), lift);
-    });
+const isLoaded = (step: Step): boolean => findExercise(step.exerciseId)?.measure === 'loadReps';
+const blocksOf = (lifts: Step[], minutes: number): Block[] =>
+  lifts.map((lift, index) => {
+    const needsRamp =
+      index < MAIN_LIFTS &&
+      minutes >= 30 &&
+      isLoaded(lift) &&
+      findExercise(lift.exerciseId)?.pattern !== 'isolation';
+    return once(findExercise(lift.exerciseId)?.name ?? '', ...(needsRamp ? [rampSet(lift)] : []), lift);
+  });
 
+/** As many exercises as the time allows, in order of importance, and then more sets of them. */
+function fillTime(focus: Exclude<Focus, 'mobility'>[], recipe: Recipe, setting: Setting): Prescription[] {
+  const { minutes } = recipe;
+  const { level, effort } = setting;
   // Sized on the middle week of a wave, so that the same exercises return every week of a plan.
   const fits = (lifts: Prescription[]): boolean => {
     const middle = lifts.map(({ step }) =>
       progressed(step, { ...recipe, stage: 1, isLight: false }, setting),
     );
-    return secondsOf(blocksOf(middle), 'gym', setting) <= mainPartSec(minutes);
+    return secondsOf(blocksOf(middle, minutes), 'gym', setting) <= mainPartSec(minutes);
   };
   const usualSets = minutes <= 20 || (level === 'beginner' && minutes <= 35) || effort < 0 ? 2 : 3;
   const mostSets = byLevel(level, [20, 26, 30]);
@@ -99,13 +98,29 @@ export function writeStrength(recipe: Recipe, setting: Setting): Draft {
     );
   }
 
+  return lifts;
+}
+
+/** A plan asks for the same lifts every week, and choosing them is the slow part. */
+const filled = new WeakMap<Setting, Map<string, Prescription[]>>();
+
+export function writeStrength(recipe: Recipe, setting: Setting): Draft {
+  const { minutes, isLight, stage } = recipe;
+  const { level, effort } = setting;
+  const named = (recipe.focus ?? []).filter((name) => name !== 'mobility');
+  const focus = named.length > 0 ? named : ['full' as const];
+  const known = filled.get(setting) ?? new Map<string, Prescription[]>();
+  const key = `${focus.join()} ${recipe.turn} ${minutes}`;
+  const lifts = known.get(key) ?? fillTime(focus, recipe, setting);
+  filled.set(setting, known.set(key, lifts));
+
   const reserve = isLight ? 4 : clamp(byLevel(level, [3, 2, 2]) - effort, 1, 4);
   const steps = lifts.map(({ step }): Step => ({
     ...progressed(step, recipe, setting),
     sets: isLight ? Math.ceil((step.sets ?? 1) * 0.6) : step.sets,
     ...(step.reps && { targets: [{ metric: 'rir', low: reserve }] }),
   }));
-  const main = blocksOf(steps);
+  const main = blocksOf(steps, minutes);
   const lightMin = Math.min(minutes, Math.ceil(secondsOf(main, 'gym', setting) / 60) + 8);
   const needsLoads = steps.some((step) => isLoaded(step) && step.loadKg === undefined);
   return {

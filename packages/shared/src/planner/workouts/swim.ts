@@ -42,7 +42,11 @@ export function writeSwim(recipe: Recipe, setting: Setting): Draft {
       title: 'CSS test',
       note: 'Two best efforts. Enter both times in Settings to set your swim zones.',
       blocks: [
-        once('Warm-up', swim(400, 1, { role: 'warmup' }), swim(50, 3, { role: 'warmup', sets: 4, restSec: 20 })),
+        once(
+          'Warm-up',
+          swim(400, 1, { role: 'warmup' }),
+          swim(50, 3, { role: 'warmup', sets: 4, restSec: 20 }),
+        ),
         { ...once('400', swim(400, 5, { restSec: 300 })), score: 'time' },
         { ...once('200', swim(200, 5)), score: 'time' },
         once('Cool-down', swim(200, 1, { role: 'cooldown' })),
@@ -68,21 +72,39 @@ export function writeSwim(recipe: Recipe, setting: Setting): Draft {
   };
 
   const warmLaps = clamp(lapsIn(total * 0.13), 1, 8);
-  blocks.push(once('Warm-up', swim(lapLength, 1, { role: 'warmup', ...(level === 'beginner' ? { sets: warmLaps, restSec: 15 } : { distanceM: roundTo(warmLaps * lapLength * unitM, 3) }) })));
+  blocks.push(
+    once(
+      'Warm-up',
+      swim(lapLength, 1, {
+        role: 'warmup',
+        ...(level === 'beginner'
+          ? { sets: warmLaps, restSec: 15 }
+          : { distanceM: roundTo(warmLaps * lapLength * unitM, 3) }),
+      }),
+    ),
+  );
   const drillCount = style === 'technique' ? 3 : 1;
   for (let index = 0; index < drillCount; index++) {
-    const drill = swim(lapLength, 1, { exerciseId: inTurn(DRILLS, recipe.turn + recipe.stage + setting.variant + index), restSec: 20 });
+    const drill = swim(lapLength, 1, {
+      exerciseId: inTurn(DRILLS, recipe.turn + recipe.stage + setting.variant + index),
+      restSec: 20,
+    });
     addSet('Drill', drill, Math.min(total * 0.16, 4 * sizeOf([drill])));
   }
 
   const main = (style && MAIN_SETS[style]) ?? AEROBIC;
   const coolSize = total * 0.07;
   const restSec = main.restSec + (level === 'beginner' ? 10 : 0);
-  const room = Math.min(left() - coolSize, total * main.share * (isLight && main.share < 1 ? 0.6 : 1) * Math.min(1.1, 1 + 0.15 * setting.effort));
+  const room = Math.min(
+    left() - coolSize,
+    total * main.share * (isLight && main.share < 1 ? 0.6 : 1) * Math.min(1.1, 1 + 0.15 * setting.effort),
+  );
   const usual = byLevel(level, main.repeat) * (main.zone === 2 && recipe.stage >= 6 ? 2 : 1);
   const length = repeats?.distanceM
     ? repeats.distanceM
-    : ([usual, 200, 100, 50].find((option) => option <= usual && 2 * sizeOf([swim(option, main.zone, { restSec })]) <= room) ?? Math.min(usual, 50));
+    : ([usual, 200, 100, 50].find(
+        (option) => option <= usual && 2 * sizeOf([swim(option, main.zone, { restSec })]) <= room,
+      ) ?? Math.min(usual, 50));
   const repeat = swim(length, main.zone, { restSec });
   const sets = repeats ? repeats.count : addSet(main.name, repeat, room);
   if (repeats) blocks.push(once(main.name, { ...repeat, sets }));
@@ -96,7 +118,10 @@ export function writeSwim(recipe: Recipe, setting: Setting): Draft {
   if (coolLaps > 0) blocks.push(once('Cool-down', swim(coolLaps * lapLength, 1, { role: 'cooldown' })));
   return {
     title: `${main.name} swim${sets > 1 && style !== 'technique' ? ` ${sets} × ${length}` : ''}`,
-    note: main.zone > 2 ? 'Hold the same pace on every repeat.' : 'Long, relaxed strokes. Rest longer if your form fades.',
+    note:
+      main.zone > 2
+        ? 'Hold the same pace on every repeat.'
+        : 'Long, relaxed strokes. Rest longer if your form fades.',
     blocks,
   };
 }
