@@ -1,6 +1,6 @@
-import { askCoach, Subscriptions } from '@multisport/api/testing';
+import { askCoach, linkCoach, Subscriptions } from '@multisport/api/testing';
 import { sessionOn, setOf } from '@multisport/shared/fixtures';
-import { expect, test } from './support';
+import { expect, newAthlete, test } from './support';
 import { ask } from './support/chat';
 
 test('a card shows overload from the log, and is edited, saved and started', async ({
@@ -108,4 +108,32 @@ test('after the trial the paywall says that no payments are taken, and Restore f
   await server.get(Subscriptions).set(athlete.user.id);
   await page.getByRole('button', { name: 'Restore' }).click();
   await expect(page.getByText('Pro is on for this account.')).toBeVisible();
+});
+
+test.describe('a coach', () => {
+  test.use({ profile: { role: 'coach' } });
+
+  test('asks for an athlete’s next week, which arrives as a draft', async ({ page, server, athlete: coach, openApp }) => {
+    const swimmer = await newAthlete(server, { displayName: 'Kim Berg', sports: ['swim'] });
+    await linkCoach(coach, swimmer);
+    await openApp('/assistant');
+    await ask(page, 'plan next week for Kim, 4 days');
+    await expect(page.getByText('Asking about Kim Berg')).toBeVisible();
+    await page.getByRole('button', { name: 'Fewer days' }).click();
+    await expect(page.getByText(/3 swims/)).toBeVisible();
+    await page.getByRole('button', { name: 'Open as draft' }).last().click();
+
+    const publish = page.getByRole('button', { name: /^Publish/ }).first();
+    await expect(publish).toBeEnabled();
+    expect(await swimmer.records('plannedWorkout')).toEqual([]);
+    await publish.click();
+    await expect.poll(async () => (await swimmer.records('plannedWorkout')).map(({ assignedBy }) => assignedBy)).toEqual(Array(3).fill(coach.user.id));
+  });
+
+  test('asks for a Program, and keeps it', async ({ page, athlete: coach, openApp }) => {
+    await openApp('/assistant');
+    await ask(page, '4-week strength program, 3 days a week');
+    await page.getByRole('button', { name: 'Save as a program' }).click();
+    await expect.poll(async () => (await coach.records('program')).map(({ title, days }) => [title, days.length])).toEqual([['4-week strength plan', 12]]);
+  });
 });

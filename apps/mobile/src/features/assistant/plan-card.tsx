@@ -3,7 +3,7 @@ import type { ChatCard, ChatMessage, PlanOutline } from '@multisport/shared/reco
 import { shiftDate } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Column, openTab, Pager, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Column, openTab, Pager, Row, SwitchRow, Text } from '@/components/ui';
 import { AssignButton } from '@/features/coaching';
 import { dateRangeText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
@@ -77,11 +77,10 @@ function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutlin
           onPress={() => openTab(`/calendar?date=${ahead[0]?.date ?? today}`)}
         />
       )}
-      <Button
-        icon="bookmark-outline"
+      <Row><Button grow icon="bookmark-outline"
         label={t('saveProgram')}
         onPress={() => saveAsProgram(programOf(plan, message.cards))} />
-<AssignButton program={programOf(plan, message.cards)} />
+<AssignButton subject={() => ({ program: programOf(plan, message.cards) })} /></Row>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
-import { AssignButton } from '@/features/coaching';
+import { AssignButton, useIsCoach } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
 import { DateSheet, dayName, joinParts, saveAsNewTemplate, SportIcon, sportName, withEstimate, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
@@ -57,6 +57,7 @@ export function WorkoutCard({ card, onChange, message }: CardProps & { message: 
   const user = useUser();
   const today = useToday();
   const plan = savedAs(card, useCalendar());
+  const isCoach = useIsCoach();
   const [isMoving, setMoving] = useState(false);
   const day = plan?.date ?? dayOf(card, today);
   return (
@@ -73,7 +74,7 @@ export function WorkoutCard({ card, onChange, message }: CardProps & { message: 
       </Row>
       <CardDetails card={card} athlete={readerOf(message, user)} />
 {message.athleteId ? <DraftButton message={message} athleteId={message.athleteId} /> : <CardButtons card={card} onChange={onChange} />}
-{!message.athleteId && <AssignButton workout={workoutOf(card)} />}
+{isCoach && !message.athleteId && <Row><AssignButton subject={() => ({ workout: workoutOf(card) })} /></Row>}
       {isMoving && (
         <DateSheet title={t('saveToCalendar')} confirmLabel={commonText('save')} initial={day} onPick={(date) => saveToCalendar([{ ...card, date }], today)} onClose={() => setMoving(false)} />
       )}
