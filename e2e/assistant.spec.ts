@@ -33,7 +33,7 @@ test('a card shows overload from the log, and is edited, saved and started', asy
     .toMatchObject([{ date: '2027-01-06', templateSnapshot: { title: 'Squat day', source: 'ai' } }]);
 
   await page.reload();
-  await edited.getByRole('button', { name: 'Start now' }).click();
+  await edited.getByRole('button', { name: 'Start' }).click();
   await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
 });
 
@@ -113,7 +113,12 @@ test('after the trial the paywall says that no payments are taken, and Restore f
 test.describe('a coach', () => {
   test.use({ profile: { role: 'coach' } });
 
-  test('asks for an athlete’s next week, which arrives as a draft', async ({ page, server, athlete: coach, openApp }) => {
+  test('asks for an athlete’s next week, which arrives as a draft', async ({
+    page,
+    server,
+    athlete: coach,
+    openApp,
+  }) => {
     const swimmer = await newAthlete(server, { displayName: 'Kim Berg', sports: ['swim'] });
     await linkCoach(coach, swimmer);
     await openApp('/assistant');
@@ -123,17 +128,21 @@ test.describe('a coach', () => {
     await expect(page.getByText(/3 swims/)).toBeVisible();
     await page.getByRole('button', { name: 'Open as draft' }).last().click();
 
-    const publish = page.getByRole('button', { name: /^Publish/ }).first();
+    const publish = page.getByRole('button', { name: /^Approve/ }).first();
     await expect(publish).toBeEnabled();
     expect(await swimmer.records('plannedWorkout')).toEqual([]);
     await publish.click();
-    await expect.poll(async () => (await swimmer.records('plannedWorkout')).map(({ assignedBy }) => assignedBy)).toEqual(Array(3).fill(coach.user.id));
+    await expect
+      .poll(async () => (await swimmer.records('plannedWorkout')).map(({ assignedBy }) => assignedBy))
+      .toEqual(Array(3).fill(coach.user.id));
   });
 
   test('asks for a Program, and keeps it', async ({ page, athlete: coach, openApp }) => {
     await openApp('/assistant');
     await ask(page, '4-week strength program, 3 days a week');
     await page.getByRole('button', { name: 'Save as a program' }).click();
-    await expect.poll(async () => (await coach.records('program')).map(({ title, days }) => [title, days.length])).toEqual([['4-week strength plan', 12]]);
+    await expect
+      .poll(async () => (await coach.records('program')).map(({ title, days }) => [title, days.length]))
+      .toEqual([['4-week strength plan', 12]]);
   });
 });

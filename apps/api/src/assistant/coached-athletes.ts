@@ -93,6 +93,10 @@ export function replyAbout(
   const { experience, division, maxHr, thresholdPaceSecPerKm, ftpW, cssSecPer100m } = athlete;
   return {
     ...reply,
+    plan:
+      reply.plan?.weeks.length === 1
+        ? { ...reply.plan, title: `${nameOf(athlete).slice(0, 100)}’s week` }
+        : reply.plan,
     text: `Written for ${nameOf(athlete)}, from their profile and log.\n\n${reply.text}`,
     athlete: {
       displayName: nameOf(athlete),

@@ -9,7 +9,7 @@ import { radii, space, themedStyles } from '@/theme';
 import { PlanCard } from './plan-card';
 import { Prose } from './prose';
 import { send, withdraw, type Turn } from './turn';
-import { WorkoutCard } from './workout-card';
+import { ProposalCard } from './proposal-card';
 
 const useStyles = themedStyles((palette) => ({
   question: {
@@ -56,7 +56,9 @@ export function Answer({ message }: { message: ChatMessage }): ReactNode {
       {message.plan ? (
         <PlanCard message={message} plan={message.plan} onChangeCard={changeCard} />
       ) : (
-        message.cards.map((card, index) => <WorkoutCard key={index} card={card} message={message} onChange={changeCard} />)
+        message.cards.map((card, index) => (
+          <ProposalCard key={index} card={card} message={message} onChange={changeCard} />
+        ))
       )}
     </>
   );

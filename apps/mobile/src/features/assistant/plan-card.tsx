@@ -12,7 +12,7 @@ import { space, themedStyles } from '@/theme';
 import { programOf, readerOf, saveAsProgram, savedAs, saveToCalendar, useCalendar } from './card-actions';
 import { CardRows } from './card-rows';
 import { DraftButton } from './draft-button';
-import { CardButtons } from './workout-card';
+import { CardButtons } from './proposal-card';
 
 const BARS_HEIGHT = 56;
 
@@ -77,10 +77,15 @@ function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutlin
           onPress={() => openTab(`/calendar?date=${ahead[0]?.date ?? today}`)}
         />
       )}
-      <Row><Button grow icon="bookmark-outline"
-        label={t('saveProgram')}
-        onPress={() => saveAsProgram(programOf(plan, message.cards))} />
-<AssignButton subject={() => ({ program: programOf(plan, message.cards) })} /></Row>
+      <Row>
+        <Button
+          grow
+          icon="bookmark-outline"
+          label={t('saveProgram')}
+          onPress={() => saveAsProgram(programOf(plan, message.cards))}
+        />
+        <AssignButton subject={() => ({ program: programOf(plan, message.cards) })} />
+      </Row>
     </>
   );
 }
@@ -138,10 +143,19 @@ export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactN
       )}
       <CardRows
         cards={week.cards}
-        athlete={readerOf(message, user)} renderButtons={message.athleteId ? undefined : (card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />}
+        athlete={readerOf(message, user)}
+        renderButtons={
+          message.athleteId
+            ? undefined
+            : (card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />
+        }
       />
       <Column gap="sm" style={styles.padded}>
-        {message.athleteId ? <DraftButton message={message} athleteId={message.athleteId} /> : <PlanButtons message={message} plan={plan} />}
+        {message.athleteId ? (
+          <DraftButton message={message} athleteId={message.athleteId} />
+        ) : (
+          <PlanButtons message={message} plan={plan} />
+        )}
       </Column>
     </Card>
   );

@@ -25,7 +25,8 @@ export const assistantText = defineText('assistant', {
   clear: 'Clear the conversation',
   cleared: 'Conversation cleared',
   consentTitle: 'Use a language model?',
-  consentDetail: 'This server can answer with {{name}} at {{host}}. It would be sent your messages, sports, level, thresholds, goals, calendar and last four weeks of training, but not your name, address, notes or routes. The built-in coach works without it.',
+  consentDetail:
+    'This server can answer with {{name}} at {{host}}. It would be sent your messages, sports, level, thresholds, goals, calendar and last four weeks of training, but not your name, address, notes or routes. The built-in coach works without it.',
   allow: 'Allow',
   decline: 'No thanks',
   allowModel: 'Use the language model',
@@ -33,7 +34,7 @@ export const assistantText = defineText('assistant', {
   overload: 'Progressive overload',
   saveToCalendar: 'Save to calendar',
   onCalendar: 'On your calendar',
-  startNow: 'Start now',
+  startNow: 'Start',
   otherDay: 'Other day',
   saveTemplate: 'Save as template',
   templateSaved: 'Saved to your templates',
@@ -54,7 +55,8 @@ export const assistantText = defineText('assistant', {
   aboutMe: 'Ask for myself',
   nextWeekPrompt: 'Plan next week',
   reviewPrompt: 'How was last week?',
-  coachDetail: 'Ask for a workout or a program, or name an athlete, as in “plan next week for Kim”. Their week arrives as a draft.',
+  coachDetail:
+    'Ask for a workout or a program, or name an athlete, as in “plan next week for Kim”. Their week arrives as a draft.',
   workouts: 'Workouts',
   weeklyTime: 'Training time by week: {{minutes}} minutes',
   week: 'Week {{number}} · {{phase}}',

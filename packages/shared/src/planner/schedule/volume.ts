@@ -24,9 +24,9 @@ const SHORTEST_MIN = 20;
 const RETURNING_SHARE = 0.75;
 
 /** A building week adds this share of the one before, to the nearest five minutes, or `LEAST_GROWTH_MIN` where that is more. */
-export const WEEKLY_GROWTH = 0.1;
-export const LEAST_GROWTH_MIN = 10;
-export const LONG_STEP_MIN: Record<EnduranceSport, number> = { run: 15, bike: 25, swim: 5 };
+const WEEKLY_GROWTH = 0.1;
+const LEAST_GROWTH_MIN = 10;
+const LONG_STEP_MIN: Record<EnduranceSport, number> = { run: 15, bike: 25, swim: 5 };
 
 /** The most of a week's running that the long run may take, by the number of runs. */
 const LONG_RUN_SHARE = [1, 0.68, 0.58, 0.52];

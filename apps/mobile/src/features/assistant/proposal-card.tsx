@@ -5,7 +5,16 @@ import { Button, Card, Column, IconButton, Row, showToast, Text } from '@/compon
 import { editWorkout } from '@/features/builder';
 import { AssignButton, useIsCoach } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
-import { DateSheet, dayName, joinParts, saveAsNewTemplate, SportIcon, sportName, withEstimate, workoutTitle } from '@/features/workout-view';
+import {
+  DateSheet,
+  dayName,
+  joinParts,
+  saveAsNewTemplate,
+  SportIcon,
+  sportName,
+  withEstimate,
+  workoutTitle,
+} from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { useToday, useUser } from '@/store';
@@ -40,20 +49,43 @@ export function CardButtons({ card, onChange, onAct }: CardProps): ReactNode {
   return (
     <Column gap="sm">
       {plan ? (
-        <Button icon="check" label={joinParts(t('onCalendar'), dayName(plan.date, today))} onPress={act(() => router.push(`/plan/${plan.id}`))} />
+        <Button
+          icon="check"
+          label={joinParts(t('onCalendar'), dayName(plan.date, today))}
+          onPress={act(() => router.push(`/plan/${plan.id}`))}
+        />
       ) : (
-        <Button kind="main" tall={false} icon="calendar-plus" label={t('saveToCalendar')} onPress={act(() => saveToCalendar([card], today))} />
+        <Button
+          kind="main"
+          tall={false}
+          icon="calendar-plus"
+          label={t('saveToCalendar')}
+          onPress={act(() => saveToCalendar([card], today))}
+        />
       )}
       <Row>
-        <Button grow icon="play" label={t('startNow')} onPress={act(() => beginWorkout(plan && plan.status !== 'completed' ? { plan } : { workout: workoutOf(card) }))} />
+        <Button
+          grow
+          icon="play"
+          label={t('startNow')}
+          onPress={act(() =>
+            beginWorkout(plan && plan.status !== 'completed' ? { plan } : { workout: workoutOf(card) }),
+          )}
+        />
         <Button grow icon="pencil-outline" label={commonText('edit')} onPress={act(edit)} />
-        <IconButton icon="bookmark-outline" fill="field" size={20} label={t('saveTemplate')} onPress={act(keepAsTemplate)} />
+        <IconButton
+          icon="bookmark-outline"
+          fill="field"
+          size={20}
+          label={t('saveTemplate')}
+          onPress={act(keepAsTemplate)}
+        />
       </Row>
     </Column>
   );
 }
 
-export function WorkoutCard({ card, onChange, message }: CardProps & { message: ChatMessage }): ReactNode {
+export function ProposalCard({ card, onChange, message }: CardProps & { message: ChatMessage }): ReactNode {
   const user = useUser();
   const today = useToday();
   const plan = savedAs(card, useCalendar());
@@ -66,17 +98,37 @@ export function WorkoutCard({ card, onChange, message }: CardProps & { message: 
         <Column gap="xs" grow>
           <Row>
             <SportIcon sport={card.sport} size={18} />
-            <Text kind="label" grow>{joinParts(sportName(card.sport), dayName(day, today))}</Text>
+            <Text kind="label" grow>
+              {joinParts(sportName(card.sport), dayName(day, today))}
+            </Text>
           </Row>
-          <Text kind="heading" role="heading" aria-level={2}>{workoutTitle(card)}</Text>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {workoutTitle(card)}
+          </Text>
         </Column>
-        {!plan && !message.athleteId && <Button kind="link" label={t('otherDay')} onPress={() => setMoving(true)} />}
+        {!plan && !message.athleteId && (
+          <Button kind="link" label={t('otherDay')} onPress={() => setMoving(true)} />
+        )}
       </Row>
       <CardDetails card={card} athlete={readerOf(message, user)} />
-{message.athleteId ? <DraftButton message={message} athleteId={message.athleteId} /> : <CardButtons card={card} onChange={onChange} />}
-{isCoach && !message.athleteId && <Row><AssignButton subject={() => ({ workout: workoutOf(card) })} /></Row>}
+      {message.athleteId ? (
+        <DraftButton message={message} athleteId={message.athleteId} />
+      ) : (
+        <CardButtons card={card} onChange={onChange} />
+      )}
+      {isCoach && !message.athleteId && (
+        <Row>
+          <AssignButton subject={() => ({ workout: workoutOf(card) })} />
+        </Row>
+      )}
       {isMoving && (
-        <DateSheet title={t('saveToCalendar')} confirmLabel={commonText('save')} initial={day} onPick={(date) => saveToCalendar([{ ...card, date }], today)} onClose={() => setMoving(false)} />
+        <DateSheet
+          title={t('saveToCalendar')}
+          confirmLabel={commonText('save')}
+          initial={day}
+          onPick={(date) => saveToCalendar([{ ...card, date }], today)}
+          onClose={() => setMoving(false)}
+        />
       )}
     </Card>
   );
