@@ -105,7 +105,7 @@ export const logText = defineText('log', {
   splits: 'Splits',
   laps: 'Laps',
   lap: 'Lap',
-  km: 'Kilometres',
+  km: 'Km',
   mi: 'Miles',
   station: 'Station',
   hrShort: 'HR',
