@@ -176,3 +176,68 @@ test('a triathlon times its legs and transitions on one clock', async ({ page, p
   expect(legs.map(({ durationSec }) => durationSec)).toEqual([840, 120, 2400, 60, 1500]);
   expect(results).toMatchObject([{ timeSec: 4920 }]);
 });
+
+test('a paired strap gives the live heart rate, and the Session its average', async ({ page, player }) => {
+  await page.addInitScript(`
+    const characteristic = { startNotifications: async () => (globalThis.sendPacket = (...bytes) => {
+      characteristic.value = new DataView(Uint8Array.from(bytes).buffer);
+      characteristic.oncharacteristicvaluechanged();
+    }) };
+    const server = { getPrimaryService: async () => ({ getCharacteristic: async () => characteristic }), disconnect() {} };
+    const device = { id: 'strap', name: 'Chest strap', gatt: { connect: async () => server } };
+    Object.defineProperty(navigator, 'bluetooth', { value: { requestDevice: async () => device } });
+  `);
+  await player.start(knownWorkout('R4'));
+  await player.tap('Workout options');
+  await player.tap('Cues and sensors');
+  await player.tap('Pair Heart-rate strap');
+  await page.waitForFunction('globalThis.sendPacket');
+  await player.tap('Close');
+  await expect(player.figure('Heart rate')).toContainText('no signal');
+  for (const sec of [700, 702]) {
+    await player.at(sec);
+    await page.evaluate('sendPacket(0x06, 170)');
+  }
+  await expect(player.figure('Zone readout')).toContainText(/170 bpm.*target 162–181 bpm.*On target/);
+  await player.at(705);
+  await player.tap('Finish');
+  expect((await player.rate(8)).avgHr).toBe(170);
+});
+
+test('a mixed workout changes its face block by block and makes one Session', async ({ page, player }) => {
+  const steps = [
+    { kind: 'interval', distanceM: 800, zone: 3 },
+    { kind: 'exercise', exerciseId: 'sled-push', distanceM: 25, loadKg: 150 },
+    { kind: 'exercise', exerciseId: 'deadlift', reps: 5, loadKg: 120 },
+  ];
+  const amraps = {
+    ...knownWorkout('C2').blocks[0],
+    capSec: 180,
+    sets: 2,
+    setRest: { kind: 'rest', durationSec: 60 },
+  };
+  await player.start({ sport: 'hyrox', title: 'Mixed', blocks: [{ name: '', repeats: 1, steps }, amraps] });
+  await player.at(240);
+  await player.tap('Lap');
+  for (const name of ['Sled push', 'Deadlift']) {
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await player.set(1).click();
+  }
+  await player.tap('Start');
+  await player.at(330);
+  await player.tap('Round done');
+  await player.at(450);
+  await page.getByRole('textbox', { name: 'Extra reps' }).fill('12');
+  await player.tap('Save score');
+  await player.at(600);
+  await player.tap('Round done');
+  await player.at(700);
+  expect(await player.rate(9)).toMatchObject({
+    durationSec: 670,
+    laps: [{ distanceM: 800, durationSec: 240 }],
+    results: [
+      { rounds: 1, reps: 12 },
+      { rounds: 1, reps: 0 },
+    ],
+  });
+});

@@ -14,9 +14,11 @@ import { isDone, lapDistanceM, roundSplitsSec, slotsOnClock, spanSec } from './r
 import type { BlockClock, Face, PlayerState, Progress, Slot } from './state';
 
 export function setCounts({ slots }: Progress): { done: number; total: number; tonnageKg: number } {
-  const sets = slots.filter(({ step }) => step.kind === 'exercise');
+  const sets = slots.filter(({ face }) => face === 'sets');
   const done = sets.filter(isDone);
-  const tonnageKg = done.reduce((sum, { step, exercise }) => sum + tonnageOfSetKg(step, exercise), 0);
+  const tonnageKg = slots
+    .filter(isDone)
+    .reduce((sum, { step, exercise }) => sum + tonnageOfSetKg(step, exercise), 0);
   return { done: done.length, total: sets.length, tonnageKg };
 }
 

@@ -30,7 +30,7 @@ export function scoreQuantity(result: BlockResult, athlete: Athlete): Quantity {
   if (score === 'roundsReps' && rounds !== undefined)
     return result.reps
       ? { value: `${rounds}+${result.reps}`, unit: '' }
-      : { value: String(rounds), unit: t('roundsUnit') };
+      : { value: String(rounds), unit: t('roundsUnit', { count: rounds }) };
   return repsText(scoreRank(result));
 }
 

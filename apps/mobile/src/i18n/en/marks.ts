@@ -22,6 +22,7 @@ export const markText = defineText('marks', {
   capped: 'Cap',
   repsUnit: 'reps',
   roundsUnit: 'rounds',
+  roundsUnit_one: 'round',
   wattsUnit: 'W',
   set: '{{load}} × {{reps}}',
 });

@@ -100,6 +100,7 @@ export const playerText = defineText('player', {
   oneRepMaxKg: 'Raise max to {{load}}: all reps hit twice',
   record: 'Record',
   newRecord: '{{name}} record: {{value}} {{kind}}',
+  switchSides: 'Switch sides',
   startTimer: 'Start timer',
 
   restThen: 'Rest {{time}}',

@@ -54,11 +54,20 @@ function cueOfChange(before: Live | undefined, { state, clockSec }: Live): Cue |
   }
 }
 
+/** A hold that is done on both sides runs on one clock. */
+function isHalfwayThroughSides(before: Live, { state: { progress }, clockSec }: Live): boolean {
+  const slot = currentSlot(progress);
+  if (progress.phase !== 'work' || !slot?.exercise?.perSide || !isTimed(slot.step)) return false;
+  const halfSec = progress.phaseStartSec + (slot.step.durationSec ?? 0);
+  return before.clockSec < halfSec && clockSec >= halfSec && clockSec - halfSec < STALE_SEC;
+}
+
 /** What the athlete should hear and feel of the step from one moment to the next. */
 export function cueBetween(before: Live | undefined, after: Live): Cue | undefined {
   if (!before) return cueOfChange(before, after);
   const [was, now] = [before.state.progress, after.state.progress];
   if (was.phase !== now.phase || was.phaseStartSec !== now.phaseStartSec) return cueOfChange(before, after);
+  if (isHalfwayThroughSides(before, after)) return { sound: 'go', touch: 'step', words: t('switchSides') };
   const leftSec = secondsLeft(after);
   const isCounted = leftSec >= 1 && leftSec <= COUNTED_SEC && leftSec !== secondsLeft(before);
   return isCounted && !isPaused(after.state) ? { sound: 'count' } : undefined;

@@ -48,12 +48,30 @@ test('a long workout keeps its next 40 alerts set', async () => {
 });
 
 function cuesOver(play, timesSec) {
-  const lives = timesSec.map((sec) => ({ state: play.at(sec).state, nowMs: play.nowMs, clockSec: clockSecAt(play.state, play.nowMs) }));
+  const lives = timesSec.map((sec) => ({
+    state: play.at(sec).state,
+    nowMs: play.nowMs,
+    clockSec: clockSecAt(play.state, play.nowMs),
+  }));
   return lives.slice(1).map((live, index) => cueBetween(lives[index], live)?.sound);
 }
 
 test('three beeps count into each change, and a change that was slept through is silent', () => {
   const tabata = () => new TestPlay(knownWorkout('F1')).do({ type: 'begin' });
-  expect(cuesOver(tabata(), [6, 7, 7.5, 8, 9, 10, 20, 30])).toEqual(['count', undefined, 'count', 'count', 'go', undefined, 'rest']);
+  expect(cuesOver(tabata(), [6, 7, 7.5, 8, 9, 10, 20, 30])).toEqual([
+    'count',
+    undefined,
+    'count',
+    'count',
+    'go',
+    undefined,
+    'rest',
+  ]);
   expect(cuesOver(tabata(), [6, 110])).toEqual([undefined]);
+});
+
+test('a hold on both sides says when to switch', () => {
+  const steps = [{ kind: 'exercise', exerciseId: 'side-plank', durationSec: 30 }];
+  const play = new TestPlay({ sport: 'gym', title: '', blocks: [{ name: '', repeats: 1, steps }] });
+  expect(cuesOver(play, [28, 29, 30, 31])).toEqual([undefined, 'go', undefined]);
 });

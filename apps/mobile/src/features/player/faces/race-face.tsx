@@ -25,9 +25,10 @@ import { HeartRateFigure, LocationNotice } from '../parts/route-status';
 import { SlotHeader, useSetting } from '../parts/slot-views';
 import { describeSlot, distanceContextOf, NO_VALUE } from '../wording';
 
-const SHOWN_SPLITS = 3;
-
-const styles = StyleSheet.create({ difference: { minWidth: 52, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  hours: { minWidth: 108 },
+  difference: { minWidth: 52, textAlign: 'right' },
+});
 
 const signedClock = (sec: number): string => `${sec < 0 ? '−' : '+'}${formatClock(Math.abs(sec))}`;
 
@@ -43,12 +44,14 @@ function Standing({ clockId }: { clockId: string }): ReactNode {
         tone={behindSec === 0 ? 'ink' : behindSec < 0 ? 'good' : 'caution'}
         note={behindSec === 0 ? undefined : t(behindSec < 0 ? 'ahead' : 'behind')}
       />
-      <LiveFigure
-        label={t('projected')}
-        read={({ state, clockSec }) =>
-          formatClock(raceStanding(state.progress, clockId, clockSec).projectedSec)
-        }
-      />
+      <Row grow top style={styles.hours}>
+        <LiveFigure
+          label={t('projected')}
+          read={({ state, clockSec }) =>
+            formatClock(raceStanding(state.progress, clockId, clockSec).projectedSec)
+          }
+        />
+      </Row>
     </>
   );
 }
@@ -105,7 +108,7 @@ export function RaceFace(): ReactNode {
   const legs = slotsOnClock(progress, slot.clockId);
   const following = legs[legs.indexOf(slot) + 1];
   const planned = legs.filter((leg) => leg.planned);
-  const splits = legs.filter(isDone).slice(-SHOWN_SPLITS).reverse();
+  const splits = legs.filter(isDone).reverse();
   const isResting = progress.phase === 'rest';
   const place = t('progress', {
     done: planned.filter(({ outcome }) => outcome).length + Number(slot.planned),
@@ -114,7 +117,13 @@ export function RaceFace(): ReactNode {
 
   const footer = (
     <>
-      {isResting && <RestBar />}
+      {isResting ? (
+        <RestBar />
+      ) : (
+        <HugeButton
+          label={following ? t('nextLeg', { leg: describeSlot(following, setting).title }) : t('crossLine')}
+        />
+      )}
       <Row>
         <UndoButton />
         <PauseButton />
@@ -140,11 +149,6 @@ export function RaceFace(): ReactNode {
         <Standing clockId={slot.clockId} />
       </Row>
       {travels(slot) && <LegReadings slot={slot} />}
-      {!isResting && (
-        <HugeButton
-          label={following ? t('nextLeg', { leg: describeSlot(following, setting).title }) : t('crossLine')}
-        />
-      )}
       {splits.length > 0 && (
         <Section title={t('legs')}>
           <Card gap="sm" role="list">

@@ -48,9 +48,13 @@ export function RoundsFace(): ReactNode {
   );
   const readCap = isRunning ? readCapLeft : () => formatClock(clock.capSec ?? 0);
 
+  const roundButton = slot.endless
+    ? { label: t('roundDone'), figure: String(roundsDone), caption: t('tapEachRound') }
+    : { label: t(isLast ? 'stopClock' : group.length > 1 ? 'roundDone' : 'stepDone') };
+
   const footer = (
     <>
-      {isResting && <RestBar />}
+      {isResting ? <RestBar /> : <HugeButton {...roundButton} />}
       <Row>
         <UndoButton />
         <PauseButton />
@@ -98,12 +102,6 @@ export function RoundsFace(): ReactNode {
         )}
         <BestFigure clock={clock} />
       </Row>
-      {!isResting &&
-        (slot.endless ? (
-          <HugeButton label={t('roundDone')} figure={String(roundsDone)} caption={t('tapEachRound')} />
-        ) : (
-          <HugeButton label={t(isLast ? 'stopClock' : group.length > 1 ? 'roundDone' : 'stepDone')} />
-        ))}
     </PlayerFrame>
   );
 }

@@ -1,5 +1,7 @@
 import { isPaused } from '@multisport/shared/player';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Row, Tappable, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { radii, space, themedStyles } from '@/theme';
@@ -17,7 +19,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accent,
   },
   inRow: { flex: 1 },
-  huge: { flexGrow: 1, minHeight: 140, borderRadius: radii.lg },
+  huge: { borderRadius: radii.lg },
   side: { width: THUMB_HEIGHT, height: THUMB_HEIGHT, borderRadius: radii.md },
 }));
 
@@ -83,7 +85,11 @@ export function Transport({ label }: { label: string }): ReactNode {
   );
 }
 
-/** Takes all the height that is left, so that it can be slapped without looking. */
+/** The header, the clock, a round of three movements, the figures and the small buttons. */
+const ABOVE_AND_BELOW = 580;
+const HUGE_HEIGHT = { min: 96, forClockDigits: 160, max: 320 };
+
+/** For a footer. Takes the height that a face leaves, so that it can be slapped without looking. */
 export function HugeButton({
   label,
   figure,
@@ -94,9 +100,13 @@ export function HugeButton({
   caption?: string;
 }): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = useWindowDimensions().height - top - bottom - ABOVE_AND_BELOW;
+  const minHeight = Math.min(HUGE_HEIGHT.max, Math.max(HUGE_HEIGHT.min, spare));
+  const figureKind = minHeight < HUGE_HEIGHT.forClockDigits ? 'display' : 'clock';
   return (
-    <Tappable aria-label={label} style={[styles.main, styles.huge]} onPress={moveOn}>
-      <Text kind={figure ? 'clock' : 'title'} tone="onAccent" centred>
+    <Tappable aria-label={label} style={[styles.main, styles.huge, { minHeight }]} onPress={moveOn}>
+      <Text kind={figure ? figureKind : 'title'} tone="onAccent" centred>
         {figure ?? label}
       </Text>
       {caption ? (

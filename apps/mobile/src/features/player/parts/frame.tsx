@@ -1,6 +1,7 @@
 import { idleSinceMs, isPaused } from '@multisport/shared/player';
 import { wallClockAt } from '@multisport/shared/units';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button, Card, IconButton, Notice, Row, Screen, Text } from '@/components/ui';
 import { workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
@@ -54,8 +55,14 @@ function HeaderActions(): ReactNode {
   );
 }
 
+interface PlayerFrameProps {
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** What every face stands in. Leaving it only docks the workout. */
-export function PlayerFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactNode {
+export function PlayerFrame({ footer, scrollRef, children }: PlayerFrameProps): ReactNode {
   const { workout } = useStart();
   return (
     <Screen
@@ -64,6 +71,7 @@ export function PlayerFrame({ footer, children }: { footer?: ReactNode; children
       back={{ icon: 'chevron-down', label: t('minimize') }}
       actions={<HeaderActions />}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <IdleOffer />
       <PausedNotice />

@@ -7,6 +7,7 @@ import {
   shownFace,
   slotsOnClock,
   type BlockClock,
+  type Progress,
   type Slot,
 } from '@multisport/shared/player';
 import { LIMITS, repsField, wholeField } from '@multisport/shared/records';
@@ -193,10 +194,14 @@ export function useEndedScores(only: (clock: BlockClock, live: Live) => boolean 
 const needsReps = ({ cut, score, confirmed }: BlockClock): boolean =>
   !confirmed && (cut === true || score === 'lowestReps');
 
+/** The last face shows every score itself, and a running clock must keep its place on the screen. */
+const hasTimeToType = (progress: Progress): boolean =>
+  shownFace(progress) !== 'done' && (progress.phase !== 'work' || shownFace(progress) === 'sets');
+
 /** The workout goes on beneath these, so that a rest between two AMRAPs is not held up. */
 export function UnconfirmedScores(): ReactNode {
   const clockIds = useEndedScores(
-    (clock, { state: { progress } }) => needsReps(clock) && shownFace(progress) !== 'done',
+    (clock, { state: { progress } }) => needsReps(clock) && hasTimeToType(progress),
   );
   return clockIds.slice(-1).map((clockId) => (
     <ScoreCard key={clockId} clockId={clockId}>

@@ -16,8 +16,8 @@ import { openOverlay } from '../overlay';
 import { ExerciseHeader, useSetting } from '../parts/slot-views';
 import { describeSlot } from '../wording';
 import { OverloadChip, PlatesTag } from './hints';
-import { SetRow, useTableStyles } from './set-row';
-import { amountOf, prefilled, recordOfSlot, rowsOfCard, takesLoad, type Amount } from './set-rows';
+import { SetLine, useTableStyles } from './set-line';
+import { amountOf, prefilled, recordOfSlot, rowsOfCard, takesLoad, type Amount } from './set-facts';
 
 const AMOUNT_HEADINGS = {
   reps: 'repsColumn',
@@ -125,7 +125,7 @@ export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): Re
       <Headings columnUnit={columnUnit} amount={amountOf(first)} />
       {/* By position, so that the next exercise reuses these rows instead of building its own. */}
       {rows.map((row, position) => (
-        <SetRow
+        <SetLine
           key={position}
           {...row}
           columnUnit={columnUnit}

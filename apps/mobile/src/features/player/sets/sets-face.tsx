@@ -1,6 +1,7 @@
 import { cardsOf, currentSlot, isPaused, isTimed, setCounts, type Slot } from '@multisport/shared/player';
 import { formatDecimal, loadFromKg, loadUnitOf } from '@multisport/shared/units';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button, Card, EmptyState, Figure, Row, Section } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { useLiftingPast } from '../engine/history';
@@ -73,7 +74,7 @@ function Footer(): ReactNode {
 const addExercise = (): void => openOverlay({ name: 'addExercise' });
 
 /** The table of the exercise in hand, or of another that the lifter has opened, above the rest of the workout. */
-function Tables(): ReactNode {
+function Tables({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): ReactNode {
   const progress = useProgress();
   const past = useLiftingPast();
   const [opened, setOpened] = useState<{ cardId: string; whileOn: string | undefined }>();
@@ -84,6 +85,12 @@ function Tables(): ReactNode {
   const cardOf = (cardId: string | undefined): Slot[] | undefined =>
     cards.find(([first]) => first?.cardId === cardId);
   const card = cardOf(opened?.cardId) ?? cardOf(current?.cardId) ?? cardOf(progress.slots.at(-1)?.cardId);
+  const shownId = card?.[0]?.cardId;
+  // A superset's tables take turns in place; a new or an opened exercise is brought into view.
+  const freshId = opened || !card?.some(({ outcome }) => outcome) ? shownId : undefined;
+  useEffect(() => {
+    if (freshId) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [freshId, scrollRef]);
   if (!card) {
     return (
       <EmptyState icon="dumbbell" title={t('empty')} detail={t('emptyDetail')}>
@@ -91,7 +98,6 @@ function Tables(): ReactNode {
       </EmptyState>
     );
   }
-  const shownId = card[0]?.cardId;
   const next = progress.slots.find(
     (slot, index) => index >= progress.cursor && !slot.outcome && slot.cardId !== shownId,
   );
@@ -116,10 +122,11 @@ function Tables(): ReactNode {
 }
 
 export function SetsFace(): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <PlayerFrame footer={<Footer />}>
+    <PlayerFrame footer={<Footer />} scrollRef={scrollRef}>
       <Counters />
-      <Tables />
+      <Tables scrollRef={scrollRef} />
     </PlayerFrame>
   );
 }

@@ -20,7 +20,7 @@ const needsLoad = ({ exercise }: Slot): boolean =>
 export const takesLoad = (slot: Slot): boolean =>
   needsLoad(slot) || Boolean(slot.step.loadKg) || amountOf(slot) === 'reps';
 
-export interface SetRowFacts {
+export interface SetFacts {
   slot: Slot;
   /** In the first column: a number, or a letter for a warm-up or a drop. */
   mark: string;
@@ -30,7 +30,7 @@ export interface SetRowFacts {
 }
 
 /** Work sets, warm-ups and drops are each counted on their own, and set beside their like from last time. */
-export function rowsOfCard(card: readonly Slot[], past: LiftingPast | undefined): SetRowFacts[] {
+export function rowsOfCard(card: readonly Slot[], past: LiftingPast | undefined): SetFacts[] {
   const visits = past?.visits.get(card[0]?.step.exerciseId ?? '') ?? [];
   const lastByRole = new Map(
     [...new Set(card.map(({ step }) => step.role))].map((role) => [role, lastTimeSets(visits, role)]),

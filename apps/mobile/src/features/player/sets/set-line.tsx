@@ -30,7 +30,7 @@ import { act } from '../engine/store';
 import { openOverlay } from '../overlay';
 import { useCheckedNumber } from '../parts/use-checked-number';
 import { NO_VALUE } from '../wording';
-import { amountOf, prefilled, type Amount, type SetRowFacts } from './set-rows';
+import { amountOf, prefilled, type Amount, type SetFacts } from './set-facts';
 
 export const useTableStyles = themedStyles((palette) => ({
   row: {
@@ -44,6 +44,7 @@ export const useTableStyles = themedStyles((palette) => ({
   numberTarget: { minHeight: TARGET_SIZE, justifyContent: 'center' },
   load: { width: 72 },
   amount: { width: 60 },
+  record: { paddingLeft: 2 },
   tick: { width: TARGET_SIZE },
   current: { borderWidth: 1.5, borderColor: palette.accent },
   fault: { paddingLeft: space.sm, textAlign: 'right' },
@@ -76,7 +77,7 @@ function lastTimeText(last: SetLog | undefined, amount: Amount, columnUnit: Load
   return load ? `${load} × ${count}` : count;
 }
 
-interface SetRowProps extends SetRowFacts {
+interface SetLineProps extends SetFacts {
   /** Nothing for a table without loads. */
   columnUnit: LoadUnit | undefined;
   isCurrent: boolean;
@@ -84,7 +85,7 @@ interface SetRowProps extends SetRowFacts {
   onLog: (slotId: string, values: SetValues) => void;
 }
 
-export const SetRow = memo(function SetRow({
+export const SetLine = memo(function SetLine({
   slot,
   mark,
   name,
@@ -93,7 +94,7 @@ export const SetRow = memo(function SetRow({
   isCurrent,
   isRecord,
   onLog,
-}: SetRowProps): ReactNode {
+}: SetLineProps): ReactNode {
   const styles = useTableStyles();
   const slotId = slot.id;
   const [{ shownId, wasRefused }, setAttempt] = useState({ shownId: slotId, wasRefused: false });
@@ -147,9 +148,9 @@ export const SetRow = memo(function SetRow({
           </Text>
         </Tappable>
         {isRecord ? (
-          <Row grow gap="xs">
+          <Row grow wrap gap="none">
             <Icon name="trophy" size={16} tone="hyrox" />
-            <Text kind="captionStrong" tone="hyrox">
+            <Text kind="captionStrong" tone="hyrox" style={styles.record}>
               {t('record')}
             </Text>
           </Row>
