@@ -58,7 +58,7 @@ export function tidyLine(line: string, quotes: string[]): Line {
   };
   const text = trimmed
     .slice(bullet.length)
-    .replace(/(?<=\d\s*[x×]\s*)\{(\s*\d[^{}]*,[^{}]*)\}/gi, '($1)')
+    .replace(/(?<=\d ?[x×] ?)\{( ?\d[^{},]*,[^{}]*)\}/gi, '($1)')
     .replace(QUOTED, (_, straight?: string, curly?: string, braced?: string, comment?: string) =>
       braced === undefined
         ? ` ${hold(straight === undefined ? (curly ?? comment ?? '') : unescaped(straight))} `

@@ -144,6 +144,8 @@ describe('what cannot be read', () => {
     ['A: 1min z2\n'.repeat(51), /50 blocks/],
     ['1min z2\n'.repeat(201), /200 steps/],
     ['2x('.repeat(1000) + '400m' + ')'.repeat(1000), /at most 4 deep/],
+    [`2x${' '.repeat(99_000)}what`, /Could not read/],
+    [`2x{1${','.repeat(99_000)}`, /6,000 characters/],
     ['400m z4, '.repeat(120_000), /100,000 characters/],
   ])('names the cause (%#)', (text, message) => {
     expect(problemsOf(text)[0]?.message).toMatch(message);
