@@ -6,3 +6,6 @@ export async function claimStorage(_beforeRelease: () => Promise<void>): Promise
 }
 
 export const takeOverStorage = claimStorage;
+
+/** Whether the app is starting again to get at its storage, which never helps on a phone. */
+export const restartStorage = (): boolean => false;

@@ -1,17 +1,27 @@
 import type { StorageClaim } from './storage-claim';
 
 const LOCK = 'multisport.storage';
-/** A reloading page can start before the old one has let go. */
-const RELOAD_GRACE_MS = 700;
-const HANDOVER_MS = 10_000;
+/** Longer than a slow launch, so that a lasting fault is shown and not reloaded for ever. */
+const RESTART_GAP_MS = 20_000;
+const RESTARTED = 'multisport.restartedAt';
+/** A reloading page can start well before the old one has let go. */
+const RELEASE_MS = 10_000;
 const channel = new BroadcastChannel(LOCK);
 
-function holdLock(waitMs: number, beforeRelease: () => Promise<void>): Promise<StorageClaim> {
+function holdLock(ask: 'anyone?' | 'release', beforeRelease: () => Promise<void>): Promise<StorageClaim> {
+  const waiting = new AbortController();
+  setTimeout(() => waiting.abort(), RELEASE_MS);
+  channel.onmessage = ({ data }) => data === 'in use' && waiting.abort();
+  channel.postMessage(ask);
+
   return new Promise((resolve) => {
     navigator.locks
-      .request(LOCK, { signal: AbortSignal.timeout(waitMs) }, () => {
-        // SQLite's worker keeps its files until the page goes away.
-        channel.onmessage = () => void beforeRelease().then(() => location.reload());
+      .request(LOCK, { signal: waiting.signal }, () => {
+        channel.onmessage = ({ data }) => {
+          if (data === 'anyone?') channel.postMessage('in use');
+          // SQLite's worker keeps its files until the page goes away.
+          if (data === 'release') void beforeRelease().then(() => location.reload());
+        };
         resolve('granted');
         return new Promise(() => undefined);
       })
@@ -21,11 +31,19 @@ function holdLock(waitMs: number, beforeRelease: () => Promise<void>): Promise<S
 
 /** One tab at a time can open the database, and only on HTTPS or localhost. */
 export async function claimStorage(beforeRelease: () => Promise<void>): Promise<StorageClaim> {
-  return isSecureContext ? holdLock(RELOAD_GRACE_MS, beforeRelease) : 'insecurePage';
+  return isSecureContext ? holdLock('anyone?', beforeRelease) : 'insecurePage';
 }
 
-export function takeOverStorage(beforeRelease: () => Promise<void>): Promise<StorageClaim> {
-  const claim = holdLock(HANDOVER_MS, beforeRelease);
-  channel.postMessage('release');
-  return claim;
+export const takeOverStorage = (beforeRelease: () => Promise<void>): Promise<StorageClaim> =>
+  holdLock('release', beforeRelease);
+
+/**
+ * The last page's worker can hold the files a moment longer than its lock, and SQLite's web build never recovers
+ * from a failed start. So the page starts again, unless it has only just done so.
+ */
+export function restartStorage(): boolean {
+  if (Date.now() - Number(sessionStorage.getItem(RESTARTED)) < RESTART_GAP_MS) return false;
+  sessionStorage.setItem(RESTARTED, String(Date.now()));
+  location.reload();
+  return true;
 }

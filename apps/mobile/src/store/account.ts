@@ -4,7 +4,7 @@ import { deleteAccountFile, openAccountFile } from '@/db/account-file';
 import { hasJournalEntries } from '@/db/queries';
 import { credentialVault } from '@/platform/credentials';
 import { newId } from '@/platform/ids';
-import { claimStorage, takeOverStorage, type StorageClaim } from '@/platform/storage-claim';
+import { claimStorage, restartStorage, takeOverStorage, type StorageClaim } from '@/platform/storage-claim';
 import { api, authorization, useConnection, watchForRefusal, type Credentials } from './api';
 import { Replica } from './replica';
 import { emptyReplicaState } from './replica-state';
@@ -94,6 +94,10 @@ useConnection.subscribe(({ isRefused }) => isRefused && endSignIn(true));
 
 const flushDisk = async (): Promise<void> => void (await current?.replica.disk.flush());
 
+function failToOpen(error: unknown): void {
+  enter({ name: 'unreadable', reason: error instanceof Error ? error.message : String(error) });
+}
+
 async function resume(claim: StorageClaim): Promise<void> {
   if (claim !== 'granted') return enter({ name: claim });
   try {
@@ -101,7 +105,7 @@ async function resume(claim: StorageClaim): Promise<void> {
     if (!stored) return enter({ name: 'signedOut' });
     await open(JSON.parse(stored) as Credentials);
   } catch (error) {
-    enter({ name: 'unreadable', reason: error instanceof Error ? error.message : String(error) });
+    if (!restartStorage()) failToOpen(error);
   }
 }
 
@@ -121,7 +125,7 @@ export async function completeSignIn({ token, user }: SignInReply): Promise<void
     await credentialVault.write(JSON.stringify(credentials));
     await open(credentials, user);
   } catch (error) {
-    enter({ name: 'unreadable', reason: error instanceof Error ? error.message : String(error) });
+    failToOpen(error);
   }
 }
 
