@@ -5,6 +5,7 @@ import { localDateAt } from '@multisport/shared/units';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { beginWorkout } from '@/features/player';
 import { completeSignIn, launchAccount, saveRecord, saveRecords, signOut } from '@/store';
 
 jest.mock('sql.js', () => jest.requireActual('sql.js/dist/sql-wasm-inline.js'));
@@ -12,6 +13,18 @@ jest.mock('@/db/account-file', () => ({
   openAccountFile: jest.requireActual('./sqlite-file').sqliteFile,
   deleteAccountFile: async () => undefined,
 }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('./phone-libraries').notifications,
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('./phone-libraries').location,
+  Accuracy: {},
+  ActivityType: {},
+}));
+// A test that opens the real bottom sheet never returns under jest.
+jest.mock('@/components/ui/bottom-panel', () => ({ BottomPanel: ({ children }) => children }));
 // The phone is offline throughout.
 jest.mock('expo/fetch', () => ({ fetch: () => new Promise(() => undefined) }));
 jest.mock('axios', () => {
@@ -93,5 +106,22 @@ describe('with three weeks of training', () => {
       [],
     );
     errors.mockRestore();
+  });
+
+  test.each([
+    ['G2', 'Log set 1', 'Skip rest'],
+    ['R1', 'Lap', 'Skip rest'],
+    ['S2', 'Start the clock', 'Start now', 'Next', 'Done as written'],
+    ['C2', 'Start', 'Start now', 'Round done'],
+    ['F3', 'Start', 'Start now', 'Work done'],
+    ['T3', 'Start', 'Start now', 'Next: T1'],
+  ])('the player plays and saves %s', async (workoutId, ...taps) => {
+    renderRouter(APP_DIR);
+    await heading();
+    act(() => beginWorkout({ workout: knownWorkout(workoutId) }));
+    for (const name of [...taps, 'Finish', 'Save without rating']) {
+      fireEvent.press(await waitFor(() => screen.queryByLabelText(name) ?? screen.getByText(name)));
+    }
+    expect(await screen.findByText('Saved')).toBeTruthy();
   });
 });
