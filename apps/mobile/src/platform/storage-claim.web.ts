@@ -1,12 +1,19 @@
 import type { StorageClaim } from './storage-claim';
 
 const LOCK = 'multisport.storage';
+const STEPPED_ASIDE = 'multisport.steppedAside';
 /** Longer than a slow launch, so that a lasting fault is shown and not reloaded for ever. */
 const RESTART_GAP_MS = 20_000;
 const RESTARTED = 'multisport.restartedAt';
 /** A reloading page can start well before the old one has let go. */
 const RELEASE_MS = 10_000;
 const channel = new BroadcastChannel(LOCK);
+
+/** SQLite's worker keeps its files until the page goes away, and the page that follows must not ask for them back. */
+function stepAside(): void {
+  sessionStorage.setItem(STEPPED_ASIDE, 'yes');
+  location.reload();
+}
 
 function holdLock(ask: 'anyone?' | 'release', beforeRelease: () => Promise<void>): Promise<StorageClaim> {
   const waiting = new AbortController();
@@ -19,8 +26,7 @@ function holdLock(ask: 'anyone?' | 'release', beforeRelease: () => Promise<void>
       .request(LOCK, { signal: waiting.signal }, () => {
         channel.onmessage = ({ data }) => {
           if (data === 'anyone?') channel.postMessage('in use');
-          // SQLite's worker keeps its files until the page goes away.
-          if (data === 'release') void beforeRelease().then(() => location.reload());
+          if (data === 'release') void beforeRelease().then(stepAside);
         };
         resolve('granted');
         return new Promise(() => undefined);
@@ -31,7 +37,10 @@ function holdLock(ask: 'anyone?' | 'release', beforeRelease: () => Promise<void>
 
 /** One tab at a time can open the database, and only on HTTPS or localhost. */
 export async function claimStorage(beforeRelease: () => Promise<void>): Promise<StorageClaim> {
-  return isSecureContext ? holdLock('anyone?', beforeRelease) : 'insecurePage';
+  if (!isSecureContext) return 'insecurePage';
+  const hasSteppedAside = sessionStorage.getItem(STEPPED_ASIDE) !== null;
+  sessionStorage.removeItem(STEPPED_ASIDE);
+  return hasSteppedAside ? 'otherTab' : holdLock('anyone?', beforeRelease);
 }
 
 export const takeOverStorage = (beforeRelease: () => Promise<void>): Promise<StorageClaim> =>
