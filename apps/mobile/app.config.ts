@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'app.multisport.training';
 
+/** Health Connect's plugin adds none itself. */
+const HEALTH_PERMISSIONS = ['SLEEP', 'HEART_RATE_VARIABILITY', 'RESTING_HEART_RATE', 'EXERCISE', 'EXERCISE_ROUTES', 'HEART_RATE', 'DISTANCE'].map((type) => `android.permission.health.READ_${type}`);
+
 const config: ExpoConfig = {
   name: 'Multisport',
   slug: 'multisport',
@@ -15,7 +18,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     // Without it Android may hold the end of a rest back by minutes.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...HEALTH_PERMISSIONS],
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -29,6 +32,9 @@ const config: ExpoConfig = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     'expo-notifications',
+    'react-native-health-connect',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['@kingstinct/react-native-healthkit', { NSHealthShareUsageDescription: 'Multisport reads your workouts, sleep and heart data to fill your log and work out your readiness.', NSHealthUpdateUsageDescription: 'Multisport only reads from Health, and never writes to it.', background: false }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-location',

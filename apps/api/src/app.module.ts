@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AdaptationModule } from './adaptation/adaptation.module';
 import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { ExercisesModule } from './exercises/exercises.module';
 import { BillingModule } from './billing/billing.module';
 import { CoachingModule } from './coaching/coaching.module';
+import { ConnectionsModule } from './connections/connections.module';
 import { HealthController } from './http/health.controller';
 import { ImportsModule } from './imports/imports.module';
 import { MapModule } from './map/map.module';
@@ -20,6 +22,8 @@ import { SyncModule } from './sync/sync.module';
     AssistantModule,
     RoutesModule,
     ImportsModule,
+    ConnectionsModule,
+    AdaptationModule,
     MapModule,
     ExercisesModule,
   ],

@@ -2,6 +2,7 @@ import { findExercise } from '@multisport/shared/exercises';
 import { formatBlocks } from '@multisport/shared/notation';
 import type { Trainee } from '@multisport/shared/planner';
 import type { ChatMessage, Session } from '@multisport/shared/records';
+import { recoveryWeekFacts } from '@multisport/shared/recovery';
 import { sessionDate } from '@multisport/shared/training';
 import { daysBetween } from '@multisport/shared/units';
 import type { ModelMessage } from 'ai';
@@ -24,7 +25,7 @@ function topSetsOf({ setsLogged }: Session): string[] {
 }
 
 /** Field by field, so that no name, address, note or position can reach the model. */
-export function systemPrompt({ athlete, today, sessions, planned, goals }: Trainee): string {
+export function systemPrompt({ athlete, today, sessions, planned, goals, dailyMetrics }: Trainee): string {
   const { sports, experience, aims, units, maxHr, thresholdPaceSecPerKm, ftpW, cssSecPer100m, timeZone } = athlete;
   const facts = {
     today,
@@ -41,6 +42,7 @@ export function systemPrompt({ athlete, today, sessions, planned, goals }: Train
         rpe: session.rpe,
         topSets: session.setsLogged.length > 0 ? topSetsOf(session) : undefined,
       })),
+    lastWeek: dailyMetrics && recoveryWeekFacts({ athlete, today, metrics: dailyMetrics, sessions }),
     calendar: planned
       .filter(({ date }) => Math.abs(daysBetween(today, date)) <= 7)
       .map(({ date, status, templateSnapshot: { sport, title } }) => ({ date, status, sport, title })),

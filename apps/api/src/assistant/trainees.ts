@@ -1,5 +1,7 @@
 import { HISTORY_DAYS, type Trainee } from '@multisport/shared/planner';
 import type { ChatMessage, User } from '@multisport/shared/records';
+import { WEEK_DAYS } from '@multisport/shared/recovery';
+import { tierAllows } from '@multisport/shared/tiers';
 import { localDateAt, shiftDate } from '@multisport/shared/units';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
@@ -37,7 +39,8 @@ export class Trainees {
       this.store.list(athlete.id, 'plannedWorkout', { from: shiftDate(today, -PLANNED_BEFORE_DAYS), to: shiftDate(today, PLANNED_AHEAD_DAYS) }),
       this.store.list(athlete.id, 'goal'),
     ]);
-    return { athlete, today, sessions, planned, goals };
+    const dailyMetrics = tierAllows(athlete.tier, 'recovery') ? await this.store.list(athlete.id, 'dailyMetric', { from: shiftDate(today, -WEEK_DAYS), to: today }) : undefined;
+    return { athlete, today, sessions, planned, goals, dailyMetrics };
   }
 
   /** The latest messages, oldest first. */

@@ -44,6 +44,19 @@ const settingsSchema = z.object({
   AI_API_KEY: z.string().optional(),
   AI_TIMEOUT_SEC: z.coerce.number('Use a number of seconds.').positive().max(3600).default(60),
 
+  INTERVALS_API_URL: webUrl.default('https://intervals.icu/api/v1'),
+  POLAR_CLIENT_ID: z.string().optional(),
+  POLAR_CLIENT_SECRET: z.string().optional(),
+  POLAR_API_URL: webUrl.default('https://www.polaraccesslink.com/v3'),
+  POLAR_AUTHORIZE_URL: webUrl.default('https://flow.polar.com/oauth2/authorization'),
+  POLAR_TOKEN_URL: webUrl.default('https://polarremote.com/v2/oauth2/token'),
+  WHOOP_CLIENT_ID: z.string().optional(),
+  WHOOP_CLIENT_SECRET: z.string().optional(),
+  WHOOP_API_URL: webUrl.default('https://api.prod.whoop.com/developer'),
+  WHOOP_AUTHORIZE_URL: webUrl.default('https://api.prod.whoop.com/oauth/oauth2/auth'),
+  WHOOP_TOKEN_URL: webUrl.default('https://api.prod.whoop.com/oauth/oauth2/token'),
+  PROVIDER_TIMEOUT_SEC: z.coerce.number('Use a number of seconds.').positive().max(120).default(20),
+
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_WEB_CLIENT_ID: z.string().optional(),
   APPLE_KEYS_URL: webUrl.default('https://appleid.apple.com/auth/keys'),
@@ -82,6 +95,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
   }
   if (Boolean(settings.AI_BASE_URL) !== Boolean(settings.AI_MODEL)) {
     throw new StartupError('AI_BASE_URL and AI_MODEL: set both, or neither.');
+  }
+  for (const name of ['POLAR', 'WHOOP'] as const) {
+    if (Boolean(settings[`${name}_CLIENT_ID`]) !== Boolean(settings[`${name}_CLIENT_SECRET`])) {
+      throw new StartupError(`${name}_CLIENT_ID and ${name}_CLIENT_SECRET: set both, or neither.`);
+    }
   }
   return settings;
 }

@@ -11,6 +11,7 @@ type SessionFacts = Pick<
   | 'title'
   | 'notes'
   | 'activityType'
+  | 'deviceName'
   | 'startTimeUnknown'
   | 'elapsedSec'
   | 'distanceM'

@@ -82,6 +82,7 @@ export function draftSession(activity: DeviceActivity, athlete: Athlete): Sessio
     title: tidyText(facts.title, LIMITS.nameChars),
     notes: tidyText(facts.notes, LIMITS.noteChars),
     activityType: tidyText(facts.activityType, 80),
+    deviceName: tidyText(facts.deviceName, 80),
     startAt: new Date(startMs).toISOString(),
     localDate: localDateAt(startMs, athlete.timeZone),
     durationSec,

@@ -7,13 +7,16 @@ function withAthleteFields(plan: PlannedWorkout, source: PlannedWorkout): Planne
     ...plan,
     status: source.status === 'skipped' ? 'skipped' : otherwise,
     skipReason: source.skipReason,
+    startedOn: source.startedOn,
     adaptationDeclined: source.adaptationDeclined,
   };
 }
 
 /** The athlete may skip a coach's plan, answer its proposal and revert its adaptation. The rest is ignored. */
 export function applyAthleteEdit(stored: PlannedWorkout, sent: PlannedWorkout): PlannedWorkout {
-  const plan = withAthleteFields(stored, sent);
+  // A refusal is final, also against a device that had not heard of the coach's.
+  const adaptationDeclined = stored.adaptationDeclined || sent.adaptationDeclined;
+  const plan = withAthleteFields(stored, { ...sent, adaptationDeclined });
   const { proposal, originalSnapshot, adaptedReason, ...unadapted } = plan;
   const original = originalSnapshot ?? plan.templateSnapshot;
   if (sent.adaptationDeclined) return { ...unadapted, templateSnapshot: original };

@@ -37,6 +37,8 @@ const TEST_SETTINGS = {
   PORT: '0',
   DATA_DIR: tmpdir(),
   SECRET: 'a secret that only tests ever use',
+  // The one provider that needs no credentials. No test may reach the real one.
+  INTERVALS_API_URL: 'http://127.0.0.1:0',
   SIGNIN_CODES_PER_ADDRESS: '1000000',
   SIGNIN_CALLS_PER_CALLER: '1000000',
 };

@@ -16,3 +16,4 @@ export * from './hooks';
 export { onOwnerChange } from './sync-triggers';
 export * from './today';
 export * from './writes';
+export * from './use-call';

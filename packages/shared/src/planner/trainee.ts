@@ -1,4 +1,4 @@
-import type { Athlete, Goal, PlannedWorkout, Session, Sport } from '../records';
+import type { Athlete, DailyMetric, Goal, PlannedWorkout, Session, Sport } from '../records';
 import { sessionDate } from '../training';
 import { daysBetween, shiftDate, type LocalDate } from '../units';
 
@@ -14,6 +14,8 @@ export interface Trainee {
   sessions: readonly Session[];
   planned: readonly PlannedWorkout[];
   goals: readonly Goal[];
+  /** A Pro athlete's last 7 days. */
+  dailyMetrics?: readonly DailyMetric[];
 }
 
 export function sessionsBetween({ sessions, athlete }: Trainee, from: LocalDate, to: LocalDate): Session[] {

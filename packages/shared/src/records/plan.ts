@@ -16,6 +16,10 @@ export const plannedWorkoutSchema = z.object({
   originalSnapshot: workoutSchema.optional(),
   /** An adaptation that waits for an answer. */
   proposal: z.object({ workout: workoutSchema, reason: noteField }).optional(),
+  /** The score that the adaptation or the proposal was made for. */
+  adaptedAtReadiness: wholeField(0, 100).optional(),
+  /** The athlete's date when they last started it. It does not adapt for the rest of that day. */
+  startedOn: dateField.optional(),
   adaptationDeclined: z.boolean().optional(),
   sessionId: idField.optional(),
   /** All the Sessions, in order, where separately recorded legs complete one triathlon. */

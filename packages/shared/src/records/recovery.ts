@@ -6,10 +6,14 @@ export const dailyMetricSchema = z.object({
   userId: idField,
   date: dateField,
   hrvMs: numberField(1, 500).optional(),
+  /** rMSSD unless stated. The two are on different scales, so they never share a baseline. */
+  hrvMethod: z.enum(['rmssd', 'sdnn']).optional(),
   restingHr: wholeField(20, 200).optional(),
   sleepMin: wholeField(0, 1440).optional(),
   sleepScore: wholeField(0, 100).optional(),
   source: textField(80),
+  /** The maker to credit, where the source passes on another's data. */
+  deviceName: textField(80).optional(),
   readiness: wholeField(0, 100).optional(),
 });
 export type DailyMetric = z.infer<typeof dailyMetricSchema>;

@@ -157,6 +157,8 @@ export const sessionSchema = z
     source: z.enum(['manual', 'guided', 'device']),
     provider: textField(80).optional(),
     externalId: textField(200).optional(),
+    /** Garmin's terms ask for it wherever its data is shown. */
+    deviceName: textField(80).optional(),
     activityType: textField(80).optional(),
     routeId: idField.optional(),
     /** Sessions that overlap this one and that the athlete chose not to merge with it. */

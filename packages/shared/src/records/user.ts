@@ -60,6 +60,8 @@ export const userSchema = thresholdsSchema.extend({
   division: z.enum(DIVISIONS).optional(),
   /** Whether a language model may read this user's profile and training. Unset until they are asked. */
   allowsLanguageModel: z.boolean().optional(),
+  /** Every adaptation waits for an answer, as on a coach's workout. */
+  asksBeforeAdapting: z.boolean().optional(),
   /** Whether their coach may see their body measurements. */
   sharesMeasurements: z.boolean().optional(),
   /** The hard sets a week that the athlete aims at for each muscle. 10 to 20 when unset. */

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button, EmptyState, Notice, Row, Screen, Tag } from '@/components/ui';
 import { WorkoutComments } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
+import { PlanAdaptation } from '@/features/recovery';
 import { ThresholdPrompt } from '@/features/thresholds';
 import {
   dayName,
@@ -56,6 +57,7 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
       {status === 'skipped' && skipReason ? (
         <Notice text={t('skippedBecause', { reason: skipReason })} />
       ) : null}
+      <PlanAdaptation plan={plan} />
       <WorkoutOverview workout={workout} athlete={user}>
         <ThresholdPrompt workout={workout} />
       </WorkoutOverview>

@@ -5,8 +5,7 @@ import { Column, IconButton, Text, TextField } from '@/components/ui';
 import { dayName, joinParts } from '@/features/workout-view';
 import { coachedText as t } from '@/i18n/en/coached';
 import { newId } from '@/platform/ids';
-import { useToday, useUser } from '@/store';
-import { useCall } from './use-call';
+import { useToday, useUser, useCall } from '@/store';
 
 interface CommentThreadProps {
   thread: readonly Comment[];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, Notice, Row, Sheet, Text } from '@/components/ui';
 import { commonText } from '@/i18n';
-import { useCall } from './use-call';
+import { useCall } from '@/store';
 
 interface ConfirmSheetProps {
   /** Also the button that does it. */

@@ -1,5 +1,7 @@
 import type { PlayerEvent, StartEvent } from '@multisport/shared/player';
 import type { PlannedWorkout, Sport, Workout } from '@multisport/shared/records';
+import { tierAllows } from '@multisport/shared/tiers';
+import { localDateAt } from '@multisport/shared/units';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { router } from 'expo-router';
 import { create } from 'zustand';
@@ -9,6 +11,7 @@ import {
   journalNamed,
   onAccountClose,
   readDeviceValue,
+  saveRecord,
   setDeviceValue,
   useDeviceValue,
 } from '@/store';
@@ -49,6 +52,13 @@ function workoutOf(source: WorkoutSource): Workout {
   return 'workout' in source ? source.workout : { sport: source.sport, title: '', blocks: [] };
 }
 
+/** Tells the server, also from offline, that this workout must no longer adapt. */
+function holdStill(plan: PlannedWorkout): void {
+  const { tier, timeZone } = currentUser();
+  const today = localDateAt(Date.now(), timeZone);
+  if (tierAllows(tier, 'adaptation') && plan.date === today) saveRecord('plannedWorkout', { ...plan, startedOn: today });
+}
+
 /** Opens the player on a new workout, or on the plan's own if that is in progress. With another in progress, it asks. */
 export function beginWorkout(source: WorkoutSource): void {
   const playing = readDeviceValue<Playing>(PLAYING);
@@ -74,6 +84,7 @@ export function beginWorkout(source: WorkoutSource): void {
       entries.push({ type: 'addStep', atMs, step: { kind: 'interval', open: true } });
     }
     storePlay(entries);
+    if ('plan' in source) holdStill(source.plan);
   }
   router.navigate('/player');
 }

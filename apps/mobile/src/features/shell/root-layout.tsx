@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
 import { CoachNotifications } from '@/features/coaching';
+import { PhoneHealthHost } from '@/features/connections';
 import { PlayerHost } from '@/features/player';
 import { ProgressScreen } from '@/features/progress';
 import { i18n } from '@/i18n';
@@ -35,6 +36,7 @@ function SignedInFrame(): ReactNode {
           <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
         </WithSyncBanner>
         <PlayerHost />
+        <PhoneHealthHost />
         <CoachNotifications />
       </View>
     </View>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Row, Tappable, Text } from '@/components/ui';
 import { beginWorkout, usePlaying } from '@/features/player';
+import { PlanAdaptation } from '@/features/recovery';
 import {
   joinParts,
   PlanStatusTag,
@@ -44,6 +45,7 @@ export function PlanCard({ plan, isNext }: { plan: PlannedWorkout; isNext: boole
         {isToDo(plan) && <ZoneProfile steps={steps} athlete={user} />}
         {isToDo(plan) && <WorkoutFigures workout={workout} steps={steps} athlete={user} />}
       </Tappable>
+      <PlanAdaptation isBrief plan={plan} />
       {isToDo(plan) && (
         <Button
           kind={isNext ? 'main' : 'plain'}

@@ -11,6 +11,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, EmptyState, IconButton, Item, Row, Screen, Section } from '@/components/ui';
 import { CoachNews } from '@/features/coaching';
+import { ReconnectBanners } from '@/features/connections';
+import { RecoveryCard } from '@/features/recovery';
 import {
   dayName,
   joinParts,
@@ -83,6 +85,7 @@ export function TodayScreen(): ReactNode {
 
   return (
     <Screen place="tab" title={t('title')} subtitle={dateText(today, 'EEEE d MMMM')} actions={settings}>
+      <ReconnectBanners />
       <WeekStrip days={days} today={today} />
       {todaysPlans.map((plan, index) => (
         <PlanCard key={plan.id} plan={plan} isNext={index === 0} />
@@ -110,6 +113,7 @@ export function TodayScreen(): ReactNode {
           </EmptyState>
         </Card>
       )}
+      <RecoveryCard />
       <Column gap="sm">
         <Button icon="creation" label={t('askAi')} onPress={() => router.push('/assistant')} />
         <Row>

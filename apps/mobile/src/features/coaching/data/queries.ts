@@ -8,6 +8,7 @@ import type {
   RecordOf,
   User,
 } from '@multisport/shared/records';
+import type { Insight } from '@multisport/shared/recovery';
 import { shiftDate, type LocalDate } from '@multisport/shared/units';
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { api, describeApiError, useRecords } from '@/store';
@@ -44,6 +45,10 @@ export function useRoster(weekOffset = 0): Fetched<RosterRow[]> {
   const ended = new Set(links.flatMap(({ id, status }) => (status === 'revoked' ? id : [])));
   return { ...roster, data: roster.data?.filter(({ linkId }) => !ended.has(linkId)) };
 }
+
+/** Keyed under the athlete's records, so that it is fetched again when they change. */
+export const useInsights = (athleteId: string, enabled: boolean): Fetched<Insight[]> =>
+  useFetched({ queryKey: athleteKey(athleteId, 'records', 'insights'), enabled, queryFn: () => callAthlete<Insight[]>('GET', athleteId, '/insights') });
 
 export interface AthleteRecords extends Omit<CoachedLog, 'today' | 'syncedOn'> {
   athlete: User;

@@ -7,9 +7,9 @@ import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { newId } from '@/platform/ids';
+import { useCall } from '@/store';
 import { useSurroundings } from '@/theme';
 import { keptText, undoPublication } from '../data/publications';
-import { useCall } from '../use-call';
 import { timeText } from '../workout-wording';
 import type { DraftEditor } from './use-draft';
 

@@ -10,6 +10,7 @@ import { DraftWeek } from '../draft/draft-week';
 import { useDraft } from '../draft/use-draft';
 import { FetchState } from '../fetch-state';
 import { AthleteHistory } from './athlete-history';
+import { AthleteInsights } from './athlete-insights';
 import { AthleteMenu } from './athlete-menu';
 import { Questions } from './questions';
 import { WeekReview } from './week-review';
@@ -74,6 +75,7 @@ export function AthletePane({ place, row, rows, onOpen }: AthletePaneProps): Rea
         <>
           <Questions log={log} />
           <WeekReview key={row.weekStart} row={row} log={log} />
+          <AthleteInsights athleteId={row.athleteId} />
           <FetchState of={saved} />
           {editor && <DraftWeek editor={editor} />}
         </>

@@ -5,9 +5,9 @@ import { Button, Card, Column, Notice, Row, Text } from '@/components/ui';
 import { workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
+import { useCall } from '@/store';
 import { changeAthlete } from '../data/cache';
 import type { AthleteLog } from '../data/queries';
-import { useCall } from '../use-call';
 import { differenceOf } from '../workout-wording';
 
 const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 240 } });

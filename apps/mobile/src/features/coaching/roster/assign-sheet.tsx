@@ -20,12 +20,11 @@ import { TemplatePicker } from '@/features/workouts';
 import { commonText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { newId } from '@/platform/ids';
-import { api, syncNow, useRecords, useToday, useUser } from '@/store';
+import { api, syncNow, useRecords, useToday, useUser, useCall } from '@/store';
 import { refresh } from '../data/cache';
 import { undoPublication } from '../data/publications';
 import { useRoster } from '../data/queries';
 import { FetchState } from '../fetch-state';
-import { useCall } from '../use-call';
 import { toggled } from './toggled';
 
 export type Subject =

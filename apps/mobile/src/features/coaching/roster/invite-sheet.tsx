@@ -6,8 +6,7 @@ import { joinParts } from '@/features/workout-view';
 import { translateMessage } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { shareText } from '@/platform/share-text';
-import { api, serverUrlOf, syncNow, useRecords, useUser } from '@/store';
-import { useCall } from '../use-call';
+import { api, serverUrlOf, syncNow, useRecords, useUser, useCall } from '@/store';
 
 const DAY_MS = 86_400_000;
 

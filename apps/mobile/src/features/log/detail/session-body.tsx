@@ -11,6 +11,7 @@ import { Button, Card, Column, Notice, Section, Text } from '@/components/ui';
 import { joinParts, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
+import { sourceCredit } from '@/i18n/sources';
 import { useUser } from '@/store';
 import { PlanComparison } from '../comparison/plan-comparison';
 import { HeadlineFigures, OtherFigures } from './figure-grid';
@@ -58,6 +59,7 @@ export function SessionBody({
   const figures = sessionFigures(session, athlete.units, exercises);
   const [firstLeg, ...laterLegs] = legSessions;
   const compared = firstLeg && laterLegs.length > 0 ? joinLegSessions([firstLeg, ...laterLegs]) : session;
+  const credit = sourceCredit(session);
   const workout = workoutToCompare(compared, plan);
   const { laps = [], setsLogged } = session;
   const hasRaceSplits =
@@ -75,6 +77,7 @@ export function SessionBody({
       {children}
       <ScoreCards session={session} athlete={athlete} history={history} />
       <OtherFigures figures={figures} session={session} />
+      {credit ? <Text kind="caption">{credit}</Text> : null}
       {session.notes ? (
         <Section title={t('notes')}>
           <Card>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { describeApiError } from '@/store';
+import { describeApiError } from './api-error';
 
 export interface ServerCall {
   isBusy: boolean;
