@@ -3,7 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.multisport.training';
 
 /** Health Connect's plugin adds none itself. */
-const HEALTH_PERMISSIONS = ['SLEEP', 'HEART_RATE_VARIABILITY', 'RESTING_HEART_RATE', 'EXERCISE', 'EXERCISE_ROUTES', 'HEART_RATE', 'DISTANCE'].map((type) => `android.permission.health.READ_${type}`);
+const HEALTH_PERMISSIONS = [
+  'SLEEP',
+  'HEART_RATE_VARIABILITY',
+  'RESTING_HEART_RATE',
+  'EXERCISE',
+  'EXERCISE_ROUTES',
+  'HEART_RATE',
+  'DISTANCE',
+].map((type) => `android.permission.health.READ_${type}`);
 
 const config: ExpoConfig = {
   name: 'Multisport',
@@ -34,7 +42,15 @@ const config: ExpoConfig = {
     'expo-notifications',
     'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
-    ['@kingstinct/react-native-healthkit', { NSHealthShareUsageDescription: 'Multisport reads your workouts, sleep and heart data to fill your log and work out your readiness.', NSHealthUpdateUsageDescription: 'Multisport only reads from Health, and never writes to it.', background: false }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Multisport reads your workouts, sleep and heart data to fill your log and work out your readiness.',
+        NSHealthUpdateUsageDescription: 'Multisport only reads from Health, and never writes to it.',
+        background: false,
+      },
+    ],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-location',

@@ -20,11 +20,15 @@ const AUTHOR = { kind: 'derived', by: 'adaptation' } as const;
 const MORNING = '05:00';
 
 function bearsOn(today: LocalDate, { collection, before, after }: WriteEvent['written'][number]): boolean {
-  const isRecent = (date: LocalDate | undefined): boolean => date !== undefined && date <= today && date >= shiftDate(today, -LOG_DAYS);
+  const isRecent = (date: LocalDate | undefined): boolean =>
+    date !== undefined && date <= today && date >= shiftDate(today, -LOG_DAYS);
   if (collection === 'plannedWorkout') return after?.date === today;
   if (collection === 'dailyMetric') return [before?.date, after?.date].some(isRecent);
   if (collection === 'session') return [before?.localDate, after?.localDate].some(isRecent);
-  return collection === 'user' && (['tier', 'timeZone', 'asksBeforeAdapting'] as const).some((field) => before?.[field] !== after?.[field]);
+  return (
+    collection === 'user' &&
+    (['tier', 'timeZone', 'asksBeforeAdapting'] as const).some((field) => before?.[field] !== after?.[field])
+  );
 }
 
 /** Keeps today's readiness and workouts in step with a Pro athlete's data. */
@@ -55,7 +59,9 @@ export class Adaptation {
     for (const { id, timeZone } of await this.store.list([...lastDates.keys()], 'user')) {
       const [today = '', time = ''] = wallClockAt(this.clock.nowMs(), timeZone).split('T');
       if (time < MORNING || lastDates.get(id) === today) continue;
-      const hasRun = await this.runMorning(id, today).catch((error: unknown) => logFault('Adaptation', error));
+      const hasRun = await this.runMorning(id, today).catch((error: unknown) =>
+        logFault('Adaptation', error),
+      );
       if (hasRun) ranFor.push(id);
     }
     return ranFor;
@@ -77,10 +83,16 @@ export class Adaptation {
       const adapted = adaptPlan(plan, day);
       return adapted === plan ? [] : adapted;
     });
-    await this.store.save(athlete.id, [
-      ...metrics.filter((metric) => metric.readiness !== readiness).map((metric): RecordWrite => ({ collection: 'dailyMetric', data: { ...metric, readiness } })),
-      ...plans.map((data): RecordWrite => ({ collection: 'plannedWorkout', data })),
-    ], { author: AUTHOR, tx });
+    await this.store.save(
+      athlete.id,
+      [
+        ...metrics
+          .filter((metric) => metric.readiness !== readiness)
+          .map((metric): RecordWrite => ({ collection: 'dailyMetric', data: { ...metric, readiness } })),
+        ...plans.map((data): RecordWrite => ({ collection: 'plannedWorkout', data })),
+      ],
+      { author: AUTHOR, tx },
+    );
     for (const plan of plans) await this.reasons.request(athlete, plan, tx);
   }
 
@@ -89,7 +101,11 @@ export class Adaptation {
       const claimed = await tx
         .insert(mornings)
         .values({ userId, date })
-        .onConflictDoUpdate({ target: mornings.userId, set: { date }, setWhere: sql`${mornings.date} <> excluded.date` })
+        .onConflictDoUpdate({
+          target: mornings.userId,
+          set: { date },
+          setWhere: sql`${mornings.date} <> excluded.date`,
+        })
         .returning();
       const athlete = claimed.length > 0 && (await this.store.get(userId, 'user', userId, tx));
       if (athlete) await this.adapt(athlete, tx);
@@ -101,9 +117,15 @@ export class Adaptation {
     if (!user || author === AUTHOR || author === this.reasons.author) return;
     // Midnight marks a plan missed, so this is also where a proposal lapses.
     for (const { collection, id, after } of written) {
-      const plan = collection === 'plannedWorkout' && after?.proposal && (await this.store.get(user.id, collection, id, tx));
+      const plan =
+        collection === 'plannedWorkout' &&
+        after?.proposal &&
+        (await this.store.get(user.id, collection, id, tx));
       if (plan && plan.proposal && !isOpenPlan(plan)) {
-        await this.store.save(user.id, [{ collection: 'plannedWorkout', data: withoutProposal(plan) }], { author: AUTHOR, tx });
+        await this.store.save(user.id, [{ collection: 'plannedWorkout', data: withoutProposal(plan) }], {
+          author: AUTHOR,
+          tx,
+        });
       }
     }
     if (!tierAllows(user.tier, 'adaptation')) return;

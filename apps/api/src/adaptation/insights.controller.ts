@@ -17,7 +17,11 @@ export class InsightsController {
 
   @Get(':id/insights')
   @Requires('insights')
-  @Endpoint({ summary: "An athlete's week against their usual, for a Pro coach", params: z.object({ id: idField }), reply: z.array(insightSchema) })
+  @Endpoint({
+    summary: "An athlete's week against their usual, for a Pro coach",
+    params: z.object({ id: idField }),
+    reply: z.array(insightSchema),
+  })
   async insights(@UserId() coachId: string, @Param('id') athleteId: string): Promise<Insight[]> {
     const { athlete, today } = await this.links.require(coachId, athleteId);
     return insightsOf(await readRecoveryLog(this.store, athlete, today));

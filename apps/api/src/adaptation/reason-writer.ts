@@ -44,7 +44,8 @@ export class ReasonWriter {
 
   async request(athlete: User, plan: PlannedWorkout, tx: Db): Promise<void> {
     const reason = reasonOf(plan);
-    if (reason && this.model.mayRead(athlete)) await this.jobs.enqueue(JOB, { userId: athlete.id, planId: plan.id, reason } satisfies Wanted, { tx });
+    if (reason && this.model.mayRead(athlete))
+      await this.jobs.enqueue(JOB, { userId: athlete.id, planId: plan.id, reason } satisfies Wanted, { tx });
   }
 
   private async word({ userId, planId, reason }: Wanted): Promise<void> {
@@ -59,7 +60,9 @@ export class ReasonWriter {
     await this.store.transact(userId, async (tx) => {
       const latest = await this.store.get(userId, 'plannedWorkout', planId, tx);
       if (!latest || reasonOf(latest) !== reason) return;
-      const data = latest.proposal ? { ...latest, proposal: { ...latest.proposal, reason: worded } } : { ...latest, adaptedReason: worded };
+      const data = latest.proposal
+        ? { ...latest, proposal: { ...latest.proposal, reason: worded } }
+        : { ...latest, adaptedReason: worded };
       await this.store.save(userId, [{ collection: 'plannedWorkout', data }], { author: this.author, tx });
     });
   }
@@ -73,7 +76,10 @@ export class ReasonWriter {
       changedTo: formatBlocks(plan.proposal?.workout ?? plan.templateSnapshot),
     });
     let text = '';
-    for await (const part of this.model.stream({ system: INSTRUCTIONS, messages: [{ role: 'user', content }] })) {
+    for await (const part of this.model.stream({
+      system: INSTRUCTIONS,
+      messages: [{ role: 'user', content }],
+    })) {
       if (part.type === 'text-delta') text += part.text;
     }
     return text.trim();

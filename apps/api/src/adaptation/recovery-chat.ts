@@ -23,9 +23,17 @@ export class RecoveryChat {
   ) {
     assistant.answerTopic('readiness', async (user, trainee) => {
       const readiness = await this.readiness(user, trainee);
-      return readiness && { text: readinessAnswer(readiness), cards: [], choices: ['Adjust today’s workout', '20 min mobility'] };
+      return (
+        readiness && {
+          text: readinessAnswer(readiness),
+          cards: [],
+          choices: ['Adjust today’s workout', '20 min mobility'],
+        }
+      );
     });
-    assistant.answerTopic('adjustToday', async (user, trainee, text) => (NAMES_A_CHANGE.test(text) ? undefined : this.adjust(user, trainee)));
+    assistant.answerTopic('adjustToday', async (user, trainee, text) =>
+      NAMES_A_CHANGE.test(text) ? undefined : this.adjust(user, trainee),
+    );
   }
 
   /** Nothing without a score. */
@@ -40,7 +48,11 @@ export class RecoveryChat {
     const readiness = await this.readiness(user, trainee);
     if (!readiness) return undefined;
     await this.store.transact(user.id, (tx) => this.adaptation.adapt(user, tx));
-    const text = adjustmentAnswer(readiness, await this.store.list(user.id, 'plannedWorkout', { from: today, to: today }), today);
+    const text = adjustmentAnswer(
+      readiness,
+      await this.store.list(user.id, 'plannedWorkout', { from: today, to: today }),
+      today,
+    );
     return text === undefined ? undefined : { text, cards: [], choices: [EASIER] };
   }
 }

@@ -36,10 +36,15 @@ export class Trainees {
     const today = localDateAt(this.clock.nowMs(), athlete.timeZone);
     const [sessions, planned, goals] = await Promise.all([
       this.store.list(athlete.id, 'session', { from: shiftDate(today, -HISTORY_DAYS), to: today }),
-      this.store.list(athlete.id, 'plannedWorkout', { from: shiftDate(today, -PLANNED_BEFORE_DAYS), to: shiftDate(today, PLANNED_AHEAD_DAYS) }),
+      this.store.list(athlete.id, 'plannedWorkout', {
+        from: shiftDate(today, -PLANNED_BEFORE_DAYS),
+        to: shiftDate(today, PLANNED_AHEAD_DAYS),
+      }),
       this.store.list(athlete.id, 'goal'),
     ]);
-    const dailyMetrics = tierAllows(athlete.tier, 'recovery') ? await this.store.list(athlete.id, 'dailyMetric', { from: shiftDate(today, -WEEK_DAYS), to: today }) : undefined;
+    const dailyMetrics = tierAllows(athlete.tier, 'recovery')
+      ? await this.store.list(athlete.id, 'dailyMetric', { from: shiftDate(today, -WEEK_DAYS), to: today })
+      : undefined;
     return { athlete, today, sessions, planned, goals, dailyMetrics };
   }
 
@@ -48,7 +53,14 @@ export class Trainees {
     const rows = await this.database.db
       .select({ data: records.data })
       .from(records)
-      .where(and(eq(records.ownerId, userId), eq(records.collection, 'chatMessage'), isNotNull(records.data), gt(records.updatedAt, this.clock.nowMs() - CONVERSATION_MS)))
+      .where(
+        and(
+          eq(records.ownerId, userId),
+          eq(records.collection, 'chatMessage'),
+          isNotNull(records.data),
+          gt(records.updatedAt, this.clock.nowMs() - CONVERSATION_MS),
+        ),
+      )
       .orderBy(desc(records.seq))
       .limit(CONVERSATION_MESSAGES);
     return rows.map(({ data }) => data as ChatMessage).sort((a, b) => a.createdAt.localeCompare(b.createdAt));

@@ -22,11 +22,14 @@ export function authorizedCall(connector: Connector, first: Grant, keeper?: Keep
 
   return async (path, { query = {}, method } = {}) => {
     const url = new URL(connector.apiUrl + path);
-    for (const [name, value] of Object.entries(query)) if (value !== undefined) url.searchParams.set(name, value);
+    for (const [name, value] of Object.entries(query))
+      if (value !== undefined) url.searchParams.set(name, value);
     const send = (): Promise<unknown> =>
-      connector.http.json(url, { method, headers: { authorization: connector.authorization(grant) } }).catch((error: ProviderFailure) => {
-        if (error.status !== 404) throw error;
-      });
+      connector.http
+        .json(url, { method, headers: { authorization: connector.authorization(grant) } })
+        .catch((error: ProviderFailure) => {
+          if (error.status !== 404) throw error;
+        });
 
     const isDue = keeper && (grant.expiresMs ?? Infinity) < keeper.nowMs() + REFRESH_AHEAD_MS;
     const isFresh = isDue && (await refresh());

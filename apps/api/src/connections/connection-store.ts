@@ -18,12 +18,19 @@ import { type ConnectionRow, connections } from './tables';
 const LEASE_MS = 10 * 60_000;
 const LEASE_POLL_MS = 200;
 
-const recordIdOf = ({ userId, provider }: ConnectionRow): string => v5(`${userId}/connection/${provider}`, v5.URL);
+const recordIdOf = ({ userId, provider }: ConnectionRow): string =>
+  v5(`${userId}/connection/${provider}`, v5.URL);
 
 /** What the app may know of a connection. */
 export function recordOf(row: ConnectionRow): DeviceConnection {
   const { userId, provider, status, lastSyncMs } = row;
-  return { id: recordIdOf(row), userId, provider, status, lastSyncAt: lastSyncMs === null ? undefined : new Date(lastSyncMs).toISOString() };
+  return {
+    id: recordIdOf(row),
+    userId,
+    provider,
+    status,
+    lastSyncAt: lastSyncMs === null ? undefined : new Date(lastSyncMs).toISOString(),
+  };
 }
 
 /** The rows, their encrypted grants, and the copies that sync to the app. */
@@ -50,9 +57,17 @@ export class ConnectionStore {
 
   /** Replaces any earlier connection to the provider. */
   async open(userId: string, provider: Provider, grant?: Grant): Promise<ConnectionRow> {
-    const values = { id: randomUUID(), userId, provider, status: 'connected' as const, sealedGrant: grant && (await this.seal(grant)) };
+    const values = {
+      id: randomUUID(),
+      userId,
+      provider,
+      status: 'connected' as const,
+      sealedGrant: grant && (await this.seal(grant)),
+    };
     return this.store.transact(userId, async (tx) => {
-      await tx.delete(connections).where(and(eq(connections.userId, userId), eq(connections.provider, provider)));
+      await tx
+        .delete(connections)
+        .where(and(eq(connections.userId, userId), eq(connections.provider, provider)));
       const [row] = (await tx.insert(connections).values(values).returning()) as [ConnectionRow];
       await this.store.save(userId, [{ collection: 'deviceConnection', data: recordOf(row) }], { tx });
       return row;
@@ -63,13 +78,19 @@ export class ConnectionStore {
   update({ id, userId }: ConnectionRow, fields: Partial<ConnectionRow>): Promise<void> {
     return this.store.transact(userId, async (tx) => {
       const [row] = await tx.update(connections).set(fields).where(eq(connections.id, id)).returning();
-      if (row) await this.store.save(userId, [{ collection: 'deviceConnection', data: recordOf(row) }], { tx });
+      if (row)
+        await this.store.save(userId, [{ collection: 'deviceConnection', data: recordOf(row) }], { tx });
     });
   }
 
   async remove(row: ConnectionRow, tx: Db): Promise<void> {
     const removed = await tx.delete(connections).where(eq(connections.id, row.id)).returning();
-    if (removed.length > 0) await this.store.save(row.userId, [{ collection: 'deviceConnection', id: recordIdOf(row), deleted: true }], { tx });
+    if (removed.length > 0)
+      await this.store.save(
+        row.userId,
+        [{ collection: 'deviceConnection', id: recordIdOf(row), deleted: true }],
+        { tx },
+      );
   }
 
   /** Runs `work` as the only user of the grant, in any process. Gives false if the lease was not free within `waitMs`. */
@@ -78,9 +99,15 @@ export class ConnectionStore {
     for (let waitedMs = 0; ; waitedMs += LEASE_POLL_MS) {
       const nowMs = this.clock.nowMs();
       const isFree = and(eq(connections.id, id), lte(connections.leasedUntilMs, nowMs));
-      const [row] = await db.update(connections).set({ leasedUntilMs: nowMs + LEASE_MS }).where(isFree).returning();
+      const [row] = await db
+        .update(connections)
+        .set({ leasedUntilMs: nowMs + LEASE_MS })
+        .where(isFree)
+        .returning();
       if (row) {
-        await work(row).finally(() => db.update(connections).set({ leasedUntilMs: 0 }).where(eq(connections.id, id)));
+        await work(row).finally(() =>
+          db.update(connections).set({ leasedUntilMs: 0 }).where(eq(connections.id, id)),
+        );
         return true;
       }
       if (waitedMs >= waitMs) return false;
@@ -91,7 +118,10 @@ export class ConnectionStore {
   /** Gives false once the connection is gone. */
   async renewLease({ id }: ConnectionRow, fields: Partial<ConnectionRow> = {}): Promise<boolean> {
     const set = { ...fields, leasedUntilMs: this.clock.nowMs() + LEASE_MS };
-    return (await this.database.db.update(connections).set(set).where(eq(connections.id, id)).returning()).length > 0;
+    return (
+      (await this.database.db.update(connections).set(set).where(eq(connections.id, id)).returning()).length >
+      0
+    );
   }
 
   /** For the holder of the lease. */
@@ -100,11 +130,14 @@ export class ConnectionStore {
       throw new GrantRefused("The server's secret has changed, so the saved access cannot be read.");
     });
     const grant = JSON.parse(new TextDecoder().decode(plaintext)) as Grant;
-    const keep = async (fresh: Grant): Promise<boolean> => this.renewLease(row, { sealedGrant: await this.seal(fresh) });
+    const keep = async (fresh: Grant): Promise<boolean> =>
+      this.renewLease(row, { sealedGrant: await this.seal(fresh) });
     return { grant, call: authorizedCall(connector, grant, { nowMs: () => this.clock.nowMs(), keep }) };
   }
 
   private seal(grant: Grant): Promise<string> {
-    return new CompactEncrypt(new TextEncoder().encode(JSON.stringify(grant))).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(this.key);
+    return new CompactEncrypt(new TextEncoder().encode(JSON.stringify(grant)))
+      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+      .encrypt(this.key);
   }
 }

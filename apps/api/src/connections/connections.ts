@@ -1,5 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type ConnectRequest, type HealthUpload, type Provider, PROVIDERS, SIGN_IN_KINDS, type Source } from '@multisport/shared/connections';
+import {
+  type ConnectRequest,
+  type HealthUpload,
+  type Provider,
+  PROVIDERS,
+  SIGN_IN_KINDS,
+  type Source,
+} from '@multisport/shared/connections';
 import { localDateAt } from '@multisport/shared/units';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { RateLimiter } from '../auth/rate-limiter';
@@ -37,29 +44,51 @@ export class Connections {
 
   async list(userId: string): Promise<Source[]> {
     const rows = await this.rows.of(userId);
-    return PROVIDERS.map((provider) => this.sourceOf(provider, rows.find((row) => row.provider === provider)));
+    return PROVIDERS.map((provider) =>
+      this.sourceOf(
+        provider,
+        rows.find((row) => row.provider === provider),
+      ),
+    );
   }
 
   /** By an API key, or for a phone's source by nothing but consent. */
-  async connect(userId: string, provider: Provider, { apiKey, healthDevice }: ConnectRequest): Promise<Source> {
+  async connect(
+    userId: string,
+    provider: Provider,
+    { apiKey, healthDevice }: ConnectRequest,
+  ): Promise<Source> {
     const kind = SIGN_IN_KINDS[provider];
     if (kind === 'phone') return this.sourceOf(provider, await this.rows.open(userId, provider));
-    if (kind === 'oauth') throw new ApiError(400, 'invalid', `Connect ${provider} by signing in to it, not with a key.`);
+    if (kind === 'oauth')
+      throw new ApiError(400, 'invalid', `Connect ${provider} by signing in to it, not with a key.`);
     if (!apiKey) throw new ApiError(400, 'invalid', 'Paste your API key.');
     const connector = this.connectors.require(provider);
-    return this.connectWith(userId, provider, `${connector.http.name} does not accept this key. Copy it again.`, async () => {
-      const grant = { accessToken: apiKey, healthDevice };
-      await connector.check?.(authorizedCall(connector, grant), localDateAt(this.clock.nowMs()));
-      return grant;
-    });
+    return this.connectWith(
+      userId,
+      provider,
+      `${connector.http.name} does not accept this key. Copy it again.`,
+      async () => {
+        const grant = { accessToken: apiKey, healthDevice };
+        await connector.check?.(authorizedCall(connector, grant), localDateAt(this.clock.nowMs()));
+        return grant;
+      },
+    );
   }
 
   /** Stores the grant and starts the backfill behind the reply. */
-  async connectWith(userId: string, provider: Provider, refusal: string, obtain: () => Promise<Grant>): Promise<Source> {
+  async connectWith(
+    userId: string,
+    provider: Provider,
+    refusal: string,
+    obtain: () => Promise<Grant>,
+  ): Promise<Source> {
     await this.limiter.spend(`providers:${userId}`, PROVIDER_CALLS);
     const grant = await obtain().catch((error: unknown) => {
       if (error instanceof GrantRefused) throw new ApiError(400, 'provider_refused', refusal);
-      throw error instanceof ProviderFailure ? new ApiError(502, 'provider_unreachable', error.message) : error;
+      throw error instanceof ProviderFailure
+        ? new ApiError(502, 'provider_unreachable', error.message)
+        : error;
     });
     const row = await this.rows.open(userId, provider, grant);
     void this.syncer.syncNow(row);
@@ -74,11 +103,17 @@ export class Connections {
   }
 
   async upload(userId: string, provider: Provider, { days, workouts }: HealthUpload): Promise<Source> {
-    if (SIGN_IN_KINDS[provider] !== 'phone') throw new ApiError(400, 'invalid', `The server reads ${provider} itself.`);
+    if (SIGN_IN_KINDS[provider] !== 'phone')
+      throw new ApiError(400, 'invalid', `The server reads ${provider} itself.`);
     const row = await this.require(userId, provider);
     const activities = workouts.map(({ startAt, points = [], heartRates = [], ...workout }) => {
       const startMs = Date.parse(startAt);
-      return { ...workout, sport: sportNamed(workout.activityType) ?? 'functional', startMs, points: routePoints(withHeartRates(points, heartRates), startMs) };
+      return {
+        ...workout,
+        sport: sportNamed(workout.activityType) ?? 'functional',
+        startMs,
+        points: routePoints(withHeartRates(points, heartRates), startMs),
+      };
     });
     const user = await this.store.get(userId, 'user', userId);
     if (user) await this.data.keep(user, provider, { days, activities });
@@ -95,7 +130,11 @@ export class Connections {
         if (erasesData) await this.data.erase(userId, provider, tx);
       });
     const row = await this.rows.find(userId, provider);
-    const isDone = row && (await this.rows.leased(row.id, DISCONNECT_WAIT_MS, (leased) => this.revoke(leased).then(() => forget(leased))));
+    const isDone =
+      row &&
+      (await this.rows.leased(row.id, DISCONNECT_WAIT_MS, (leased) =>
+        this.revoke(leased).then(() => forget(leased)),
+      ));
     if (isDone) return;
     if (row) await this.revoke(row, { mayRefresh: false });
     await forget(row);
@@ -103,7 +142,9 @@ export class Connections {
 
   /** Before an account is deleted. Call it outside any transaction. */
   async disconnectAll(userId: string): Promise<void> {
-    await Promise.all((await this.rows.of(userId)).map(({ provider }) => this.disconnect(userId, provider, false)));
+    await Promise.all(
+      (await this.rows.of(userId)).map(({ provider }) => this.disconnect(userId, provider, false)),
+    );
   }
 
   private async revoke(row: ConnectionRow, { mayRefresh = true } = {}): Promise<void> {
@@ -114,7 +155,8 @@ export class Connections {
       await connector.oauth.revoke(mayRefresh ? call : authorizedCall(connector, grant), grant);
     } catch (error) {
       if (!(error instanceof ProviderFailure)) throw error;
-      if (!(error instanceof GrantRefused)) Logger.warn(`Access was not revoked: ${error.message}`, 'Connections');
+      if (!(error instanceof GrantRefused))
+        Logger.warn(`Access was not revoked: ${error.message}`, 'Connections');
     }
   }
 

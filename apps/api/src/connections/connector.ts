@@ -18,7 +18,10 @@ export interface Haul {
 }
 
 /** Calls a path under the provider's base as the user. An empty reply and a 404 give undefined. */
-export type Call = (path: string, options?: { query?: Record<string, string | undefined>; method?: 'DELETE' }) => Promise<unknown>;
+export type Call = (
+  path: string,
+  options?: { query?: Record<string, string | undefined>; method?: 'DELETE' },
+) => Promise<unknown>;
 
 export interface SyncWindow {
   call: Call;
@@ -52,4 +55,5 @@ export interface Connector {
 }
 
 export const bearer = ({ accessToken }: Grant): string => `Bearer ${accessToken}`;
-export const basic = (name: string, password: string): string => `Basic ${Buffer.from(`${name}:${password}`).toString('base64')}`;
+export const basic = (name: string, password: string): string =>
+  `Basic ${Buffer.from(`${name}:${password}`).toString('base64')}`;

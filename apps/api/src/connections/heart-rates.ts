@@ -5,7 +5,10 @@ const LASTS_MS = 30_000;
 const inOrder = (samples: readonly RawPoint[]): RawPoint[] => [...samples].sort((a, b) => a.atMs - b.atMs);
 
 /** A phone keeps heart rate apart from the route. Each position takes the last reading before it, and indoors the readings stand alone. */
-export function withHeartRates(positions: readonly RawPoint[], heartRates: readonly RawPoint[]): readonly RawPoint[] {
+export function withHeartRates(
+  positions: readonly RawPoint[],
+  heartRates: readonly RawPoint[],
+): readonly RawPoint[] {
   if (positions.length === 0) return heartRates;
   const readings = inOrder(heartRates);
   let at = -1;

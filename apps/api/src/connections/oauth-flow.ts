@@ -1,5 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { PHONE_RETURN_URL, type Provider, type ReturnPlace, type Source } from '@multisport/shared/connections';
+import {
+  PHONE_RETURN_URL,
+  type Provider,
+  type ReturnPlace,
+  type Source,
+} from '@multisport/shared/connections';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt } from 'drizzle-orm';
 import { Clock } from '../core/clock';
@@ -33,13 +38,26 @@ export class OAuthFlow {
   async start(userId: string, provider: Provider, returnTo: ReturnPlace, origin: string): Promise<string> {
     const { authorizeUrl, clientId, scope } = this.oauthOf(provider);
     const redirectUri = new URL(`${API_BASE}/connections/callback`, this.settings.PUBLIC_URL ?? origin).href;
-    const started = { state: randomBytes(16).toString('hex'), redirectUri, returnTo, expiresMs: this.clock.nowMs() + STATE_MS };
+    const started = {
+      state: randomBytes(16).toString('hex'),
+      redirectUri,
+      returnTo,
+      expiresMs: this.clock.nowMs() + STATE_MS,
+    };
     await this.database.db
       .insert(oauthStates)
       .values({ userId, provider, ...started })
       .onConflictDoUpdate({ target: [oauthStates.userId, oauthStates.provider], set: started });
     const url = new URL(authorizeUrl);
-    url.search = String(new URLSearchParams({ response_type: 'code', client_id: clientId, redirect_uri: redirectUri, scope, state: started.state }));
+    url.search = String(
+      new URLSearchParams({
+        response_type: 'code',
+        client_id: clientId,
+        redirect_uri: redirectUri,
+        scope,
+        state: started.state,
+      }),
+    );
     return url.href;
   }
 
@@ -54,11 +72,22 @@ export class OAuthFlow {
     // Spent before the exchange, since Polar deletes every token of a code that is used twice.
     const [started] = await this.database.db
       .delete(oauthStates)
-      .where(and(eq(oauthStates.state, state), eq(oauthStates.userId, userId), gt(oauthStates.expiresMs, this.clock.nowMs())))
+      .where(
+        and(
+          eq(oauthStates.state, state),
+          eq(oauthStates.userId, userId),
+          gt(oauthStates.expiresMs, this.clock.nowMs()),
+        ),
+      )
       .returning();
     if (!started) throw new ApiError(400, 'invalid_state', START_AGAIN);
     const oauth = this.oauthOf(started.provider);
-    return this.connections.connectWith(userId, started.provider, 'The sign-in was refused. Connect again.', () => oauth.exchange(code, started.redirectUri, userId));
+    return this.connections.connectWith(
+      userId,
+      started.provider,
+      'The sign-in was refused. Connect again.',
+      () => oauth.exchange(code, started.redirectUri, userId),
+    );
   }
 
   private oauthOf(provider: Provider): OAuth {

@@ -33,7 +33,9 @@ const WAIT_HEADERS = ['retry-after', 'x-ratelimit-reset', 'ratelimit-reset'];
 const WAIT_SEC = { usual: 60, most: 86_400 };
 
 function waitSecOf(headers: Headers): number {
-  const stated = WAIT_HEADERS.map((name) => Number.parseFloat(headers.get(name) ?? '')).find((sec) => sec > 0);
+  const stated = WAIT_HEADERS.map((name) => Number.parseFloat(headers.get(name) ?? '')).find(
+    (sec) => sec > 0,
+  );
   return Math.min(stated ?? WAIT_SEC.usual, WAIT_SEC.most);
 }
 
@@ -56,7 +58,8 @@ export class ProviderHttp {
       throw new ProviderFailure(`${name} did not answer.`);
     });
     if (refusals.includes(status)) throw new GrantRefused(`${name} no longer allows access.`, status);
-    if (status === 429) throw new ProviderFailure(`${name} is busy and asked us to wait.`, status, waitSecOf(headers));
+    if (status === 429)
+      throw new ProviderFailure(`${name} is busy and asked us to wait.`, status, waitSecOf(headers));
     if (status >= 300) throw new ProviderFailure(`${name} answered with an error (${status}).`, status);
     try {
       return text ? JSON.parse(text) : undefined;
@@ -67,16 +70,21 @@ export class ProviderHttp {
 
   /** An OAuth token request, which refuses a code or a refresh token with 400 as well as 401. */
   token(url: string, form: Record<string, string>, headers?: Record<string, string>): Promise<unknown> {
-    return this.json(url, { method: 'POST', headers, body: new URLSearchParams(form) }).catch((error: ProviderFailure) => {
-      throw error.status === 400 ? new GrantRefused(`${this.name} no longer allows access.`, 400) : error;
-    });
+    return this.json(url, { method: 'POST', headers, body: new URLSearchParams(form) }).catch(
+      (error: ProviderFailure) => {
+        throw error.status === 400 ? new GrantRefused(`${this.name} no longer allows access.`, 400) : error;
+      },
+    );
   }
 
   unreadable(): ProviderFailure {
     return new ProviderFailure(`${this.name} sent a reply that could not be read.`);
   }
 
-  private async send(url: string | URL, init: RequestInit & { headers?: Record<string, string> }): Promise<{ status: number; headers: Headers; text: string }> {
+  private async send(
+    url: string | URL,
+    init: RequestInit & { headers?: Record<string, string> },
+  ): Promise<{ status: number; headers: Headers; text: string }> {
     await this.takeTurn();
     const ending = new AbortController();
     const end = (): void => ending.abort();

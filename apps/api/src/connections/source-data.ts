@@ -25,7 +25,15 @@ function metricOf(userId: string, source: Provider, day: HealthDay): DailyMetric
   if (Object.keys(values).length === 0) return undefined;
   const { date, deviceName, hrvMethod } = day;
   const id = v5(`${userId}/metric/${source}/${date}`, v5.URL);
-  return withoutUnknowns({ id, userId, date, source, deviceName, ...values, hrvMethod: values.hrvMs ? hrvMethod : undefined });
+  return withoutUnknowns({
+    id,
+    userId,
+    date,
+    source,
+    deviceName,
+    ...values,
+    hrvMethod: values.hrvMs ? hrvMethod : undefined,
+  });
 }
 
 /** What a source has put into an account. */
@@ -38,9 +46,15 @@ export class SourceData {
   ) {}
 
   async keep(user: User, provider: Provider, { days = [], activities = [] }: Haul): Promise<void> {
-    await this.keepDays(user.id, days.flatMap((day) => metricOf(user.id, provider, day) ?? []));
+    await this.keepDays(
+      user.id,
+      days.flatMap((day) => metricOf(user.id, provider, day) ?? []),
+    );
     const dated = activities.filter(({ durationSec, elapsedSec }) => (durationSec || elapsedSec || 0) > 0);
-    await this.activities.receive(user, dated.map((activity) => ({ ...activity, provider })));
+    await this.activities.receive(
+      user,
+      dated.map((activity) => ({ ...activity, provider })),
+    );
   }
 
   async knownActivityIds(userId: string, provider: Provider): Promise<Set<string>> {
@@ -53,14 +67,28 @@ export class SourceData {
 
   /** A Session that holds the athlete's own sets or notes stays. Connecting again brings the rest back. */
   async erase(userId: string, provider: Provider, tx: Db): Promise<void> {
-    const metrics = await this.store.list(userId, 'dailyMetric', { where: sql`${records.data} ->> 'source' = ${provider}`, tx });
-    const sessions = await this.store.list(userId, 'session', { where: sql`${records.data} ->> 'provider' = ${provider}`, tx });
-    const sessionIds = sessions.filter(({ setsLogged, performed, notes }) => setsLogged.length === 0 && !performed && !notes).map(({ id }) => id);
-    await this.store.save(userId, [
-      ...metrics.map(({ id }): RecordWrite => ({ collection: 'dailyMetric', id, deleted: true })),
-      ...sessionIds.map((id): RecordWrite => ({ collection: 'session', id, deleted: true })),
-    ], { tx });
-    await tx.delete(arrivals).where(and(eq(arrivals.ownerId, userId), sql`${arrivals.sessionId} = any(${sql.param(sessionIds)})`));
+    const metrics = await this.store.list(userId, 'dailyMetric', {
+      where: sql`${records.data} ->> 'source' = ${provider}`,
+      tx,
+    });
+    const sessions = await this.store.list(userId, 'session', {
+      where: sql`${records.data} ->> 'provider' = ${provider}`,
+      tx,
+    });
+    const sessionIds = sessions
+      .filter(({ setsLogged, performed, notes }) => setsLogged.length === 0 && !performed && !notes)
+      .map(({ id }) => id);
+    await this.store.save(
+      userId,
+      [
+        ...metrics.map(({ id }): RecordWrite => ({ collection: 'dailyMetric', id, deleted: true })),
+        ...sessionIds.map((id): RecordWrite => ({ collection: 'session', id, deleted: true })),
+      ],
+      { tx },
+    );
+    await tx
+      .delete(arrivals)
+      .where(and(eq(arrivals.ownerId, userId), sql`${arrivals.sessionId} = any(${sql.param(sessionIds)})`));
   }
 
   /** Writes only what differs, so that a look-back that finds nothing new wakes no device. */
@@ -74,7 +102,11 @@ export class SourceData {
         if (isDeepStrictEqual(stored, arrived)) byId.delete(stored.id);
         else byId.set(stored.id, { ...arrived, readiness });
       }
-      await this.store.save(userId, [...byId.values()].map((data) => ({ collection: 'dailyMetric', data })), { tx });
+      await this.store.save(
+        userId,
+        [...byId.values()].map((data) => ({ collection: 'dailyMetric', data })),
+        { tx },
+      );
     });
   }
 }

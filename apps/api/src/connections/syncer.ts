@@ -25,7 +25,11 @@ const SYNCS_AT_ONCE = 8;
 /** How long a request waits for a sync. A longer one goes on behind it. */
 export const PATIENCE_MS = 15_000;
 
-function afterFailure({ failures }: ConnectionRow, failure: ProviderFailure, nowMs: number): Partial<ConnectionRow> {
+function afterFailure(
+  { failures }: ConnectionRow,
+  failure: ProviderFailure,
+  nowMs: number,
+): Partial<ConnectionRow> {
   const problem = failure.message;
   if (failure instanceof GrantRefused) return { status: 'expired', problem, sealedGrant: null };
   const waitMs = (failure.waitSec ?? 0) * 1000;
@@ -80,20 +84,30 @@ export class Syncer implements OnModuleDestroy {
       .select({ id: connections.id, provider: connections.provider })
       .from(connections)
       .innerJoin(subscriptions, eq(subscriptions.userId, connections.userId))
-      .where(and(isNotNull(connections.sealedGrant), lte(connections.nextSyncMs, this.clock.nowMs()), ne(subscriptions.state, 'expired')))
+      .where(
+        and(
+          isNotNull(connections.sealedGrant),
+          lte(connections.nextSyncMs, this.clock.nowMs()),
+          ne(subscriptions.state, 'expired'),
+        ),
+      )
       .orderBy(connections.nextSyncMs);
     for (const { id, provider } of due) {
       const lane = this.lanes.get(provider);
       if (!lane || this.queued.has(id)) continue;
       this.queued.add(id);
       // Another process may have synced it while it waited here.
-      const turn = lane(() => this.rows.leased(id, 0, async (row) => (isDue(row) ? this.sync(row) : undefined)));
+      const turn = lane(() =>
+        this.rows.leased(id, 0, async (row) => (isDue(row) ? this.sync(row) : undefined)),
+      );
       void this.track(turn.finally(() => this.queued.delete(id)));
     }
   }
 
   private track(work: Promise<unknown>): Promise<unknown> {
-    const tracked: Promise<unknown> = work.catch((error: unknown) => logFault('Connections', error)).finally(() => this.running.delete(tracked));
+    const tracked: Promise<unknown> = work
+      .catch((error: unknown) => logFault('Connections', error))
+      .finally(() => this.running.delete(tracked));
     this.running.add(tracked);
     return tracked;
   }
@@ -105,11 +119,18 @@ export class Syncer implements OnModuleDestroy {
     if (!(await this.tiers.allows(row.userId, 'deviceSync'))) return;
     try {
       await this.fetch(row, connector);
-      await this.rows.update(row, { status: 'connected', problem: null, failures: 0, lastSyncMs: startMs, nextSyncMs: startMs + SYNC_EVERY_MS });
+      await this.rows.update(row, {
+        status: 'connected',
+        problem: null,
+        failures: 0,
+        lastSyncMs: startMs,
+        nextSyncMs: startMs + SYNC_EVERY_MS,
+      });
     } catch (error) {
       if (this.connectors.stopping.signal.aborted) return;
       if (!(error instanceof ProviderFailure)) logFault('Connections', error);
-      const failure = error instanceof ProviderFailure ? error : new ProviderFailure('The data could not be stored.');
+      const failure =
+        error instanceof ProviderFailure ? error : new ProviderFailure('The data could not be stored.');
       await this.rows.update(row, afterFailure(row, failure, this.clock.nowMs()));
     }
   }
@@ -119,10 +140,18 @@ export class Syncer implements OnModuleDestroy {
     const user = await this.store.get(userId, 'user', userId);
     if (!user) return;
     const today = localDateAt(this.clock.nowMs(), user.timeZone);
-    const from = lastSyncMs === null ? shiftDate(today, -BACKFILL_DAYS) : shiftDate(localDateAt(lastSyncMs, user.timeZone), -LOOK_BACK_DAYS);
+    const from =
+      lastSyncMs === null
+        ? shiftDate(today, -BACKFILL_DAYS)
+        : shiftDate(localDateAt(lastSyncMs, user.timeZone), -LOOK_BACK_DAYS);
     const known = await this.data.knownActivityIds(userId, provider);
     // To tomorrow, since a traveller's watch can be a day ahead of their profile.
-    const window = { ...(await this.rows.access(row, connector)), from, to: shiftDate(today, 1), isKnown: (id: string) => known.has(id) };
+    const window = {
+      ...(await this.rows.access(row, connector)),
+      from,
+      to: shiftDate(today, 1),
+      isKnown: (id: string) => known.has(id),
+    };
     for await (const haul of connector.read(window)) {
       if (!(await this.rows.renewLease(row))) return;
       await this.data.keep(user, provider, haul);

@@ -3,7 +3,10 @@ import type { DeviceConnection } from '@multisport/shared/records';
 import { bigint, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from '../auth/tables';
 
-const owner = () => uuid('user_id').notNull().references(() => accounts.id, { onDelete: 'cascade' });
+const owner = () =>
+  uuid('user_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
 const instant = (name: string) => bigint(name, { mode: 'number' });
 
 export const connections = pgTable(

@@ -10,7 +10,13 @@ export function sourceName(source: string, device?: string): string {
 }
 
 /** Nothing for what came from no connection. */
-export function sourceCredit({ provider, deviceName }: { provider?: string; deviceName?: string }): string | undefined {
+export function sourceCredit({
+  provider,
+  deviceName,
+}: {
+  provider?: string;
+  deviceName?: string;
+}): string | undefined {
   const known = providerField.safeParse(provider).data;
   return known && t('credit', { source: sourceName(known, deviceName) });
 }

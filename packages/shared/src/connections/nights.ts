@@ -52,7 +52,10 @@ function meanOfOneApp(readings: readonly SpotReading[]): number | undefined {
 }
 
 /** A night is the longest sleep that ends on a date. HRV is the mean during it, or else of that date. */
-export function healthDaysOf({ asleep, hrv, hrvMethod, restingHr }: HealthSamples, timeZone?: string): HealthDay[] {
+export function healthDaysOf(
+  { asleep, hrv, hrvMethod, restingHr }: HealthSamples,
+  timeZone?: string,
+): HealthDay[] {
   const byLength = sleepsOf(asleep).sort((a, b) => a.asleepMs - b.asleepMs);
   const nights = new Map(byLength.map((sleep) => [localDateAt(sleep.endMs, timeZone), sleep]));
   const [hrvs, pulses] = [hrv, restingHr].map((readings) =>

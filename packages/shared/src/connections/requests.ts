@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { dailyMetricSchema, dateField, deviceConnectionSchema, instantField, LIMITS, textField } from '../records';
+import {
+  dailyMetricSchema,
+  dateField,
+  deviceConnectionSchema,
+  instantField,
+  LIMITS,
+  textField,
+} from '../records';
 
 export const PROVIDERS = ['intervals', 'polar', 'whoop', 'apple-health', 'health-connect'] as const;
 export const providerField = z.enum(PROVIDERS, `Choose one of ${PROVIDERS.join(', ')}.`);
@@ -63,8 +70,14 @@ const healthWorkoutSchema = z.object({
   elapsedSec: z.number(),
   durationSec: amount,
   distanceM: amount,
-  heartRates: z.array(z.object({ atMs: z.number(), hr: z.number() })).max(LIMITS.routePoints).optional(),
-  points: z.array(z.object({ atMs: z.number(), lat: amount, lng: amount, alt: amount, speed: amount })).max(LIMITS.routePoints).optional(),
+  heartRates: z
+    .array(z.object({ atMs: z.number(), hr: z.number() }))
+    .max(LIMITS.routePoints)
+    .optional(),
+  points: z
+    .array(z.object({ atMs: z.number(), lat: amount, lng: amount, alt: amount, speed: amount }))
+    .max(LIMITS.routePoints)
+    .optional(),
 });
 export type HealthWorkout = z.infer<typeof healthWorkoutSchema>;
 

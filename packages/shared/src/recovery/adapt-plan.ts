@@ -7,17 +7,25 @@ import { adaptWorkout } from './adapt-workout';
 import type { Readiness } from './readiness';
 import { adaptationReason } from './wording';
 
-const TEST_TITLE = /\b(?:ftp|css|threshold|ramp|cooper|max|1rm|fitness|\d+[ -]?(?:k|km|m|min\w*)) test\b|\btime[ -]trial\b/i;
+const TEST_TITLE =
+  /\b(?:ftp|css|threshold|ramp|cooper|max|1rm|fitness|\d+[ -]?(?:k|km|m|min\w*)) test\b|\btime[ -]trial\b/i;
 /** "Race pace" and "pre-race" name training, not a race. */
 const RACE_TITLE = /(?<!(?:pre|post)[ -])\brace\b(?![ -](?:pace|weight|prep|effort|specific|week))/i;
 
 const isTestOrRace = ({ benchmarkId, title, blocks }: Workout): boolean =>
-  benchmarkId !== undefined || TEST_TITLE.test(title) || RACE_TITLE.test(title) || blocks.some(({ score }) => score === 'load');
+  benchmarkId !== undefined ||
+  TEST_TITLE.test(title) ||
+  RACE_TITLE.test(title) ||
+  blocks.some(({ score }) => score === 'load');
 
-export const isOpenPlan = ({ status }: PlannedWorkout): boolean => status === 'planned' || status === 'adapted';
+export const isOpenPlan = ({ status }: PlannedWorkout): boolean =>
+  status === 'planned' || status === 'adapted';
 
 /** Why a plan of today is left as it is, whatever the score. */
-export function exemptionOf(plan: PlannedWorkout, today: LocalDate): 'declined' | 'started' | 'test' | undefined {
+export function exemptionOf(
+  plan: PlannedWorkout,
+  today: LocalDate,
+): 'declined' | 'started' | 'test' | undefined {
   if (plan.adaptationDeclined) return 'declined';
   if (plan.startedOn === today) return 'started';
   return isTestOrRace(writtenWorkoutOf(plan)) ? 'test' : undefined;
@@ -34,12 +42,21 @@ function unadapted(plan: PlannedWorkout): PlannedWorkout {
 }
 
 /** Revert, or the refusal of a proposal. Either is final for the workout. */
-export const declineAdaptation = (plan: PlannedWorkout): PlannedWorkout => ({ ...unadapted(plan), adaptationDeclined: true });
+export const declineAdaptation = (plan: PlannedWorkout): PlannedWorkout => ({
+  ...unadapted(plan),
+  adaptationDeclined: true,
+});
 
 export function acceptProposal(plan: PlannedWorkout): PlannedWorkout {
   if (!plan.proposal) return plan;
   const { workout, reason } = plan.proposal;
-  return { ...withoutProposal(plan), status: 'adapted', templateSnapshot: workout, originalSnapshot: writtenWorkoutOf(plan), adaptedReason: reason };
+  return {
+    ...withoutProposal(plan),
+    status: 'adapted',
+    templateSnapshot: workout,
+    originalSnapshot: writtenWorkoutOf(plan),
+    adaptedReason: reason,
+  };
 }
 
 function overloadTest(sessions: readonly Session[], athlete: Athlete): (step: Step) => boolean {
@@ -60,7 +77,10 @@ export interface AdaptationDay {
 }
 
 /** The plan as the day's readiness wants it, always derived from the original. One that is already right comes back as the same object. */
-export function adaptPlan(plan: PlannedWorkout, { athlete, today, readiness, sessions }: AdaptationDay): PlannedWorkout {
+export function adaptPlan(
+  plan: PlannedWorkout,
+  { athlete, today, readiness, sessions }: AdaptationDay,
+): PlannedWorkout {
   if (plan.date !== today || !isOpenPlan(plan) || exemptionOf(plan, today)) return withoutProposal(plan);
   const asksFirst = plan.assignedBy !== undefined || athlete.asksBeforeAdapting === true;
   // Someone has accepted this version, and their answer stands.
@@ -69,7 +89,8 @@ export function adaptPlan(plan: PlannedWorkout, { athlete, today, readiness, ses
   const { score } = readiness;
   const original = writtenWorkoutOf(plan);
   const workout = adaptWorkout(original, score, { athlete, isOverloaded: overloadTest(sessions, athlete) });
-  if (score === null || workout === original) return plan.originalSnapshot || plan.proposal ? unadapted(plan) : plan;
+  if (score === null || workout === original)
+    return plan.originalSnapshot || plan.proposal ? unadapted(plan) : plan;
 
   const standing = asksFirst ? plan.proposal?.workout : plan.originalSnapshot && plan.templateSnapshot;
   if (standing && plan.adaptedAtReadiness === score && isSameWorkout(standing, workout)) return plan;

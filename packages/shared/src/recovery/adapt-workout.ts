@@ -28,13 +28,20 @@ function raiseLoads(workout: Workout, { athlete, isOverloaded }: AdaptOptions): 
 }
 
 /** The workout for a readiness score. Gives the same object when nothing changes. */
-export function adaptWorkout<W extends Workout>(template: W, score: number | null, options: AdaptOptions = {}): W {
+export function adaptWorkout<W extends Workout>(
+  template: W,
+  score: number | null,
+  options: AdaptOptions = {},
+): W {
   const { athlete = {} } = options;
   const band = score === null ? 'steady' : readinessBand(score);
   if (band === 'steady') return template;
   const adapted =
     band === 'low'
-      ? scaleVolume(easeZones(template, (zone) => zone - 1, athlete), EASED_VOLUME)
+      ? scaleVolume(
+          easeZones(template, (zone) => zone - 1, athlete),
+          EASED_VOLUME,
+        )
       : raiseLoads(template, options);
   if (adapted === template) return template;
   return { ...adapted, estDurationSec: Math.round(workoutTotals(adapted, athlete).durationSec) } as W;

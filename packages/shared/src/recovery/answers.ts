@@ -24,7 +24,8 @@ const EXEMPTIONS = {
 const bandOf = ({ score }: Readiness): keyof typeof ADVICE => readinessBand(score ?? NEUTRAL_READINESS);
 
 /** The chat's answer to "how recovered am I?". */
-export const readinessAnswer = (readiness: Readiness): string => `${readinessSentence(readiness)} ${ADVICE[bandOf(readiness)]}`;
+export const readinessAnswer = (readiness: Readiness): string =>
+  `${readinessSentence(readiness)} ${ADVICE[bandOf(readiness)]}`;
 
 function outcomeOf(plan: PlannedWorkout, readiness: Readiness, today: LocalDate): string {
   const { title } = plan.originalSnapshot ?? plan.templateSnapshot;
@@ -32,12 +33,19 @@ function outcomeOf(plan: PlannedWorkout, readiness: Readiness, today: LocalDate)
   const change = CHANGES[readinessBand(plan.adaptedAtReadiness ?? NEUTRAL_READINESS)];
   if (plan.proposal) return `For ${title} I propose ${change}. Accept or decline it on Today.`;
   if (plan.originalSnapshot) return `${title} is adapted, with ${change}. You can revert it on Today.`;
-  const otherwise = bandOf(readiness) === 'steady' ? 'a score from 40 to 70 changes nothing' : 'it has nothing that the rules would change';
+  const otherwise =
+    bandOf(readiness) === 'steady'
+      ? 'a score from 40 to 70 changes nothing'
+      : 'it has nothing that the rules would change';
   return `${title} stays as planned: ${exemption ? EXEMPTIONS[exemption] : otherwise}.`;
 }
 
 /** The chat's answer to "adjust today's workout", once today's plans are adapted. Nothing when none is left to do. */
-export function adjustmentAnswer(readiness: Readiness, plans: readonly PlannedWorkout[], today: LocalDate): string | undefined {
+export function adjustmentAnswer(
+  readiness: Readiness,
+  plans: readonly PlannedWorkout[],
+  today: LocalDate,
+): string | undefined {
   const outcomes = plans.filter(isOpenPlan).map((plan) => outcomeOf(plan, readiness, today));
   return outcomes.length > 0 ? [readinessSentence(readiness), ...outcomes].join('\n\n') : undefined;
 }

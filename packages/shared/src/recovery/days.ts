@@ -29,16 +29,33 @@ const PREFERRED: Provider[] = ['whoop', 'polar', 'intervals', 'apple-health', 'h
 const rankOf = (source: string): number => [...PREFERRED, source].indexOf(source);
 
 /** Every source's readings on the `count` days that end with `last`: by date, the preferred source first. */
-export function readingsOf(metrics: readonly DailyMetric[], signal: Signal, last: LocalDate, count: number): Reading[] {
+export function readingsOf(
+  metrics: readonly DailyMetric[],
+  signal: Signal,
+  last: LocalDate,
+  count: number,
+): Reading[] {
   const first = shiftDate(last, 1 - count);
   const seen = new Set<string>();
   return metrics
     .flatMap(({ date, source, deviceName, hrvMethod = 'rmssd', [signal]: value }): Reading | [] => {
       // A sleep of 0 is a watch that was not worn.
       if (!value || date < first || date > last) return [];
-      return { date, source, deviceName, value, series: signal === 'hrvMs' ? `${source}/${hrvMethod}` : source };
+      return {
+        date,
+        source,
+        deviceName,
+        value,
+        series: signal === 'hrvMs' ? `${source}/${hrvMethod}` : source,
+      };
     })
-    .sort((a, b) => a.date.localeCompare(b.date) || rankOf(a.source) - rankOf(b.source) || a.series.localeCompare(b.series) || a.value - b.value)
+    .sort(
+      (a, b) =>
+        a.date.localeCompare(b.date) ||
+        rankOf(a.source) - rankOf(b.source) ||
+        a.series.localeCompare(b.series) ||
+        a.value - b.value,
+    )
     .filter(({ date, series }) => !seen.has(`${date}/${series}`) && seen.add(`${date}/${series}`));
 }
 
@@ -46,7 +63,11 @@ export const valuesIn = (readings: readonly Reading[], series: string): number[]
   readings.filter((reading) => reading.series === series).map(({ value }) => value);
 
 /** The load of each of the `count` days that end with `last`. */
-export function dailyLoads({ sessions, athlete }: RecoveryLog, last: LocalDate, count: number): { date: LocalDate; load: number }[] {
+export function dailyLoads(
+  { sessions, athlete }: RecoveryLog,
+  last: LocalDate,
+  count: number,
+): { date: LocalDate; load: number }[] {
   const byDate = groupByDate(sessions, (session) => sessionDate(session, athlete.timeZone));
   return datesFrom(shiftDate(last, 1 - count), count).map((date) => ({
     date,

@@ -14,7 +14,12 @@ export const insightSchema = z.object({
 export type Insight = z.infer<typeof insightSchema>;
 
 /** A smaller change than this share of the usual is noise. */
-const NOTABLE_SHARE: Record<Insight['about'], number> = { sleepMin: 0.05, hrvMs: 0.05, restingHr: 0.04, load: 0.2 };
+const NOTABLE_SHARE: Record<Insight['about'], number> = {
+  sleepMin: 0.05,
+  hrvMs: 0.05,
+  restingHr: 0.04,
+  load: 0.2,
+};
 
 function compared(about: Insight['about'], recent: number, usual: number): Insight {
   const share = recent / usual - 1;

@@ -1,6 +1,15 @@
 import { sessionDate } from '../training';
 import { daysBetween, shiftDate } from '../units';
-import { dailyLoads, LOG_DAYS, MONTH_DAYS, readingsOf, valuesIn, WEEK_DAYS, type Reading, type RecoveryLog } from './days';
+import {
+  dailyLoads,
+  LOG_DAYS,
+  MONTH_DAYS,
+  readingsOf,
+  valuesIn,
+  WEEK_DAYS,
+  type Reading,
+  type RecoveryLog,
+} from './days';
 import { averageOf, BASELINE_READINGS, readinessScore, type ReadinessScore } from './score';
 
 export interface Readiness extends ReadinessScore {

@@ -41,7 +41,8 @@ export function readinessScore(inputs: ReadinessInputs): ReadinessScore {
   const { sleepMin, acuteDailyLoad: acute, chronicDailyLoad: chronic } = inputs;
   const hrv = hrvTerm(inputs);
   const sleep = isAmount(sleepMin) ? WEIGHTS.sleep * (sleepMin / FULL_SLEEP_MIN - 1) : null;
-  const load = isAmount(acute) && isAmount(chronic) && chronic > 0 ? WEIGHTS.load * (1 - acute / chronic) : null;
+  const load =
+    isAmount(acute) && isAmount(chronic) && chronic > 0 ? WEIGHTS.load * (1 - acute / chronic) : null;
   const total = NEUTRAL_READINESS + (hrv ?? 0) + (sleep ?? 0) + (load ?? 0);
   const score = hrv === null && sleep === null ? null : Math.round(Math.max(0, Math.min(100, total)));
   return { score, terms: { hrv, sleep, load } };

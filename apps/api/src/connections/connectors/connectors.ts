@@ -32,7 +32,8 @@ export class Connectors {
 
   require(provider: Provider): Connector {
     const connector = this.find(provider);
-    if (!connector) throw new ApiError(400, 'provider_not_set_up', `This server has no credentials for ${provider}.`);
+    if (!connector)
+      throw new ApiError(400, 'provider_not_set_up', `This server has no credentials for ${provider}.`);
     return connector;
   }
 }

@@ -11,9 +11,26 @@ import { amount, id, instantMs, listOf, maybe, readReply, words } from './replie
 
 /** There is no cursor, so a page is a range of dates. */
 const PAGE_DAYS = 30;
-const STREAM_TYPES = ['time', 'latlng', 'heartrate', 'altitude', 'velocity_smooth', 'distance', 'watts', 'cadence'];
+const STREAM_TYPES = [
+  'time',
+  'latlng',
+  'heartrate',
+  'altitude',
+  'velocity_smooth',
+  'distance',
+  'watts',
+  'cadence',
+];
 
-const wellnessSchema = z.object({ id: dateField, hrv: amount, hrvSDNN: amount, restingHR: amount, tempRestingHR: maybe(z.boolean()), sleepSecs: amount, sleepScore: amount });
+const wellnessSchema = z.object({
+  id: dateField,
+  hrv: amount,
+  hrvSDNN: amount,
+  restingHR: amount,
+  tempRestingHR: maybe(z.boolean()),
+  sleepSecs: amount,
+  sleepScore: amount,
+});
 const activitySchema = z.object({
   id,
   type: words,
@@ -30,9 +47,22 @@ const activitySchema = z.object({
   icu_rpe: maybe(rpeField),
   stream_types: maybe(z.array(z.string())),
 });
-const streamsSchema = listOf(z.object({ type: z.string(), data: z.array(amount), data2: maybe(z.array(amount)) }));
+const streamsSchema = listOf(
+  z.object({ type: z.string(), data: z.array(amount), data2: maybe(z.array(amount)) }),
+);
 const lapsSchema = z.object({
-  icu_intervals: maybe(listOf(z.object({ type: words, start_index: amount, elapsed_time: z.number().positive(), distance: amount, average_heartrate: amount, average_watts: amount }))),
+  icu_intervals: maybe(
+    listOf(
+      z.object({
+        type: words,
+        start_index: amount,
+        elapsed_time: z.number().positive(),
+        distance: amount,
+        average_heartrate: amount,
+        average_watts: amount,
+      }),
+    ),
+  ),
 });
 
 const dayOf = (day: z.infer<typeof wellnessSchema>, deviceName: string | undefined): HealthDay => ({
@@ -47,7 +77,10 @@ const dayOf = (day: z.infer<typeof wellnessSchema>, deviceName: string | undefin
 });
 
 export function intervalsConnector(settings: Settings, limits: HttpLimits): Connector {
-  const http = new ProviderHttp({ name: 'intervals.icu', pace: { limit: 9, interval: 1000 }, refusals: [401, 403] }, limits);
+  const http = new ProviderHttp(
+    { name: 'intervals.icu', pace: { limit: 9, interval: 1000 }, refusals: [401, 403] },
+    limits,
+  );
 
   async function haulOf(call: Call, activity: z.infer<typeof activitySchema>): Promise<Haul> {
     const { start_date: startMs, device_name: device } = activity;
@@ -55,10 +88,20 @@ export function intervalsConnector(settings: Settings, limits: HttpLimits): Conn
     const path = `/activity/${encodeURIComponent(activity.id)}`;
     const types = STREAM_TYPES.filter((type) => activity.stream_types?.includes(type));
     const hasStreams = types.includes('time');
-    const streams = hasStreams ? readReply(http, streamsSchema, (await call(`${path}/streams.json`, { query: { types: types.join() } })) ?? []) : [];
-    const intervals = hasStreams ? readReply(http, lapsSchema, (await call(`${path}/intervals`)) ?? {}).icu_intervals : [];
+    const streams = hasStreams
+      ? readReply(
+          http,
+          streamsSchema,
+          (await call(`${path}/streams.json`, { query: { types: types.join() } })) ?? [],
+        )
+      : [];
+    const intervals = hasStreams
+      ? readReply(http, lapsSchema, (await call(`${path}/intervals`)) ?? {}).icu_intervals
+      : [];
 
-    const [time, latlng, hr, alt, speed, distance, watts, cadence] = STREAM_TYPES.map((type) => streams.find((stream) => stream.type === type));
+    const [time, latlng, hr, alt, speed, distance, watts, cadence] = STREAM_TYPES.map((type) =>
+      streams.find((stream) => stream.type === type),
+    );
     const samples = (time?.data ?? []).slice(0, LIMITS.routePoints).flatMap((sec, at) => {
       if (sec === undefined) return [];
       const turns = cadence?.data[at];
@@ -84,27 +127,35 @@ export function intervalsConnector(settings: Settings, limits: HttpLimits): Conn
     }));
     const isUncreditedGarmin = activity.source === 'GARMIN_CONNECT' && !/garmin/i.test(device ?? '');
     return {
-      activities: [{
-        externalId: activity.id,
-        sport,
-        activityType: activity.type,
-        title: activity.name,
-        deviceName: isUncreditedGarmin ? `Garmin ${device ?? ''}` : device,
-        startMs,
-        durationSec: activity.moving_time,
-        elapsedSec: activity.elapsed_time,
-        distanceM: activity.distance,
-        avgHr: activity.average_heartrate,
-        maxHr: activity.max_heartrate,
-        rpe: activity.icu_rpe,
-        metrics: { avgWatts: activity.icu_average_watts },
-        laps,
-        points: routePoints(samples, startMs),
-      }],
+      activities: [
+        {
+          externalId: activity.id,
+          sport,
+          activityType: activity.type,
+          title: activity.name,
+          deviceName: isUncreditedGarmin ? `Garmin ${device ?? ''}` : device,
+          startMs,
+          durationSec: activity.moving_time,
+          elapsedSec: activity.elapsed_time,
+          distanceM: activity.distance,
+          avgHr: activity.average_heartrate,
+          maxHr: activity.max_heartrate,
+          rpe: activity.icu_rpe,
+          metrics: { avgWatts: activity.icu_average_watts },
+          laps,
+          points: routePoints(samples, startMs),
+        },
+      ],
     };
   }
 
-  const list = async <T>(call: Call, name: string, item: z.ZodType<T>, oldest: string, newest: string): Promise<T[]> =>
+  const list = async <T>(
+    call: Call,
+    name: string,
+    item: z.ZodType<T>,
+    oldest: string,
+    newest: string,
+  ): Promise<T[]> =>
     readReply(http, listOf(item), await call(`/athlete/0/${name}`, { query: { oldest, newest } }));
 
   return {
@@ -120,7 +171,13 @@ export function intervalsConnector(settings: Settings, limits: HttpLimits): Conn
       }
       for (let newest = to; newest >= from; newest = shiftDate(newest, -PAGE_DAYS)) {
         const pageStart = shiftDate(newest, 1 - PAGE_DAYS);
-        const page = await list(call, 'activities', activitySchema, pageStart < from ? from : pageStart, `${newest}T23:59:59`);
+        const page = await list(
+          call,
+          'activities',
+          activitySchema,
+          pageStart < from ? from : pageStart,
+          `${newest}T23:59:59`,
+        );
         for (const activity of page) {
           // What came through Strava is an empty stub.
           if (activity.source !== 'STRAVA' && !isKnown(activity.id)) yield await haulOf(call, activity);

@@ -13,10 +13,17 @@ import { amount, grantOf, id, listOf, maybe, readReply, sumOfKnown, words } from
 /** Polar's keys mix `-` and `_`. */
 const fields = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.preprocess(
-    (record) => Object.fromEntries(Object.entries(Object(record)).map(([key, value]) => [key.replaceAll('-', '_'), value])),
+    (record) =>
+      Object.fromEntries(
+        Object.entries(Object(record)).map(([key, value]) => [key.replaceAll('-', '_'), value]),
+      ),
     z.object(shape),
   );
-const seconds = z.string().regex(/\d[DHMS]$/).regex(DURATION_PATTERN).transform((duration) => toSeconds(parseDuration(duration)));
+const seconds = z
+  .string()
+  .regex(/\d[DHMS]$/)
+  .regex(DURATION_PATTERN)
+  .transform((duration) => toSeconds(parseDuration(duration)));
 
 const exerciseSchema = fields({
   id,
@@ -29,15 +36,28 @@ const exerciseSchema = fields({
   heart_rate: maybe(z.object({ average: amount, maximum: amount })),
   sport: words,
   detailed_sport_info: words,
-  samples: maybe(listOf(fields({ recording_rate: z.number().positive(), sample_type: id, data: z.string() }))),
+  samples: maybe(
+    listOf(fields({ recording_rate: z.number().positive(), sample_type: id, data: z.string() })),
+  ),
   route: maybe(listOf(z.object({ latitude: z.number(), longitude: z.number(), time: seconds }))),
 });
 type Exercise = z.infer<typeof exerciseSchema>;
 const sleepSchema = z.object({
-  nights: listOf(fields({ date: dateField, light_sleep: amount, deep_sleep: amount, rem_sleep: amount, unrecognized_sleep_stage: amount, sleep_score: amount })).default([]),
+  nights: listOf(
+    fields({
+      date: dateField,
+      light_sleep: amount,
+      deep_sleep: amount,
+      rem_sleep: amount,
+      unrecognized_sleep_stage: amount,
+      sleep_score: amount,
+    }),
+  ).default([]),
 });
 const rechargeSchema = z.object({
-  recharges: listOf(fields({ date: dateField, heart_rate_avg: amount, heart_rate_variability_avg: amount })).default([]),
+  recharges: listOf(
+    fields({ date: dateField, heart_rate_avg: amount, heart_rate_variability_avg: amount }),
+  ).default([]),
 });
 
 /** Each sample type's sensor, and the factor to our unit. Speed comes in km/h. */
@@ -60,35 +80,45 @@ function samplesOf({ samples = [], route = [] }: Exercise, startMs: number): Raw
   for (const { time, latitude, longitude } of route) add(time, { lat: latitude, lng: longitude });
   for (const { sample_type: type, recording_rate: everySec, data } of samples) {
     const [sensor, factor = 1] = SAMPLE_TYPES[type] ?? [];
-    if (sensor) data.split(',').forEach((value, at) => add(at * everySec, { [sensor]: Number.parseFloat(value) * factor }));
+    if (sensor)
+      data
+        .split(',')
+        .forEach((value, at) => add(at * everySec, { [sensor]: Number.parseFloat(value) * factor }));
   }
   return [...bySecond.values()].slice(0, LIMITS.routePoints);
 }
 
 /** A triathlon's legs come one by one, each as its own sport. */
-const sportOf = (name = ''): Sport => (name === 'FITNESS_RACING' ? 'hyrox' : (sportNamed(name.replace(/^(TRI|DU)ATHLON_/, '')) ?? 'functional'));
+const sportOf = (name = ''): Sport =>
+  name === 'FITNESS_RACING' ? 'hyrox' : (sportNamed(name.replace(/^(TRI|DU)ATHLON_/, '')) ?? 'functional');
 
 function haulOf(exercise: Exercise): Haul {
-  const startMs = Date.parse(`${exercise.start_time.replace(/Z$/, '')}Z`) - (exercise.start_time_utc_offset ?? 0) * 60_000;
+  const startMs =
+    Date.parse(`${exercise.start_time.replace(/Z$/, '')}Z`) - (exercise.start_time_utc_offset ?? 0) * 60_000;
   const activityType = exercise.detailed_sport_info ?? exercise.sport;
   return {
-    activities: [{
-      externalId: exercise.id,
-      sport: sportOf(activityType),
-      activityType,
-      deviceName: exercise.device,
-      startMs,
-      durationSec: exercise.duration,
-      distanceM: exercise.distance,
-      avgHr: exercise.heart_rate?.average,
-      maxHr: exercise.heart_rate?.maximum,
-      metrics: { calories: exercise.calories },
-      points: routePoints(samplesOf(exercise, startMs), startMs),
-    }],
+    activities: [
+      {
+        externalId: exercise.id,
+        sport: sportOf(activityType),
+        activityType,
+        deviceName: exercise.device,
+        startMs,
+        durationSec: exercise.duration,
+        distanceM: exercise.distance,
+        avgHr: exercise.heart_rate?.average,
+        maxHr: exercise.heart_rate?.maximum,
+        metrics: { calories: exercise.calories },
+        points: routePoints(samplesOf(exercise, startMs), startMs),
+      },
+    ],
   };
 }
 
-function daysOf({ nights }: z.infer<typeof sleepSchema>, { recharges }: z.infer<typeof rechargeSchema>): HealthDay[] {
+function daysOf(
+  { nights }: z.infer<typeof sleepSchema>,
+  { recharges }: z.infer<typeof rechargeSchema>,
+): HealthDay[] {
   return [...new Set([...nights, ...recharges].map(({ date }) => date))].map((date) => {
     const night = nights.find((each) => each.date === date);
     const recharge = recharges.find((each) => each.date === date);
@@ -96,7 +126,9 @@ function daysOf({ nights }: z.infer<typeof sleepSchema>, { recharges }: z.infer<
       date,
       hrvMs: recharge?.heart_rate_variability_avg,
       restingHr: recharge?.heart_rate_avg,
-      sleepMin: sumOfKnown(night?.light_sleep, night?.deep_sleep, night?.rem_sleep, night?.unrecognized_sleep_stage) / 60,
+      sleepMin:
+        sumOfKnown(night?.light_sleep, night?.deep_sleep, night?.rem_sleep, night?.unrecognized_sleep_stage) /
+        60,
       sleepScore: night?.sleep_score,
     };
   });
@@ -105,9 +137,14 @@ function daysOf({ nights }: z.infer<typeof sleepSchema>, { recharges }: z.infer<
 export function polarConnector(settings: Settings, limits: HttpLimits, clock: Clock): Connector | undefined {
   const { POLAR_CLIENT_ID: clientId, POLAR_CLIENT_SECRET: secret, POLAR_API_URL: apiUrl } = settings;
   if (!clientId || !secret) return undefined;
-  const http = new ProviderHttp({ name: 'Polar', pace: { limit: 10, interval: 1000 }, refusals: [401] }, limits);
+  const http = new ProviderHttp(
+    { name: 'Polar', pace: { limit: 10, interval: 1000 }, refusals: [401] },
+    limits,
+  );
   const explain = (error: ProviderFailure): never => {
-    throw error.status === 403 ? new ProviderFailure("Polar needs you to accept its consents at account.polar.com.", 403) : error;
+    throw error.status === 403
+      ? new ProviderFailure('Polar needs you to accept its consents at account.polar.com.', 403)
+      : error;
   };
 
   return {
@@ -120,7 +157,11 @@ export function polarConnector(settings: Settings, limits: HttpLimits, clock: Cl
       scope: 'accesslink.read_all',
       async exchange(code, redirectUri, userId) {
         const form = { grant_type: 'authorization_code', code, redirect_uri: redirectUri };
-        const grant = grantOf(http, await http.token(settings.POLAR_TOKEN_URL, form, { authorization: basic(clientId, secret) }), clock.nowMs());
+        const grant = grantOf(
+          http,
+          await http.token(settings.POLAR_TOKEN_URL, form, { authorization: basic(clientId, secret) }),
+          clock.nowMs(),
+        );
         const headers = { authorization: bearer(grant), 'content-type': 'application/json' };
         await http
           .json(`${apiUrl}/users`, { method: 'POST', headers, body: JSON.stringify({ 'member-id': userId }) })
@@ -128,15 +169,20 @@ export function polarConnector(settings: Settings, limits: HttpLimits, clock: Cl
           .catch((error: ProviderFailure) => error.status === 409 || explain(error));
         return grant;
       },
-      revoke: (call, { providerUserId = '' }) => call(`/users/${encodeURIComponent(providerUserId)}`, { method: 'DELETE' }),
+      revoke: (call, { providerUserId = '' }) =>
+        call(`/users/${encodeURIComponent(providerUserId)}`, { method: 'DELETE' }),
     },
     // Polar's lists take no dates: they always hold the last month.
     async *read({ call, isKnown }) {
       const sleep = readReply(http, sleepSchema, (await call('/users/sleep').catch(explain)) ?? {});
-      yield { days: daysOf(sleep, readReply(http, rechargeSchema, (await call('/users/nightly-recharge')) ?? {})) };
+      yield {
+        days: daysOf(sleep, readReply(http, rechargeSchema, (await call('/users/nightly-recharge')) ?? {})),
+      };
       for (const listed of readReply(http, listOf(exerciseSchema), (await call('/exercises')) ?? [])) {
         if (isKnown(listed.id)) continue;
-        const whole = await call(`/exercises/${encodeURIComponent(listed.id)}`, { query: { samples: 'true', route: 'true' } });
+        const whole = await call(`/exercises/${encodeURIComponent(listed.id)}`, {
+          query: { samples: 'true', route: 'true' },
+        });
         yield haulOf(exerciseSchema.safeParse(whole).data ?? listed);
       }
     },

@@ -3,7 +3,8 @@ import type { Grant } from '../connector';
 import type { ProviderHttp } from '../provider-http';
 
 /** Almost any field of a provider's can be null, missing or of another type. All of those are absent. */
-export const maybe = <T>(schema: z.ZodType<T>): z.ZodType<T | undefined, unknown> => schema.optional().catch(undefined);
+export const maybe = <T>(schema: z.ZodType<T>): z.ZodType<T | undefined, unknown> =>
+  schema.optional().catch(undefined);
 export const amount = maybe(z.number());
 export const words = maybe(z.string());
 export const id = z.union([z.string().min(1), z.number()]).transform(String);
@@ -19,7 +20,12 @@ export function readReply<T>(http: ProviderHttp, schema: z.ZodType<T>, reply: un
   return result.data;
 }
 
-const tokenSchema = z.object({ access_token: z.string().min(1), refresh_token: words, expires_in: amount, x_user_id: maybe(id) });
+const tokenSchema = z.object({
+  access_token: z.string().min(1),
+  refresh_token: words,
+  expires_in: amount,
+  x_user_id: maybe(id),
+});
 
 export function grantOf(http: ProviderHttp, reply: unknown, nowMs: number): Grant {
   const token = readReply(http, tokenSchema, reply);
@@ -31,4 +37,5 @@ export function grantOf(http: ProviderHttp, reply: unknown, nowMs: number): Gran
   };
 }
 
-export const sumOfKnown = (...values: (number | undefined)[]): number => values.reduce<number>((sum, value) => sum + (value ?? 0), 0);
+export const sumOfKnown = (...values: (number | undefined)[]): number =>
+  values.reduce<number>((sum, value) => sum + (value ?? 0), 0);

@@ -56,8 +56,18 @@ export function SettingsScreen(): ReactNode {
             detail={t('cuesDetail')}
             onPress={() => router.push('/cues')}
           />
-          <Item icon="heart-pulse" title={t('recovery')} detail={t('recoveryDetail')} onPress={() => router.push('/recovery')} />
-          <Item icon="watch" title={t('connections')} detail={t('connectionsDetail')} onPress={() => router.push('/connections')} />
+          <Item
+            icon="heart-pulse"
+            title={t('recovery')}
+            detail={t('recoveryDetail')}
+            onPress={() => router.push('/recovery')}
+          />
+          <Item
+            icon="watch"
+            title={t('connections')}
+            detail={t('connectionsDetail')}
+            onPress={() => router.push('/connections')}
+          />
         </Card>
       </Section>
       <Section title={t('weekStart')}>

@@ -1,4 +1,9 @@
-import { SIGN_IN_KINDS, type ConnectRequest, type Provider, type Source } from '@multisport/shared/connections';
+import {
+  SIGN_IN_KINDS,
+  type ConnectRequest,
+  type Provider,
+  type Source,
+} from '@multisport/shared/connections';
 import { router } from 'expo-router';
 import { showToast } from '@/components/ui';
 import { connectionsText as t } from '@/i18n/en/connections';
@@ -11,18 +16,24 @@ import { forgetPhoneHealth, uploadPhoneHealth } from './phone-health';
 /** The server may wait on a provider, twice over for a sign-in. */
 const SLOW = { timeout: 60_000 };
 
-const sayUnreadable = (provider: Provider): void => showToast(t('healthUnavailable', { source: t(provider) }));
+const sayUnreadable = (provider: Provider): void =>
+  showToast(t('healthUnavailable', { source: t(provider) }));
 
 export async function connect(provider: Provider, request: ConnectRequest): Promise<void> {
   const kind = SIGN_IN_KINDS[provider];
   if (kind === 'oauth') {
-    const { data } = await api.post<{ url: string }>(`/connections/${provider}/authorize`, { returnTo: RETURN_PLACE });
+    const { data } = await api.post<{ url: string }>(`/connections/${provider}/authorize`, {
+      returnTo: RETURN_PLACE,
+    });
     const answer = await openProviderSignIn(data.url);
     if (answer) router.setParams(answer);
     return;
   }
   if (kind === 'phone') {
-    const isReadable = await healthStore?.open().then((reader) => reader.requestAccess()).catch(() => false);
+    const isReadable = await healthStore
+      ?.open()
+      .then((reader) => reader.requestAccess())
+      .catch(() => false);
     if (!isReadable) return sayUnreadable(provider);
   }
   await api.post(`/connections/${provider}`, request, SLOW);

@@ -1,4 +1,10 @@
-import { connectRequestSchema, HEALTH_DEVICES, SIGN_IN_KINDS, type ConnectRequest, type Provider } from '@multisport/shared/connections';
+import {
+  connectRequestSchema,
+  HEALTH_DEVICES,
+  SIGN_IN_KINDS,
+  type ConnectRequest,
+  type Provider,
+} from '@multisport/shared/connections';
 import type { AssistantStatus } from '@multisport/shared/records';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, Notice, Segments, Sheet, SwitchRow, Text, TextField } from '@/components/ui';
@@ -26,20 +32,46 @@ export function ConnectSheet({ provider, onClose }: { provider: Provider; onClos
   };
 
   return (
-    <Sheet title={t('onSource', { action: t('connect'), source })} onClose={onClose} footer={<Button kind="main" label={t('agree')} busy={call.isBusy} onPress={submit} />}>
+    <Sheet
+      title={t('onSource', { action: t('connect'), source })}
+      onClose={onClose}
+      footer={<Button kind="main" label={t('agree')} busy={call.isBusy} onPress={submit} />}
+    >
       <Column>
         <Text tone="softInk">{`${t('consentStore', { source })} ${t('consentCoach')}`}</Text>
         {needsKey && (
           <>
-            <TextField label={t('apiKey')} hint={t('apiKeyHint')} error={keyFault ?? call.failure} value={apiKey} onChange={setApiKey} onSubmitEditing={submit} autoCapitalize="none" autoCorrect={false} autoComplete="off" />
+            <TextField
+              label={t('apiKey')}
+              hint={t('apiKeyHint')}
+              error={keyFault ?? call.failure}
+              value={apiKey}
+              onChange={setApiKey}
+              onSubmitEditing={submit}
+              autoCapitalize="none"
+              autoCorrect={false}
+              autoComplete="off"
+            />
             <Column gap="xs">
               <Text kind="label">{t('healthDevice')}</Text>
-              <Segments label={t('healthDevice')} options={HEALTH_DEVICES.map((value) => ({ value, label: t(value) }))} value={healthDevice} onChange={setHealthDevice} />
+              <Segments
+                label={t('healthDevice')}
+                options={HEALTH_DEVICES.map((value) => ({ value, label: t(value) }))}
+                value={healthDevice}
+                onChange={setHealthDevice}
+              />
               {healthDevice === 'oura' && <Text kind="caption">{t('ouraNote')}</Text>}
             </Column>
           </>
         )}
-        {model && <SwitchRow label={t('consentModel')} hint={t('consentModelHint', model)} value={allowsLanguageModel} onChange={(isAllowed) => updateUser({ allowsLanguageModel: isAllowed })} />}
+        {model && (
+          <SwitchRow
+            label={t('consentModel')}
+            hint={t('consentModelHint', model)}
+            value={allowsLanguageModel}
+            onChange={(isAllowed) => updateUser({ allowsLanguageModel: isAllowed })}
+          />
+        )}
         {!needsKey && call.failure ? <Notice tone="bad" text={call.failure} /> : null}
       </Column>
     </Sheet>

@@ -21,7 +21,9 @@ function SignInResult(): ReactNode {
   useEffect(() => {
     if (!state || !code || answeredStates.has(state)) return;
     answeredStates.add(state);
-    void run(() => finishSignIn(state, code)).then(() => router.setParams({ state: undefined, code: undefined }));
+    void run(() => finishSignIn(state, code)).then(() =>
+      router.setParams({ state: undefined, code: undefined }),
+    );
   }, [state, code, run]);
 
   if (isBusy) return <Notice icon="sync" text={t('finishing')} />;
@@ -44,13 +46,29 @@ export function ConnectionsScreen(): ReactNode {
 
   return (
     <Screen width="form" title={t('title')}>
-      {!isPro && <Notice icon="star-outline" text={t(records.length > 0 ? 'pausedNotice' : 'proOnly')} action={{ label: t('seePro'), onPress: seePro }} />}
+      {!isPro && (
+        <Notice
+          icon="star-outline"
+          text={t(records.length > 0 ? 'pausedNotice' : 'proOnly')}
+          action={{ label: t('seePro'), onPress: seePro }}
+        />
+      )}
       <SignInResult />
       {sources.map((source) => (
-        <SourceCard key={source.provider} source={source} onConnect={isPro ? () => setConnecting(source.provider) : seePro} onDisconnect={() => setLeaving(source.provider)} />
+        <SourceCard
+          key={source.provider}
+          source={source}
+          onConnect={isPro ? () => setConnecting(source.provider) : seePro}
+          onDisconnect={() => setLeaving(source.provider)}
+        />
       ))}
       <Card flush>
-        <Item icon="file-import-outline" title={t('importFiles')} detail={t('importDetail')} onPress={() => router.push('/import')} />
+        <Item
+          icon="file-import-outline"
+          title={t('importFiles')}
+          detail={t('importDetail')}
+          onPress={() => router.push('/import')}
+        />
       </Card>
       {connecting && <ConnectSheet provider={connecting} onClose={() => setConnecting(undefined)} />}
       {leaving && <DisconnectSheet provider={leaving} onClose={() => setLeaving(undefined)} />}

@@ -5,17 +5,32 @@ import { connectionsText as t } from '@/i18n/en/connections';
 import { useCall } from '@/store';
 import { disconnect } from './actions';
 
-export function DisconnectSheet({ provider, onClose }: { provider: Provider; onClose: () => void }): ReactNode {
+export function DisconnectSheet({
+  provider,
+  onClose,
+}: {
+  provider: Provider;
+  onClose: () => void;
+}): ReactNode {
   const [erasesData, setErasesData] = useState(false);
   const call = useCall();
   const submit = async (): Promise<void> => {
     if (await call.run(() => disconnect(provider, erasesData))) onClose();
   };
   return (
-    <Sheet title={t('onSource', { action: t('disconnect'), source: t(provider) })} onClose={onClose} footer={<Button kind="danger" tall label={t('disconnect')} busy={call.isBusy} onPress={submit} />}>
+    <Sheet
+      title={t('onSource', { action: t('disconnect'), source: t(provider) })}
+      onClose={onClose}
+      footer={<Button kind="danger" tall label={t('disconnect')} busy={call.isBusy} onPress={submit} />}
+    >
       <Column>
         <Text tone="softInk">{t('disconnectDetail')}</Text>
-        <SwitchRow label={t('eraseData')} hint={t('eraseDataHint')} value={erasesData} onChange={setErasesData} />
+        <SwitchRow
+          label={t('eraseData')}
+          hint={t('eraseDataHint')}
+          value={erasesData}
+          onChange={setErasesData}
+        />
         {call.failure ? <Notice tone="bad" text={call.failure} /> : null}
       </Column>
     </Sheet>

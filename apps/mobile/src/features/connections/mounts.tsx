@@ -9,7 +9,9 @@ const PhoneHealthRuntime = onDemand(async () => (await import('./phone-health'))
 
 export function ReconnectBanners(): ReactNode {
   const expired = useRecords('deviceConnection').filter(({ status }) => status === 'expired');
-  return useAllows('deviceSync') && expired.map(({ id, provider }) => <Banner key={id} provider={provider} />);
+  return (
+    useAllows('deviceSync') && expired.map(({ id, provider }) => <Banner key={id} provider={provider} />)
+  );
 }
 
 /** Uploads from the phone's health store, whichever screen is shown. Mounted once, for a signed-in account. */

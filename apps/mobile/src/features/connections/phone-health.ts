@@ -22,7 +22,10 @@ export async function uploadPhoneHealth(): Promise<boolean> {
   const { id, timeZone } = currentUser();
   const now = new Date();
   const lastMs = readDeviceValue<number>(HEALTH_READ_AT_MS);
-  const first = shiftDate(localDateAt(lastMs ?? now.getTime(), timeZone), lastMs ? -LOOK_BACK_DAYS : -BACKFILL_DAYS);
+  const first = shiftDate(
+    localDateAt(lastMs ?? now.getTime(), timeZone),
+    lastMs ? -LOOK_BACK_DAYS : -BACKFILL_DAYS,
+  );
   // From the noon before, so that the first night is whole.
   const from = new Date(instantMsAt(shiftDate(first, -1), '12:00', timeZone));
   const send = async (upload: Partial<HealthUpload>): Promise<void> => {
@@ -30,7 +33,9 @@ export async function uploadPhoneHealth(): Promise<boolean> {
     await api.post(`/connections/${healthStore?.provider}/upload`, upload);
   };
 
-  await send({ days: healthDaysOf(await reader.samples(from, now), timeZone).filter(({ date }) => date >= first) });
+  await send({
+    days: healthDaysOf(await reader.samples(from, now), timeZone).filter(({ date }) => date >= first),
+  });
   for await (const workout of reader.workouts(from, now)) await send({ workouts: [workout] });
   setDeviceValue(HEALTH_READ_AT_MS, now.getTime());
   return true;

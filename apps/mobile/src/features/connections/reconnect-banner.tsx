@@ -6,5 +6,12 @@ import { sourceName } from '@/i18n/sources';
 
 export function ReconnectBanner({ provider }: { provider: string }): ReactNode {
   const action = { label: t('reconnect'), onPress: () => router.push(`/connections?connect=${provider}`) };
-  return <Notice tone="caution" icon="sync-alert" text={t('expiredBanner', { source: sourceName(provider) })} action={action} />;
+  return (
+    <Notice
+      tone="caution"
+      icon="sync-alert"
+      text={t('expiredBanner', { source: sourceName(provider) })}
+      action={action}
+    />
+  );
 }

@@ -56,7 +56,8 @@ function workoutOf(source: WorkoutSource): Workout {
 function holdStill(plan: PlannedWorkout): void {
   const { tier, timeZone } = currentUser();
   const today = localDateAt(Date.now(), timeZone);
-  if (tierAllows(tier, 'adaptation') && plan.date === today) saveRecord('plannedWorkout', { ...plan, startedOn: today });
+  if (tierAllows(tier, 'adaptation') && plan.date === today)
+    saveRecord('plannedWorkout', { ...plan, startedOn: today });
 }
 
 /** Opens the player on a new workout, or on the plan's own if that is in progress. With another in progress, it asks. */
@@ -71,7 +72,8 @@ export function beginWorkout(source: WorkoutSource): void {
     const atMs = Date.now();
     const entries: JournalEntries = [
       {
-        type: 'start', format: 1,
+        type: 'start',
+        format: 1,
         atMs,
         sessionId: newId(),
         routeId: newId(),

@@ -12,7 +12,13 @@ import { changesBetween } from './changes';
 const BRIEF_CHANGES = 3;
 
 const useStyles = themedStyles((palette) => ({
-  note: { padding: space.md, borderRadius: radii.md, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  note: {
+    padding: space.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
 }));
 
 export function AdaptationNote({ plan, isBrief }: { plan: PlannedWorkout; isBrief?: boolean }): ReactNode {
@@ -37,18 +43,31 @@ export function AdaptationNote({ plan, isBrief }: { plan: PlannedWorkout; isBrie
     <Column gap="sm" role="group" aria-label={title} style={styles.note}>
       <Row gap="xs">
         <Icon name="tune-variant" size={16} tone="caution" />
-        <Text kind="label" tone="caution">{title}</Text>
+        <Text kind="label" tone="caution">
+          {title}
+        </Text>
       </Row>
       <Text>{proposal?.reason ?? plan.adaptedReason}</Text>
       <Column gap="xs">
-        {shown.map((change) => <Text key={change} kind="captionStrong" tone="ink">{change}</Text>)}
-        {changes.length > shown.length && <Text kind="caption">{t('moreChanges', { count: changes.length - shown.length })}</Text>}
+        {shown.map((change) => (
+          <Text key={change} kind="captionStrong" tone="ink">
+            {change}
+          </Text>
+        ))}
+        {changes.length > shown.length && (
+          <Text kind="caption">{t('moreChanges', { count: changes.length - shown.length })}</Text>
+        )}
       </Column>
       {proposal && plan.assignedBy ? <Text kind="caption">{t('eitherAnswers')}</Text> : null}
       {proposal ? (
         <Row>
           <Button grow label={t('decline')} onPress={decline} />
-          <Button grow icon="check" label={t('accept')} onPress={() => saveRecord('plannedWorkout', acceptProposal(plan))} />
+          <Button
+            grow
+            icon="check"
+            label={t('accept')}
+            onPress={() => saveRecord('plannedWorkout', acceptProposal(plan))}
+          />
         </Row>
       ) : (
         canAnswer && <Button icon="undo" label={t('revert')} onPress={revert} />

@@ -16,7 +16,10 @@ export function InsightList({ insights }: { insights: readonly Insight[] }): Rea
             key={about}
             icon={MEASURE_ICONS[about]}
             title={t(`${about}_${trend}`)}
-            detail={t(about === 'load' ? 'againstMonth' : 'againstUsual', { recent: amountText(about, recent), usual: amountText(about, usual) })}
+            detail={t(about === 'load' ? 'againstMonth' : 'againstUsual', {
+              recent: amountText(about, recent),
+              usual: amountText(about, usual),
+            })}
             trailing={<Icon name={TREND_ICONS[trend]} tone="softInk" />}
           />
         ))}

@@ -6,20 +6,34 @@ import { recoveryText as t } from '@/i18n/en/recovery';
 import { ScoreLine } from './score-line';
 import { amountText, MEASURE_ICONS, readingSource, type Measure } from './wording';
 
-function Input({ measure, detail, points }: { measure: Measure; detail: string; points: number | null }): ReactNode {
+function Input({
+  measure,
+  detail,
+  points,
+}: {
+  measure: Measure;
+  detail: string;
+  points: number | null;
+}): ReactNode {
   const whole = Math.round(points ?? 0);
-  const trailing = points === null
-    ? <Text kind="caption">{t('missing')}</Text>
-    : <Text kind="lead" tone={whole < 0 ? 'bad' : whole > 0 ? 'good' : 'softInk'}>{whole < 0 ? `−${-whole}` : `+${Math.abs(whole)}`}</Text>;
+  const trailing =
+    points === null ? (
+      <Text kind="caption">{t('missing')}</Text>
+    ) : (
+      <Text kind="lead" tone={whole < 0 ? 'bad' : whole > 0 ? 'good' : 'softInk'}>
+        {whole < 0 ? `−${-whole}` : `+${Math.abs(whole)}`}
+      </Text>
+    );
   return <Item bare icon={MEASURE_ICONS[measure]} title={t(measure)} detail={detail} trailing={trailing} />;
 }
 
 function hrvDetail({ hrv, terms }: Readiness): string {
   if (!hrv) return t('hrvMissing');
   const value = amountText('hrvMs', hrv.value);
-  const against = terms.hrv === null
-    ? t('hrvShortBaseline', { value, count: hrv.baselineMs.length, needed: BASELINE_READINGS })
-    : t('hrvInput', { value, usual: amountText('hrvMs', hrv.usualMs) });
+  const against =
+    terms.hrv === null
+      ? t('hrvShortBaseline', { value, count: hrv.baselineMs.length, needed: BASELINE_READINGS })
+      : t('hrvInput', { value, usual: amountText('hrvMs', hrv.usualMs) });
   return joinParts(against, readingSource(hrv));
 }
 
@@ -32,8 +46,30 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactNod
       <ScoreLine score={score} />
       <Column gap="none">
         <Input measure="hrvMs" points={terms.hrv} detail={hrvDetail(readiness)} />
-        <Input measure="sleepMin" points={terms.sleep} detail={sleep ? joinParts(t('sleepInput', { value: amountText('sleepMin', sleep.value) }), readingSource(sleep)) : t('sleepMissing')} />
-        <Input measure="load" points={terms.load} detail={load ? t('loadInput', { acute: amountText('load', load.acute), chronic: amountText('load', load.chronic) }) : t('loadMissing')} />
+        <Input
+          measure="sleepMin"
+          points={terms.sleep}
+          detail={
+            sleep
+              ? joinParts(
+                  t('sleepInput', { value: amountText('sleepMin', sleep.value) }),
+                  readingSource(sleep),
+                )
+              : t('sleepMissing')
+          }
+        />
+        <Input
+          measure="load"
+          points={terms.load}
+          detail={
+            load
+              ? t('loadInput', {
+                  acute: amountText('load', load.acute),
+                  chronic: amountText('load', load.chronic),
+                })
+              : t('loadMissing')
+          }
+        />
       </Column>
       {score !== null && <Text kind="caption">{t('start', { score: NEUTRAL_READINESS })}</Text>}
     </Card>

@@ -1,4 +1,11 @@
-import { insightsOf, LOG_DAYS, MONTH_DAYS, readinessOf, WEEK_DAYS, type RecoveryLog } from '@multisport/shared/recovery';
+import {
+  insightsOf,
+  LOG_DAYS,
+  MONTH_DAYS,
+  readinessOf,
+  WEEK_DAYS,
+  type RecoveryLog,
+} from '@multisport/shared/recovery';
 import { shiftDate } from '@multisport/shared/units';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -23,12 +30,21 @@ function Hub({ log }: { log: RecoveryLog }): ReactNode {
       <ReadinessCard readiness={readinessOf(log)} />
       <InsightList insights={insightsOf(log)} />
       <Segments label={t('period')} options={periods} value={days} onChange={setDays} />
-      {SIGNALS.map((signal) => <SignalCard key={signal} log={log} days={days} signal={signal} />)}
+      {SIGNALS.map((signal) => (
+        <SignalCard key={signal} log={log} days={days} signal={signal} />
+      ))}
       <LoadCard log={log} days={days} />
       <Card>
-        <SwitchRow label={t('askFirst')} hint={t('askFirstHint')} value={log.athlete.asksBeforeAdapting ?? false} onChange={(asksBeforeAdapting) => updateUser({ asksBeforeAdapting })} />
+        <SwitchRow
+          label={t('askFirst')}
+          hint={t('askFirstHint')}
+          value={log.athlete.asksBeforeAdapting ?? false}
+          onChange={(asksBeforeAdapting) => updateUser({ asksBeforeAdapting })}
+        />
       </Card>
-      <Text kind="caption" centred>{t('disclaimer')}</Text>
+      <Text kind="caption" centred>
+        {t('disclaimer')}
+      </Text>
     </>
   );
 }
@@ -48,7 +64,11 @@ function HubOrEmpty(): ReactNode {
 
 export function RecoveryScreen(): ReactNode {
   return (
-    <Screen title={t('title')} subtitle={dateText(useToday(), 'EEEE d MMMM')} actions={<IconButton icon="watch" label={t('connections')} onPress={openConnections} />}>
+    <Screen
+      title={t('title')}
+      subtitle={dateText(useToday(), 'EEEE d MMMM')}
+      actions={<IconButton icon="watch" label={t('connections')} onPress={openConnections} />}
+    >
       <ReconnectBanners />
       {useAllows('recovery') ? (
         <HubOrEmpty />

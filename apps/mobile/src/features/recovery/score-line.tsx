@@ -19,7 +19,9 @@ export function ScoreLine({ score }: { score: number | null }): ReactNode {
   const band = readinessBand(score);
   return (
     <Row gap="lg">
-      <Text kind="display" tone={TONES[band]}>{score}</Text>
+      <Text kind="display" tone={TONES[band]}>
+        {score}
+      </Text>
       <Column gap="xs" grow>
         <Text kind="lead">{t(band)}</Text>
         <Meter hasTrack value={score} max={100} tone={TONES[band]} />

@@ -25,22 +25,29 @@ export function TodayCard(): ReactNode {
       </Card>
     );
   }
-  const score = metrics.find(({ date, readiness }) => date === today && readiness !== undefined)?.readiness ?? null;
+  const score =
+    metrics.find(({ date, readiness }) => date === today && readiness !== undefined)?.readiness ?? null;
   const readings = SIGNALS.map((signal) => ({ signal, reading: readingsOf(metrics, signal, today, 1)[0] }));
-  const sources = new Set(readings.flatMap(({ reading }) => (reading ? sourceName(reading.source, reading.deviceName) : [])));
+  const sources = new Set(
+    readings.flatMap(({ reading }) => (reading ? sourceName(reading.source, reading.deviceName) : [])),
+  );
   return (
     <Card role="group" aria-label={t('title')}>
       <Tappable style={styles.summary} onPress={openHub}>
         <Row>
           <Icon name="heart-pulse" tone="softInk" />
-          <Text kind="label" grow>{t('readiness')}</Text>
+          <Text kind="label" grow>
+            {t('readiness')}
+          </Text>
           <Icon name="chevron-right" tone="faintInk" />
         </Row>
         <ScoreLine score={score} />
         {sources.size > 0 && (
           <Column gap="xs">
             <Row top spread wrap>
-              {readings.map(({ signal, reading }) => <Figure key={signal} label={t(signal)} {...quantityOf(signal, reading?.value)} />)}
+              {readings.map(({ signal, reading }) => (
+                <Figure key={signal} label={t(signal)} {...quantityOf(signal, reading?.value)} />
+              ))}
             </Row>
             <Text kind="caption">{joinParts(...sources)}</Text>
           </Column>

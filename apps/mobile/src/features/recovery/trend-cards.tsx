@@ -1,4 +1,12 @@
-import { averageOf, dailyLoads, readingsOf, valuesIn, WEEK_DAYS, type RecoveryLog, type Signal } from '@multisport/shared/recovery';
+import {
+  averageOf,
+  dailyLoads,
+  readingsOf,
+  valuesIn,
+  WEEK_DAYS,
+  type RecoveryLog,
+  type Signal,
+} from '@multisport/shared/recovery';
 import type { ReactNode } from 'react';
 import { BarChart, dateAxisFor, LineChart, xOfDate, type LineSeries } from '@/components/charts';
 import { Card, Figure, Row, Text } from '@/components/ui';
@@ -21,10 +29,16 @@ export function SignalCard({ log, days, signal }: TrendProps & { signal: Signal 
   const latest = readings.find(({ date }) => date === readings.at(-1)?.date);
   // Hours on the axis, so that its ticks fall on round times.
   const perY = signal === 'sleepMin' ? 60 : 1;
-  const series = [...new Map([...(latest ? [latest] : []), ...readings].map((reading) => [reading.series, reading])).values()].map((sample, at): LineSeries => ({
+  const series = [
+    ...new Map(
+      [...(latest ? [latest] : []), ...readings].map((reading) => [reading.series, reading]),
+    ).values(),
+  ].map((sample, at): LineSeries => ({
     name: readingSource(sample),
     tone: SOURCE_TONES[at % SOURCE_TONES.length] ?? 'accent',
-    points: readings.filter((reading) => reading.series === sample.series).map(({ date, value }) => ({ x: xOfDate(date), y: value / perY })),
+    points: readings
+      .filter((reading) => reading.series === sample.series)
+      .map(({ date, value }) => ({ x: xOfDate(date), y: value / perY })),
   }));
   return (
     <Card role="group" aria-label={t(signal)}>
@@ -32,10 +46,24 @@ export function SignalCard({ log, days, signal }: TrendProps & { signal: Signal 
       {latest ? (
         <>
           <Row top gap="xl" wrap>
-            <Figure label={dateText(latest.date)} {...quantityOf(signal, latest.value)} note={readingSource(latest)} />
-            <Figure label={t('average')} {...quantityOf(signal, averageOf(valuesIn(readings, latest.series)))} />
+            <Figure
+              label={dateText(latest.date)}
+              {...quantityOf(signal, latest.value)}
+              note={readingSource(latest)}
+            />
+            <Figure
+              label={t('average')}
+              {...quantityOf(signal, averageOf(valuesIn(readings, latest.series)))}
+            />
           </Row>
-          <LineChart label={t(signal)} series={series} height={CHART_HEIGHT} formatX={dateAxisFor([])} formatY={(y) => quantityOf(signal, y * perY).value} unit={quantityOf(signal, 0).unit} />
+          <LineChart
+            label={t(signal)}
+            series={series}
+            height={CHART_HEIGHT}
+            formatX={dateAxisFor([])}
+            formatY={(y) => quantityOf(signal, y * perY).value}
+            unit={quantityOf(signal, 0).unit}
+          />
         </>
       ) : (
         <Text tone="softInk">{t('noReadings', { count: days })}</Text>
@@ -60,7 +88,14 @@ export function LoadCard({ log, days }: TrendProps): ReactNode {
         <Figure label={t('total')} {...quantityOf('load', mean * days)} note={t('fromSessions')} />
         <Figure label={t('dailyAverage')} {...quantityOf('load', mean)} />
       </Row>
-      {mean > 0 && <BarChart label={t('load')} bars={bars} height={CHART_HEIGHT} format={(load) => quantityOf('load', load).value} />}
+      {mean > 0 && (
+        <BarChart
+          label={t('load')}
+          bars={bars}
+          height={CHART_HEIGHT}
+          format={(load) => quantityOf('load', load).value}
+        />
+      )}
     </Card>
   );
 }

@@ -48,7 +48,10 @@ export function RootLayout(): ReactNode {
   const { language } = useTranslation(undefined, { i18n, useSuspense: false }).i18n;
   useEffect(() => {
     keepAppFiles();
-    const timer = setTimeout(() => Promise.allSettled([preloadSheets(), ProgressScreen.preload()]), SETTLE_MS);
+    const timer = setTimeout(
+      () => Promise.allSettled([preloadSheets(), ProgressScreen.preload()]),
+      SETTLE_MS,
+    );
     return () => clearTimeout(timer);
   }, []);
 

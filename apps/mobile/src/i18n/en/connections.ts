@@ -7,7 +7,8 @@ export const connectionsText = defineText('connections', {
   whoop: 'WHOOP',
   'apple-health': 'Apple Health',
   'health-connect': 'Health Connect',
-  intervals_about: 'Workouts, sleep and HRV from Garmin, COROS, Suunto and Wahoo, through a free intervals.icu account.',
+  intervals_about:
+    'Workouts, sleep and HRV from Garmin, COROS, Suunto and Wahoo, through a free intervals.icu account.',
   polar_about: 'Sleep, Nightly Recharge, and workouts from the day you connect.',
   whoop_about: 'Sleep, HRV, resting heart rate and workouts.',
   'apple-health_about': 'Workouts, sleep and HRV, read on your iPhone.',
@@ -36,7 +37,8 @@ export const connectionsText = defineText('connections', {
   seePro: 'See Pro',
   importFiles: 'Import files',
   importDetail: 'FIT, GPX and TCX files or a Strava export, on any tier',
-  consentStore: 'Multisport will keep your workouts, routes, sleep and heart data from {{source}} on its server.',
+  consentStore:
+    'Multisport will keep your workouts, routes, sleep and heart data from {{source}} on its server.',
   consentCoach: 'Your coach, if you have one, will see them.',
   consentModel: 'Let the language model read my data',
   consentModelHint: 'Your training, sleep and heart data go to {{name}} at {{host}}, to word its advice.',
@@ -49,9 +51,11 @@ export const connectionsText = defineText('connections', {
   other: 'Other',
   ouraNote: 'Oura’s terms do not allow keeping its values, so only your workouts are synced.',
   signInRefused: 'Nothing was connected, since access was not given.',
-  healthUnavailable: '{{source}} could not be read. Check that it is installed and that Multisport may read it.',
+  healthUnavailable:
+    '{{source}} could not be read. Check that it is installed and that Multisport may read it.',
   finishing: 'Connecting…',
   disconnectDetail: 'Syncing stops. What has already arrived stays, unless you delete it.',
   eraseData: 'Also delete its data',
-  eraseDataHint: 'Its sleep, heart data and sessions, but for those that hold your own sets or notes. This cannot be undone.',
+  eraseDataHint:
+    'Its sleep, heart data and sessions, but for those that hold your own sets or notes. This cannot be undone.',
 });

@@ -4,7 +4,8 @@ export const recoveryText = defineText('recovery', {
   title: 'Recovery',
   connections: 'Connections',
   connect: 'Connect a device',
-  connectDetail: 'Sleep, HRV and resting heart rate from your watch or strap give you a readiness score each morning.',
+  connectDetail:
+    'Sleep, HRV and resting heart rate from your watch or strap give you a readiness score each morning.',
   chooseSource: 'Choose a source',
   proOnly: 'Recovery is part of Pro',
   seePro: 'See Pro',

@@ -1,4 +1,11 @@
-import { isHealthDataAvailable, queryCategorySamples, queryQuantitySamples, queryWorkoutSamples, requestAuthorization, WorkoutActivityType } from '@kingstinct/react-native-healthkit';
+import {
+  isHealthDataAvailable,
+  queryCategorySamples,
+  queryQuantitySamples,
+  queryWorkoutSamples,
+  requestAuthorization,
+  WorkoutActivityType,
+} from '@kingstinct/react-native-healthkit';
 import type { SpotReading } from '@multisport/shared/connections';
 import { secondsBetween, type HealthReader } from './contract';
 
@@ -30,7 +37,11 @@ interface Sample {
 }
 
 const originOf = (sample: Sample): string => sample.sourceRevision.source.bundleIdentifier;
-const between = (startDate: Date, endDate: Date) => ({ limit: 0, ascending: true, filter: { date: { startDate, endDate } } });
+const between = (startDate: Date, endDate: Date) => ({
+  limit: 0,
+  ascending: true,
+  filter: { date: { startDate, endDate } },
+});
 
 /** At the middle of its span, since a resting heart rate covers a whole day. */
 const spotOf = (sample: Sample & { quantity: number }): SpotReading => ({
@@ -46,17 +57,28 @@ export const appleHealth: HealthReader = {
   async samples(from, to) {
     const sleep = await queryCategorySamples(SLEEP, between(from, to));
     return {
-      asleep: sleep.filter(({ value }) => ASLEEP_VALUES.includes(value)).map((sample) => ({ origin: originOf(sample), startMs: sample.startDate.getTime(), endMs: sample.endDate.getTime() })),
+      asleep: sleep
+        .filter(({ value }) => ASLEEP_VALUES.includes(value))
+        .map((sample) => ({
+          origin: originOf(sample),
+          startMs: sample.startDate.getTime(),
+          endMs: sample.endDate.getTime(),
+        })),
       hrv: (await queryQuantitySamples(HRV, { ...between(from, to), unit: 'ms' })).map(spotOf),
       hrvMethod: 'sdnn',
-      restingHr: (await queryQuantitySamples(RESTING_HR, { ...between(from, to), unit: 'count/min' })).map(spotOf),
+      restingHr: (await queryQuantitySamples(RESTING_HR, { ...between(from, to), unit: 'count/min' })).map(
+        spotOf,
+      ),
     };
   },
 
   async *workouts(from, to) {
     for (const workout of await queryWorkoutSamples(between(from, to))) {
       const { startDate, endDate, workoutActivityType: type } = workout;
-      const pulses = await queryQuantitySamples(HEART_RATE, { ...between(startDate, endDate), unit: 'count/min' });
+      const pulses = await queryQuantitySamples(HEART_RATE, {
+        ...between(startDate, endDate),
+        unit: 'count/min',
+      });
       const locations = (await workout.getWorkoutRoutes()).flatMap((route) => route.locations);
       yield {
         externalId: workout.uuid,
@@ -65,7 +87,13 @@ export const appleHealth: HealthReader = {
         elapsedSec: secondsBetween(startDate, endDate),
         durationSec: workout.duration.quantity,
         distanceM: workout.totalDistance?.quantity,
-        points: locations.map(({ date, latitude, longitude, altitude, speed }) => ({ atMs: date.getTime(), lat: latitude, lng: longitude, alt: altitude, speed })),
+        points: locations.map(({ date, latitude, longitude, altitude, speed }) => ({
+          atMs: date.getTime(),
+          lat: latitude,
+          lng: longitude,
+          alt: altitude,
+          speed,
+        })),
         heartRates: pulses.map((pulse) => ({ atMs: pulse.startDate.getTime(), hr: pulse.quantity })),
       };
     }

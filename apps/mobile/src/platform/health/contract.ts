@@ -15,4 +15,5 @@ export interface HealthStore {
   open(): Promise<HealthReader>;
 }
 
-export const secondsBetween = (start: Date | string, end: Date | string): number => (new Date(end).getTime() - new Date(start).getTime()) / 1000;
+export const secondsBetween = (start: Date | string, end: Date | string): number =>
+  (new Date(end).getTime() - new Date(start).getTime()) / 1000;

@@ -48,7 +48,11 @@ export function useRoster(weekOffset = 0): Fetched<RosterRow[]> {
 
 /** Keyed under the athlete's records, so that it is fetched again when they change. */
 export const useInsights = (athleteId: string, enabled: boolean): Fetched<Insight[]> =>
-  useFetched({ queryKey: athleteKey(athleteId, 'records', 'insights'), enabled, queryFn: () => callAthlete<Insight[]>('GET', athleteId, '/insights') });
+  useFetched({
+    queryKey: athleteKey(athleteId, 'records', 'insights'),
+    enabled,
+    queryFn: () => callAthlete<Insight[]>('GET', athleteId, '/insights'),
+  });
 
 export interface AthleteRecords extends Omit<CoachedLog, 'today' | 'syncedOn'> {
   athlete: User;
