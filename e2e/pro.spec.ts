@@ -90,6 +90,7 @@ test('acceptance 5 and 7: a connected source fills the log and the hub, adapts t
   await expect(page.getByRole('group', { name: 'Polar' })).toContainText('This server has no credentials');
   await page.getByRole('button', { name: 'Connect intervals.icu' }).click();
   await page.getByRole('textbox', { name: 'API key' }).fill('mistyped');
+  await page.getByRole('radio', { name: 'Garmin' }).click();
   await page.getByRole('button', { name: 'Agree and connect' }).click();
   await expect(page.getByText('does not accept this key')).toBeVisible();
   await page.getByRole('textbox', { name: 'API key' }).fill(member.apiKey);

@@ -22,8 +22,8 @@ export class Member {
     exercises: [] as Item[],
     isRegistered: false,
   };
-  /** What the next calls get in place of their answer. `hang` never answers. */
-  readonly faults: ('hang' | { status: number; headers?: Query; path?: string })[] = [];
+  /** What the next calls get in place of their answer. `after` holds it back. */
+  readonly faults: { status: number; headers?: Query; path?: string; after?: Promise<void> }[] = [];
   /** Each call's method, path and query. */
   readonly calls: string[] = [];
   accessToken = '';
@@ -61,15 +61,13 @@ function serveData(app: FastifyInstance, members: readonly Member[]): void {
         if (!member || member.isRevoked)
           return reply.code(isByKey ? 403 : 401).send({ error: 'Access denied' });
         const [fault] = member.faults;
-        if (!fault || (fault !== 'hang' && !request.url.includes(fault.path ?? '')))
-          return answer(member, request, reply);
+        if (!fault || !request.url.includes(fault.path ?? '')) return answer(member, request, reply);
         member.faults.shift();
-        return fault === 'hang'
-          ? reply
-          : reply
-              .code(fault.status)
-              .headers(fault.headers ?? {})
-              .send('Try later');
+        await fault.after;
+        return reply
+          .code(fault.status)
+          .headers(fault.headers ?? {})
+          .send('Try later');
       },
     });
   };

@@ -19,8 +19,9 @@ export function ConnectSheet({ provider, onClose }: { provider: Provider; onClos
   const { allowsLanguageModel = false } = useUser();
   const model = useServerValue<AssistantStatus>('/ai/status')?.model;
   const [apiKey, setApiKey] = useState('');
-  const [healthDevice, setHealthDevice] = useState<ConnectRequest['healthDevice']>('garmin');
+  const [healthDevice, setHealthDevice] = useState<ConnectRequest['healthDevice']>();
   const [keyFault, setKeyFault] = useState<string>();
+  const [isTried, setIsTried] = useState(false);
   const call = useCall();
   const needsKey = SIGN_IN_KINDS[provider] === 'key';
   const source = t(provider);
@@ -28,6 +29,8 @@ export function ConnectSheet({ provider, onClose }: { provider: Provider; onClos
   const submit = async (): Promise<void> => {
     const { data, error } = connectRequestSchema.safeParse(needsKey ? { apiKey, healthDevice } : {});
     setKeyFault(error?.issues.map(({ message }) => translateMessage(message))[0]);
+    setIsTried(true);
+    if (needsKey && !healthDevice) return;
     if (data && (await call.run(() => connect(provider, data)))) onClose();
   };
 
@@ -60,6 +63,11 @@ export function ConnectSheet({ provider, onClose }: { provider: Provider; onClos
                 value={healthDevice}
                 onChange={setHealthDevice}
               />
+              {isTried && !healthDevice && (
+                <Text kind="caption" tone="bad" role="alert">
+                  {t('chooseDevice')}
+                </Text>
+              )}
               {healthDevice === 'oura' && <Text kind="caption">{t('ouraNote')}</Text>}
             </Column>
           </>

@@ -46,6 +46,7 @@ export const connectionsText = defineText('connections', {
   apiKey: 'API key',
   apiKeyHint: 'On intervals.icu, under Settings, Developer Settings.',
   healthDevice: 'Sleep and HRV there come from',
+  chooseDevice: 'Choose one. Other also covers having none.',
   garmin: 'Garmin',
   oura: 'Oura',
   other: 'Other',
