@@ -1,5 +1,6 @@
 import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
 import { expect, test } from './support';
+import { centreOf } from './support/pointer';
 
 const planOn = (athlete, date, workoutId) => ({
   id: crypto.randomUUID(),
@@ -12,11 +13,6 @@ const day = (page, name) => page.getByRole('group', { name });
 const button = (page, name) => page.getByRole('button', { name });
 const plannedDates = async (athlete) =>
   (await athlete.records('plannedWorkout')).map((plan) => plan.date).sort();
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 test('the week shows plan and actual with totals, filters by sport, and widens to the month', async ({
   page,

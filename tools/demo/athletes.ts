@@ -5,24 +5,16 @@ import { SPORTS } from '@multisport/shared/records';
 import { shiftDate, type LocalDate } from '@multisport/shared/units';
 
 const COACH_EMAIL = 'demo-coach@example.com';
-const NOTES: Record<number, string> = {
-  1: 'Left knee sore from about halfway.',
-  8: 'Slept badly, everything felt heavy.',
-  21: 'Could I do more of these? Felt strong.',
-};
 
-/** A few athletes leave a note, and a few have nothing planned, so that the roster has something to say. */
-function withNews(athlete: DemoAthlete, index: number, draftWeek: LocalDate): DemoAthlete {
-  const noted = athlete.sessions.filter(({ localDate = '' }) => localDate < draftWeek).at(-1);
-  const sessions = athlete.sessions.map((session) =>
-    session === noted && NOTES[index] ? { ...session, notes: NOTES[index] } : session,
-  );
-  const isUnplanned = index % 7 === 2;
-  const plans = athlete.plans.filter(({ date }) => !isUnplanned || date < draftWeek);
+/** One athlete in three writes notes and one in seven has nothing planned, so that the roster shows each case. */
+function varied(athlete: DemoAthlete, index: number, draftWeek: LocalDate): DemoAthlete {
+  const isKept = (date = ''): boolean => index % 7 !== 2 || date < draftWeek;
   return {
     ...athlete,
-    sessions: isUnplanned ? sessions.filter(({ localDate = '' }) => localDate < draftWeek) : sessions,
-    plans,
+    plans: athlete.plans.filter(({ date }) => isKept(date)),
+    sessions: athlete.sessions
+      .filter(({ localDate }) => isKept(localDate))
+      .map((session) => (index % 3 === 1 ? session : { ...session, notes: undefined })),
   };
 }
 
@@ -44,7 +36,7 @@ export async function addDemoRoster(
     await addCoachedAthlete(
       coach,
       client,
-      withNews(athlete, index, shiftDate(reviewWeek, 7)),
+      varied(athlete, index, shiftDate(reviewWeek, 7)),
       shiftDate(reviewWeek, -7),
     );
   }

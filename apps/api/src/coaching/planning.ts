@@ -46,6 +46,12 @@ async function writeWeek(
     .onConflictDoUpdate({ target: [coachWeeks.linkId, coachWeeks.weekStart], set });
 }
 
+/** So that a preset does not throw away what the coach chose in the chat. */
+const byHand = (draft: WeekDraft): WeekDraft => ({
+  ...draft,
+  items: draft.items.map((item) => ({ ...item, isByHand: true })),
+});
+
 /** Draft weeks, publishing, assigning and their undo. */
 @Injectable()
 export class Planning {
@@ -85,7 +91,7 @@ export class Planning {
         const context = { weekStart, today, plans, newId: randomUUID };
         const started = currentDraft((await readWeek(coached, weekStart)).draft, context);
         const draft = replacesWeek
-          ? withOnly(started, inWeek, context)
+          ? byHand(withOnly(started, inWeek, context))
           : withAdded(started, inWeek, randomUUID);
         const fault = describeFault(weekDraftSchema, draft);
         if (fault) throw new ApiError(400, 'invalid', fault);

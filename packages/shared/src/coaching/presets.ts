@@ -1,6 +1,6 @@
 import type { Athlete, Workout } from '../records';
 import { daysBetween } from '../units';
-import { easeZones, mapWorkSteps, scaleVolume } from '../workout';
+import { isTestOrRace, easeZones, mapWorkSteps, scaleVolume } from '../workout';
 import { lastWeekAgain, withOnly, type DraftContext } from './draft';
 import type { DraftItem, Preset, WeekDraft } from './requests';
 import { withLoadStepped } from './steppers';
@@ -43,14 +43,13 @@ export function withPreset(
     const { date, workout } = item;
     if (date < today) return item;
     if (preset === 'ill') {
-      if (workout.benchmarkId || daysBetween(restFrom, date) < ILL.restDays)
+      if (isTestOrRace(workout) || daysBetween(restFrom, date) < ILL.restDays)
         return { ...item, isRemoved: true };
       if (item.isByHand) return item;
       const easy = easeZones(workout, (zone) => Math.min(zone, ILL.hardestZone), athlete);
       return { ...item, workout: scaleVolume(easy, ILL.volume) };
     }
-    // A test is only worth doing as written.
-    if (item.isByHand || workout.benchmarkId) return item;
+    if (item.isByHand || isTestOrRace(workout)) return item;
     return {
       ...item,
       workout: preset === 'deload' ? scaleVolume(workout, DELOAD_VOLUME) : progressed(workout, athlete),

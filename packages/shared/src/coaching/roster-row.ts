@@ -1,7 +1,7 @@
 import type { Athlete, PlannedWorkout, Sport, User, Workout } from '../records';
 import { complianceOf, plannedDurationSec, type Compliance } from '../training';
 import { daysBetween, shiftDate, type LocalDate } from '../units';
-import { impliedRpe, workoutTimeline } from '../workout';
+import { isTestOrRace, impliedRpe, workoutTimeline } from '../workout';
 import { openMoveRequests } from './comments';
 import { reviewDays, type CoachedLog, type Outcome, type ReviewEntry } from './review-week';
 
@@ -90,7 +90,7 @@ const titleOf = ({ templateSnapshot }: PlannedWorkout): string => templateSnapsh
 /** A test, a hard workout, or the week's longest. */
 function isKey(plan: PlannedWorkout, week: readonly PlannedWorkout[], { athlete }: CoachedLog): boolean {
   const workout = plan.templateSnapshot;
-  if (workout.benchmarkId || isHardWorkout(workout, athlete)) return true;
+  if (isTestOrRace(workout) || isHardWorkout(workout, athlete)) return true;
   const durationSec = plannedDurationSec(plan, athlete);
   return week.every((other) => plannedDurationSec(other, athlete) <= durationSec);
 }

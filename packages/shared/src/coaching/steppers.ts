@@ -17,7 +17,8 @@ type Direction = -1 | 1;
 
 /** One number of a workout that a coach can step in place. */
 export interface WorkoutStepper {
-  key: string;
+  /** The same for all the steppers of one block or step. */
+  place: string;
   field: VolumeDial['field'] | 'load';
   /** Absent for a load. */
   value?: number;
@@ -65,7 +66,7 @@ export function steppersOf(workout: Workout, athlete: Athlete): WorkoutStepper[]
       dials
         .filter((dial) => dial.stepIndex === stepIndex)
         .map((dial) => ({
-          key: [blockIndex, stepIndex, dial.field].join(),
+          place: [blockIndex, stepIndex].join(),
           field: dial.field,
           value: dial.value,
           block,
@@ -76,7 +77,7 @@ export function steppersOf(workout: Workout, athlete: Athlete): WorkoutStepper[]
           },
         }));
     const loadStepper = (step: Step, stepIndex: number): WorkoutStepper => ({
-      key: [blockIndex, stepIndex, 'load'].join(),
+      place: [blockIndex, stepIndex].join(),
       field: 'load',
       block,
       step,

@@ -3,7 +3,16 @@ import { overloadFor, withOverload, type VisitsByExercise } from '../progression
 import type { Athlete, LoadUnit, Workout } from '../records';
 import type { PlanReview } from '../review';
 import { weekdayOf, type LocalDate } from '../units';
-import { athleteLoadKg, mapWorkSteps, scaleVolume, volumeDials, withDial, workoutTotals } from '../workout';
+import {
+  isTestOrRace,
+  athleteLoadKg,
+  mapWorkSteps,
+  scaleVolume,
+  volumeDials,
+  withDial,
+  workoutTotals,
+} from '../workout';
+import { withItem } from './draft';
 import type { DraftItem, WeekDraft } from './requests';
 import type { ReviewEntry } from './review-week';
 import { isFarAbovePlan } from './roster-row';
@@ -109,7 +118,7 @@ const asksForMore = ({ reason }: Idea): boolean => reason.kind.startsWith('add')
 export function suggestionsFor({ items, preset }: WeekDraft, facts: SuggestionFacts): Suggestion[] {
   const isEasing = preset === 'deload' || preset === 'ill';
   return items
-    .filter(({ date, workout, isRemoved }) => !isRemoved && date >= facts.today && !workout.benchmarkId)
+    .filter(({ date, workout, isRemoved }) => !isRemoved && date >= facts.today && !isTestOrRace(workout))
     .flatMap((item) => {
       const entry = lastWeeksOf(item, facts.entries);
       const fromReview = entry && ideaFromReview(item.workout, entry, facts.athlete);
@@ -119,4 +128,16 @@ export function suggestionsFor({ items, preset }: WeekDraft, facts: SuggestionFa
         .map((idea) => ({ item, ...idea }));
     })
     .sort((a, b) => Number(asksForMore(a)) - Number(asksForMore(b)));
+}
+
+export const withSuggestion = (draft: WeekDraft, { item, workout }: Suggestion): WeekDraft =>
+  withItem(draft, item.id, { workout, isByHand: true });
+
+/** Takes them one at a time, since several may change the same workout. */
+export function withAllSuggestions(draft: WeekDraft, facts: SuggestionFacts): WeekDraft {
+  const keyOf = ({ item, reason }: Suggestion): string => JSON.stringify([item.id, reason]);
+  return suggestionsFor(draft, facts).reduce((taken, wanted) => {
+    const current = suggestionsFor(taken, facts).find((one) => keyOf(one) === keyOf(wanted));
+    return current ? withSuggestion(taken, current) : taken;
+  }, draft);
 }

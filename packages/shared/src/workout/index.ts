@@ -11,3 +11,4 @@ export * from './thresholds';
 export * from './search';
 export * from './scaling';
 export * from './passed-limit';
+export * from './test-or-race';

@@ -5,14 +5,17 @@ import { DropZone } from '@/components/drag';
 import { Column, Row, Text } from '@/components/ui';
 import { SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
+import { coachingText as t } from '@/i18n/en/coaching';
 import { radii, space, TARGET_SIZE, themedStyles, useSurroundings } from '@/theme';
 
 export const useWeekStyles = themedStyles((palette) => ({
   columns: { alignItems: 'stretch' },
   column: { flex: 1, minWidth: 0, gap: space.xs, borderRadius: radii.sm },
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.sm },
+  filling: { flexGrow: 1 },
   dayName: { width: 44 },
   card: {
+    flexGrow: 1,
     minHeight: TARGET_SIZE,
     padding: space.sm,
     backgroundColor: palette.card,
@@ -22,6 +25,7 @@ export const useWeekStyles = themedStyles((palette) => ({
   },
   chosen: { borderColor: palette.faintInk },
   quiet: { backgroundColor: 'transparent', borderColor: palette.line },
+  restDay: { flexGrow: 1, justifyContent: 'center', alignItems: 'center' },
   rest: { paddingVertical: space.xs, paddingHorizontal: space.sm },
 }));
 
@@ -54,7 +58,7 @@ export function WeekGrid({ label, dates, today, renderDay, detail }: WeekGridPro
         >
           {dateText(date, isWide ? 'EEE d' : 'EEE')}
         </Text>
-        <Column gap="xs" grow={!isWide}>
+        <Column gap="xs" grow={!isWide} style={isWide && styles.filling}>
           {renderDay(date)}
         </Column>
       </DropZone>
@@ -75,15 +79,29 @@ export function WeekGrid({ label, dates, today, renderDay, detail }: WeekGridPro
   );
 }
 
+export function RestDay(): ReactNode {
+  const styles = useWeekStyles();
+  const { isWide } = useSurroundings();
+  return (
+    <Column style={isWide ? styles.restDay : styles.rest}>
+      <Text kind="caption" tone="faintInk">
+        {t('rest')}
+      </Text>
+    </Column>
+  );
+}
+
 interface CardFaceProps {
   sport: Sport;
   title: string;
   marks?: ReactNode;
+  /** Outside the grid, where it has a line to itself on any window. */
+  isListed?: boolean;
   children: ReactNode;
 }
 
-export function CardFace({ sport, title, marks, children }: CardFaceProps): ReactNode {
-  const { isWide } = useSurroundings();
+export function CardFace({ sport, title, marks, isListed, children }: CardFaceProps): ReactNode {
+  const isWide = useSurroundings().isWide && !isListed;
   const icon = <SportIcon sport={sport} size={isWide ? 18 : 22} />;
   const words = (
     <Column gap="none" grow={!isWide}>

@@ -3,6 +3,7 @@ import { LIMITS, type Workout } from '@multisport/shared/records';
 import { STARTER_WORKOUTS } from '@multisport/shared/starters';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -32,6 +33,9 @@ import { commonText } from '@/i18n';
 import { workoutsText as t } from '@/i18n/en/workouts';
 import { shareText } from '@/platform/share-text';
 import { removeRecords, saveRecord, useRecord, useUser } from '@/store';
+
+/** With a coach's Assign between them, Start takes a line of its own on a phone. */
+const styles = StyleSheet.create({ schedule: { minWidth: 130 }, start: { minWidth: 176 } });
 
 function share(workout: Workout): void {
   shareText(formatWorkout(workout)).then(
@@ -71,10 +75,24 @@ export function TemplateScreen(): ReactNode {
     showUndo(t('deleted'), () => own && saveRecord('workoutTemplate', own));
   };
   const footer = (
-    <Row>
-      <Button grow tall icon="calendar-plus" label={t('schedule')} onPress={() => setSheet('schedule')} />
+    <Row wrap>
+      <Button
+        grow
+        tall
+        icon="calendar-plus"
+        label={t('schedule')}
+        style={styles.schedule}
+        onPress={() => setSheet('schedule')}
+      />
       <AssignButton tall subject={() => ({ workout })} />
-      <Button grow kind="main" icon="play" label={t('start')} onPress={() => beginWorkout({ workout })} />
+      <Button
+        grow
+        style={styles.start}
+        kind="main"
+        icon="play"
+        label={t('start')}
+        onPress={() => beginWorkout({ workout })}
+      />
     </Row>
   );
 

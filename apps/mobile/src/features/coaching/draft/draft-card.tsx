@@ -1,5 +1,6 @@
 import type { DraftItem } from '@multisport/shared/coaching';
 import type { Athlete, PlannedWorkout } from '@multisport/shared/records';
+import { workoutTotals } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Draggable } from '@/components/drag';
@@ -8,7 +9,7 @@ import { joinParts, statusName, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { CardFace, useWeekStyles } from '../week-grid';
-import { amountOf, differenceOf } from '../workout-wording';
+import { amountOf, differenceOf, timeText } from '../workout-wording';
 
 const own = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
 
@@ -44,7 +45,8 @@ export function DraftCard({ item, athlete, isSkipped, isOpen, onPress }: DraftCa
     >
       <CardFace sport={workout.sport} title={title}>
         <Text kind="caption" style={change && own.struck}>
-          {change?.before ?? amount}
+          {change?.before ??
+            (title.includes(amount) ? timeText(workoutTotals(workout, athlete).durationSec) : amount)}
         </Text>
         {change && (
           <Text kind="captionStrong" tone="accent">

@@ -1,7 +1,8 @@
 import { draftTotals, hasUnpublished, type Caution, type RosterRow } from '@multisport/shared/coaching';
 import { formatDecimal, shiftDate } from '@multisport/shared/units';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { createStore } from 'zustand';
 import { Button, Column, Icon, Notice, Row, showUndo, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
@@ -14,6 +15,9 @@ import { timeText } from '../workout-wording';
 import type { DraftEditor } from './use-draft';
 
 const styles = StyleSheet.create({ wide: { flexDirection: 'row', alignItems: 'center' } });
+
+/** Keeps the keyboard on Approve from one athlete to the next. */
+const handOver = createStore<{ toId?: string }>(() => ({}));
 
 const changeOf = (before: string, after: string): string =>
   before === after ? after : t('changedTo', { before, after });
@@ -41,6 +45,13 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
   const { draft, log, publicationId, saveFailure, undo } = editor;
   const { changeCount, before, after, cautions } = draftTotals(draft, log);
   const isPublished = publicationId !== null && !hasUnpublished(draft);
+  const isCopy = changeCount === 0 && hasUnpublished(draft);
+
+  const approveButton = useRef<View>(null);
+  useEffect(() => {
+    if (handOver.getState().toId === athleteId) approveButton.current?.focus();
+    handOver.setState({ toId: undefined });
+  }, [athleteId]);
 
   const approve = async (): Promise<void> => {
     const id = newId();
@@ -51,7 +62,9 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
       async () => (await undoPublication(id, athleteId)) && onOpen(athleteId),
     );
     // What could not be published must be read before moving on.
-    if (next && !left) onOpen(next.athleteId);
+    if (!next || left) return;
+    handOver.setState({ toId: next.athleteId });
+    onOpen(next.athleteId);
   };
 
   return (
@@ -77,7 +90,11 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
           ))}
           <Text kind="caption">
             {joinParts(
-              isPublished ? t('isPublished') : t('changes', { count: changeCount }),
+              isPublished
+                ? t('isPublished')
+                : isCopy
+                  ? t('sameAsLastWeek')
+                  : t('changes', { count: changeCount }),
               t('timeTotal', { value: changeOf(timeText(before.durationSec), timeText(after.durationSec)) }),
               t('loadTotal', { value: changeOf(formatDecimal(before.load), formatDecimal(after.load)) }),
             )}
@@ -106,6 +123,7 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
             <Button
               kind="main"
               grow={!isWide}
+              ref={approveButton}
               label={t(next ? 'approveNext' : 'approve')}
               busy={isBusy}
               onPress={() => run(approve)}

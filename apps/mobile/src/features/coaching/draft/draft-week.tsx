@@ -20,7 +20,7 @@ import { TemplatePicker } from '@/features/workouts';
 import { dateRangeText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { useSurroundings } from '@/theme';
-import { useWeekStyles, WeekGrid } from '../week-grid';
+import { RestDay, WeekGrid } from '../week-grid';
 import { DraftCard, StandingCard } from './draft-card';
 import { ItemEditor } from './item-editor';
 import { SuggestionList } from './suggestion-list';
@@ -33,14 +33,13 @@ const own = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  wideAdd: { width: '100%' },
+  wideAdd: { width: '100%', marginTop: 'auto' },
 });
 
 /** Where a picked workout goes: on a day, or in another's place. */
 type Slot = { date: LocalDate; itemId?: string };
 
 export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
-  const styles = useWeekStyles();
   const { isWide } = useSurroundings();
   const { draft, log, context, edit } = editor;
   const { athlete, today } = log;
@@ -96,14 +95,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
         style={isWide && own.wideAdd}
       />
     );
-    const content =
-      cards.length > 0 ? (
-        cards
-      ) : (
-        <Text kind="caption" tone="faintInk" style={styles.rest}>
-          {t('rest')}
-        </Text>
-      );
+    const content = cards.length > 0 ? cards : <RestDay />;
     return isWide ? (
       <>
         {content}
@@ -125,7 +117,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
         <Text kind="label" role="heading" aria-level={2}>
           {title}
         </Text>
-        <ChipGroup label={t('presets')}>
+        <ChipGroup scroll label={t('presets')}>
           {PRESETS.map((preset) => (
             <Chip
               key={preset}

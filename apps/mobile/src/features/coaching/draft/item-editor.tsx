@@ -1,49 +1,17 @@
-import {
-  isChanged,
-  steppersOf,
-  withItem,
-  type DraftItem,
-  type WorkoutStepper,
-} from '@multisport/shared/coaching';
-import type { Athlete, Workout } from '@multisport/shared/records';
-import { formatDistance, formatDuration, type LocalDate } from '@multisport/shared/units';
-import { sportOfStep } from '@multisport/shared/workout';
+import { isChanged, withItem, type DraftItem } from '@multisport/shared/coaching';
+import type { LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Chip, ChipGroup, IconButton, Row, Text } from '@/components/ui';
+import { Button, Card, Chip, ChipGroup, Row } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
-import { blockName, exerciseName, sportName, workoutTitle } from '@/features/workout-view';
-import { commonText, dateText } from '@/i18n';
+import { workoutTitle } from '@/features/workout-view';
+import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
-import { space, useSurroundings } from '@/theme';
-import { stepLoadText } from '../workout-wording';
+import { space } from '@/theme';
+import { Steppers } from './steppers';
 import type { DraftEditor } from './use-draft';
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm },
-  steppers: { columnGap: space.xl },
-  half: { flexBasis: '46%', flexGrow: 1, maxWidth: '50%' },
-  whole: { flexBasis: '100%' },
-  value: { minWidth: 64 },
-});
-
-function wordsOf(
-  { field, value = 0, step, block }: WorkoutStepper,
-  workout: Workout,
-  athlete: Athlete,
-): { what: string; kind: string; text: string } {
-  const sport = step ? sportOfStep(step, workout.sport) : workout.sport;
-  const what = step?.exerciseId
-    ? exerciseName(step.exerciseId, workout.exercises)
-    : step
-      ? sportName(sport)
-      : blockName(block, workout.blocks.indexOf(block));
-  const kind = t(`field.${field === 'sets' && step?.kind === 'interval' ? 'repeats' : field}`);
-  if (field === 'load') return { what, kind, text: (step && stepLoadText(step, athlete)) ?? '' };
-  if (field === 'distanceM')
-    return { what, kind, text: formatDistance(value, { sport, pool: workout.pool, units: athlete.units }) };
-  return { what, kind, text: field.endsWith('Sec') ? formatDuration(value) : String(value) };
-}
+const styles = StyleSheet.create({ card: { paddingVertical: space.md } });
 
 interface ItemEditorProps {
   item: DraftItem;
@@ -59,7 +27,6 @@ export function ItemEditor({
   dates,
   onSwap,
 }: ItemEditorProps): ReactNode {
-  const { isWide } = useSurroundings();
   const { workout, before } = item;
   const set = (fields: Partial<DraftItem>): void => edit(withItem(draft, item.id, fields));
   const build = async (): Promise<void> => {
@@ -83,43 +50,11 @@ export function ItemEditor({
     >
       {!item.isRemoved && (
         <>
-          <Row wrap gap="none" style={styles.steppers}>
-            {steppersOf(workout, log.athlete).map((stepper) => {
-              const { what, kind, text } = wordsOf(stepper, workout, log.athlete);
-              const label = t('stepperName', { what, field: kind });
-              const button = (direction: -1 | 1): ReactNode => {
-                const stepped = stepper.stepped(direction);
-                return (
-                  <IconButton
-                    icon={direction < 0 ? 'minus' : 'plus'}
-                    size={20}
-                    label={commonText(direction < 0 ? 'fewer' : 'more', { label })}
-                    disabled={stepped === workout}
-                    onPress={() => set({ workout: stepped, isByHand: true })}
-                  />
-                );
-              };
-              return (
-                <Row
-                  key={stepper.key}
-                  gap="none"
-                  role="group"
-                  aria-label={label}
-                  style={isWide ? styles.half : styles.whole}
-                >
-                  <Text kind="caption" grow>
-                    <Text kind="captionStrong">{what}</Text>
-                    {` ${kind}`}
-                  </Text>
-                  {button(-1)}
-                  <Text kind="strong" centred aria-live="polite" style={styles.value}>
-                    {text}
-                  </Text>
-                  {button(1)}
-                </Row>
-              );
-            })}
-          </Row>
+          <Steppers
+            workout={workout}
+            athlete={log.athlete}
+            onChange={(stepped) => set({ workout: stepped, isByHand: true })}
+          />
           <ChipGroup label={t('moveTo')}>
             {dates.map((date) => (
               <Chip

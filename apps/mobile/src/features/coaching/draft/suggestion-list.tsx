@@ -1,8 +1,14 @@
-import { reviewDays, suggestionsFor, withItem, type Suggestion } from '@multisport/shared/coaching';
+import {
+  reviewDays,
+  suggestionsFor,
+  withAllSuggestions,
+  withSuggestion,
+  type Suggestion,
+} from '@multisport/shared/coaching';
 import { visitsByExercise } from '@multisport/shared/progression';
 import { formatLoad, shiftDate } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Item, Section } from '@/components/ui';
+import { Button, Card, Item, Row, Section } from '@/components/ui';
 import { exerciseName, joinParts, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
@@ -20,22 +26,30 @@ export function SuggestionList({ editor: { draft, log, edit } }: { editor: Draft
   const [showsAll, setShowsAll] = useState(false);
   const entries = reviewDays(shiftDate(draft.weekStart, -7), 7, log).flatMap((day) => day.entries);
   const visits = visitsByExercise(log.sessions);
-  const suggestions = suggestionsFor(draft, { athlete: log.athlete, today: log.today, entries, visits });
+  const facts = { athlete: log.athlete, today: log.today, entries, visits };
+  const suggestions = suggestionsFor(draft, facts);
   const shown = showsAll ? suggestions : suggestions.slice(0, FIRST_SHOWN);
   if (shown.length === 0) return null;
 
-  const more = shown.length < suggestions.length && (
-    <Button
-      kind="link"
-      label={t('showAll', { count: suggestions.length })}
-      onPress={() => setShowsAll(true)}
-    />
+  const more = (
+    <Row gap="none">
+      {shown.length < suggestions.length && (
+        <Button
+          kind="link"
+          label={t('showAll', { count: suggestions.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {suggestions.length > 1 && (
+        <Button kind="link" label={t('applyAll')} onPress={() => edit(withAllSuggestions(draft, facts))} />
+      )}
+    </Row>
   );
   return (
     <Section title={t('suggestions')} action={more}>
       <Card flush>
         {shown.map((suggestion, index) => {
-          const { item, workout } = suggestion;
+          const { item } = suggestion;
           const text = reasonText(suggestion);
           return (
             <Item
@@ -47,7 +61,7 @@ export function SuggestionList({ editor: { draft, log, edit } }: { editor: Draft
                 <Button
                   label={t('apply')}
                   aria-label={t('applyNamed', { text })}
-                  onPress={() => edit(withItem(draft, item.id, { workout, isByHand: true }))}
+                  onPress={() => edit(withSuggestion(draft, suggestion))}
                 />
               }
             />

@@ -26,16 +26,18 @@ interface EntryCardProps {
   entry: ReviewEntry;
   athlete: Athlete;
   isOpen: boolean;
+  isListed?: boolean;
   onPress: () => void;
 }
 
-export function EntryCard({ entry, athlete, isOpen, onPress }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCardProps): ReactNode {
   const styles = useWeekStyles();
   const { plan, review, outcome, openNote, thread } = entry;
   const { icon, tone } = MARKS[outcome];
   const title = entryTitle(entry);
   const amount = plan ? amountOf(review?.workout ?? plan.templateSnapshot, athlete) : markName(outcome);
   const verdict = entryVerdict(entry, athlete);
+  const isAmountSaid = title.includes(amount) || title.includes('×') || verdict.includes(amount);
   const marks = (
     <>
       {(openNote ?? thread[0]) && (
@@ -51,8 +53,8 @@ export function EntryCard({ entry, athlete, isOpen, onPress }: EntryCardProps): 
       onPress={onPress}
       style={[styles.card, isOpen && styles.chosen]}
     >
-      <CardFace sport={entry.sport} title={title} marks={marks}>
-        {!title.includes(amount) && <Text kind="caption">{amount}</Text>}
+      <CardFace sport={entry.sport} title={title} marks={marks} isListed={isListed}>
+        {!isAmountSaid && <Text kind="caption">{amount}</Text>}
         <Text kind="caption" tone={tone === 'good' || outcome === 'unplanned' ? 'ink' : tone}>
           {verdict}
         </Text>

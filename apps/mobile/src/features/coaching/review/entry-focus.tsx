@@ -2,7 +2,7 @@ import { nameOf, type ReviewEntry } from '@multisport/shared/coaching';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, MenuSheet, Notice, Row, Text } from '@/components/ui';
-import { RepeatBars } from '@/features/log';
+import { RepeatBars, sessionLine } from '@/features/log';
 import { StepList } from '@/features/workout-view';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { space, useSurroundings } from '@/theme';
@@ -15,11 +15,10 @@ import { linkEntries } from './link-entries';
 import { StepStrips } from './step-strips';
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.sm },
   sides: { flexDirection: 'row' },
   work: { flex: 3, minWidth: 0 },
   words: { flex: 2, minWidth: 0 },
-  links: { marginLeft: -space.sm },
+  links: { marginLeft: -space.sm, marginTop: 'auto', marginBottom: -space.md },
 });
 
 function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNode {
@@ -33,7 +32,10 @@ function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNod
       context={{ sport, pool: review.workout.pool, units: athlete.units }}
     />
   ) : (
-    <StepStrips review={review} log={log} />
+    <>
+      {review.workPlanned <= 1 && <Text kind="heading">{sessionLine(session, athlete)}</Text>}
+      <StepStrips review={review} log={log} />
+    </>
   );
 }
 
@@ -51,11 +53,15 @@ export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog
   const linkLabel = t(plan && session ? 'fixLink' : session ? 'linkToPlan' : 'linkSession');
 
   return (
-    <Card role="region" aria-label={title} style={styles.card}>
+    <Card role="region" aria-label={title}>
       {entry.crossedEdit && <Notice tone="caution" text={t('crossedEdit', { title })} />}
       <Column gap="lg" style={isWide && styles.sides}>
-        <Column style={isWide && styles.work}>
+        <Column gap="xs" style={isWide && styles.work}>
           <Work entry={entry} log={log} />
+          <Row wrap gap="none" style={styles.links}>
+            {session && <Button kind="link" label={t('details')} onPress={() => setSheet('details')} />}
+            {links.length > 0 && <Button kind="link" label={linkLabel} onPress={() => setSheet('link')} />}
+          </Row>
         </Column>
         <Column gap="sm" style={isWide && styles.words}>
           <Text kind="label">
@@ -74,10 +80,6 @@ export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog
               })
             }
           />
-          <Row wrap gap="none" style={styles.links}>
-            {session && <Button kind="link" label={t('details')} onPress={() => setSheet('details')} />}
-            {links.length > 0 && <Button kind="link" label={linkLabel} onPress={() => setSheet('link')} />}
-          </Row>
         </Column>
       </Column>
       {sheet === 'details' && <EntrySheet entry={entry} log={log} onClose={close} />}

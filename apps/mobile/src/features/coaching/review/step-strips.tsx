@@ -12,17 +12,17 @@ const STRIPS_SHOWN = 5;
 const SETS_SHOWN = 10;
 
 function readingOf(step: StepReview, { workout }: PlanReview, athlete: Athlete): string {
-  const { reps, durationSec, estimated } = step.actual ?? {};
+  const { reps, distanceM, durationSec, estimated } = step.actual ?? {};
   const load = step.actual && loadText(step.actual, athlete);
   if (reps) return load ? t('repeatsOf', { count: reps, amount: load }) : t('reps', { count: reps });
-  const { distanceM } = step.actual ?? {};
   const context = { sport: step.planned.sport, pool: workout.pool, units: athlete.units };
+  const isUsualLoad = step.actual?.loadKg === step.planned.step.loadKg;
   const isOtherLength = distanceM && distanceM !== step.planned.step.distanceM;
   return (
     joinParts(
       isOtherLength && amountText({ kind: 'interval', distanceM }, context),
       !estimated && durationSec && formatClock(durationSec),
-      load,
+      !isUsualLoad && load,
     ) || outcomeMark(step).name
   );
 }

@@ -15,7 +15,7 @@ import { coachingText as t } from '@/i18n/en/coaching';
 import { useSurroundings } from '@/theme';
 import type { AthleteLog } from '../data/queries';
 import { needsText, needsTone } from '../roster/roster-row';
-import { useWeekStyles, WeekGrid } from '../week-grid';
+import { RestDay, WeekGrid } from '../week-grid';
 import { EntryCard } from './entry-card';
 import { EntryFocus } from './entry-focus';
 
@@ -67,7 +67,6 @@ function WeekFigures({ row, log }: { row: RosterRow; log: AthleteLog }): ReactNo
 }
 
 export function WeekReview({ row, log }: { row: RosterRow; log: AthleteLog }): ReactNode {
-  const styles = useWeekStyles();
   const { weekStart } = row;
   const fortnight = reviewDays(weekStart, 14, log);
   const days = fortnight.slice(0, 7);
@@ -94,14 +93,7 @@ export function WeekReview({ row, log }: { row: RosterRow; log: AthleteLog }): R
           }
           renderDay={(date) => {
             const own = shown.filter((entry) => entry.date === date);
-            if (own.length === 0)
-              return (
-                shown === entries && (
-                  <Text kind="caption" tone="faintInk" style={styles.rest}>
-                    {t('rest')}
-                  </Text>
-                )
-              );
+            if (own.length === 0) return shown === entries && <RestDay />;
             return own.map((entry) => (
               <EntryCard
                 key={entry.id}

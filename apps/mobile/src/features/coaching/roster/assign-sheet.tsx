@@ -2,6 +2,7 @@ import type { Assignment, AssignmentReply } from '@multisport/shared/coaching';
 import { dateField, type Program, type Workout } from '@multisport/shared/records';
 import { datesFrom, shiftDate, weekStartOf } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import {
   Button,
   Chip,
@@ -114,41 +115,51 @@ export function AssignSheet({
   );
   return (
     <Sheet
+      tall
       title={t('assignTitle', { title: program ? program.title : workoutTitle(workout) })}
       onClose={onClose}
       footer={footer}
     >
-      <DateField label={t(program ? 'firstDay' : 'day')} value={date} onChange={setDate} />
-      <ChipGroup label={commonText('chooseDate')}>
-        {(program ? [today, nextWeek, shiftDate(nextWeek, 7)] : datesFrom(today, 7)).map((day) => (
-          <Chip key={day} label={dayName(day, today)} selected={day === date} onPress={() => setDate(day)} />
-        ))}
-      </ChipGroup>
-      <Section title={t('athletes')}>
-        <FetchState of={roster} />
-        {roster.data?.length === 0 && <Text tone="softInk">{t('noAthletes')}</Text>}
-        <ChipGroup label={t('athletes')}>
-          {rows.length > 1 && (
-            <Chip
-              role="checkbox"
-              icon="account-group-outline"
-              label={t('everyone')}
-              selected={isEveryone}
-              onPress={() => setPicked(isEveryone ? [] : everyone)}
-            />
-          )}
-          {rows.map(({ athleteId, name }) => (
-            <Chip
-              key={athleteId}
-              role="checkbox"
-              label={name}
-              icon={chosen.includes(athleteId) ? 'check' : undefined}
-              selected={chosen.includes(athleteId)}
-              onPress={() => setPicked(toggled(chosen, athleteId))}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Column>
+          <DateField label={t(program ? 'firstDay' : 'day')} value={date} onChange={setDate} />
+          <ChipGroup label={commonText('chooseDate')}>
+            {(program ? [today, nextWeek, shiftDate(nextWeek, 7)] : datesFrom(today, 7)).map((day) => (
+              <Chip
+                key={day}
+                label={dayName(day, today)}
+                selected={day === date}
+                onPress={() => setDate(day)}
+              />
+            ))}
+          </ChipGroup>
+          <Section title={t('athletes')}>
+            <FetchState of={roster} />
+            {roster.data?.length === 0 && <Text tone="softInk">{t('noAthletes')}</Text>}
+            <ChipGroup label={t('athletes')}>
+              {rows.length > 1 && (
+                <Chip
+                  role="checkbox"
+                  icon="account-group-outline"
+                  label={t('everyone')}
+                  selected={isEveryone}
+                  onPress={() => setPicked(isEveryone ? [] : everyone)}
+                />
+              )}
+              {rows.map(({ athleteId, name }) => (
+                <Chip
+                  key={athleteId}
+                  role="checkbox"
+                  label={name}
+                  icon={chosen.includes(athleteId) ? 'check' : undefined}
+                  selected={chosen.includes(athleteId)}
+                  onPress={() => setPicked(toggled(chosen, athleteId))}
+                />
+              ))}
+            </ChipGroup>
+          </Section>
+        </Column>
+      </ScrollView>
     </Sheet>
   );
 }

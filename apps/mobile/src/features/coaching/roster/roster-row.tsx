@@ -38,7 +38,9 @@ function needText(need: Need, today: LocalDate): string {
 }
 
 export function needsText({ needs, today }: RosterRow, most = Infinity): string {
-  const texts = [...new Set(needs.map((need) => needText(need, today)))];
+  const firstNote = needs.find(({ kind }) => kind === 'note');
+  const told = needs.filter((need) => need.kind !== 'note' || need === firstNote);
+  const texts = [...new Set(told.map((need) => needText(need, today)))];
   return joinParts(
     ...texts.slice(0, most),
     texts.length > most && t('moreNeeds', { count: texts.length - most }),
@@ -110,8 +112,8 @@ export function RosterRowView({ row, isCurrent, isChecked, onPress }: RosterRowV
           </Row>
           <Text kind="caption">{timeOfPlanText(row)}</Text>
         </Row>
-        {groupOf(row) === 'needsYou' && (
-          <Text kind="caption" tone={needsTone(row)}>
+        {row.needs.length > 0 && (
+          <Text kind="caption" tone={groupOf(row) === 'reviewed' ? 'softInk' : needsTone(row)}>
             {needsText(row, NEEDS_SHOWN)}
           </Text>
         )}
