@@ -148,6 +148,12 @@ describe('a bad file', () => {
     ['half a TCX', half(tcxActivity(RIDE, 'Biking')), 422, /TCX file is truncated/],
     ['half a gzip', half(gzipSync(fitActivity(RIDE))), 422, /truncated/],
     ['half a ZIP', half(zipSync({ 'a.fit': fitActivity(RIDE) })), 422, /ZIP file is truncated/],
+    [
+      'a FIT that lost bytes',
+      Buffer.concat([fitActivity(RIDE).subarray(0, 500), fitActivity(RIDE).subarray(519)]),
+      422,
+      /missing from the middle/,
+    ],
     ['a changed byte', flipped, 422, /checksum/],
     ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 1, 2]), 422, /not a FIT, GPX or TCX/],
     ['a web page', '<!doctype html><html></html>', 422, /<html> document/],

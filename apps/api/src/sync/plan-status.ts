@@ -1,4 +1,4 @@
-import type { User } from '@multisport/shared/records';
+import type { PlannedWorkout, User } from '@multisport/shared/records';
 import { settlePlans } from '@multisport/shared/training';
 import { datesFrom, type LocalDate, localDateAt, shiftDate } from '@multisport/shared/units';
 import { Inject, Injectable } from '@nestjs/common';
@@ -34,8 +34,13 @@ export class PlanStatusKeeper {
     if (!user || author === AUTHOR) return;
     const dates: (LocalDate | undefined)[] = [];
     const planIds: (string | undefined)[] = [];
+    const comeOrGone: string[] = [];
     for (const { collection, before, after } of written) {
-      if (collection === 'plannedWorkout') dates.push(before?.date, after?.date);
+      if (collection === 'plannedWorkout') {
+        dates.push(before?.date, after?.date);
+        const only = before ? !after && before : after;
+        if (only) comeOrGone.push(only.id);
+      }
       if (collection === 'session') {
         dates.push(before?.localDate, after?.localDate);
         planIds.push(before?.plannedWorkoutId, after?.plannedWorkoutId);
@@ -44,14 +49,13 @@ export class PlanStatusKeeper {
         dates.push(...datesFrom(shiftDate(this.today(user), -2), 5));
       }
     }
-    const named = planIds.filter((id) => id !== undefined);
-    if (named.length > 0) {
-      // A plan that is taken or freed changes what is left for the others on its day.
-      const plans = await this.store.list(user.id, 'plannedWorkout', {
-        where: isOneOf(records.id, named),
-        tx,
-      });
-      dates.push(...plans.map((plan) => plan.date));
+    // A plan that is taken or freed changes what is left for the others on its day.
+    dates.push(...(await this.namedPlans(user, planIds, tx)).map((plan) => plan.date));
+    if (comeOrGone.length > 0) {
+      // Deleting a plan frees its Session for the others on that Session's day, and undoing it takes it back.
+      const where = isOneOf(records.planId, comeOrGone);
+      const sessions = await this.store.list(user.id, 'session', { where, tx });
+      dates.push(...sessions.map((session) => session.localDate));
     }
     await this.settle(user, new Set(dates.filter((date) => date !== undefined)), tx);
   }
@@ -82,18 +86,31 @@ export class PlanStatusKeeper {
     if (plans.length === 0) return;
     const sessionsWhere = (where: SQL) => this.store.list(user.id, 'session', { where, tx });
     const planDates = new Set(plans.map((plan) => plan.date));
+    const planIds = new Set(plans.map((plan) => plan.id));
     const onTheDay = await sessionsWhere(isOneOf(records.date, planDates));
-    const naming = await sessionsWhere(
-      isOneOf(
-        records.planId,
-        plans.map((plan) => plan.id),
-      ),
-    );
+    const naming = await sessionsWhere(isOneOf(records.planId, planIds));
     const sessions = [...onTheDay, ...naming.filter(({ localDate = '' }) => !planDates.has(localDate))];
-    const changed = settlePlans(plans, sessions, this.today(user), user)
+    const otherPlans = await this.namedPlans(
+      user,
+      onTheDay.map((session) => session.plannedWorkoutId).filter((id = '') => !planIds.has(id)),
+      tx,
+    );
+    const changed = settlePlans(
+      plans,
+      sessions,
+      this.today(user),
+      user,
+      new Set(otherPlans.map(({ id }) => id)),
+    )
       .filter((plan, index) => plan !== plans[index])
       .map((data) => ({ collection: 'plannedWorkout', data }) as const);
     await this.store.save(user.id, changed, { author: AUTHOR, tx });
+  }
+
+  private async namedPlans(user: User, ids: (string | undefined)[], tx: Db): Promise<PlannedWorkout[]> {
+    const named = ids.filter((id) => id !== undefined);
+    if (named.length === 0) return [];
+    return this.store.list(user.id, 'plannedWorkout', { where: isOneOf(records.id, named), tx });
   }
 
   private today(user: User): LocalDate {

@@ -52,6 +52,21 @@ describe('status', () => {
     ]);
   });
 
+  test('a Session whose plan is deleted completes its own day’s, until that is undone', async () => {
+    const [named, onTheDay] = [aPlan({ date: '2030-03-06' }), aPlan()];
+    const session = aSession({ plannedWorkoutId: named.id });
+    await athlete.save('plannedWorkout', named, onTheDay);
+    await athlete.save('session', session);
+    expect((await planNow(onTheDay))?.status).toBe('planned');
+    await athlete.push([athlete.change('plannedWorkout', named.id)]);
+    expect((await planNow(onTheDay))?.sessionId).toBe(session.id);
+    await athlete.save('plannedWorkout', named);
+    expect([(await planNow(named))?.status, (await planNow(onTheDay))?.status]).toEqual([
+      'completed',
+      'planned',
+    ]);
+  });
+
   test('a device cannot claim a completion', async () => {
     const plan = aPlan({ status: 'completed', sessionId: crypto.randomUUID() });
     await athlete.save('plannedWorkout', plan);
@@ -105,11 +120,9 @@ describe("a coach's plan", () => {
     server.get(RecordStore).save(athlete.user.id, [write], { author: { kind: 'coach', coachId } });
   const assign = (data: PlannedWorkout) => asCoach({ collection: 'plannedWorkout', data });
   const derive = (data: PlannedWorkout) =>
-    server
-      .get(RecordStore)
-      .save(athlete.user.id, [{ collection: 'plannedWorkout', data }], {
-        author: { kind: 'derived', by: 'test' },
-      });
+    server.get(RecordStore).save(athlete.user.id, [{ collection: 'plannedWorkout', data }], {
+      author: { kind: 'derived', by: 'test' },
+    });
 
   test.each(['before', 'after'])(
     "keeps an offline skip that arrives %s the coach's later edit",

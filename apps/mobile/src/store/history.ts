@@ -7,8 +7,8 @@ import { listOf, useHasCaughtUp, useUser } from './hooks';
 import { BEGINNING, type DatedCollection } from './replica-state';
 import { useToday } from './today';
 
-/** A Session can complete a plan that lies ahead of it, by being started from it. */
-const EARLY_START_DAYS = 14;
+/** A Session can complete a plan that lies ahead of it or behind it, by being started from it. */
+const NAMED_PLAN_DAYS = 14;
 
 function newestFirst<T extends SessionSummary>(sessions: readonly T[]): T[] {
   return sessions
@@ -109,8 +109,8 @@ export const useSession = (id: string | undefined): Session | null | undefined =
 export function usePlans(from: LocalDate, to: LocalDate): readonly PlannedWorkout[] | undefined {
   const user = useUser();
   const today = useToday();
-  const hasPlans = useLoadedFrom('plannedWorkout', from);
-  const hasSessions = useLoadedFrom('session', shiftDate(from, -EARLY_START_DAYS));
+  const hasPlans = useLoadedFrom('plannedWorkout', shiftDate(from, -NAMED_PLAN_DAYS));
+  const hasSessions = useLoadedFrom('session', shiftDate(from, -NAMED_PLAN_DAYS));
   const plans = useReplicaState((state) => state.records.plannedWorkout);
   const sessions = useReplicaState((state) => state.records.session);
 
@@ -122,7 +122,9 @@ export function usePlans(from: LocalDate, to: LocalDate): readonly PlannedWorkou
     const relevant = listOf(sessions).filter(
       (session) => ids.has(session.plannedWorkoutId ?? '') || isInRange(sessionDate(session, user.timeZone)),
     );
-    return settlePlans(shown, relevant, today, user).sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+    return settlePlans(shown, relevant, today, user, plans).sort((a, b) =>
+      a.date + a.id < b.date + b.id ? -1 : 1,
+    );
   }, [hasPlans, hasSessions, plans, sessions, from, to, today, user]);
 }
 

@@ -145,6 +145,12 @@ describe('links by hand', () => {
     expect(linksOf(plans, [done('a', 'run', 60), chosen])).toEqual(['z']);
   });
 
+  test('end with their plan: the Session is matched afresh, unless that plan is only on another day', () => {
+    const session = linkedTo(done('s', 'run', 60), 'other');
+    expect(linksOf(plans, [session])).toEqual(['s']);
+    expect(settlePlans(plans, [session], DAY, {}, new Set(['other']))[0].sessionId).toBeUndefined();
+  });
+
   test('an unlinked Session is neither matched nor offered again', () => {
     const session = unlinked(linkedTo(done('s', 'run', 60), 'p'));
     expect(linksOf(plans, [session])).toEqual([undefined]);

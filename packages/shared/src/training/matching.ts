@@ -104,6 +104,8 @@ export function groupByDate<T>(items: readonly T[], dateOf: (item: T) => LocalDa
   return groups;
 }
 
+type PlanIds = Pick<ReadonlySet<string>, 'has'>;
+
 const namedPlanId = (session: SessionSummary): string | undefined =>
   session.linkMode === 'none' || session.linkMode === 'auto' ? undefined : session.plannedWorkoutId;
 
@@ -112,12 +114,14 @@ function linkSessions(
   plans: readonly PlannedWorkout[],
   sessions: readonly SessionSummary[],
   athlete: Athlete,
+  otherPlans: PlanIds,
 ): Map<string, string[]> {
+  const ids = new Set(plans.map((plan) => plan.id));
   const links = new Map<string, string[]>();
   const free: SessionSummary[] = [];
   for (const session of [...sessions].sort(byId)) {
     const planId = namedPlanId(session);
-    if (planId === undefined) {
+    if (planId === undefined || !(ids.has(planId) || otherPlans.has(planId))) {
       if (session.linkMode !== 'none') free.push(session);
     } else if (!links.has(planId)) links.set(planId, [session.id]);
   }
@@ -138,14 +142,16 @@ function openStatus(plan: PlannedWorkout, today: LocalDate): PlanStatus {
 /**
  * Plans with the status and Session that follow from the log. A plan that is already right comes back as the
  * same object. `sessions` must hold those on the plans' dates and those that name one of the plans.
+ * `otherPlans` knows the athlete's plans on other dates: a Session that names a deleted one is matched afresh.
  */
 export function settlePlans(
   plans: readonly PlannedWorkout[],
   sessions: readonly SessionSummary[],
   today: LocalDate,
   athlete: Athlete,
+  otherPlans: PlanIds = new Set(),
 ): PlannedWorkout[] {
-  const links = linkSessions(plans, sessions, athlete);
+  const links = linkSessions(plans, sessions, athlete, otherPlans);
   return plans.map((plan) => {
     const ids = links.get(plan.id) ?? [];
     const status = ids.length > 0 ? 'completed' : openStatus(plan, today);

@@ -4,6 +4,9 @@ import { ImportProblem, truncated } from '../import-problem';
 export type FitMessages = NonNullable<ParsedFit['messages']>;
 export type FitMessage<Name extends keyof FitMessages> = NonNullable<FitMessages[Name]>[number];
 
+export const damagedFit = (cause: string): ImportProblem =>
+  new ImportProblem('damaged_file', `This FIT file is damaged (${cause}). Export it again.`);
+
 /** A FIT file may be several, chained: a watch appends what its heart-rate strap stored under water. */
 export async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<FitMessages[]> {
   try {
@@ -12,8 +15,7 @@ export async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<FitMessages
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
     if (/exceeds input|CRC missing|small/.test(reason)) throw truncated('FIT');
-    const cause = reason.includes('CRC') ? 'its checksum does not match' : reason;
-    throw new ImportProblem('damaged_file', `This FIT file is damaged (${cause}). Export it again.`);
+    throw damagedFit(reason.includes('CRC') ? 'its checksum does not match' : reason);
   }
 }
 

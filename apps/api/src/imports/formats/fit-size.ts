@@ -1,5 +1,6 @@
 import { LIMITS } from '@multisport/shared/records';
 import { ImportProblem } from '../import-problem';
+import { damagedFit } from './fit-messages';
 import { checkPointCount } from './points';
 
 const RECORD_MESSAGE = 20;
@@ -10,7 +11,7 @@ const CRC_BYTES = 2;
 
 /**
  * Counts messages by their lengths alone, and refuses too many. The parser makes an object of each before it
- * returns any, and a few megabytes can hold millions. Whether the file is sound is left to the parser.
+ * returns any, and a few megabytes can hold millions. Most faults are left to the parser.
  */
 export function checkFitSize(bytes: Buffer): void {
   let [at, records, messages] = [0, 0, 0];
@@ -22,12 +23,15 @@ export function checkFitSize(bytes: Buffer): void {
   };
   while (bytes.toString('latin1', at + 8, at + 12) === '.FIT') {
     const start = at + (bytes[at] ?? 0);
-    const end = Math.min(bytes.length, start + bytes.readUInt32LE(at + 4));
+    const statedEnd = start + bytes.readUInt32LE(at + 4);
+    const end = Math.min(bytes.length, statedEnd);
     const shapes: { isRecord: boolean; sizeBytes: number }[] = [];
     for (at = start; at < end && messages <= MAX_MESSAGES; messages++) {
       const header = next();
       if (header & IS_COMPRESSED || !(header & IS_DEFINITION)) {
         const shape = shapes[header & IS_COMPRESSED ? (header >> 5) & 3 : header & 15];
+        // The parser would call it truncated, though it goes wrong long before its end.
+        if (!shape && statedEnd > bytes.length) throw damagedFit('bytes are missing from the middle of it');
         if (!shape) return;
         at += shape.sizeBytes;
         records += Number(shape.isRecord);
