@@ -6,6 +6,8 @@ import { shiftDate, type LocalDate } from '@multisport/shared/units';
 
 const COACH_EMAIL = 'demo-coach@example.com';
 
+const isOnTrial = (email: string): boolean => email.includes('-2@');
+
 /** One athlete in three writes notes and one in seven has nothing planned, so that the roster shows each case. */
 function varied(athlete: DemoAthlete, index: number, draftWeek: LocalDate): DemoAthlete {
   const isKept = (date = ''): boolean => index % 7 !== 2 || date < draftWeek;
@@ -39,6 +41,8 @@ export async function addDemoRoster(
       varied(athlete, index, shiftDate(reviewWeek, 7)),
       shiftDate(reviewWeek, -7),
     );
+    // These are on Pro's trial, so that readiness and adaptation can be seen.
+    if (isOnTrial(options.user.email)) await client.request('POST', '/billing/purchase', { product: 'athlete_monthly' });
   }
   return coach;
 }
@@ -51,6 +55,6 @@ export function demoSignIns(today: LocalDate): string[] {
   return [
     `  ${COACH_EMAIL.padEnd(32)}Demo coach, whose roster is all 30 athletes`,
     ...lines,
-    '  With -2 in place of -1 the athlete has a second sport, and with -3 uses imperial units.',
+    '  With -2 in place of -1 the athlete has a second sport and Pro, and with -3 uses imperial units.',
   ];
 }

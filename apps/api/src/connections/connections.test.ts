@@ -148,6 +148,14 @@ describe('intervals.icu', () => {
     expect(await athlete.records('dailyMetric')).toMatchObject([{ hrvMs: 62, hrvMethod: 'rmssd' }]);
   });
 
+  it.each([403, 404, 422])('keeps an activity whose streams answer %d', async (status) => {
+    member.intervals.activities.push(intervalsRun(TODAY, { stream_types: ['time'] }));
+    member.faults.push({ status, path: 'streams' });
+    await connect('intervals');
+    expect(await athlete.records('session')).toMatchObject([{ distanceM: 9000 }]);
+    expect(await athlete.records('deviceConnection')).toMatchObject([{ status: 'connected' }]);
+  });
+
   it('refuses a wrong key and connects nothing', async () => {
     expect(await athlete.request('POST', '/connections/intervals', { apiKey: 'wrong' })).toMatchObject({
       status: 400,

@@ -7,7 +7,7 @@ import { cadenceFactor, routePoints } from '../../imports/formats/points';
 import { sportNamed } from '../../imports/sport-names';
 import { basic, type Call, type Connector, type Haul } from '../connector';
 import { type HttpLimits, ProviderHttp } from '../provider-http';
-import { amount, id, instantMs, listOf, maybe, readReply, words } from './replies';
+import { amount, id, instantMs, listOf, maybe, readReply, withoutDetails, words } from './replies';
 
 /** There is no cursor, so a page is a range of dates. */
 const PAGE_DAYS = 30;
@@ -92,11 +92,11 @@ export function intervalsConnector(settings: Settings, limits: HttpLimits): Conn
       ? readReply(
           http,
           streamsSchema,
-          (await call(`${path}/streams.json`, { query: { types: types.join() } })) ?? [],
+          (await call(`${path}/streams.json`, { query: { types: types.join() } }).catch(withoutDetails)) ?? [],
         )
       : [];
     const intervals = hasStreams
-      ? readReply(http, lapsSchema, (await call(`${path}/intervals`)) ?? {}).icu_intervals
+      ? readReply(http, lapsSchema, (await call(`${path}/intervals`).catch(withoutDetails)) ?? {}).icu_intervals
       : [];
 
     const [time, latlng, hr, alt, speed, distance, watts, cadence] = STREAM_TYPES.map((type) =>

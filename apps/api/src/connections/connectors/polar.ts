@@ -8,7 +8,7 @@ import { cadenceFactor, type RawPoint, routePoints } from '../../imports/formats
 import { sportNamed } from '../../imports/sport-names';
 import { basic, bearer, type Connector, type Haul } from '../connector';
 import { type HttpLimits, ProviderFailure, ProviderHttp } from '../provider-http';
-import { amount, grantOf, id, listOf, maybe, readReply, sumOfKnown, words } from './replies';
+import { amount, grantOf, id, listOf, maybe, readReply, sumOfKnown, withoutDetails, words } from './replies';
 
 /** Polar's keys mix `-` and `_`. */
 const fields = <Shape extends z.ZodRawShape>(shape: Shape) =>
@@ -182,7 +182,7 @@ export function polarConnector(settings: Settings, limits: HttpLimits, clock: Cl
         if (isKnown(listed.id)) continue;
         const whole = await call(`/exercises/${encodeURIComponent(listed.id)}`, {
           query: { samples: 'true', route: 'true' },
-        });
+        }).catch(withoutDetails);
         yield haulOf(exerciseSchema.safeParse(whole).data ?? listed);
       }
     },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Grant } from '../connector';
-import type { ProviderHttp } from '../provider-http';
+import type { ProviderFailure, ProviderHttp } from '../provider-http';
 
 /** Almost any field of a provider's can be null, missing or of another type. All of those are absent. */
 export const maybe = <T>(schema: z.ZodType<T>): z.ZodType<T | undefined, unknown> =>
@@ -18,6 +18,11 @@ export function readReply<T>(http: ProviderHttp, schema: z.ZodType<T>, reply: un
   const result = schema.safeParse(reply);
   if (!result.success) throw http.unreadable();
   return result.data;
+}
+
+/** One activity's details may be withheld for good, which must not stop the activities after it. */
+export function withoutDetails(failure: ProviderFailure): undefined {
+  if (![403, 410, 422].includes(failure.status ?? 0)) throw failure;
 }
 
 const tokenSchema = z.object({
