@@ -1,6 +1,5 @@
 import type { CoachLink } from '@multisport/shared/records';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { RecordStore } from '../sync/record-store';
 import { linkCoach, startTestServer, Subscriptions, type TestClient, type TestServer } from '../testing';
 import { aPlan, aSession } from '../testing/sample-records';
 
@@ -45,6 +44,7 @@ const coachOnly = (status: number, trial: Trial = {}): Trial => ({
   statuses: only({ coach: status }),
 });
 const named = (id: () => string) => ({ params: () => [athleteId(), id()] });
+const onPhone = (trial: Trial = {}): Trial => ({ ...trial, params: () => ['apple-health'] });
 const OWN: Trial = {};
 const PUBLIC: Trial = { isPublic: true };
 
@@ -78,6 +78,15 @@ const ROUTES: Record<string, Trial> = {
   'POST /ai/chat': coachOnly(200, {
     body: () => ({ id: newId(), content: 'How was the week?', athleteId: athleteId() }),
   }),
+  'GET /connections': OWN,
+  'GET /connections/callback': PUBLIC,
+  'POST /connections/grants': { body: () => ({ code: 'none', state: 'none' }) },
+  'POST /connections/{provider}': onPhone({ body: () => ({}) }),
+  'POST /connections/{provider}/authorize': onPhone({ body: () => ({ returnTo: 'web' }) }),
+  'POST /connections/{provider}/sync': onPhone(),
+  'POST /connections/{provider}/upload': onPhone({ body: () => ({}) }),
+  'DELETE /connections/{provider}': onPhone({ query: '?eraseData=true' }),
+  'GET /athletes/{id}/insights': coachOnly(200),
   'POST /invites': { body: () => ({}) },
   'POST /invites/redeem': {
     body: () => ({ inviteCode: link.inviteCode }),
@@ -141,8 +150,8 @@ beforeAll(async () => {
   });
   const plan = aPlan((await athlete.records('plannedWorkout'))[0]);
   planId = plan.id;
-  const proposed = { ...plan, proposal: { workout, reason: 'Low readiness' } };
-  await server.get(RecordStore).save(athleteId(), [{ collection: 'plannedWorkout', data: proposed }]);
+  // A night this short makes the server propose a change to the workout.
+  await athlete.save('dailyMetric', { id: newId(), userId: athleteId(), date: TODAY, source: 'polar', sleepMin: 60 });
   await athlete.save('comment', {
     id: commentId,
     athleteId: athleteId(),

@@ -1,22 +1,12 @@
 import { writtenWorkoutOf } from '../calendar';
 import { isSameWorkout } from '../coaching';
 import { lastTimeSets, overloadFor, visitsByExercise } from '../progression';
-import type { Athlete, PlannedWorkout, Session, Step, Workout } from '../records';
+import type { Athlete, PlannedWorkout, Session, Step } from '../records';
 import type { LocalDate } from '../units';
+import { isTestOrRace } from '../workout';
 import { adaptWorkout } from './adapt-workout';
 import type { Readiness } from './readiness';
 import { adaptationReason } from './wording';
-
-const TEST_TITLE =
-  /\b(?:ftp|css|threshold|ramp|cooper|max|1rm|fitness|\d+[ -]?(?:k|km|m|min\w*)) test\b|\btime[ -]trial\b/i;
-/** "Race pace" and "pre-race" name training, not a race. */
-const RACE_TITLE = /(?<!(?:pre|post)[ -])\brace\b(?![ -](?:pace|weight|prep|effort|specific|week))/i;
-
-const isTestOrRace = ({ benchmarkId, title, blocks }: Workout): boolean =>
-  benchmarkId !== undefined ||
-  TEST_TITLE.test(title) ||
-  RACE_TITLE.test(title) ||
-  blocks.some(({ score }) => score === 'load');
 
 export const isOpenPlan = ({ status }: PlannedWorkout): boolean =>
   status === 'planned' || status === 'adapted';
