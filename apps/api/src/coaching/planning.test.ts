@@ -246,13 +246,20 @@ test('the roster shows a jump in load, and readiness only on Pro', async () => {
     needs: { 0: { kind: 'loadJump', percent: 50 } },
   });
 
-  const data = { id: newId(), userId: athlete.user.id, date: TODAY, source: 'test', readiness: 30 };
+  const data = {
+    id: newId(),
+    userId: athlete.user.id,
+    date: TODAY,
+    source: 'test',
+    sleepMin: 96,
+    readiness: 38,
+  };
   await athlete.save('dailyMetric', data);
   expect((await row()).readiness).toBeNull();
   await server.get(Subscriptions).set(athlete.user.id, { state: 'active' });
   await expect
     .poll(async () => (await row()).needs[0], { timeout: 20_000 })
-    .toEqual({ kind: 'lowReadiness', score: 30 });
+    .toEqual({ kind: 'lowReadiness', score: 38 });
 });
 
 test('a note waits until the coach replies, and the coach can fix a link', async () => {
