@@ -4,6 +4,7 @@ import { briefSchema } from './brief';
 import { readRequest, type Earlier, type Request, type Topic } from './reading';
 import {
   adjustReply,
+  admitting,
   agendaReply,
   exerciseNamedIn,
   HEALTH_ADVICE,
@@ -91,7 +92,7 @@ const TOPIC_REPLIES: Record<Topic, (text: string, trainee: Trainee) => Reply> = 
 export function answer(request: Request, trainee: Trainee): Reply {
   switch (request.kind) {
     case 'training':
-      return trainingReply(request.brief, trainee, request.notes);
+      return admitting(request.unused, trainingReply(request.brief, trainee, request.notes));
     case 'topic':
       return TOPIC_REPLIES[request.topic](request.text, trainee);
     case 'problem':

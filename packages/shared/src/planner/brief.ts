@@ -73,6 +73,7 @@ export const briefSchema = z
       count: wholeField(1, 50),
       distanceM: numberField(25, 20_000).optional(),
       durationSec: wholeField(10, 3600).optional(),
+      recoverySec: wholeField(5, 900).optional(),
     }),
     daysPerWeek: wholeField(1, 7),
     daysBySport: z.partialRecord(sportField, wholeField(1, 7)),
@@ -93,6 +94,8 @@ export const briefSchema = z
     focus: z.array(z.enum(FOCUSES)).max(4),
     avoidFocus: z.array(z.enum(FOCUSES)).max(4),
     style: z.enum(STYLES),
+    avoidStyles: z.array(z.enum(STYLES)).max(STYLES.length),
+    pool: z.object({ length: wholeField(10, 100), unit: z.enum(['m', 'yd']) }),
     include: z.array(textField(80)).max(8).describe('Exercise ids to use.'),
     avoid: z
       .array(textField(40))

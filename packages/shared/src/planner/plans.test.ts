@@ -240,7 +240,7 @@ describe('plans start from the athlete', () => {
     expect(Math.max(...longest)).toBeGreaterThanOrEqual(110);
     expect(longest.indexOf(Math.max(...longest))).toBeLessThan(10);
     expect(weekdayOf(reply.cards.at(-1)?.date ?? '')).toBe(0);
-    expect(reply.text).not.toContain('This is tight');
+    expect(reply.text).not.toMatch(/This is tight|I advise against/);
   });
 
   it('warns when there is too little time, instead of building faster', () => {
@@ -248,7 +248,7 @@ describe('plans start from the athlete', () => {
       { race: 'run-marathon', weeks: 6 },
       traineeOf(athlete, { sessions: runLog(25, 25, 40) }),
     );
-    expect(text).toContain('This is tight');
+    expect(text).toContain('I advise against this race');
     expect(choices).toContain('Make it 18 weeks');
   });
 

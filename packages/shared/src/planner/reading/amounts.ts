@@ -115,7 +115,34 @@ export function takeDistanceM(unread: Unread): number | undefined {
   return length && metresOf(length[0], length[1]);
 }
 
+/** "My longest run is 10 miles", "I can run 5k". */
+export function takeLongestM(unread: Unread): number | undefined {
+  const length = unread.take(
+    pattern(
+      `\\b(?:longest(?: run)?(?: so far| lately)?(?: is| was| has been)?|can (?:already |currently |only )?(?:run|jog)) (?:about |around |up to )?${LENGTH}`,
+    ),
+  );
+  return length && metresOf(length[0], length[1]);
+}
+
+export function takePool(unread: Unread): Brief['pool'] {
+  const [length, unit] = unread.take(/\b(2[05]|33|50) ?(m|met(?:er|re)s?|y|yds?|yards?)(?= pool)/) ?? [];
+  return unit ? { length: Number(length), unit: unit.startsWith('y') ? 'yd' : 'm' } : undefined;
+}
+
 export function takeRepeats(unread: Unread): Brief['repeats'] {
+  const repeats = takeWork(unread);
+  const recovery =
+    repeats &&
+    unread.take(
+      pattern(
+        String.raw`\b(${MINUTES}|\d+ ?(?:seconds?|secs?|s)|\d:\d\d) (?:of )?(?:(?:jog|walk|easy) )?(?:rests?|recover(?:y|ies)|jogs?|off|between)\b`,
+      ),
+    )?.[0];
+  return recovery ? { ...repeats, recoverySec: parseDuration(recovery) } : repeats;
+}
+
+function takeWork(unread: Unread): Brief['repeats'] {
   const byDistance =
     unread.take(pattern(String.raw`\b(\d+) ?x ?${LENGTH}`)) ??
     unread.take(/\b(\d+) ?x ?(50|[1-9]00|1[026]00)s?\b/);
@@ -150,7 +177,8 @@ export function takeTimesAndDays(unread: Unread): Amounts {
     unread.take(pattern(`\\b(${TIME}) (?:longer|more)`)) ??
     unread.take(pattern(`\\b(?:add|extend it by) (${TIME})`));
   const time = unread.take(pattern(`\\b${RANGE_START}(${TIME})(?: (?:a|per|each) (?:day|session|workout))?`));
-  const clock = unread.take(/\b([0-5]):([0-5]\d)\b(?! ?(?:am|pm|\/|per|pace))/);
+  // "On 1:45" is a send-off and "at 5:00" a pace.
+  const clock = unread.take(/(?<!(?:\bon|\bat|@) ?)\b([0-5]):([0-5]\d)\b(?! ?(?:am|pm|\/|per|pace))/);
   const daysBySport = takeDaysBySport(unread);
   const days =
     unread.take(

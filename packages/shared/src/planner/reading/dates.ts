@@ -52,6 +52,12 @@ function dateOf(today: LocalDate, month: number, day: number, year?: string): st
   return inYear(inYear(thisYear) < today ? thisYear + 1 : thisYear);
 }
 
+/** "Away the week of 15 February" is not the day of the race. */
+export const takeAbsence = (unread: Unread): string | undefined =>
+  unread.take(
+    new RegExp(`\\b((?:away|holiday|vacation|trip|travel+ing)\\b[^,.;]{0,30}\\b${MONTH}(?: ${DAY})?)`),
+  )?.[0];
+
 export interface NamedDate {
   date: string;
   isReal: boolean;

@@ -37,6 +37,7 @@ export function briefOfMentions(mentions: Mention[]): Brief {
     focus: unique(wanted.map(({ focus }) => focus))?.slice(0, 4),
     avoidFocus: unique(refused.map(({ focus }) => focus))?.slice(0, 4),
     style: styles?.find((style) => style !== 'easy' && style !== 'intervals') ?? styles?.[0],
+    avoidStyles: unique(refused.map(({ style }) => (style === 'long' ? undefined : style))),
     effort: refused.some(({ style }) => style === 'intervals' || style === 'tempo') ? -1 : undefined,
     aim: wanted.find(({ aim }) => aim)?.aim,
     experience: wanted.find(({ experience }) => experience)?.experience,
@@ -47,4 +48,3 @@ export function briefOfMentions(mentions: Mention[]): Brief {
     avoid: unique(refused.flatMap(({ movement }) => movement ?? []))?.slice(0, 20),
   };
 }
-

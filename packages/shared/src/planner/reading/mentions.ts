@@ -1,42 +1,78 @@
-import { VOCABULARY, type Meaning } from './vocabulary';
+import { OTHER_SPORT, VOCABULARY, type Meaning } from './vocabulary';
 
 export interface Mention extends Meaning {
   /** "No running", "without a bench", "the pool is closed". */
   refused: boolean;
   /** 1 after "more", -1 after "less". */
   lean: number;
+  /** Where it stands in the text, with the words that refuse it. */
+  range: [from: number, to: number];
 }
 
 const TERM = new RegExp(`\\b(?:${VOCABULARY.map(([words]) => `(${words})`).join('|')})\\b`, 'g');
-const FILLER = String.raw`(?: +(?:a|an|the|any|my|to|do|doing|use|using|have|want|like|need|go|get|on|more|all|of|out|access|train|training|for|include|really|much))*`;
-const REFUSAL = new RegExp(
-  String.raw`\b(?:no|not|non|zero|low|without|skip|skipping|avoid|except|dont|cant|wont|havent got|hate|drop|remove|ditch|exclude|take out|leave out|cut out|instead of|rather than|(?:sick|tired|bored) of|break from|minus|swap|replace|switch|rest|off)${FILLER} +$`,
+const FILLER = String.raw`(?: +(?:a|an|the|any|my|to|do|doing|use|using|have|want|like|need|go|get|on|more|all|of|out|access|train|training|for|include|really|much|able|be|take|handle|stand|enjoy|fan|manage|make|workout|own|allowed))*`;
+const REFUSING = String.raw`\b(?:no|not|non|zero|low|without|skip|skipping|avoid|avoiding|except|dont|cant|wont|unable|neither|havent got|hate|dislike|drop|remove|ditch|exclude|excluding|take out|leave out|cut out|instead of|rather than|other than|apart from|(?:anything|everything|any day) but|nothing (?:with|for)|(?:sick|tired|bored) of|break from|minus|swap|replace|switch|rest|off)${FILLER}`;
+const REFUSAL = new RegExp(`${REFUSING} +$`);
+/** A word that is not known may stand before an exercise: "no weighted lunges". */
+const EXERCISE_REFUSAL = /\b(?:no|without|avoid|skip) [a-z]+ $/;
+const BUSY_BEFORE = new RegExp(
+  String.raw`\b(?:busy|away|unavailable|(?:i|im|to) work(?:ing)?(?: late| nights)?|(?:play )?(?:${OTHER_SPORT})(?: practice| training)?)(?: on| every)? $`,
 );
 const REFUSAL_AFTER =
-  /^ (?:(?:is|are|s) )?(?:closed|broken|shut|off|free|out|unavailable|sore|tired|fried|dead|wrecked|(?:a |as )?rest days?)\b/;
+  /^ (?:(?:is|are|s) )?(?:closed|broken|shut|off|free|out|unavailable|busy|taken|sore|tired|fried|dead|wrecked|(?:a |as )?rest days?|(?:isnt|arent|not) (?:an option|possible|available|allowed)|(?:doesnt|dont|wont) work|no good)\b/;
+const TOO_HARD_AFTER = /^ (?:is|are) too (?:hard|difficult|much)\b/;
 /** A refusal carries along a list: "no running or cycling". */
 const JOINER = /^ *,? *(?:or|nor|and|\/) *(?:a |an |any )?$/;
-const LIST_GOES_ON = /^(?:, *[a-z ]+?)*,? (?:or|nor) /;
+const LIST_GOES_ON = /^(?:,[a-z ,]*)? n?or /;
+const ONE_DAY = /\b(?:workout|session|something|instead)\b/;
+const ITEM_ENDS = /^ *(?:$|[,.;!]|and\b|or\b)/;
+
+const areAlike = (a: Meaning, b: Meaning): boolean =>
+  Boolean((a.movement && b.movement) ?? (a.weekdays && b.weekdays));
+
+function continuesList(previous: Meaning, meaning: Meaning, before: string, after: string): boolean {
+  if (JOINER.test(before)) return true;
+  if (/^, *$/.test(before))
+    return LIST_GOES_ON.test(after) || (areAlike(previous, meaning) && ITEM_ENDS.test(after));
+  if (before === ' ') return areAlike(previous, meaning) || Boolean(previous.aim && meaning.movement);
+  return Boolean(meaning.movement) && /^[a-z ]* n?or (?:[a-z]+ )?$/.test(before);
+}
 
 export function mentionsIn(text: string): Mention[] {
   const mentions: Mention[] = [];
   let readTo = 0;
   for (const match of text.matchAll(TERM)) {
-    const meaning = VOCABULARY[match.findIndex((group, index) => index > 0 && group !== undefined) - 1]?.[1];
+    const meaning =
+      VOCABULARY[match.findIndex((group, index) => index > 0 && group !== undefined) - 1]?.[1] ?? {};
     const before = text.slice(readTo, match.index);
     readTo = match.index + match[0].length;
     const after = text.slice(readTo);
-    const isListed = JOINER.test(before) || (/^, *$/.test(before) && LIST_GOES_ON.test(after));
-    const isSameThing = before === ' ' && mentions.at(-1)?.style !== undefined;
-    const carried = mentions.at(-1)?.refused === true && isListed;
-    // "No long runs" refuses the length, not the sport.
-    if (isSameThing && mentions.at(-1)?.refused) continue;
-    const refusedAfter = REFUSAL_AFTER.test(after) && !(meaning?.weekdays && after.includes('free'));
     const previous = mentions.at(-1);
-    if (refusedAfter && isListed && previous?.weekdays && meaning?.weekdays) previous.refused = true;
-    const refused = meaning?.isRefusal === true || carried || refusedAfter || REFUSAL.test(before);
-    const lean = /\b(?:less|fewer) $/.test(before) ? -1 : Number(/\b(?:more|extra|another) $/.test(before));
-    mentions.push({ ...meaning, refused, lean });
+    // "No long runs" refuses the length, not the sport.
+    if (before === ' ' && previous?.style && previous.refused) {
+      previous.range[1] = readTo;
+      continue;
+    }
+    // A week has one workout a day, so "no running on Mondays" frees the day and keeps the sport.
+    if (meaning.weekdays && before === ' on ' && previous?.refused && previous.sport && !ONE_DAY.test(text)) {
+      mentions.splice(-1, 1, { ...meaning, refused: true, lean: 0, range: [previous.range[0], readTo] });
+      continue;
+    }
+    const isListed = previous !== undefined && continuesList(previous, meaning, before, after);
+    const wordsAfter =
+      meaning.weekdays && after.includes('free')
+        ? undefined
+        : (REFUSAL_AFTER.exec(after) ?? (meaning.movement && TOO_HARD_AFTER.exec(after)))?.[0];
+    const wordsBefore = (REFUSAL.exec(before) ??
+      (meaning.movement && EXERCISE_REFUSAL.exec(before)) ??
+      (meaning.weekdays && BUSY_BEFORE.exec(before)))?.[0];
+    if (wordsAfter && isListed && areAlike(previous, meaning)) previous.refused = true;
+    mentions.push({
+      ...meaning,
+      refused: Boolean(meaning.isRefusal ?? wordsBefore ?? wordsAfter ?? (isListed && previous.refused)),
+      lean: /\b(?:less|fewer) $/.test(before) ? -1 : Number(/\b(?:more|extra|another) $/.test(before)),
+      range: [match.index - (wordsBefore?.length ?? 0), readTo + (wordsAfter?.length ?? 0)],
+    });
   }
   return mentions;
 }

@@ -32,6 +32,8 @@ const ADDS = /\b(?:less|fewer|add|also|too|as well|include|plus|more|some)\b/;
 export const asksForChange = (text: string): boolean =>
   [SHORTER, LONGER, EASIER, HARDER, ANOTHER, FEWER_DAYS, MORE_DAYS].some((pattern) => pattern.test(text));
 
+export const pointsBack = (text: string): boolean => POINTS_BACK.test(text);
+
 export const effortIn = (text: string): number => (EASIER.test(text) ? -1 : Number(HARDER.test(text)));
 
 /** Whether a message changes the last reply, or asks for something new. */
@@ -43,7 +45,7 @@ export function isFollowUp(text: string, { brief }: Stated, earlier: Earlier): b
   if (brief.scope && (brief.scope === 'workout') !== wasWorkout)
     return POINTS_BACK.test(text) && brief.scope === 'workout' && !brief.sports && !brief.focus;
   if (/\b(?:this|next|my) week\b/.test(text) && earlier.brief.scope === 'plan') return false;
-  if (POINTS_BACK.test(text)) return true;
+  if (POINTS_BACK.test(text) || (!wasWorkout && brief.currentWeeklyM)) return true;
   const namesSubject = brief.sports ?? brief.focus ?? brief.race ?? brief.aim;
   if (namesSubject) return !wasWorkout && ADDS.test(text) && !brief.scope;
   return !/\b(?:plan|give me an?|what should)\b/.test(text) || asksForChange(text);
@@ -94,16 +96,27 @@ export function revise(text: string, stated: Stated, earlier: Earlier): Brief {
     'restDays',
     'avoid',
     'avoidFocus',
+    'avoidStyles',
     'include',
   ] as const) {
     if (was[list] && said[list])
-      Object.assign(next, { [list]: joined<unknown>(was[list], said[list]).slice(-8) });
+      Object.assign(next, {
+        [list]: joined<unknown>(was[list], said[list]).slice(list === 'avoid' ? -20 : -8),
+      });
   }
   if (ADDS.test(text) || (said.avoidSports && next.scope !== 'workout')) {
     if (said.sports && next.scope !== 'workout') next.sports = joined(was.sports, said.sports);
     if (said.focus) next.focus = joined<Focus>(was.focus ?? ['full'], said.focus).slice(-4);
     if (said.equipment && was.equipment) next.equipment = joined(was.equipment, said.equipment);
   }
+  if (said.currentWeeklyM && next.scope !== 'workout') next.sports = joined(was.sports, said.sports);
+  // The later wish wins.
+  if (said.include)
+    next.avoid = next.avoid?.filter(
+      (stem) => said.avoid?.includes(stem) || !said.include?.some((id) => id.includes(stem)),
+    );
+  if (said.avoid) next.include = next.include?.filter((id) => !said.avoid?.some((stem) => id.includes(stem)));
+  if (said.style) next.avoidStyles = next.avoidStyles?.filter((style) => style !== said.style);
   if (said.sports) next.avoidSports = next.avoidSports?.filter((sport) => !said.sports?.includes(sport));
   if (said.sports && next.scope === 'workout' && said.sports[0] !== was.sports?.[0]) {
     Object.assign(next, { focus: said.focus, distanceM: said.distanceM, repeats: said.repeats });

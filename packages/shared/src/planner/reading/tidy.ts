@@ -41,6 +41,8 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\b(in|for|over) a (month|year)\b/g, '$1 1 $2'],
   [/\btwice\b/g, '2 times'],
   [/\bonce(?= (?:a|per) week)/g, '1 times'],
+  [/\bevery ?day (?:but|except)\b/g, '6 days a week, except'],
+  [/\b(?:not on (?:the|a)|no) (?:treadmill|turbo)\b/g, 'outdoors'],
   [/\b(?:every ?day|daily)\b/g, '7 days a week'],
   [/\bevery other day\b/g, '4 days a week'],
   [/\bw\/o\b/g, 'without'],

@@ -30,7 +30,7 @@ const TOPICS: readonly [Topic, RegExp][] = [
   [
     'pain',
     new RegExp(
-      String.raw`\b(?:pain\w*|hurt\w*|injur\w+|aches?|aching|sprain\w*|strained|swollen|swelling|torn|tore|fractur\w+|\w+itis|shin splints|sciatica|niggle|twinge|tweaked|numb\w*|limping|hernia\w*|(?:pulled|twisted|rolled|broke) (?:a|my) (?:\w+ )?(?:muscle|quad|leg|arm|toe|${JOINT})|(?:bad|sore|dodgy|stiff) (?:left |right |lower )?${JOINT}|${JOINT} (?:is|are|feels?|has been|have been) (?:\w+ ){0,2}(?:sore|tight|stiff|killing|bothering|playing up|acting up|clicking))\b`,
+      String.raw`\b(?:pain\w*|hurt\w*|injur\w+|aches?|aching|sprain\w*|strained|swollen|swelling|torn|tore|fractur\w+|\w+itis|shin splints|sciatica|niggle|twinge|tweaked|numb\w*|limping|hernia\w*|acl|mcl|meniscus|plantar|it band|itbs?|rotator cuff|(?:slipped|bulging) dis[ck]|(?:runners|jumpers) knee|(?:tennis|golfers) elbow|frozen shoulder|\w*tendin\w+|impinge\w+|dislocat\w+|rehab\w*|flar(?:e|ed|ing) up|broken (?:leg|arm|toe|rib|finger|collarbone|${JOINT})|${JOINT} (?:problems?|issues?|trouble|replacement|cant (?:take|handle))|(?:problems?|issues?|trouble) with my (?:\w+ )?${JOINT}|(?:pulled|twisted|rolled|broke) (?:a|my) (?:\w+ )?(?:muscle|quad|leg|arm|toe|${JOINT})|(?:bad|sore|dodgy|stiff|bum|busted|cranky|messed up(?: my)?|wrecked my) (?:left |right |lower )?${JOINT}|${JOINT} (?:is|are|feels?|has been|have been) (?:\w+ ){0,2}(?:sore|tight|stiff|bad|dodgy|shot|messed up|cranky|iffy|killing|bothering|playing up|acting up|clicking))\b`,
     ),
   ],
   [
@@ -39,7 +39,7 @@ const TOPICS: readonly [Topic, RegExp][] = [
   ],
   [
     'medical',
-    /\b(?:pregnan\w+|postpartum|surgery|heart (?:condition|disease|problem)|diabet\w+|blood pressure|asthma|medication)\b/,
+    /\b(?:pregnan\w+|postpartum|surgery|operation|osteo\w+|epilep\w+|cancer|chemo\w*|hypertension|heart (?:condition|disease|problem)|diabet\w+|blood pressure|asthma|medication)\b/,
   ],
   [
     'readiness',

@@ -2,6 +2,7 @@ import type { Equipment } from '../../exercises';
 import type { Aim, Experience, Sport } from '../../records';
 import type { Focus, Style } from '../brief';
 import { WEEKDAY_WORDS } from './dates';
+import { EXERCISE_NAMES } from './exercise-words';
 
 /** What a word or phrase says. One can say several things: "brick" is a sport and a style. */
 export interface Meaning {
@@ -29,8 +30,21 @@ const movement = (words: string, stem: string, exerciseId: string): [string, Mea
   { movement: [stem], exerciseId },
 ];
 
-/** Where two entries match at one place, the earlier wins. */
-export const VOCABULARY: readonly [words: string, Meaning][] = [
+const OVERHEAD = [
+  'overhead',
+  'shoulder-press',
+  'kettlebell-press',
+  'push-press',
+  'thruster',
+  'snatch',
+  'pike',
+];
+const JUMPS = ['jump', 'burpee', 'under', 'high-knees'];
+
+export const OTHER_SPORT =
+  'tennis|golf|football|soccer|basketball|boxing|skiing|bouldering|pilates|hiking|dance|dancing|rugby|surfing|padel|volleyball|hockey|netball|squash|elliptical|stairmaster';
+
+const EVERYDAY_WORDS: readonly [words: string, Meaning][] = [
   [
     '(?:full|commercial|proper|normal) gym|(?:at|in) (?:the|a|my) gym|all (?:the )?equipment',
     { equipment: [], isPlace: true },
@@ -49,7 +63,10 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['barbells?|(?:squat|power) rack', { equipment: ['barbell'] }],
   ['(?:resistance )?bands?', { equipment: ['band'] }],
   ['(?:pull|chin) ?up bar', { equipment: ['pull-up-bar'] }],
-  ['rowing(?! machine)', { sport: 'functional', style: 'row', equipment: ['erg'] }],
+  [
+    'rowing(?! machine)|(?<=;  ?|easy |steady )row',
+    { sport: 'functional', style: 'row', equipment: ['erg'] },
+  ],
   ['rowing machine|rower|ergs?|ski ?erg|(?:air|assault) bike', { equipment: ['erg'] }],
   ['cables?(?: machines?)?', { equipment: ['cable'] }],
   ['machines?', { equipment: ['machine'] }],
@@ -68,18 +85,7 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   movement('dead ?lift(?:s|ing)?', 'deadlift', 'deadlift'),
   [
     'overhead(?: press(?:es|ing)?| work)?|ohp|(?:shoulder|military) press',
-    {
-      movement: [
-        'overhead',
-        'shoulder-press',
-        'kettlebell-press',
-        'push-press',
-        'thruster',
-        'snatch',
-        'pike',
-      ],
-      exerciseId: 'overhead-press',
-    },
+    { movement: OVERHEAD, exerciseId: 'overhead-press' },
   ],
   movement('pull ?ups?', 'pull-up', 'pull-up'),
   movement('chin ?ups?', 'chin-up', 'chin-up'),
@@ -96,11 +102,35 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   movement('curls?', 'curl', 'dumbbell-curl'),
   movement('swings', 'swing', 'kettlebell-swing'),
   movement('thrusters?', 'thruster', 'thruster'),
+  movement('snatch(?:es)?', 'snatch', 'power-snatch'),
+  movement('cleans?', 'clean', 'power-clean'),
+  movement('jerks?', 'jerk', 'push-jerk'),
+  movement('crunch(?:es)?', 'crunch', 'crunch'),
+  movement('fl(?:ye?s|ies)', 'fly', 'dumbbell-fly'),
+  movement('pull ?downs?', 'pulldown', 'lat-pulldown'),
+  movement('push ?downs?', 'pushdown', 'triceps-pushdown'),
+  movement('shrugs?', 'shrug', 'dumbbell-shrug'),
+  movement('carries', 'carry', 'farmers-carry'),
+  movement('dubs|dus', 'double-under', 'double-under'),
+  movement('hspus?|handstands?(?! (?:push|walk|hold))', 'handstand', 'handstand-push-up'),
+  movement('t2b|ttb', 'toes-to-bar', 'toes-to-bar'),
+  movement('muscle ?ups?', 'muscle-up', 'bar-muscle-up'),
+  movement('pistols', 'pistol', 'pistol-squat'),
+  ['(?:olympic|oly) lift(?:s|ing)?', { movement: ['snatch', 'clean', 'jerk'], exerciseId: 'power-clean' }],
   [
     'knee friendly|easy on (?:the|my) knees',
     { movement: ['lunge', 'jump', 'burpee', 'split-squat', 'step-up', 'leg-extension'], isRefusal: true },
   ],
-  ['jumping|jumps|impact|plyo(?:metric)?s?', { movement: ['jump', 'burpee', 'under', 'high-knees'] }],
+  [
+    'shoulder friendly|easy on (?:the|my) shoulders?',
+    { movement: [...OVERHEAD, 'dip', 'fly', 'crossover', 'upright', 'pull-up'], isRefusal: true },
+  ],
+  [
+    '(?:lower )?back friendly|easy on (?:the|my) (?:lower )?back',
+    { movement: ['deadlift', 'back-squat', 'barbell-row', 'bent-over', 'swing', 'sit-up'], isRefusal: true },
+  ],
+  ['jumping|jumps|impact|plyo(?:metric)?s?', { movement: JUMPS }],
+  ['quiet|apartment', { movement: JUMPS, isRefusal: true }],
 
   ['push(?:,|/| )+pull(?:,|/| |and)+legs?|ppl|upper(?:/| )lower|split', { sport: 'gym' }],
   ['(?:full|whole|total) ?body', { focus: 'full' }],
@@ -108,7 +138,7 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['lower back', { focus: 'core' }],
   ['lower(?: ?body)?(?! (?:the|it|volume|intensity))|legs?|quads?|hamstrings?|calves', { focus: 'lower' }],
   ['push(?! (?:me|it|myself))', { focus: 'push' }],
-  ['pull', { focus: 'pull' }],
+  ['pull(?! buoy)', { focus: 'pull' }],
   ['chest|pecs?', { focus: 'chest' }],
   [
     '(?<!(?:get|getting|come|coming|go|going|ease|easing|cut|im|am|it|dial|scale) )back(?! (?:in|into|to|from|off|after|on)\\b)|lats',
@@ -142,6 +172,7 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['hills?|hilly|climbing', { style: 'hills' }],
   ['track|fartlek', { sport: 'run', style: 'intervals' }],
   ['intervals?|speed(?: ?work)?|vo2(?: ?max)?|sprints?|repeats|z5', { style: 'intervals' }],
+  ['strides', { sport: 'run', style: 'technique' }],
   ['technique|drills?', { style: 'technique' }],
   ['recovery|shake ?out|z1', { style: 'recovery' }],
   ['easy|z2|aerobic|conversational|gentle|light|slow|relaxed|chill', { style: 'easy' }],
@@ -153,7 +184,7 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['functional|circuits?|hiit|boot ?camp|conditioning', { sport: 'functional' }],
   ['run(?:s|ning|ner)?|jog(?:s|ging)?|treadmill', { sport: 'run' }],
   [
-    'bik(?:e|es|ing)|cycl(?:e|ing|ist)|rid(?:e|es|ing)|spin(?:ning)?|turbo|zwift|peloton|indoor trainer',
+    'bik(?:e|es|ing)|cycl(?:e|ing|ist)|rid(?:e|es|ing)|spin(?:ning)?|turbo|zwift|peloton|(?:indoor|on the) trainer',
     { sport: 'bike' },
   ],
   ['swim(?:s|ming|mer)?|pool|freestyle|open water|laps', { sport: 'swim' }],
@@ -185,4 +216,14 @@ export const VOCABULARY: readonly [words: string, Meaning][] = [
   ['weekdays|mon(?:day)? (?:to|through) fri(?:day)?', { weekdays: [1, 2, 3, 4, 5] }],
   ['mwf', { weekdays: [1, 3, 5] }],
   ...WEEKDAY_WORDS.map((words, day): [string, Meaning] => [words, { weekdays: [day] }]),
+];
+
+const IS_EVERYDAY = new RegExp(`^(?:${EVERYDAY_WORDS.map(([words]) => words).join('|')})s?$`);
+
+/** Where two entries match at one place, the earlier wins. */
+export const VOCABULARY: readonly [words: string, Meaning][] = [
+  ...EXERCISE_NAMES.filter(({ name }) => !IS_EVERYDAY.test(name)).map(({ pattern, stem, exerciseId }) =>
+    movement(pattern, stem, exerciseId),
+  ),
+  ...EVERYDAY_WORDS,
 ];

@@ -3,4 +3,4 @@ export * from './advice';
 export * from './review-reply';
 export * from './suggestions';
 export * from './training-reply';
-export { said, type Reply } from './wording';
+export { admitting, said, type Reply } from './wording';

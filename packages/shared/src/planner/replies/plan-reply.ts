@@ -15,11 +15,13 @@ import type { Trainee } from '../trainee';
 import type { Setting } from '../workouts';
 import {
   assumed,
+  avoidedWords,
   capitalized,
   counted,
   dayWords,
   equipmentWords,
   listed,
+  restDayWords,
   said,
   SPORT_WORDS,
   timeWords,
@@ -29,6 +31,7 @@ import { missingThreshold } from './workout-reply';
 
 /** Short of this share of the usual longest workout, a race plan comes with a warning. */
 const READY_SHARE = 0.8;
+const UNREADY_SHARE = 0.45;
 
 const minutesOf = (days: readonly PlanDay[]): number =>
   sumOf(days.map(({ workout }) => workout.estDurationSec)) / 60;
@@ -37,7 +40,8 @@ const trainingOf = (plan: Plan): PlanDay[] =>
 const enduranceOf = ({ slots }: Plan): EnduranceSport[] =>
   [...new Set(slots.map(({ sport }) => sport))].filter(isEnduranceSport);
 
-const isOnlyTaper = ({ weeks }: Plan): boolean => weeks.every(({ phase }) => phase === 'taper' || phase === 'race');
+const isOnlyTaper = ({ weeks }: Plan): boolean =>
+  weeks.every(({ phase }) => phase === 'taper' || phase === 'race');
 
 function longestMin(days: readonly PlanDay[], sport: Sport): number {
   const own = days.filter(
@@ -90,7 +94,8 @@ function shapeOf(plan: Plan): string {
 function raceWarning(plan: Plan, setting: Setting): { text: string; choice?: string } | undefined {
   const { race } = plan.aiming;
   const { minutes, longMinutes } = setting.brief;
-  if (race && isOnlyTaper(plan)) return { text: 'The race is too close to gain fitness, so this only gets you there fresh.' };
+  if (race && isOnlyTaper(plan))
+    return { text: 'The race is too close to gain fitness, so this only gets you there fresh.' };
   for (const sport of ['run', 'bike', 'swim'] as const) {
     const wantedMin = peakLongMin(race, sport, setting);
     const reachedMin = Math.max(
@@ -106,7 +111,10 @@ function raceWarning(plan: Plan, setting: Setting): { text: string; choice?: str
       };
     }
     return {
-      text: `This is tight: building safely, ${shortfall}. Aim only to finish, with breaks, or choose a later race.`,
+      text:
+        reachedMin < wantedMin * UNREADY_SHARE
+          ? `I advise against this race: building safely, ${shortfall}. Choose a later or a shorter one.`
+          : `This is tight: building safely, ${shortfall}. Aim only to finish, with breaks, or choose a later race.`,
       choice: `Make it ${Math.min(52, Math.max(race.usualWeeks, plan.weeks.length + 6))} weeks`,
     };
   }
@@ -214,6 +222,8 @@ export function planReply(setting: Setting, trainee: Trainee, notes: string[]): 
         `Only ${counted(slots.length, 'day')} of the ${wantedDays} you asked for ${slots.length === 1 ? 'is' : 'are'} free.`,
       leftOut.length > 0 &&
         `There are not enough days for ${listed(leftOut.map((sport) => SPORT_WORDS[sport].activity))} as well.`,
+      avoidedWords(brief),
+      restDayWords(brief),
       calendarComment(plan, setting, trainee),
       assumed([...notes, ...assumptionsOf(plan, setting)]),
     ],

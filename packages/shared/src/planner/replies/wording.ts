@@ -55,6 +55,31 @@ export const assumed = (assumptions: (string | false | undefined)[]): string | f
   return made.length > 0 && `I assumed:\n${bullets(made.map(capitalized))}`;
 };
 
+/** Opens a reply with the words of the request that it does not follow. */
+export function admitting(unused: readonly string[], reply: Reply): Reply {
+  if (unused.length === 0 || reply.cards.length === 0) return reply;
+  const quotes = listed(unused.map((words) => `“${words}”`));
+  return {
+    ...reply,
+    text: `I could not use ${quotes}, so this does not allow for that. Say it another way, or edit the result.\n\n${reply.text}`,
+  };
+}
+
+const STEM_WORDS: Record<string, string> = {
+  under: 'skipping',
+  romanian: 'Romanian deadlift',
+  overhead: 'overhead work',
+};
+
+export const avoidedWords = ({ avoid = [] }: Brief): string | false =>
+  avoid.length > 0 &&
+  `Left out in every form: ${listed(avoid.map((stem) => STEM_WORDS[stem] ?? stem.replace(/-/g, ' ').trim()))}.`;
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+export const restDayWords = ({ restDays = [] }: Brief): string | false =>
+  restDays.length > 0 && `Kept free: ${listed(restDays.map((day) => WEEKDAYS[day] ?? ''))}.`;
+
 const EQUIPMENT_WORDS: Partial<Record<Equipment, string>> = {
   dumbbell: 'dumbbells',
   kettlebell: 'kettlebells',

@@ -5,6 +5,7 @@ import type { Trainee } from '../trainee';
 import type { Setting } from '../workouts';
 import {
   assumed,
+  avoidedWords,
   dayWords,
   equipmentWords,
   listed,
@@ -46,9 +47,12 @@ export function workoutReply(setting: Setting, trainee: Trainee, notes: string[]
   const leftOut = (brief.sports ?? []).filter(
     (other) => other !== sport && isEnduranceSport(other) && isEnduranceSport(sport),
   );
-  const unmet = (brief.include ?? [])
-    .filter((id) => !setting.canUse(id))
-    .map((id) => findExercise(id)?.name.toLowerCase() ?? id);
+  const missing = (brief.include ?? []).filter(
+    (id) => !workout.blocks.some(({ steps }) => steps.some(({ exerciseId }) => exerciseId === id)),
+  );
+  const namesOf = (ids: string[]): string[] => ids.map((id) => findExercise(id)?.name.toLowerCase() ?? id);
+  const unmet = namesOf(missing.filter((id) => !setting.canUse(id)));
+  const unplaced = namesOf(missing.filter((id) => setting.canUse(id)));
 
   const reply = said(
     [
@@ -66,6 +70,14 @@ export function workoutReply(setting: Setting, trainee: Trainee, notes: string[]
         `This is the ${SPORT_WORDS[sport].workout} alone, so ask again for the strength part.`,
       unmet.length > 0 &&
         `I left out the ${listed(unmet)}, which your equipment or your other wishes rule out.`,
+      unplaced.length > 0 && `I found no place for the ${listed(unplaced)}. Edit adds any exercise.`,
+      brief.distanceM !== undefined &&
+        !recipe.distanceM &&
+        'I write this kind of workout by time, so it does not follow your distance.',
+      sport === 'gym' &&
+        brief.sports?.some(isEnduranceSport) &&
+        'This is the strength part alone, so ask again for the rest.',
+      avoidedWords(brief),
       assumed([
         ...notes,
         !brief.sports && !brief.focus && `you want a ${SPORT_WORDS[sport].workout}`,
@@ -74,7 +86,7 @@ export function workoutReply(setting: Setting, trainee: Trainee, notes: string[]
           !recipe.repeats &&
           `you have about ${timeWords(recipe.minutes)}${habits.bySport[sport] ? ', going by your log' : ''}`,
         !brief.equipment && usesGear && 'you have a fully equipped gym',
-        sport === 'swim' && `the pool is ${setting.pool.length} ${setting.pool.unit}`,
+        sport === 'swim' && !brief.pool && `the pool is ${setting.pool.length} ${setting.pool.unit}`,
         !brief.experience && `your level is ${level}, as in your profile`,
         missingThreshold(sport, setting),
       ]),

@@ -87,7 +87,10 @@ export function daysPerWeekOf(
   race: Race | undefined,
 ): number {
   const counted = sumOf(Object.values(brief.daysBySport ?? {}));
-  const uncounted = sports.filter((sport) => !brief.daysBySport?.[sport]).length;
+  // "5K, and lift twice a week" still needs three days for the race.
+  const uncounted = sumOf(
+    sports.map((sport) => (brief.daysBySport?.[sport] ? 0 : sport === race?.sport ? 3 : 1)),
+  );
   const stated = brief.daysPerWeek ?? (counted ? counted + uncounted : brief.weekdays?.length);
   if (stated) return Math.min(7, stated);
   if (brief.weeklyMinutes)

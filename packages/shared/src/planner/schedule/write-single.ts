@@ -46,6 +46,7 @@ function sportFor({ brief, athlete }: Setting, { sessions }: Trainee): Sport {
     brief.focus ??
     brief.avoidFocus ??
     brief.include ??
+    (brief.style ? undefined : brief.avoid) ??
     (brief.aim === 'muscle' || brief.aim === 'strength')
   )
     return 'gym';

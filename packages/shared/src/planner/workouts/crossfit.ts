@@ -90,9 +90,12 @@ export function writeCrossfit(recipe: Recipe, setting: Setting): Draft {
   const turn = recipe.turn + stage;
   const isEasy = recipe.style === 'easy' || recipe.style === 'recovery';
   const named = (['amrap', 'emom', 'forTime'] as const).find((style) => style === recipe.style);
+  const formats = (['amrap', 'forTime', 'emom'] as const).filter(
+    (format) => !setting.brief.avoidStyles?.includes(format),
+  );
   const style = isEasy
     ? 'emom'
-    : (named ?? inTurn(['amrap', 'forTime', 'emom'] as const, turn + setting.variant));
+    : (named ?? inTurn(formats.length > 0 ? formats : (['emom'] as const), turn + setting.variant));
 
   const lifts = CROSSFIT_LIFTS.filter(setting.canUse).slice(0, 5);
   const hasLift = minutes >= 40 && !isEasy && lifts.length > 0 && recipe.sport === 'crossfit';
@@ -163,4 +166,3 @@ export function writeCrossfit(recipe: Recipe, setting: Setting): Draft {
     overloadNotes: stage === 0 && lift.note ? [lift.note] : [],
   };
 }
-

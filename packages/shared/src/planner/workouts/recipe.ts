@@ -60,10 +60,11 @@ export function settingFor(brief: Brief, { athlete, sessions, today }: Trainee):
     aim: brief.aim ?? aims.find((aim) => aim === 'strength' || aim === 'muscle') ?? aims[0],
     effort: brief.effort ?? 0,
     variant: brief.variant ?? 0,
-    pool: sessions.findLast(({ pool }) => pool)?.pool ?? {
-      length: 25,
-      unit: athlete.units === 'imperial' ? 'yd' : 'm',
-    },
+    pool: brief.pool ??
+      sessions.findLast(({ pool }) => pool)?.pool ?? {
+        length: 25,
+        unit: athlete.units === 'imperial' ? 'yd' : 'm',
+      },
     visits: visitsByExercise(sessions),
     canRun: !brief.avoidSports?.includes('run'),
     canUse: (id) => {

@@ -137,7 +137,7 @@ function hardWorkout(set: HardSet, recipe: Recipe, setting: Setting): Draft {
   const main: Block = {
     name: set.name,
     repeats: count,
-    steps: [work, timed(Math.max(30, recoverySec), 1, { role: 'recovery' })],
+    steps: [work, timed(repeats?.recoverySec ?? Math.max(30, recoverySec), 1, { role: 'recovery' })],
   };
 
   // Named repeats set the length themselves, unless a time was named as well.

@@ -107,7 +107,14 @@ export function writeSwim(recipe: Recipe, setting: Setting): Draft {
       ) ?? Math.min(usual, 50));
   const repeat = swim(length, main.zone, { restSec });
   const sets = repeats ? repeats.count : addSet(main.name, repeat, room);
-  if (repeats) blocks.push(once(main.name, { ...repeat, sets }));
+  if (repeats)
+    blocks.push(
+      once(main.name, {
+        ...repeat,
+        sets,
+        ...(repeats.recoverySec && { restSec: repeats.recoverySec, everySec: undefined }),
+      }),
+    );
 
   if (!repeats || setting.brief.minutes) {
     for (const filler of [byLevel(level, AEROBIC.repeat), 100]) {

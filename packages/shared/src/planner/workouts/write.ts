@@ -52,7 +52,21 @@ function finished(
   };
 }
 
-export function writeWorkout(recipe: Recipe, setting: Setting): Written {
+const STAND_INS: Partial<Record<Style, Style[]>> = {
+  hills: ['intervals', 'tempo'],
+  intervals: ['tempo'],
+  threshold: ['tempo'],
+};
+
+function allowedStyle(style: Style | undefined, { brief }: Setting): Style | undefined {
+  if (!style) return undefined;
+  return (
+    [style, ...(STAND_INS[style] ?? [])].find((option) => !brief.avoidStyles?.includes(option)) ?? 'easy'
+  );
+}
+
+export function writeWorkout(planned: Recipe, setting: Setting): Written {
+  const recipe = { ...planned, style: allowedStyle(planned.style, setting) };
   const isMobility = recipe.focus?.length === 1 && recipe.focus[0] === 'mobility';
   const draft = (isMobility ? writeMobility : WRITERS[recipe.sport])(recipe, setting);
   return finished(draft, recipe.sport, setting, recipe.sport === 'swim');
