@@ -2,14 +2,7 @@ import { onDemand } from '@/components/ui';
 import type { sendToDraft as SendToDraft } from './coach-screens';
 
 export { useIsCoach } from './links';
-export {
-  AssignButton,
-  AssignSheet,
-  CoachItem,
-  CoachNews,
-  CoachNotifications,
-  WorkoutComments,
-} from './mounts';
+export { AssignButton, CoachItem, CoachNews, CoachNotifications, WorkoutComments } from './mounts';
 export { joinCoach, InviteCodeField } from './athlete-side/join';
 
 export const RosterScreen = onDemand(async () => (await import('./coach-screens')).RosterScreen);

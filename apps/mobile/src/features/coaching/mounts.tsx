@@ -11,7 +11,7 @@ import type { Subject } from './roster/assign-sheet';
 const NewsCard = onDemand(async () => (await import('./athlete-side/news-card')).NewsCard);
 const Notifications = onDemand(async () => (await import('./athlete-side/notifications')).Notifications);
 const OwnComments = onDemand(async () => (await import('./athlete-side/own-comments')).OwnComments);
-export const AssignSheet = onDemand(async () => (await import('./coach-screens')).AssignSheet);
+const AssignSheet = onDemand(async () => (await import('./coach-screens')).AssignSheet);
 
 export function CoachNews(): ReactNode {
   const link = useOwnCoach();

@@ -6,7 +6,7 @@ import { usePlanOutline } from '@/components/charts/meter';
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { amountText, effortQuantity, joinParts } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
-import { radii, usePalette } from '@/theme';
+import { radii, usePalette, useSurroundings } from '@/theme';
 import { outcomeMark } from './outcome';
 
 const HEIGHT = 64;
@@ -64,12 +64,13 @@ export function RepeatBars({
   context: DistanceContext;
 }): ReactNode {
   const palette = usePalette();
+  const { isWide } = useSurroundings();
   const outline = usePlanOutline();
   const [first] = repeats;
   if (!first || repeats.length > MOST_BARS) return null;
   const own = { ...context, sport: first.planned.sport };
   const strongest = Math.max(0, ...repeats.map((repeat) => strengthOf(repeat) ?? 0));
-  const hasLabels = repeats.length <= MOST_LABELS;
+  const hasLabels = repeats.length <= (isWide ? 1.5 : 1) * MOST_LABELS;
   // A tenth off the best halves a bar, since repeats differ by a few percent.
   const heightOf = (strength = strongest * 0.95): number =>
     HEIGHT * (strongest ? Math.max(0.3, 1 - 5 * (1 - strength / strongest)) : 0.5);
