@@ -13,6 +13,7 @@ import {
   recordOfSet,
   recordsOfSession,
 } from '.';
+import { marksOfSet } from './lifts';
 
 const gym = (date: string, ...setsLogged: ReturnType<typeof setOf>[]) =>
   sessionOn(date, 'gym', { setsLogged });
@@ -30,10 +31,11 @@ describe('estimated max', () => {
     expect(estimatedMaxKg(setOf('back-squat', 1, 100))).toBe(100);
   });
 
-  it('ignores long sets, warm-ups and scored blocks', () => {
+  it('ignores long sets, warm-ups, scored blocks and what a watch could not identify', () => {
     expect(estimatedMaxKg(setOf('back-squat', 11, 100))).toBeUndefined();
     expect(estimatedMaxKg(setOf('back-squat', 5, 100, { role: 'warmup' }))).toBeUndefined();
     expect(estimatedMaxKg(setOf('back-squat', 5, 100, { scored: true }))).toBeUndefined();
+    expect(marksOfSet(setOf('back-squat', 5, 100, { unidentified: true }))).toEqual([]);
   });
 
   it('adds the bodyweight of that day to a chin-up, and guesses none', () => {

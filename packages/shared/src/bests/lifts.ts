@@ -11,7 +11,13 @@ const HANGING_LIFT = /^(?!bench-).*(chin-up|pull-up|muscle-up|dip)$/;
  * well, so they give none without `bodyweightKg`.
  */
 export function estimatedMaxKg(set: MarkedSet, bodyweightKg?: number): number | undefined {
-  if (set.reps < 1 || set.reps > MAX_REPS_FOR_ESTIMATE || set.role === 'warmup' || set.scored)
+  if (
+    set.reps < 1 ||
+    set.reps > MAX_REPS_FOR_ESTIMATE ||
+    set.role === 'warmup' ||
+    set.scored ||
+    set.unidentified
+  )
     return undefined;
   const bodyKg = HANGING_LIFT.test(set.exerciseId) ? bodyweightKg : 0;
   if (bodyKg === undefined || bodyKg + set.loadKg <= 0) return undefined;
@@ -19,7 +25,7 @@ export function estimatedMaxKg(set: MarkedSet, bodyweightKg?: number): number | 
 }
 
 export function marksOfSet(set: MarkedSet, bodyweightKg?: number): Mark[] {
-  if (set.reps < 1 || set.role === 'warmup') return [];
+  if (set.reps < 1 || set.role === 'warmup' || set.unidentified) return [];
   const marks: Mark[] = [];
   const maxKg = estimatedMaxKg(set, bodyweightKg);
   if (maxKg !== undefined) marks.push(markOf('estimatedMax', set.exerciseId, maxKg, { set }));

@@ -37,7 +37,7 @@ export interface Mark {
 }
 
 export type MarkedSet = Pick<SetLog, 'exerciseId' | 'reps' | 'loadKg'> &
-  Partial<Pick<SetLog, 'role' | 'scored' | 'loadUnit'>>;
+  Partial<Pick<SetLog, 'role' | 'scored' | 'loadUnit' | 'unidentified'>>;
 
 export const markKey = (kind: MarkKind, subject: string | number, scaling?: Scaling): string =>
   scaling ? `${kind}:${subject}:${scaling}` : `${kind}:${subject}`;

@@ -44,6 +44,8 @@ export const setLogSchema = z.object({
   loadUnit: loadUnitField.optional(),
   /** Done inside a scored block, so it is no evidence for a max or a usual rest. */
   scored: z.boolean().optional(),
+  /** A watch could not tell which exercise it was, so it compares with no other set. */
+  unidentified: z.boolean().optional(),
 });
 export type SetLog = z.infer<typeof setLogSchema>;
 
@@ -66,6 +68,8 @@ export const lapSchema = z.object({
   avgWatts: amount.optional(),
   avgCadence: amount.optional(),
   strokes: amount.optional(),
+  /** Lengths of each stroke, by exercise id or `drill`, where a watch's lap has no one stroke. */
+  strokeLengths: z.record(z.string().max(40), amount).optional(),
   calories: amount.optional(),
   /** Nobody timed it: `durationSec` is the plan's estimate, so it is no evidence of a pace. */
   estimated: z.boolean().optional(),

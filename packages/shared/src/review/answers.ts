@@ -2,6 +2,7 @@ import { findExercise } from '../exercises';
 import type { Lap, Session, SetLog, Workout } from '../records';
 import { unrollWorkout, type TimedStep } from '../workout';
 import { alignLaps } from './align-laps';
+import { alignLegsBySport } from './align-legs';
 import type { Actual } from './plan-review';
 
 /** What the Session holds for each step, by the step's key, and what it holds besides. */
@@ -75,7 +76,10 @@ function fileUnkeyedLaps(steps: readonly TimedStep[], session: Session, answers:
     sport: sport === 'transition' ? undefined : sport,
   }));
   const isLegByLeg = steps.length <= 2 * legs.length;
-  const alignment = (isLegByLeg ? alignLaps(steps, legs) : undefined) ?? alignLaps(steps, session.laps ?? []);
+  const alignment =
+    alignLegsBySport(steps, legs) ??
+    (isLegByLeg ? alignLaps(steps, legs) : undefined) ??
+    alignLaps(steps, session.laps ?? []);
   for (const [key, lap] of alignment?.byStepKey ?? []) {
     if (!answers.byStepKey.has(key)) answers.byStepKey.set(key, lap);
   }

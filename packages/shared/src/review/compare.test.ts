@@ -192,6 +192,22 @@ describe('a device’s laps', () => {
     expect(review.steps.map((step) => step.actual.durationSec)).toEqual([900, 150, 2300, 80, 1300]);
     expect(review.adherence).toBe('onPlan');
   });
+
+  test('a brick’s legs answer by sport, however short, and a swim before it is added work', () => {
+    const legs = [
+      ['swim', 900],
+      ['transition', 200],
+      ['bike', 2400],
+      ['transition', 150],
+      ['run', 1500],
+    ].map(([sport, durationSec]) => ({ sport, durationSec }));
+    const review = compareToPlan(
+      knownWorkout('T1'),
+      recorded({ sport: 'triathlon', durationSec: 5150, legs }),
+    );
+    expect(review.steps.map((step) => step.actual.durationSec)).toEqual([2400, 150, 1500]);
+    expect(review).toMatchObject({ adherence: 'partial', workDone: 1, added: [{ sport: 'swim' }] });
+  });
 });
 
 describe('sets', () => {

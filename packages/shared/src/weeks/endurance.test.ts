@@ -196,3 +196,9 @@ describe('the triathlon week', () => {
     expect(figureIn(runWeek(log, TEST_WEEK), 'runDistance')?.value).toBe(6000);
   });
 });
+
+it('shares a watch’s mixed lap among its strokes', () => {
+  const laps = [{ durationSec: 400, distanceM: 200, strokeLengths: { freestyle: 3, breaststroke: 1 } }];
+  const swim = sessionOn('2025-01-07', 'swim', { distanceM: 200, laps });
+  expect(swimWeek(logOf([swim]), TEST_WEEK).days[1]?.done).toEqual({ freestyle: 150, breaststroke: 50 });
+});

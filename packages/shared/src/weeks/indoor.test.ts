@@ -179,6 +179,14 @@ describe('all sports', () => {
     expect(week.balance.at(-2)?.over28Days).toBeUndefined();
   });
 
+  it('fills a triathlon’s outline with the legs that completed it', () => {
+    const legs = [sessionOn('2025-01-07', 'bike', { id: 'b' }), sessionOn('2025-01-07', 'run', { id: 'r' })];
+    const plans = [{ ...planOn('2025-01-07', knownWorkout('T1'), 'completed'), legSessionIds: ['b', 'r'] }];
+    expect(overviewWeek(logOf(legs, { plans }), TEST_WEEK).time.sports).toMatchObject([
+      { kind: 'triathlon', done: 7200 },
+    ]);
+  });
+
   it('leaves the months before the log began empty, not zero', () => {
     const { periods } = volumeTrend('run', VIEWS.run.trends[0], 'year', logOf(sessions), TEST_WEEK.today);
     expect(periods.slice(-3)).toEqual([

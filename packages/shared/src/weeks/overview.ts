@@ -1,4 +1,4 @@
-import { SPORTS, type Sport } from '../records';
+import { SPORTS, type Session, type Sport } from '../records';
 import { datesFrom, shiftDate, type LocalDate } from '../units';
 import { baseOf, LOAD, TIME, WORKOUTS, type WeekBase } from './figure';
 import {
@@ -55,6 +55,9 @@ function balanceUpTo(lastDate: LocalDate, log: TrainingLog): LoadBalance[] {
 /** Each Session counts once, under its own sport, whatever other weeks its steps reach. */
 export function overviewWeek(log: TrainingLog, week: WeekDates): OverviewWeek {
   const span = spanOf(log, week, () => true);
+  // Legs that were recorded apart fill the outline of the triathlon that they completed.
+  const legIds = new Set(span.planned.flatMap(({ plan }) => plan.legSessionIds ?? []));
+  const sportOf = ({ id, sport }: Session): Sport => (legIds.has(id) ? 'triathlon' : sport);
   const bySport = (amountsOf: AmountsOf<Sport>): OverviewWeek['time'] => ({
     days: daysOf(span, amountsOf),
     sports: talliesOf(span, SPORTS, amountsOf).filter(isUsed),
@@ -62,8 +65,8 @@ export function overviewWeek(log: TrainingLog, week: WeekDates): OverviewWeek {
   return {
     ...baseOf(span, [TIME, LOAD, WORKOUTS]),
     view: 'all',
-    time: bySport((session) => ({ [session.sport]: session.durationSec })),
-    load: bySport((session) => ({ [session.sport]: session.loadScore })),
+    time: bySport((session) => ({ [sportOf(session)]: session.durationSec })),
+    load: bySport((session) => ({ [sportOf(session)]: session.loadScore })),
     balance: balanceUpTo(span.asOf, log),
     estimatedLoads: span.done.filter(({ session }) => session.loadEstimated).length,
   };

@@ -50,7 +50,7 @@ const STROKE_OF_EXERCISE: Record<string, Stroke> = {
 const CSS_TOLERANCE_SEC = 0.5;
 
 /** A written set that names no stroke is freestyle. A watch's lap that names none may be anything. */
-function strokeOf({ exerciseId, stepKey }: Lap): Stroke {
+function strokeOf({ exerciseId, stepKey }: Pick<Lap, 'exerciseId' | 'stepKey'>): Stroke {
   if (exerciseId) return STROKE_OF_EXERCISE[exerciseId] ?? 'drill';
   return stepKey ? 'freestyle' : 'unstated';
 }
@@ -61,8 +61,15 @@ function metresByStroke(session: Session): Amounts<Stroke> | undefined {
   const metres: Amounts<Stroke> = {};
   for (const { laps, distanceM = 0 } of stints) {
     const lapsM = sumOf(laps, (lap) => lap.distanceM);
-    for (const lap of laps)
-      addTo(metres, strokeOf(lap), (lap.distanceM ?? 0) * Math.min(1, distanceM / lapsM));
+    for (const lap of laps) {
+      const lapM = (lap.distanceM ?? 0) * Math.min(1, distanceM / lapsM);
+      const mix = Object.entries(lap.strokeLengths ?? {});
+      const lengths = sumOf(mix, ([, count]) => count);
+      if (lengths === 0) addTo(metres, strokeOf(lap), lapM);
+      else
+        for (const [exerciseId, count] of mix)
+          addTo(metres, strokeOf({ exerciseId }), (lapM * count) / lengths);
+    }
     if (distanceM - lapsM >= 1) addTo(metres, 'unstated', distanceM - lapsM);
   }
   return metres;

@@ -1,4 +1,4 @@
-import type { Pool } from '@multisport/shared/records';
+import type { Lap, Pool } from '@multisport/shared/records';
 import { M_PER_YARD, roundTo } from '@multisport/shared/units';
 import type { FitMessage } from './fit-messages';
 import type { RawPoint } from './points';
@@ -8,6 +8,25 @@ export function poolOf({ pool_length: lengthM, pool_length_unit }: FitMessage<'s
   if (!lengthM || lengthM < 5 || lengthM > 180) return undefined;
   if (pool_length_unit === 'statute') return { length: roundTo(lengthM / M_PER_YARD, 1), unit: 'yd' };
   return { length: roundTo(lengthM, 2), unit: 'm' };
+}
+
+/** FIT's names for these are also their ids in the catalog. */
+const STROKES = ['freestyle', 'backstroke', 'breaststroke', 'butterfly'];
+
+/** A lap's one stroke, or where the swimmer changed stroke within it, the lengths of each. */
+export function strokesOf(
+  lap: FitMessage<'lap'>,
+  lengths: readonly FitMessage<'length'>[] = [],
+): Pick<Lap, 'exerciseId' | 'strokeLengths'> {
+  const exerciseId = STROKES.find((stroke) => stroke === lap.swim_stroke);
+  const { first_length_index: first, num_lengths: count = 0 } = lap;
+  if (exerciseId || first === undefined) return { exerciseId };
+  const strokeLengths: Record<string, number> = {};
+  for (const { length_type, swim_stroke } of lengths.slice(first, first + count)) {
+    const stroke = [...STROKES, 'drill'].find((name) => name === swim_stroke);
+    if (stroke && length_type === 'active') strokeLengths[stroke] = (strokeLengths[stroke] ?? 0) + 1;
+  }
+  return Object.keys(strokeLengths).length > 0 ? { strokeLengths } : {};
 }
 
 /**

@@ -63,12 +63,14 @@ const VARIANT_NAMES: Record<string, Record<string, string>> = {
   triceps_extension: { 0: 'Bench dip', 2: 'Dip', 39: 'Triceps pushdown' },
 };
 
+const UNNAMED = 'Unnamed exercise';
+
 /** An unlisted variant keeps its number, since a leg press must never count as a squat record. */
 function exerciseNameOf(set: FitMessage<'set'>, titles: readonly FitMessage<'exercise_title'>[]): string {
   // A watch that guesses lists three candidates, its best first.
   const [category] = set.category ?? [];
   const variant = set.category_subtype?.[0] ?? undefined;
-  if (typeof category !== 'string' || category === 'unknown') return 'Unnamed exercise';
+  if (typeof category !== 'string' || category === 'unknown') return UNNAMED;
   const title = titles.find((each) => each.exercise_category === category && each.exercise_name === variant);
   const words = category.charAt(0).toUpperCase() + category.slice(1).replaceAll('_', ' ');
   const fallback = variant === undefined ? words : `${words} (variant ${variant})`;
@@ -82,9 +84,11 @@ export function setsOf(
   return sets.flatMap((set, index): NamedSet[] => {
     if (set.set_type !== 'active') return [];
     const next = sets[index + 1];
+    const exerciseName = exerciseNameOf(set, titles);
     return [
       {
-        exerciseName: exerciseNameOf(set, titles),
+        exerciseName,
+        unidentified: exerciseName === UNNAMED || undefined,
         reps: set.repetitions ?? 0,
         loadKg: set.weight ?? 0,
         loadUnit: set.weight_display_unit === 'pound' ? 'lb' : undefined,

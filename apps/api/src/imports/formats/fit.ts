@@ -5,7 +5,7 @@ import { ImportProblem } from '../import-problem';
 import { namesNoSport, sportNamed } from '../sport-names';
 import { addStrapHeartRate } from './fit-heart-rate';
 import { begunBetween, decodeFit, type FitMessage, type FitMessages } from './fit-messages';
-import { poolOf, spreadLengths } from './fit-pool';
+import { poolOf, spreadLengths, strokesOf } from './fit-pool';
 import { setsOf } from './fit-sets';
 import { checkFitSize } from './fit-size';
 import { joinLegs } from './join-legs';
@@ -19,8 +19,6 @@ const LAP_ROLES: Record<string, StepRole> = {
   rest: 'recovery',
   recovery: 'recovery',
 };
-/** FIT's names for these are also their ids in the catalog. */
-const STROKES = ['freestyle', 'backstroke', 'breaststroke', 'butterfly'];
 
 function sportOf({ sport, sub_sport }: FitSession): Pick<Recording, 'sport' | 'activityType'> {
   if (sport === 'transition') return { sport };
@@ -71,7 +69,7 @@ function lapOf(lap: FitMessage<'lap'>, part: Recording, file: FitMessages): Lap 
     durationSec: roundTo(lap.total_timer_time ?? lap.total_elapsed_time ?? 0, 1),
     distanceM: lap.total_distance ? roundTo(lap.total_distance, 2) : undefined,
     role: isAtWall ? 'recovery' : LAP_ROLES[lap.intensity ?? step?.intensity ?? ''],
-    exerciseId: isSwim ? STROKES.find((stroke) => stroke === lap.swim_stroke) : undefined,
+    ...(isSwim && strokesOf(lap, file.length)),
     strokes: (isSwim && lap.total_cycles) || undefined,
     avgHr: lap.avg_heart_rate,
     maxHr: lap.max_heart_rate,

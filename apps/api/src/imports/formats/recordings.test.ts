@@ -45,7 +45,15 @@ describe('a FIT file', () => {
       [2, 'Uint32', timeAt(second)],
       [4, 'Uint32', 20_000],
       [12, 'Enum', 1],
+      [7, 'Enum', second < 60 ? 0 : 2],
     ]);
+    const mixedLap: FitMessage = [
+      19,
+      ...fitTotals(part(0, 80, 1.143)),
+      [32, 'Uint16', 4],
+      [35, 'Uint16', 0],
+      [38, 'Enum', 5],
+    ];
     const swim: FitMessage = [
       18,
       ...fitTotals(part(0, 80, 1.143)),
@@ -53,11 +61,12 @@ describe('a FIT file', () => {
       [44, 'Uint16', 2286],
       [46, 'Enum', 1],
     ];
-    const [draft] = (await readBytes(fitOf([...lengths, swim]))).drafts;
+    const [draft] = (await readBytes(fitOf([...lengths, mixedLap, swim]))).drafts;
     expect(draft?.session).toMatchObject({
       pool: { length: 25, unit: 'yd' },
       distanceM: 91.44,
       metrics: { lengths: 4 },
+      laps: [{ strokeLengths: { freestyle: 3, breaststroke: 1 } }],
     });
     expect(draft?.points.at(-1)).toEqual({ t: 80, distanceM: 91.44 });
   });

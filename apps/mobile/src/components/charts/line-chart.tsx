@@ -50,6 +50,8 @@ export interface LineChartProps {
   isInverted?: boolean;
   isFromZero?: boolean;
   height?: number;
+  /** Read out until the chart is touched, where its last point would say little. */
+  summary?: string;
 }
 
 const amountText = (y: number, { formatY, unit = '' }: LineChartProps): string =>
@@ -106,7 +108,8 @@ export function LineChart(props: LineChartProps): ReactNode {
   return (
     <View role="img" accessible aria-label={chartText('described', { label, detail })} style={styles.chart}>
       <Text kind="captionStrong">
-        {chartText('reading', { x: formatX(cursorX), y: readings.join(' · ') })}
+        {(touchedX === undefined && props.summary) ||
+          chartText('reading', { x: formatX(cursorX), y: readings.join(' · ') })}
       </Text>
       <View style={styles.row}>
         <ValueAxis labels={axis.map(formatY)} height={height} />

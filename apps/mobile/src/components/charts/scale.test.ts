@@ -5,6 +5,7 @@ import { ticksBetween } from './scale';
 it('steps by round numbers, and by round times on a clock', () => {
   expect(ticksBetween(77.4, 80.2)).toEqual([77, 78, 79, 80, 81]);
   expect(ticksBetween(285, 362, 'clock')).toEqual([270, 300, 330, 360, 390]);
+  expect(ticksBetween(230, 660, 'clock')).toEqual([180, 360, 540, 720]);
   expect(ticksBetween(0, 1, 'whole')).toEqual([0, 1]);
 });
 

@@ -1,4 +1,4 @@
-const CLOCK_STEPS_SEC = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800];
+const CLOCK_STEPS_SEC = [1, 2, 5, 10, 15, 30, 60, 120, 180, 300, 600, 900, 1800];
 const HOUR_SEC = 3600;
 const MOST_SECTIONS = 3;
 

@@ -52,7 +52,9 @@ export function scoreText(result: BlockResult, athlete: Athlete): string {
 export function sessionLine(session: ListedSession, athlete: Athlete): string {
   const { sport, pool, distanceM, results = [], setsLogged = [] } = session;
   const context = { sport, pool, units: athlete.units };
-  const secPerM = isEnduranceSport(sport) && sessionSecPerM(session);
+  // A swim's pace leaves out the rests, which a summary has no laps to tell.
+  const isPaceKnown = sport !== 'swim' || session.setsLogged !== undefined;
+  const secPerM = isEnduranceSport(sport) && isPaceKnown && sessionSecPerM(session);
   const result = sport === 'crossfit' || sport === 'functional' ? results[0] : undefined;
   if (result) return scoreText(result, athlete);
   return joinParts(

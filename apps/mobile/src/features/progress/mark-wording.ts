@@ -67,6 +67,7 @@ export function markQuantity(mark: Omit<Mark, 'key'>, athlete: Athlete): Quantit
     case 'estimatedMax':
       return { value: formatDecimal(loadFromKg(value, loadUnit), loadUnit === 'kg' ? 1 : 0), unit: loadUnit };
     case 'heaviest':
+      if (value === 0) return { value: t('bodyweight'), unit: '' };
       return loadQuantity(Math.abs(value), set?.loadUnit ?? loadUnit);
     case 'mostReps':
       return { value: formatDecimal(value), unit: t('repsUnit') };

@@ -51,6 +51,8 @@ export const logText = defineText('log', {
   replay: 'Replay the route',
 
   time: 'Time',
+  chartAverage: 'Average {{value}} {{unit}}',
+  chartRange: '{{low}} to {{high}} {{unit}}',
   movingTime: 'Moving time',
   elapsed: 'Elapsed',
   distance: 'Distance',

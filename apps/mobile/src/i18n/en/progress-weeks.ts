@@ -34,8 +34,8 @@ export const weekText = defineText('progressWeeks', {
   topSets: 'Top sets',
   estimatedMax: 'est. max',
   lastTime: 'last {{set}}',
-  withoutSets_one: 'One Session has no sets. Adding them fills this in.',
-  withoutSets_other: '{{count}} Sessions have no sets. Adding them fills this in.',
+  withoutSets_one: 'One session has no sets. Sets logged in the player or by hand fill this in.',
+  withoutSets_other: '{{count}} sessions have no sets. Sets logged in the player or by hand fill this in.',
 
   distanceByZone: 'Distance by zone ({{unit}})',
   hardDay: 'Hard day',

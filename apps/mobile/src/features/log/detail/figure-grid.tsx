@@ -1,5 +1,6 @@
 import type { SessionFigure } from '@multisport/shared/logbook';
 import type { Session } from '@multisport/shared/records';
+import { isEnduranceSport } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Figure, Row, Text } from '@/components/ui';
@@ -33,7 +34,8 @@ export function HeadlineFigures({
 }
 
 function labelOf(name: SessionFigure['name'], figures: readonly SessionFigure[], session: Session): string {
-  if (name === 'time' && figures.some((figure) => figure.name === 'elapsed')) return t('movingTime');
+  const hasStops = isEnduranceSport(session.sport) && figures.some((figure) => figure.name === 'elapsed');
+  if (name === 'time' && hasStops) return t('movingTime');
   return t(name === 'load' && session.loadEstimated ? 'estimatedLoad' : name);
 }
 

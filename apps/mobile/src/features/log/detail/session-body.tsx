@@ -110,7 +110,7 @@ export function SessionBody({
           />
         </Section>
       )}
-      <LegsSection session={session} athlete={athlete} points={points} />
+      <LegsSection session={compared} athlete={athlete} points={compared === session ? points : NONE} />
       {hasRaceSplits ? (
         <HyroxSplitsSection session={session} />
       ) : (

@@ -176,7 +176,7 @@ export function LegsSection({ session, athlete, points }: SplitsProps): ReactNod
                 quantityText(paceQuantity(durationSec / distanceM, context)),
               share: 1.8,
             },
-            { heading: t('hrShort'), cell: ({ avgHr }) => whole(avgHr), share: 0.6 },
+            { heading: t('hrShort'), cell: ({ avgHr }) => whole(avgHr), share: 0.75 },
           ]}
         />
         {firstKmSec !== undefined && (

@@ -1,5 +1,6 @@
 import { streamCharts, type StreamKind } from '@multisport/shared/logbook';
 import type { Athlete, RoutePoint, Session } from '@multisport/shared/records';
+import { sessionSecPerM } from '@multisport/shared/training';
 import {
   formatClock,
   formatDecimal,
@@ -9,6 +10,7 @@ import {
   paceQuantity,
   roadUnitOf,
 } from '@multisport/shared/units';
+import { isEnduranceSport } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { LineChart, type LineChartProps } from '@/components/charts';
 import { Card, Section } from '@/components/ui';
@@ -57,6 +59,14 @@ function styleOf(kind: StreamKind, { sport, pool }: Session, { units }: Athlete)
   };
 }
 
+/** The Session's own figure, so that a chart agrees with the headline above it. */
+function averageOf(kind: StreamKind, session: Session): number | undefined {
+  if (kind === 'hr') return session.avgHr;
+  if (kind === 'watts') return session.metrics?.avgWatts;
+  const secPerM = kind === 'pace' && isEnduranceSport(session.sport) && sessionSecPerM(session);
+  return secPerM ? 1 / secPerM : undefined;
+}
+
 export function StreamCharts({
   session,
   athlete,
@@ -68,17 +78,24 @@ export function StreamCharts({
 }): ReactNode {
   return streamCharts(points, session.sport).map(({ kind, points: readings }) => {
     const { tone, convert = (y: number) => y, ...style } = styleOf(kind, session, athlete);
+    const formatY = (y: number): string =>
+      style.ticks === 'clock' ? formatClock(y) : formatDecimal(y, style.ticks ? 0 : 1);
+    const drawn = readings.map(({ x, y }) => ({ x, y: convert(y) }));
+    const ys = drawn.map(({ y }) => y);
+    const average = averageOf(kind, session);
+    const summary = average
+      ? t('chartAverage', { value: formatY(convert(average)), unit: style.unit })
+      : t('chartRange', { low: formatY(Math.min(...ys)), high: formatY(Math.max(...ys)), unit: style.unit });
     return (
       <Section key={kind} title={style.label}>
         <Card>
           <LineChart
             {...style}
             height={110}
-            series={[{ tone, hasArea: true, points: readings.map(({ x, y }) => ({ x, y: convert(y) })) }]}
+            series={[{ tone, hasArea: true, points: drawn }]}
+            summary={summary}
             formatX={formatClock}
-            formatY={(y) =>
-              style.ticks === 'clock' ? formatClock(y) : formatDecimal(y, style.ticks ? 0 : 1)
-            }
+            formatY={formatY}
           />
         </Card>
       </Section>

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { percentOf } from '@/components/charts';
 import { Column, Figure, Row, Tappable, Text } from '@/components/ui';
-import { joinParts, workoutTitle } from '@/features/workout-view';
+import { sessionTitle } from '@/features/log';
+import { joinParts } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { radii, space, TARGET_SIZE, themedStyles, type Tone } from '@/theme';
@@ -67,7 +68,7 @@ function PaceRow({ pace, unit }: { pace: SwimPace; unit: SwimWeek['unit'] }): Re
     <Tappable onPress={() => onOpenSession(session)} style={styles.swim}>
       <Row>
         <Text kind="strong" grow>
-          {workoutTitle(session)}
+          {sessionTitle(session)}
         </Text>
         <Text kind="lead">
           {scaledText(scale, secPer100m / 100)}
