@@ -1,5 +1,6 @@
+import { linkCoach } from '@multisport/api/testing';
 import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
-import { expect, test } from './support';
+import { expect, newAthlete, test } from './support';
 import { centreOf } from './support/pointer';
 
 const planOn = (athlete, date, workoutId) => ({
@@ -54,22 +55,41 @@ test('the week shows plan and actual with totals, filters by sport, and widens t
   await expect(button(page, 'Start workout')).toBeVisible();
 });
 
-test('a workout is dragged to another day with the mouse, and the move can be undone', async ({
+test('a workout is dragged with the mouse to a day out of sight, a coach’s stays, and the move can be undone', async ({
   page,
+  server,
   athlete,
   openApp,
 }) => {
-  await athlete.save('plannedWorkout', planOn(athlete, '2027-01-06', 'R2'));
+  const coach = await newAthlete(server, { role: 'coach', displayName: 'Head coach' });
+  await linkCoach(coach, athlete);
+  await coach.request('POST', '/assignments', {
+    id: crypto.randomUUID(),
+    athleteIds: [athlete.user.id],
+    date: '2027-01-06',
+    template: knownWorkout('B2'),
+  });
+  await athlete.save('plannedWorkout', planOn(athlete, '2027-01-04', 'R2'));
+  await page.setViewportSize({ width: 390, height: 640 });
   await openApp('/calendar');
-  const [from, to] = [await centreOf(button(page, /Yasso/)), await centreOf(day(page, 'Friday 8 January'))];
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: 12 });
+  const dragFrom = async (from, to) => {
+    await page.mouse.move(from.x, from.y);
+    await page.mouse.down();
+    await page.mouse.move(to.x, to.y, { steps: 8 });
+  };
+  const [own, coachs] = [button(page, /Yasso/), button(page, /Sweet spot.*Head coach/)];
+  await dragFrom(await centreOf(coachs), await centreOf(day(page, 'Tuesday 5 January')));
   await page.mouse.up();
-  await expect(day(page, 'Friday 8 January').getByRole('button', { name: /Yasso/ })).toBeVisible();
-  await expect.poll(() => plannedDates(athlete)).toEqual(['2027-01-08']);
+
+  await expect(day(page, 'Sunday 10 January')).not.toBeInViewport();
+  await dragFrom(await centreOf(own), { x: 200, y: 620 });
+  await expect(day(page, 'Sunday 10 January')).toBeInViewport({ ratio: 0.95 });
+  const sunday = await centreOf(day(page, 'Sunday 10 January'));
+  await page.mouse.move(sunday.x, sunday.y, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(() => plannedDates(athlete)).toEqual(['2027-01-06', '2027-01-10']);
   await button(page, 'Undo').click();
-  await expect.poll(() => plannedDates(athlete)).toEqual(['2027-01-06']);
+  await expect.poll(() => plannedDates(athlete)).toEqual(['2027-01-04', '2027-01-06']);
 });
 
 test.describe('by touch', () => {

@@ -62,6 +62,22 @@ test('a program is built, put on the calendar from a date, and removed as a whol
       .getByRole('button', { name: new RegExp(`^${title}`) })
       .click();
   }
+  await button(page, /^Cindy/).click();
+  await button(page, 'Edit workout').click();
+  await page.getByRole('radio', { name: 'Text' }).click();
+  await page.getByRole('textbox', { name: 'Workout text' }).fill('AMRAP 10: 5 pull-ups');
+  await button(page, 'Done').click();
+  await expect
+    .poll(async () =>
+      (await athlete.records('program'))[0]?.days.map(({ workout }) => [
+        workout.estDurationSec === 600,
+        workout.benchmarkId,
+      ]),
+    )
+    .toEqual([
+      [true, undefined],
+      [false, 'helen'],
+    ]);
   await button(page, 'Week 1 actions').click();
   await button(page, 'Duplicate week').click();
   await expect(page.getByText('2 weeks · 4 workouts').last()).toBeVisible();

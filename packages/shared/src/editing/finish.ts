@@ -39,6 +39,32 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
     : undefined;
 }
 
+/** What a score measures. Loads are left out, since a result says whether it was scaled. */
+function scoredWork({ blocks }: Workout): string {
+  const scored = blocks.filter(({ score, joined }) => score ?? joined);
+  return JSON.stringify(
+    scored.map(({ score, capSec, repeats, sets = 1, repScheme, steps }) => [
+      [score, score === 'time' || capSec, repeats, sets, repScheme],
+      steps.map((step) => [
+        step.exerciseId,
+        step.sets ?? 1,
+        step.reps,
+        step.distanceM,
+        step.durationSec,
+        step.calories,
+      ]),
+    ]),
+  );
+}
+
+/** Fran with fewer reps is another workout, and must not set a record for Fran. */
+export function withoutChangedBenchmark(edited: Workout, original: Workout): Workout {
+  const { benchmarkId, ...unmarked } = edited;
+  return benchmarkId === original.benchmarkId && scoredWork(edited) !== scoredWork(original)
+    ? unmarked
+    : edited;
+}
+
 /** The workout as it is saved: without empty blocks, and with its estimate. */
 export function finishedWorkout(workout: Workout, athlete: Athlete): Workout & { estDurationSec: number } {
   const filled = { ...workout, blocks: workout.blocks.filter(({ steps }) => steps.length > 0) };

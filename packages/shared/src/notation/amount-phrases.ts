@@ -2,6 +2,7 @@ import { DIVISIONS, type LoadUnit, type Step } from '../records';
 import { loadToKg, loadUnitOf, poolLengthM } from '../units';
 import { isEnduranceSport } from '../workout';
 import {
+  addTarget,
   hasLength,
   isSwimming,
   rangeOf,
@@ -30,7 +31,7 @@ import { Unreadable } from './problems';
 const r = String.raw;
 const KG_PER_POOD = 16;
 const MIN_UNMARKED_LOAD = 20;
-const REST = r`(?:rest|off|ri|r)${END}`;
+const REST = r`(?:rests?|off|rbi|ri|r)${END}`;
 const CALORIES = r`(?:calories?|k?cals?)${END}`;
 /** Whiteboards leave the unit off these. */
 const RX_POUNDS = /^(?:20\/14|30\/20|45\/35|50\/35|53\/35|70\/5[03]|(?:75|95|1[1-8]5|2\d5|3[0-6]5)\/\d*5)$/;
@@ -101,13 +102,16 @@ export const PAUSE_PHRASES: readonly Phrase<StepReading>[] = [
     });
   }),
   phrase(
-    r`(?:rest|ri|r)${END}[ .=]*(?:for |of )?(${TIME}|${N})(?:${TO}(${TIME}))?`,
+    r`(?:rest|rbi|ri|r)${END}[ .=]*(?:for |of |precisely |exactly |about )?(${TIME}|${N})(?:${TO}(${TIME}))?`,
     ({ draft }, time, upTo) => stateRest(draft, time, upTo),
   ),
   phrase(
     r`(${TIME}|${N})(?:${TO}(${TIME}))? ?(?:of |standing |passive |full )?${REST}(?! ?:?\d)`,
     ({ draft }, time, upTo) => stateRest(draft, time, upTo),
   ),
+  // A swimmer leaves off a time, and a runner rests for it.
+  phrase(r`off (${TIME})`, (reading, time) => !isSwimming(reading) && stateRest(reading.draft, time)),
+  phrase(r`\+ ?(${TIME})$`, (reading, time) => isSwimming(reading) && stateRest(reading.draft, time)),
   phrase(r`(\d+)sr${END}`, ({ draft }, time) => stateRest(draft, `${time}s`)),
   phrase(r`no rest${END}`, ({ draft }) => state(draft, 'restSec', 0)),
   phrase(r`(?:on the min(?:ute)?|every min(?:ute)?|otm|emom)${END}`, ({ draft }) =>
@@ -124,6 +128,28 @@ export const PAUSE_PHRASES: readonly Phrase<StepReading>[] = [
 ];
 
 export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
+  phrase(r`((?:\d(?:\.\d+)? ?x|\d\.\d+|\d/\d) ?(?:body ?weight|bw))${END}`, ({ draft }, load) =>
+    draft.notes.push(load),
+  ),
+  // `5x65%` is five reps.
+  phrase(
+    r`(\d+)(\+)? ?x ?(?=${N} ?%)`,
+    ({ draft, context }, reps, plus) => !isEnduranceSport(context.sport) && stateCount(draft, reps, '', plus),
+  ),
+  // `Squat 3x5 225`
+  phrase(r`(${N})(?= ?(?:$|@|rest|rpe|rir))`, (reading, amount) => {
+    const { draft } = reading;
+    const isCountedLift =
+      draft.step.sets &&
+      draft.count &&
+      (draft.exercise ?? draft.words[0]) &&
+      !isEnduranceSport(reading.context.sport);
+    return (
+      Boolean(isCountedLift) &&
+      Number(amount) >= MIN_UNMARKED_LOAD &&
+      state(draft, 'loadKg', kilograms(reading, amount, ''))
+    );
+  }),
   // `3x5x100` and `225x5x3`: the large number is the load.
   phrase(
     r`(${N}) ?x ?(\d+) ?x ?(${N})(?![\d.]| ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|${TIME_UNIT}))`,
@@ -144,7 +170,7 @@ export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
     step.loadKgBy = { ...step.loadKgBy, [division]: kilograms(reading, amount, unit) };
   }),
   phrase(
-    r`(\d\d(?:/\d\d)? ?(?:cm|inch(?:es)?|in(?! ?:?\d))${END}|24"? ?/ ?20"?|30"? ?/ ?24"?)(?! ?${LOAD_UNIT})(?: box${END}(?! [js]))?`,
+    r`(\d\d(?:/\d\d)? ?(?:cm|inch(?:es)?|in(?! ?:?\d))${END}|24"? ?/ ?20"?|30"? ?/ ?24"?|10 ?/ ?9[ -]?(?:ft|foot))(?! ?${LOAD_UNIT})(?: box${END}(?! [js]))?`,
     ({ draft }, height) => draft.notes.push(height),
   ),
   phrase(r`(\d+) ?/ ?(\d+)[ -]?${CALORIES}`, ({ draft }, men, women) => {
@@ -172,8 +198,13 @@ export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
   phrase(
     r`(?:@|at |weight ) ?(-?${N})(?![\d.:]| ?(?:[-+%/]|to |${TIME_UNIT}|${LENGTH_UNIT}|${LOAD_UNIT}|(?:x|w|watts?|[rbs]pm|poods?)${END}|(?:rpe|rir)(?! ?\d)))`,
     (reading, amount) => {
-      if (Number(amount) >= 6 && Number(amount) <= 10) reading.draft.flags.mayBeRpe = true;
-      state(reading.draft, 'loadKg', kilograms(reading, amount, ''));
+      const { draft } = reading;
+      const mayBeRpe = Number(amount) >= 6 && Number(amount) <= 10;
+      if (mayBeRpe && (draft.step.loadKg ?? draft.percent) !== undefined)
+        return addTarget(draft, 'rpe', { low: Number(amount) });
+      if (mayBeRpe) draft.flags.mayBeRpe = true;
+      draft.bareNumber = Number(amount);
+      state(draft, 'loadKg', kilograms(reading, amount, ''));
     },
   ),
   phrase(

@@ -7,6 +7,8 @@ const MAX_NESTING = 4;
 const MAX_LINE_CHARS = 6000;
 const BULLET =
   /^(?:(?:[-*•·●◦▪‣–—>]\s+|[•·●◦▪‣]|[-*](?=[a-z]|\d+\s*[a-z×])|\d{1,2}[.)]\s+|[a-h][.)]\s+)\s*)+/i;
+/** Hevy and Strong number each set when they share a workout. */
+const SET_LABEL = /^set ?\d+ ?: ?(?=[+-]?[\d.,]+ ?(?:kg|lb|reps?\b))/i;
 /** A `"` straight after a digit is seconds or inches. */
 const QUOTED = /(?<![\d\\])"((?:[^"\\]|\\.)*)"|“([^“”]*)”|\{([^{}]*)\}|(?:^|\s)\/\/\s*(.*)$/g;
 const AFTER_DECIMAL = new RegExp(r`^ ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|%|pood|h(?:ours?|rs?)?\b|/)`, 'i');
@@ -44,6 +46,7 @@ export interface Line {
   /** A bullet counts as indentation. */
   indent: number;
   text: string;
+  isNumbered: boolean;
 }
 
 /** One spelling for what keyboards, mail programs and languages write in many ways. */
@@ -58,6 +61,9 @@ export function tidyLine(line: string, quotes: string[]): Line {
   };
   const text = trimmed
     .slice(bullet.length)
+    .replace(SET_LABEL, '')
+    .replace(/^[♀♂].*/, '// $&')
+    .replace(/,? of ?:$/i, ':')
     .replace(/(?<=\d ?[x×] ?)\{( ?\d[^{},]*,[^{}]*)\}/gi, '($1)')
     .replace(QUOTED, (_, straight?: string, curly?: string, braced?: string, comment?: string) =>
       braced === undefined
@@ -91,6 +97,7 @@ export function tidyLine(line: string, quotes: string[]): Line {
   return {
     indent: line.length - line.trimStart().length + (bullet ? 2 : 0),
     text: settleCommas(text).trim(),
+    isNumbered: /\d/.test(bullet),
   };
 }
 
@@ -122,7 +129,7 @@ const SEPARATOR = new RegExp(
     r`(?<with>\bwith\b|\bw/)`,
     r`(?<slash>/${NOT_PER}${NOT_A_PAIR})`,
     r`(?<colon>:(?!\d\d(?!\d))|(?<=(?:amrap|mom) ?\d\d?):(?=\d+ ?[a-z]{3})|(?<=[a-z]{2}|\dx):(?<!\b(?:on|rest):))`,
-    r`(?<tail> (?=for (?:time|load)\b|emom ?x? ?\d+ ?(?:min\w*)?$))`,
+    r`(?<tail>(?<!\beach) (?=for (?:time|load)\b|emom ?x? ?\d+ ?(?:min\w*)?$))`,
   ].join('|'),
   'gi',
 );

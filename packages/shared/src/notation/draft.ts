@@ -25,6 +25,10 @@ export interface StepDraft {
   percent?: Range;
   /** The 3:30 of `800m in 3:30`. */
   finishSec?: number;
+  /** The 85 of `@85`, which on a lift is its load. */
+  bareNumber?: number;
+  /** The seconds of `@3:30`, with neither a unit nor the word `pace`. */
+  bareClock?: Range;
   /** From a word such as `tempo` or `jog`. What is stated outright wins. */
   implied: Pick<Step, 'zone' | 'role'>;
   flags: Partial<
@@ -39,6 +43,7 @@ export interface StepDraft {
       | 'raceLoad'
       | 'assisted'
       | 'mayBeRpe'
+      | 'wayBack'
       | 'calories',
       true
     >
@@ -87,6 +92,7 @@ export const isRecovery = ({ step, implied, flags }: StepDraft): boolean =>
 export const onlyDescribes = (draft: StepDraft): boolean =>
   !hasAmount(draft) &&
   !draft.flags.rest &&
+  !draft.flags.wayBack &&
   draft.step.role !== 'transition' &&
   (draft.step.exerciseId ?? draft.sportWord ?? draft.step.kind ?? draft.timesLoad ?? draft.step.open) ===
     undefined;

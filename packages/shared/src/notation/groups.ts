@@ -105,6 +105,62 @@ function addRemark(group: Group, { draft }: WrittenStep): boolean {
   return true;
 }
 
+const LONG = { sec: 1800, metres: 6000 };
+const MAX_RECOVERY = { sec: 300, metres: 400, pctFtp: 65 };
+
+const isShort = ({ step, count }: StepDraft): boolean =>
+  (step.durationSec ?? Infinity) <= MAX_RECOVERY.sec ||
+  (step.distanceM ?? count?.low ?? Infinity) <= MAX_RECOVERY.metres;
+
+/** The `2min easy` of `6x3min hard, 2min easy`. A longer one is a cool-down, and a swimmer's follows the whole set. */
+function isShortAndEasy({ draft }: WrittenStep, { sport }: ReadingContext): boolean {
+  const { step, flags, percent } = draft;
+  const pctFtp = (percent ?? step.targets?.find(({ metric }) => metric === 'pctFtp'))?.low ?? Infinity;
+  // So is the `(400)` of `5x1000 (400)`.
+  const isBare = /^\d+ ?m?\)$/.test(draft.text.trim());
+  const isEasy = isBare || flags.easy === true || (step.zone ?? 5) <= 2 || pctFtp <= MAX_RECOVERY.pctFtp;
+  return isShort(draft) && isEasy && !step.sets && !step.role && !step.exerciseId && sport !== 'swim';
+}
+
+const isPause = (step: WrittenStep): boolean => isOnlyRest(step) || isRecovery(step.draft);
+
+/** A rest that ends the line of `6x(800m, 25 wall balls), 90s rest` comes between its rounds. */
+export function joinClosingPause({ children }: Group, line: number): void {
+  const [rounds, pause] = children.slice(-2);
+  if (!rounds || !pause || !isGroup(rounds) || isGroup(pause) || rounds.line !== line) return;
+  const last = rounds.children.at(-1);
+  const hasOwnPause =
+    rounds.between !== undefined || !last || (!isGroup(last) && (isPause(last) || last.draft.flags.easy));
+  if (hasOwnPause || rounds.head.counts.length !== 1 || pause.joint === 'then' || !isPause(pause)) return;
+  children.pop();
+  rounds.between = pause;
+}
+
+/** A line of rest between two AMRAPs or EMOMs is no part of the first one's rounds. */
+export function freeRestsBetweenClocks(sections: readonly Group[]): void {
+  const parts = sections.flatMap((section) =>
+    section.children.filter(isGroup).map((part) => ({ section, part })),
+  );
+  for (const { section, part } of parts.slice(0, -1)) {
+    const { head, children } = part;
+    const last = children.at(-1);
+    const isOneClock =
+      head.score === 'roundsReps' || head.everySec !== undefined || (head.score && head.counts.length === 0);
+    if (!isOneClock || part.childIndent !== undefined || children.length < 2) continue;
+    if (!last || isGroup(last) || last.joint !== 'start' || !isOnlyRest(last)) continue;
+    children.pop();
+    section.children.splice(section.children.indexOf(part) + 1, 0, last);
+  }
+}
+
+/** `3x12/10/8` lists its three sets, while `2x400-800-400m` goes through the ladder twice. */
+function addRepeatedLadder(group: Group, added: WrittenStep): void {
+  const { sets, ...once } = added.draft.step;
+  group.children.push(added);
+  if (isLift(added) && sets === added.draft.ladder?.length) added.draft = { ...added.draft, step: once };
+  else asRounds(group, added);
+}
+
 /** Adds a clause to a group, as a step of its own or as more about the step before. */
 export function addStep(
   group: Group,
@@ -119,11 +175,18 @@ export function addStep(
     else addBetween(group, added, context);
     return;
   }
+  if (!isExact && draft.ladder && draft.step.sets) return addRepeatedLadder(group, added);
   if (isExact || joint === 'then') return void group.children.push(added);
 
   if (onlyDescribes(draft) && !isOnlyRest(added)) {
     const isAnotherSet = draft.step.loadKg !== undefined && previous?.draft.step.loadKg !== undefined;
-    if (previous && !isAnotherSet) return describe(previous, draft.text, context);
+    if (previous && !isAnotherSet) {
+      describe(previous, draft.text, context);
+      // Its effort may only now show it to be the recovery of the step before.
+      if (previous.joint !== 'comma' || !isShortAndEasy(previous, context)) return;
+      group.children.pop();
+      return addStep(group, previous, { isExact, context });
+    }
     if (addRemark(group, added)) return;
   }
   if (
@@ -132,11 +195,27 @@ export function addStep(
     (previous.draft.step.restSec ?? previous.draft.step.everySec) === undefined
   ) {
     if (isOnlyRest(added) && !group.head.everySec) return describe(previous, draft.text, context);
-    const isEasy = isRecovery(draft) || (draft.flags.easy && joint === 'with');
-    const isItsRecovery = joint === 'slash' ? !hasSets(added) && !isLift(added) : joint !== 'start' && isEasy;
+    const isEasy =
+      isRecovery(draft) || (draft.flags.easy && joint === 'with') || isShortAndEasy(added, context);
+    const isItsRecovery =
+      joint === 'slash'
+        ? !hasSets(added) && !isLift(added)
+        : joint === 'start'
+          ? isRecovery(draft) && isShort(draft)
+          : isEasy;
     if (isItsRecovery && !previous.draft.ladder && !isLift(previous))
       return void asRounds(group, previous).children.push(added);
   }
+  const isLongEffort =
+    previous &&
+    !hasSets(previous) &&
+    ((previous.draft.step.durationSec ?? 0) >= LONG.sec ||
+      (previous.draft.step.distanceM ?? 0) >= LONG.metres);
+  if (joint === 'with' && isLongEffort && hasSets(added) && !draft.step.exerciseId)
+    throw new Unreadable(
+      `It is not clear where “${draft.text}” falls within “${previous.draft.text}”.`,
+      'Write the parts in order, with commas between them.',
+    );
   // An exercise on a line of its own names the sets that follow.
   const isHeading = previous && isLift(previous) && !hasAmount(previous.draft) && !previous.draft.step.open;
   if (

@@ -26,6 +26,7 @@ export const TIME =
   r`(?:${CLOCK}(?: ?${TIME_UNIT})?` +
   r`|${NUMBER}[ -]?${HOURS}(?: ?\d\d? ?(?:${MINUTES}|m${END})${NOT_A_REST}|\d\d(?!\d))?` +
   r`|${NUMBER}[ -]?${MINUTES}(?: ?\d\d? ?${SECONDS}${NOT_A_REST}|\d\d(?!\d))?` +
+  r`|\d\d?m[0-5]\d(?:s${END}|(?![\da-z]))${NOT_A_REST}` +
   r`|${NUMBER}[ -]?${SECONDS})`;
 export const LENGTH_UNIT = r`(?:kilomet(?:er|re)s?|kms?|k|miles?|mi|met(?:er|re)s?|m|yards?|yds?|y|feet|foot|ft)${END}`;
 export const LOAD_UNIT = r`(?:(?:kilograms?|kilos?|kgs?|pounds?|lbs?)${END}|#)`;
@@ -39,7 +40,7 @@ export const quoteAt = (mark: string, { memory }: ReadingContext): string =>
 export function secondsOf(time: string, bareUnit: 'min' | 's' = 's'): number {
   const [, clock, unit = ''] = /^(\d*:[\d:.]+) ?(.*)$/.exec(time) ?? [];
   const plain = clock ? clock + (/^h/i.test(unit) ? ':00' : '') : time;
-  const durationSec = parseDuration(plain.replace('-', '').replace(/mn/i, 'min'), bareUnit);
+  const durationSec = parseDuration(plain.replace('-', '').replace(/mn|m(?=\d)/i, 'min'), bareUnit);
   if (durationSec === undefined)
     throw new Unreadable(`“${time}” is not a time.`, 'Write it like 90s, 2min, 1:40 or 1h30.');
   return durationSec;

@@ -1,7 +1,7 @@
 import { LIMITS } from '../records';
 import { splitClauses, type Clause, type Joint, type Line } from './clauses';
-import { hasAmount, type StepDraft } from './draft';
-import { addStep, isGroup, newGroup, takeHead, type Group } from './groups';
+import { hasAmount, onlyDescribes, type StepDraft } from './draft';
+import { addStep, isGroup, joinClosingPause, newGroup, takeHead, type Group } from './groups';
 import { QUOTE, quoteAt, type ReadingContext } from './lexicon';
 import { Unreadable, type Attempt } from './problems';
 import { isRepeating, mergeHeads, readHead, type Head } from './read-head';
@@ -12,11 +12,12 @@ const MAX_OPEN_GROUPS = 6;
 /** Far more than 200 steps and 50 blocks can take. */
 const MAX_CLAUSES = 1500;
 const SECTION = new RegExp(
-  `^(?:${WARM_UP}|${COOL_DOWN}|(?:main|pre|pull|kick|drill|sprint)[ -]?set|main|ms|strength|skill|metcon|wod|workout|conditioning|finisher|accessor(?:y|ies)|intervals|core|part [a-h\\d]|(?:buy|cash)[ -]?(?:in|out))\\b`,
+  `^(?:${WARM_UP}|${COOL_DOWN}|(?:main|pre|pull|kick|drill|sprint)[ -]?set|main|ms|strength|skill|metcon|wod|workout|conditioning|finisher|accessor(?:y|ies)|intervals|core|part [a-h\\d]|day \\d(?: - [a-z ]+$)?|(?:buy|cash)[ -]?(?:in|out))\\b`,
   'i',
 );
 /** `Min 1:` or `Odd:` in an EMOM. */
-const MINUTE_LABEL = /^(?:min(?:ute)? ?\d+|(?:odd|even)s?(?: min(?:ute)?s?)?)(?: ?[:.)-] ?| )/i;
+const MINUTE_LABEL =
+  /^(?:min(?:ute)? ?\d+|\d(?=: )|\d(?:st|nd|rd|th)(?: min(?:ute)?)?|(?:odd|even)s?(?: min(?:ute)?s?)?)(?: ?[:.)-] ?| )/i;
 /** `A1` and `A2` make a superset. */
 const PAIR_LABEL = /^([a-h])([1-9])(?:[.):] ?| )/i;
 const ONLY_QUOTE = new RegExp(`^${QUOTE}$`);
@@ -27,31 +28,43 @@ export const isSectionName = (text: string): boolean => text !== '' && SECTION.e
 export class Outline {
   readonly sections: Group[] = [];
   private open: Group[] = [];
+  private lastOpen: Group[] = [];
   private clauseCount = 0;
   private line = 0;
   private indent = 0;
+  private endsInComma = false;
 
   constructor(
     private readonly context: ReadingContext,
     private readonly attempt: Attempt,
   ) {}
 
-  addLine(lineNumber: number, { indent, text }: Line): void {
+  addLine(lineNumber: number, { indent, text, isNumbered }: Line): void {
+    const runsOn = this.endsInComma;
+    this.endsInComma = text.endsWith(',');
     this.line = lineNumber;
     this.indent = indent;
     if (!text) return this.closeFrom(this.open.findIndex((group) => group.hasSteps || group.head.isExact));
+    // `Then` carries a workout on across a blank line.
+    if (this.open.length === 0 && /^then\b/i.test(text)) this.open = this.lastOpen;
     this.closeFrom(this.open.findIndex((group) => indent < (group.childIndent ?? 0)));
     for (const group of this.nested)
       if (indent > group.indent && !group.hasSteps) group.childIndent ??= indent;
 
     if (indent > 0 && this.open.some(({ head }) => head.isExact)) return this.addSteps(text, 'start');
 
-    const minute = this.open.some(({ head }) => head.everySec) ? MINUTE_LABEL.exec(text) : null;
+    const isOnTheMinute = this.open.some(({ head }) => head.everySec);
+    const minute = isOnTheMinute ? MINUTE_LABEL.exec(text) : null;
     const pair = PAIR_LABEL.exec(text);
     if (pair) this.openPair(pair[1] ?? '', pair[2] === '1');
     else if (this.open.at(-1)?.pairLetter && !/\brest\b[^x]*$/i.test(text.slice(0, 12))) this.open.pop();
     const body = text.slice((minute ?? pair)?.[0].length ?? 0);
-    this.addClauses(this.withColon(body), minute ? 'slash' : 'start');
+    const isTurn = minute !== null || (isOnTheMinute && isNumbered);
+    this.addClauses(
+      this.withColon(body),
+      isTurn ? 'slash' : runsOn && !readHead(body, this.context) ? 'comma' : 'start',
+    );
+    if (this.open.length === 1) joinClosingPause(this.current, lineNumber);
 
     // A group with steps on its own line goes on only under lines that are indented further.
     for (const group of this.nested)
@@ -64,7 +77,9 @@ export class Outline {
   }
 
   private closeFrom(depth: number): void {
-    if (depth >= 0) this.open.length = depth;
+    if (depth < 0) return;
+    this.lastOpen = this.open;
+    this.open = this.open.slice(0, depth);
   }
 
   /** `Main set x3` and `Warm-up - 400 free` name a block as well as a colon does. */
@@ -131,7 +146,11 @@ export class Outline {
     if (isLabel && ONLY_QUOTE.test(text)) return void this.openSection(quoteAt(text, this.context));
     if (this.addBracketed(clause)) return;
     const found = readHead(text, this.context);
-    if (found && !this.describesStep(found.head, found.rest, clause)) {
+    if (found?.rest && joint === 'comma' && this.tryReading(found.rest)?.every(onlyDescribes)) {
+      // The load of `30 cleans for time 135/95` belongs to the step.
+      this.addSteps(found.rest, joint);
+      this.addHead(found.head, { ...clause, text: '' }, isBracketed);
+    } else if (found && !this.describesStep(found.head, found.rest, clause)) {
       this.addHead(found.head, { ...clause, text: found.rest }, isBracketed);
       const rest = isLabel && found.rest.replace(/^\((.*)\)$/, '$1');
       if (found.rest)

@@ -129,6 +129,15 @@ describe('what cannot be read', () => {
   });
 
   it.each([
+    ['bike', '- 8m 105%', '8min 105%'],
+    ['run', '6 x 800m @ 3:10', '6 x 800m in 3:10'],
+    ['run', '1:30 long run', '1h30 long run'],
+  ] as const)('offers the likely reading of a %s “%s”', (sport, text, fixed) => {
+    expect(problemsOf(text, sport)[0]?.fixedLine?.trim()).toBe(fixed);
+    expect(problemsOf(fixed, sport)).toEqual([]);
+  });
+
+  it.each([
     ['51x(400m z4)', /1 to 50 repeats/],
     ['51x400m', /1 to 50 repeats/],
     ['13h z2', /1 s to 12 h/],
@@ -137,6 +146,14 @@ describe('what cannot be read', () => {
     ['10 easy', /no unit/],
     ['20min @80%', /percentage/],
     ['4x400m rest 2m', /metres/],
+    ['6 x 3m hard, 2m easy', /“m” is metres/],
+    ['45m easy', /“m” is metres/],
+    ['6 x 800m @ 3:10', /pace or the time of each repeat/],
+    ['1:30 long run', /hours or minutes/],
+    ['20min @ 250', /what 250 is/],
+    ['2h endurance with 3x10min tempo', /not clear where/],
+    ['Curl 45x10', /sets or a load/],
+    ['Bench 3x8 90s', /both reps and a time/],
     ['6x(800m z4', /never closed/],
     ['20min tempo but chat away', /Could not read/],
     ['EMOM 10: 5 burpees / 5 dips / 5 lunges', /whole number/],

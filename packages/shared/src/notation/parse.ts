@@ -13,6 +13,7 @@ import { parseDecimal } from '../units';
 import { passedLimit, withExerciseCopies } from '../workout';
 import { SectionReader, type PlacedBlock } from './blocks';
 import { tidyLine, unescaped, withQuotes, type Line } from './clauses';
+import { freeRestsBetweenClocks } from './groups';
 import type { ReadingContext } from './lexicon';
 import { NotationMemory } from './memory';
 import { isSectionName, Outline } from './outline';
@@ -123,6 +124,7 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
   memory.useFor(context.sport, pool?.length, pool?.unit, athlete.units, athlete.maxHr, exercises);
   const outline = new Outline(context, attempt);
   lines.forEach((line, number) => attempt(number, () => outline.addLine(number, line)));
+  freeRestsBetweenClocks(outline.sections);
 
   const blocks = withinLimits(
     outline.sections.flatMap((section) => new SectionReader(section, context, attempt).read()),

@@ -78,6 +78,9 @@ const PHRASES: readonly Phrase<HeadReading>[] = [
   says(r`${AMRAP}${END}${LASTING}`, amrap),
   says(r`${LENGTH} ?${EMOM}${END}`, (time) => emom(60, time)),
   says(r`${EMOM}${END}${LASTING}`, (time) => emom(60, time)),
+  phrase(r`e([2-9]) ?mom ?x ?(\d+)$`, ({ head }, minutes, rounds) =>
+    Object.assign(head, emom(Number(minutes) * 60, '')).counts.push(Number(rounds)),
+  ),
   says(r`e(\d+) ?mom${END}${LASTING}`, (minutes, time) => emom(Number(minutes) * 60, time)),
   says(r`every (${TIME})(?: on the (?:\d+ )?${MINUTES})?(?: for (${TIME}))?`, (every, time) =>
     emom(secondsOf(every), time),

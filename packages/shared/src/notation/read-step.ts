@@ -7,8 +7,25 @@ import {
 } from '../exercises';
 import { isEnduranceSport } from '../workout';
 import { AMOUNT_PHRASES, LOAD_PHRASES, NEXT_STEP, PAUSE_PHRASES } from './amount-phrases';
-import { emptyDraft, hasAmount, hasLength, state, type StepDraft, type StepReading } from './draft';
-import { phrase, QUOTE, quoteAt, readPhrase, type Phrase, type ReadingContext } from './lexicon';
+import {
+  emptyDraft,
+  hasAmount,
+  hasLength,
+  isRecovery,
+  state,
+  type StepDraft,
+  type StepReading,
+} from './draft';
+import {
+  phrase,
+  QUOTE,
+  quoteAt,
+  readPhrase,
+  secondsOf,
+  TIME,
+  type Phrase,
+  type ReadingContext,
+} from './lexicon';
 import { Unreadable } from './problems';
 import { isWayToMove } from './settle-step';
 import { TARGET_PHRASES } from './target-phrases';
@@ -38,7 +55,11 @@ function exerciseInBraces(reading: StepReading, mark: string): void {
 function remarkInBrackets({ draft, context }: StepReading, inside: string): boolean {
   try {
     const drafts = readSteps(inside, context);
-    if (drafts.every(({ exercise }) => !exercise || !(draft.exercise ?? draft.words[0]))) return false;
+    // `12min (2min 95%, 1min 105%)` is made of those parts, and not followed by them.
+    const parts = drafts.filter((part) => hasAmount(part) && !part.flags.between && !isRecovery(part));
+    const isMakeUp = hasAmount(draft) && (parts.length > 1 || /^\d+ (?:each|per) /i.test(inside));
+    if (!isMakeUp && drafts.every(({ exercise }) => !exercise || !(draft.exercise ?? draft.words[0])))
+      return false;
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
   }
@@ -46,8 +67,14 @@ function remarkInBrackets({ draft, context }: StepReading, inside: string): bool
   return true;
 }
 
+/** Runners write the recovery of `4x1200m (90s)` in brackets. */
+function restInBrackets({ draft }: StepReading, time: string): unknown {
+  return draft.step.sets !== undefined && hasAmount(draft) && state(draft, 'restSec', secondsOf(time));
+}
+
 const PHRASES: readonly Phrase<StepReading>[] = [
   phrase(`\\{(${QUOTE})\\}`, exerciseInBraces),
+  phrase(String.raw`\( ?(${TIME}) ?\)`, restInBrackets),
   phrase(String.raw`\(([^()]+)\)`, remarkInBrackets),
   ...NAMED_EFFORT_PHRASES,
   ...PAUSE_PHRASES,

@@ -1,7 +1,15 @@
 import { findExercise, type ExerciseFacts } from '../exercises';
-import { LIMITS, type Sport, type Step, type StepRole, type TargetMetric, type Units } from '../records';
-import { loadUnitOf, roundTo } from '../units';
+import { type Sport, type Step, type StepRole, type TargetMetric, type Units } from '../records';
+import { roundTo } from '../units';
 import { HYROX_STATIONS, isEnduranceSport, zoneOfStep } from '../workout';
+import {
+  refuseHoursAsMinutes,
+  refuseLoadAsSets,
+  refuseMinutesAsMetres,
+  refuseRestAsLength,
+  settleBareClock,
+  settleBareNumber,
+} from './ambiguities';
 import { hasAmount, type Range, type StepDraft } from './draft';
 import { metresOf, type ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
@@ -84,15 +92,7 @@ function settleLoad(step: Step, draft: StepDraft, isExact: boolean, units?: Unit
       `“${draft.text}” could state a load or an RPE.`,
       'Add kg or lb, or write rpe before the number.',
     );
-  if ((step.sets ?? 1) > LIMITS.repeats && step.reps && step.loadKg === undefined) {
-    const load = `${step.sets}${loadUnitOf(units)} `;
-    const repair = { wrong: String(step.sets), right: load };
-    throw new Unreadable(
-      `Enter 1 to ${LIMITS.repeats} repeats.`,
-      `If it is a load, write ${load}x ${step.reps}.`,
-      repair,
-    );
-  }
+  if (!/\bsets\b/i.test(draft.text)) refuseLoadAsSets(step, units);
   if (step.loadKg === undefined && step.loadKgBy) step.loadKg = Object.values(step.loadKgBy)[0];
   if (draft.step.loadKg === undefined && step.loadKgBy?.men !== undefined) step.loadKg = step.loadKgBy.men;
   if (step.loadKg && (draft.flags.assisted || step.exerciseId?.startsWith('assisted-')))
@@ -153,15 +153,20 @@ function settleOne(draft: StepDraft, context: ReadingContext, around: Surroundin
     step.targets = [...(step.targets ?? []), { metric: 'paceSecPerKm', low }];
   } else if (draft.finishSec !== undefined) step.durationSec = draft.finishSec;
   if (draft.notes.length > 0) step.note = draft.notes.join(', ');
+  if (!around.isExact) settleBareNumber(step, draft, sport);
+  settleBareClock(step, draft);
   settleLoad(step, draft, around.isExact === true, context.athlete.units);
   settleEffort(step, draft, around);
   if (around.isExact) return step;
+  if (!around.isRepeated && !around.previous) refuseHoursAsMinutes(step, draft, sport);
+  refuseRestAsLength(step, draft);
+  refuseMinutesAsMetres(step, draft, sport, around.isRepeated === true);
 
   const isSwimStroke = exercise?.equipment.includes('pool') === true;
   if (isSwimStroke && !step.sport && context.sport !== 'swim') step.sport = 'swim';
   const isMeasured =
     (step.reps ?? step.repsMax ?? step.durationSec ?? step.distanceM ?? step.calories) !== undefined;
-  if (step.role === 'transition' && !isMeasured) step.open = true;
+  if ((step.role === 'transition' || draft.flags.wayBack) && !isMeasured) step.open = true;
   if (
     !step.exerciseId &&
     !stated.kind &&

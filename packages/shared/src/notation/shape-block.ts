@@ -69,8 +69,11 @@ export function shapeBlock({ head, steps, between, takesTurns }: BlockParts): Sh
     const { everySec, alternate: _alternate, ...rest } = block;
     block = { ...rest, steps: inTurns(steps, everySec) };
     if (totalSec) counts.push(roundsIn(totalSec, everySec * steps.length));
-  } else if (block.everySec && totalSec) counts.push(roundsIn(totalSec, block.everySec));
-  else if (block.repScheme && !isExact && counts.at(-1) !== block.repScheme.length)
+  } else if (block.everySec && totalSec) {
+    const rounds = roundsIn(totalSec, block.everySec);
+    // `Every 2min for 10min (5 sets)` says the same thing twice.
+    if (isExact || counts.length !== 1 || counts[0] !== rounds) counts.push(rounds);
+  } else if (block.repScheme && !isExact && counts.at(-1) !== block.repScheme.length)
     counts.push(block.repScheme.length);
 
   if (counts.length > 2)

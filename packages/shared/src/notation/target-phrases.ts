@@ -1,7 +1,7 @@
 import type { TargetMetric } from '../records';
 import { METRES_PER, roadUnitOf, roundTo } from '../units';
 import { addTarget, rangeOf, state, type StepReading } from './draft';
-import { END, NUMBER as N, phrase, SECONDS, TO, type Phrase } from './lexicon';
+import { END, NUMBER as N, phrase, SECONDS, secondsOf, TO, type Phrase } from './lexicon';
 
 const r = String.raw;
 const RANGE = r`(${N})(?:%?${TO}(${N}))?`;
@@ -31,10 +31,13 @@ const percentOf = (whole: string, metric: TargetMetric): Phrase<StepReading> =>
   target(r`${RANGE} ?% ?(?:of )?(?:your )?(?:${whole})${END}`, metric);
 
 export const TARGET_PHRASES: readonly Phrase<StepReading>[] = [
-  phrase(r`(?:hr )?(?:zone|z) ?(\d+)(?: ?[-/] ?z?(\d)(?![\d:]| ?[a-z]))?`, ({ draft }, zone, upTo) => {
-    state(draft, 'zone', Number(zone));
-    if (upTo) draft.notes.push(`Up to zone ${upTo}`);
-  }),
+  phrase(
+    r`(?:hr )?(?:zone|z) ?(\d+)(?: ?[-/] ?z?(\d)(?![\d:]| ?[a-z]))?(?: (?:hr|pace|power)$)?`,
+    ({ draft }, zone, upTo) => {
+      state(draft, 'zone', Number(zone));
+      if (upTo) draft.notes.push(`Up to zone ${upTo}`);
+    },
+  ),
   phrase(r`no zone${END}`, ({ draft }) => (draft.flags.noZone = true)),
   percentOf('ftp', 'pctFtp'),
   percentOf(r`max(?:imum)? ?(?:hr|heart rate)|hr ?max|mhr|hr|heart rate`, 'pctMaxHr'),
@@ -84,6 +87,8 @@ export const TARGET_PHRASES: readonly Phrase<StepReading>[] = [
       const stated = /\d ?(k|mi)(?:m|les?)?\b/i.exec(draft.text)?.[1];
       const roadUnit = stated ?? roadUnitOf(context.athlete.units);
       const isErg = /\b(?:row|ski)/i.test(draft.text);
+      if (!isErg && sport !== 'swim' && !/pace/i.test(draft.text))
+        draft.bareClock = rangeOf(low, high, (clock) => secondsOf(clock));
       addPace(reading, low, high, isErg ? '500' : sport === 'swim' ? '100' : roadUnit);
     },
   ),

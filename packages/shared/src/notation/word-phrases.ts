@@ -48,6 +48,9 @@ export const NAMED_EFFORT_PHRASES: readonly Phrase<StepReading>[] = [
   noted(
     r`tempo [\dx]{4}|tempo \d(?:-[\dx]){2,3}|breath(?:e|ing) (?:every )?\d(?:[-/]\d)*|\d+ ?% (?:incline|grade|gradient)`,
   ),
+  noted(r`(?:hr|heart rate) ?(?:under|below|<) ?\d{3}(?: ?bpm)?`),
+  phrase(r`@ ?([1-5][0-3][01x][0-2])(?= ?$| rest)`, ({ draft }, tempo) => draft.notes.push(`tempo ${tempo}`)),
+  phrase(r`(?:ramp )?from(?= \d+%? to \d)`, ({ draft }) => draft.notes.push('ramp')),
   zone('vo2 ?(?:max)?', 5),
   phrase(r`(t[12])(?![\da-z])`, ({ draft }, name) => {
     state(draft, 'role', 'transition');
@@ -72,6 +75,11 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
   role('transition|roxzone', 'transition'),
   role('drop(?:[ -]?sets?)?', 'drop'),
   word('work(?:ing)?(?: sets?)?', ({ draft }) => (draft.flags.work = true)),
+  word('(?:jog|walk) (?:back(?: down)?|down)', ({ draft }, text) => {
+    draft.implied = { zone: 1, role: 'recovery' };
+    draft.flags.wayBack = true;
+    draft.notes.push(text);
+  }),
   word('jog(?:ging)?|float|walk(?:ing)?', ({ draft }, text) => {
     draft.implied = { zone: /^f/i.test(text) ? 2 : 1, role: 'recovery' };
     if (!/^j/i.test(text)) draft.notes.push(text);
@@ -95,14 +103,14 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
   sport('swim|swimming', 'swim'),
   zone('very easy', 1),
   word(
-    'easy(?: spin(?:ning)?)?|ez|spin(?:ning)?|gentle|relaxed|conversational',
+    'easy(?: spin(?:ning)?)?|ez|slow|spin(?:ning)?|gentle|relaxed|conversational',
     ({ draft }) => (draft.flags.easy = true),
   ),
   zone('endurance|aerobic|base', 2),
   zone('tempo|steady|moderate|mod', 3),
   zone('threshold|lt|hard|strong', 4),
   zone('fast', 5),
-  noted('half[ -]?marathon (?:pace|effort)|hmp|race (?:pace|effort)', 4),
+  noted('half[ -]?marathon (?:pace|effort)|hmp|hm (?:pace|effort)|race (?:pace|effort)', 4),
   noted('marathon (?:pace|effort)|mp|build(?:ing)?|progressive|neg(?:ative)? split', 3),
   noted('all[ -]?out|max effort|sprints?|time trial|tt|surges?', 5),
   word(
@@ -110,9 +118,11 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
     ({ draft }) => state(draft, 'open', true),
   ),
   noted(
-    'open water|ramp|straight(?! [a-z])|continuous|(?:odd|even)s? (?:fast|easy|hard)|fartlek|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
+    'open water|over[ /-]unders?|no breath(?:er)?s?|ramp|straight(?! [a-z])|continuous|(?:odd|even)s? (?:fast|easy|hard)|fartlek|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
   ),
-  phrase(r`(?:(?:each|per|a|/) ?(?:side|leg|arm|hand)|e/s|ea)${END}`, () => true),
+  phrase(r`(?:(?:each|per|a|/) ?(side|leg|arm|hand)|e/s|ea)${END}`, ({ draft }, limb) =>
+    draft.notes.push(`each ${limb.toLowerCase() || 'side'}`),
+  ),
 ];
 
 /** Words that carry nothing once the rest is read. */

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { useStore } from 'zustand';
 import { HAS_MOUSE, holdScrollWhile } from '@/platform/pointer';
 import { radii, themedStyles, tint } from '@/theme';
-import { Tappable, type TappableProps } from '../ui';
+import { ScrollingContext, Tappable, type TappableProps } from '../ui';
 import { DragController } from './drag-controller';
 
 const HOLD_MS = 250;
@@ -46,23 +46,25 @@ export function DragArea({
 }: ViewProps & { onDrop: (itemId: string, zoneId: string) => void }): ReactNode {
   const [controller] = useState(() => new DragController());
   useEffect(() => controller.setDropHandler(onDrop), [controller, onDrop]);
+  const scrolling = use(ScrollingContext);
+  useEffect(() => () => controller.end(false), [controller]);
   useEffect(() => holdScrollWhile(controller.isDragging), [controller]);
 
   const pan = useMemo(
     () =>
       (HAS_MOUSE ? Gesture.Pan().minDistance(MOUSE_SLACK) : Gesture.Pan().activateAfterLongPress(HOLD_MS))
         .runOnJS(true)
-        .onStart(() => void controller.start())
+        .onStart(() => void controller.start(scrolling))
         .onUpdate((event) => controller.move(event))
         .onFinalize((_, isDropped) => controller.end(isDropped)),
-    [controller],
+    [controller, scrolling],
   );
 
   return (
     <GestureHandlerRootView style={plain.root}>
       <ControllerContext value={controller}>
         <GestureDetector gesture={pan} touchAction="pan-y">
-          <View collapsable={false}>
+          <View collapsable={false} onTouchStart={controller.press} onPointerDown={controller.press}>
             <View ref={(view) => controller.setArea(view)} collapsable={false} {...props} />
             <Ghost controller={controller} />
           </View>
@@ -96,12 +98,14 @@ export function Draggable({
   const controller = use(ControllerContext);
   const view = useRef<View>(null);
   const isLifted = useStore(controller.shown, (shown) => shown.dragged?.id === itemId);
-  const hold = (): void =>
-    controller.hold(
-      isFixed
-        ? undefined
-        : { id: itemId, view: view.current, ghost: <View style={props.style}>{props.children}</View> },
-    );
+  const hold = (): void => {
+    if (!isFixed)
+      controller.touch({
+        id: itemId,
+        view: view.current,
+        ghost: <View style={props.style}>{props.children}</View>,
+      });
+  };
   return (
     // A phone sends touches, and a browser pointer events.
     <View

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Animated, type View } from 'react-native';
 import { createStore } from 'zustand';
+import type { Scrolling } from '../ui';
+import { EdgeScroll } from './edge-scroll';
 
 interface Box {
   x: number;
@@ -16,7 +18,14 @@ export interface Held {
   ghost: ReactNode;
 }
 
-const boxOf = (view: View): Promise<Box> =>
+interface Finger {
+  x: number;
+  y: number;
+  translationX: number;
+  translationY: number;
+}
+
+const boxOf = (view: Pick<View, 'measureInWindow'>): Promise<Box> =>
   new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
 
 /** The state of one drag area, kept out of React so that a moving finger redraws nothing. */
@@ -27,6 +36,9 @@ export class DragController {
   private area: View | null = null;
   private onDrop: (itemId: string, zoneId: string) => void = () => undefined;
   private held: Held | undefined;
+  private touched: Held | undefined;
+  private finger: Finger | undefined;
+  private edgeScroll: EdgeScroll | undefined;
   private zoneBoxes: [string, Box][] = [];
   private isActive = false;
   private hasDragged = false;
@@ -45,11 +57,18 @@ export class DragController {
     return () => void (view && this.zones.delete(view));
   }
 
-  /** A finger or the mouse went down on an item, or with nothing, anywhere else. */
-  hold(held?: Held): void {
-    this.held = held;
-    this.hasDragged = false;
+  /** A finger or the mouse went down on an item. The area hears of it next. */
+  touch(item: Held): void {
+    this.touched = item;
   }
+
+  /** A finger or the mouse went down anywhere in the area, so it holds that item or nothing. */
+  press = (): void => {
+    if (this.isActive) return;
+    this.held = this.touched;
+    this.touched = undefined;
+    this.hasDragged = false;
+  };
 
   isDragging = (): boolean => this.isActive;
 
@@ -60,10 +79,12 @@ export class DragController {
     return isTap;
   }
 
-  async start(): Promise<void> {
+  async start(scrolling: Scrolling | undefined): Promise<void> {
     const { held, area } = this;
+    // A pull at a fixed item is no tap either.
+    this.hasDragged = true;
     if (!held?.view || !area) return;
-    this.isActive = this.hasDragged = true;
+    this.isActive = true;
     this.offset.setValue({ x: 0, y: 0 });
     const zoneBoxes = Promise.all(
       [...this.zones].map(async ([view, id]): Promise<[string, Box]> => [id, await boxOf(view)]),
@@ -76,22 +97,35 @@ export class DragController {
       y: inWindow.y - origin.y,
     });
     this.zoneBoxes = (await zoneBoxes).map(([id, zone]) => [id, inArea(zone)]);
-    if (this.isActive) this.shown.setState({ dragged: { ...held, box: inArea(box) } });
+    const page = scrolling?.view()?.getNativeScrollRef();
+    const sight = page && inArea(await boxOf(page));
+    if (!this.isActive) return;
+    this.shown.setState({ dragged: { ...held, box: inArea(box) } });
+    if (!scrolling || !sight) return;
+    this.edgeScroll?.stop();
+    this.edgeScroll = new EdgeScroll(
+      scrolling,
+      { top: sight.y, bottom: sight.y + sight.height, areaHeight: origin.height },
+      () => this.show(),
+    );
+    this.show();
   }
 
-  move({
-    x,
-    y,
-    translationX,
-    translationY,
-  }: {
-    x: number;
-    y: number;
-    translationX: number;
-    translationY: number;
-  }): void {
+  move(finger: Finger): void {
     if (!this.isActive) return;
-    this.offset.setValue({ x: translationX, y: translationY });
+    // The area itself may scroll, so only the first place is taken from the gesture.
+    const first = this.finger ?? finger;
+    this.finger = { ...finger, y: first.y - first.translationY + finger.translationY };
+    this.show();
+  }
+
+  private show(): void {
+    if (!this.finger) return;
+    const scrolled = this.edgeScroll?.scrolled ?? 0;
+    const { x, translationX, translationY } = this.finger;
+    const y = this.finger.y + scrolled;
+    this.edgeScroll?.follow(this.finger.y);
+    this.offset.setValue({ x: translationX, y: translationY + scrolled });
     const overZoneId = this.zoneBoxes.find(
       ([, box]) => x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height,
     )?.[0];
@@ -101,7 +135,8 @@ export class DragController {
   end(isDropped: boolean): void {
     const { dragged, overZoneId } = this.shown.getState();
     this.isActive = false;
-    this.held = undefined;
+    this.edgeScroll?.stop();
+    this.held = this.finger = this.edgeScroll = undefined;
     this.shown.setState({}, true);
     if (isDropped && dragged && overZoneId) this.onDrop(dragged.id, overZoneId);
   }

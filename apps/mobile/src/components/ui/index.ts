@@ -17,3 +17,4 @@ export * from './text';
 export * from './text-field';
 export * from './toast';
 export * from './navigation';
+export { Scroller, ScrollingContext, type Scrolling } from './scroller';

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n';
 import { MAX_WIDTHS, space, themedStyles } from '@/theme';
@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import type { IconName } from './icon';
 import { Column, Row } from './layout';
 import { goBack } from './navigation';
+import { Scroller } from './scroller';
 import { Text } from './text';
 
 const useStyles = themedStyles((palette) => ({
@@ -76,9 +77,8 @@ export function Screen({
         {actions}
       </Row>
       {scroll ? (
-        <ScrollView
+        <Scroller
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             measure,
             styles.scrolled,
@@ -86,7 +86,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[measure, styles.fixed, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</View>
       )}

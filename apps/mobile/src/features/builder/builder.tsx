@@ -3,8 +3,8 @@ import { findExercise } from '@multisport/shared/exercises';
 import type { Workout } from '@multisport/shared/records';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Column, IconButton, Notice, Row, Screen, Segments } from '@/components/ui';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Column, IconButton, Notice, Row, Screen, Scroller, Segments } from '@/components/ui';
 import { ThresholdPrompt } from '@/features/thresholds';
 import { dayName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
@@ -93,41 +93,29 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
   if (hasTwoPanes) {
     return (
       <Row gap="xxl" style={styles.panes}>
-        <ScrollView
-          style={styles.side}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <Scroller style={styles.side} contentContainerStyle={styles.content}>
           {restored}
           <Setting />
           <Summary />
           <Reminders />
           <BottomBar purpose={purpose} />
-        </ScrollView>
-        <ScrollView
-          style={styles.main}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        </Scroller>
+        <Scroller style={styles.main} contentContainerStyle={styles.content}>
           <Views />
-        </ScrollView>
+        </Scroller>
       </Row>
     );
   }
   return (
     <Column grow>
       {isPinned && <Summary />}
-      <ScrollView
-        style={styles.edgeToEdge}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.inset]}
-      >
+      <Scroller style={styles.edgeToEdge} contentContainerStyle={[styles.content, styles.inset]}>
         {!isPinned && <Summary />}
         {restored}
         <Setting />
         <Views />
         <Reminders />
-      </ScrollView>
+      </Scroller>
     </Column>
   );
 }

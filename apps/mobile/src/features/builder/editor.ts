@@ -55,8 +55,8 @@ export class Editor {
   private nameable: { own: readonly Exercise[]; all: readonly Exercise[] } | undefined;
 
   constructor(
-    private readonly key: DraftKey,
-    private readonly original: Workout,
+    readonly key: DraftKey,
+    readonly original: Workout,
     draft: Draft = { workout: original },
   ) {
     this.store = createStore<EditorState>(() => ({
@@ -86,7 +86,8 @@ export class Editor {
 
   /** An empty draft takes the sport that the exercise is for. */
   addExercise(exercise: ExerciseFacts): void {
-    const [sport = this.workout.sport] = exercise.sports;
+    const [usual = this.workout.sport] = exercise.sports;
+    const sport = currentUser().sports.find((own) => exercise.sports.includes(own)) ?? usual;
     const fits = this.workout.blocks.length > 0 || exercise.sports.includes(this.workout.sport);
     this.addContent((workout) =>
       addExercises(fits ? workout : changeSport(workout, sport, currentUser().units), [exercise]),

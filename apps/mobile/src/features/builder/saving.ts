@@ -1,7 +1,8 @@
-import { finishedWorkout, titleFromContent } from '@multisport/shared/editing';
+import { finishedWorkout, titleFromContent, withoutChangedBenchmark } from '@multisport/shared/editing';
 import type { Athlete, PlannedWorkout, Workout } from '@multisport/shared/records';
 import type { LocalDate } from '@multisport/shared/units';
 import { withExerciseCopies } from '@multisport/shared/workout';
+import { router } from 'expo-router';
 import { goBack, openTab, showToast } from '@/components/ui';
 import { dayName, scheduleWorkouts, workoutTitle } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
@@ -25,7 +26,10 @@ export const titleFor = (workout: Workout, athlete: Athlete): string =>
 export function readyWorkout(editor: Editor): (Workout & { estDurationSec: number }) | undefined {
   const user = currentUser();
   const workout = finishedWorkout(
-    withExerciseCopies({ ...editor.workout, title: titleFor(editor.workout, user) }, ownExercises()),
+    withExerciseCopies(
+      { ...withoutChangedBenchmark(editor.workout, editor.original), title: titleFor(editor.workout, user) },
+      ownExercises(),
+    ),
     user,
   );
   const hasProblems = editor.store.getState().problems.length > 0;
@@ -74,11 +78,17 @@ export function save(editor: Editor, purpose: Purpose, today: LocalDate): void {
   const workout = readyWorkout(editor);
   if (!workout) return;
   editor.forget();
-  if (purpose.isLent) lender.giveBack?.(workout);
-  else {
-    if (purpose.plan) savePlan(purpose.plan, workout);
-    else saveTemplate(workout, purpose.templateId);
-    showToast(t('saved', { title: workout.title }));
+  if (purpose.isLent) {
+    lender.giveBack?.(workout);
+    return goBack();
   }
-  goBack();
+  showToast(t('saved', { title: workout.title }));
+  if (purpose.plan) {
+    savePlan(purpose.plan, workout);
+    return goBack();
+  }
+  const { id } = saveTemplate(workout, purpose.templateId);
+  // Behind a copy lies its unchanged original, which would look as if the edits were lost.
+  if (editor.key === 'copy') router.replace(`/template/${id}`);
+  else goBack();
 }
