@@ -78,6 +78,40 @@ test.describe(() => {
   });
 });
 
+test('case 4: finishing during a rest leaves no alert, and neither does editing the Session', async ({
+  page,
+  player,
+}) => {
+  await page.addInitScript(`
+    globalThis.alerts = [];
+    Object.defineProperty(document, 'hidden', { value: true });
+    globalThis.Notification = class {
+      static permission = 'granted';
+      static requestPermission = async () => 'granted';
+      constructor(title) { alerts.push(title); }
+    };
+  `);
+  const alertsAfter = async (time) => {
+    await page.clock.runFor(100);
+    await page.clock.fastForward(time);
+    return page.evaluate('alerts');
+  };
+  await player.start(squats);
+  await player.set(1).click();
+  await expect.poll(() => alertsAfter('02:01')).toEqual(['Rest is over']);
+
+  await player.set(2).click();
+  await player.tap('Finish');
+  const { id } = await player.rate(7);
+  expect(await alertsAfter('03:00')).toHaveLength(1);
+
+  await page.goto(`/log?sessionId=${id}`);
+  await page.getByRole('textbox', { name: 'Duration' }).fill('30');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect.poll(async () => (await player.storedSession()).durationSec).toBe(1800);
+  expect(await alertsAfter('03:00')).toEqual([]);
+});
+
 test('history gives last time, the usual rest, an overload and a record', async ({
   page,
   player,

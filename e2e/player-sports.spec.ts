@@ -66,7 +66,9 @@ test('with location denied, Lap ends each distance and the Session has no route'
   await expect(page.getByText('Location is off, so no route is recorded.')).toBeVisible();
   await expect(player.figure('Heart rate')).toContainText('– no strap');
   await player.at(94);
-  await player.tap('Lap');
+  // The second tap is a bounce, and must not skip the rest.
+  await player.button('Lap').dblclick();
+  await expect(player.timer('Rest')).toHaveText('1:00');
   await expect(player.figure('Last repeat')).toContainText('1:346 s fast');
   await player.at(254);
   await player.tap('Lap');
@@ -92,6 +94,22 @@ test.describe(() => {
     await player.tap('Use as my FTP');
     await expect.poll(async () => (await athlete.records('user'))[0].ftpW).toBe(218);
   });
+});
+
+test('a run that no GPS measured takes its distance on the summary', async ({ page, player, openApp }) => {
+  await openApp('/player');
+  await player.at(0);
+  await player.tap('Start an empty workout');
+  await player.button('Lap').waitFor();
+  await player.at(1500);
+  await player.tap('Finish');
+  await player.rate(5);
+  await page.getByRole('textbox', { name: 'Total distance' }).click();
+  // A field selects its text a moment after it is focused.
+  await page.clock.runFor(50);
+  await page.keyboard.type('4,5');
+  await expect(player.figure('Pace')).toContainText('5:33');
+  await expect.poll(async () => (await player.storedSession()).distanceM).toBe(4500);
 });
 
 test('a swim shows its whiteboard and send-off in yards, and takes what differed', async ({
@@ -148,6 +166,7 @@ test('a HYROX takes a tap per boundary, with the Roxzone', async ({ page, player
   await page.getByRole('switch', { name: 'Time the Roxzone' }).click();
   await player.tap('Start');
   await player.at(10 + 133);
+  await expect(player.figure('Zone readout')).toContainText('Zone');
   await player.tap('Next: Roxzone');
   await expect(player.figure('Vs estimate')).toContainText('−0:20ahead');
   await player.at(10 + 160);

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 import { knownWorkout, TestPlay } from '../fixtures';
+import { sessionTotals } from '../review';
+import { sessionSecPerM } from '../training';
+import { lacksDistance, withWholeDistance } from './missing-distance';
 import {
   currentSlot,
   dialPosition,
@@ -171,6 +174,16 @@ test('a swim takes what differed', () => {
   expect([session.durationSec, session.metrics.lengths, session.laps[1].durationSec]).toEqual([1800, 48, 88]);
 });
 
+test('a swim takes more repeats than were written, as laps outside the plan', () => {
+  const differences = { '1.0': { repeats: 12 } };
+  const { laps, metrics } = new TestPlay(knownWorkout('S2'))
+    .at(1800)
+    .do({ type: 'swimDone', differences })
+    .finish();
+  expect(metrics.lengths).toBe(68);
+  expect(laps.flatMap(({ stepKey }, index) => (stepKey ? [] : index))).toEqual([11, 12]);
+});
+
 test('a CSS test offers its pace, unless the 200 was the slower one', () => {
   const swum = (shortSec) => {
     const differences = { '2.0': { timeSec: 360 }, '3.0': { timeSec: shortSec } };
@@ -197,4 +210,26 @@ test('a 5 km trial offers a threshold pace a little slower than its own', () => 
   const trial = { ...run({ kind: 'interval', distanceM: 5000 }), benchmarkId: 'run-5k' };
   const session = new TestPlay(trial).at(1200).do({ type: 'next' }).finish();
   expect(thresholdFinding(session)).toEqual({ name: 'thresholdPaceSecPerKm', value: 255 });
+});
+
+test('a treadmill run has the pace of its measured laps, until its whole distance is typed', () => {
+  const workout = run(
+    { kind: 'interval', durationSec: 900, role: 'warmup' },
+    { kind: 'interval', distanceM: 1000 },
+  );
+  const session = new TestPlay(workout).at(1200).do({ type: 'next' }).finish();
+  expect([lacksDistance(session), session.distanceM, sessionSecPerM(session)]).toEqual([true, 1000, 0.3]);
+  const typed = withWholeDistance(session, 3000);
+  expect([sessionTotals(typed).distanceM.run, sessionSecPerM(typed)]).toEqual([3000, 0.4]);
+});
+
+test('a run of distances alone asks for none', () => {
+  const workout = run({ kind: 'interval', distanceM: 1000 });
+  expect(lacksDistance(new TestPlay(workout).at(300).do({ type: 'next' }).finish())).toBe(false);
+});
+
+test('an empty workout that nothing was added to lasts until it is finished', () => {
+  const play = new TestPlay({ sport: 'crossfit', title: '', blocks: [] }).at(1500);
+  expect(play.finish().durationSec).toBe(1500);
+  expect(idleSinceMs(play.at(5 * 3600).state, play.nowMs)).toBe(play.state.start.atMs);
 });

@@ -21,6 +21,9 @@ export const draftOf = (progress: Progress): Progress => ({
 
 export const currentSlot = (progress: Progress): Slot | undefined => progress.slots[progress.cursor];
 
+/** An empty workout has no step left either, but its clock runs until it is finished. */
+export const isOver = ({ phase, slots }: Progress): boolean => phase === 'done' && slots.length > 0;
+
 export function changeSlot(draft: Progress, index: number, change: Partial<Slot>): void {
   const slot = draft.slots[index];
   if (slot) draft.slots[index] = { ...slot, ...change };

@@ -28,6 +28,12 @@ export function repeatOf({ slots }: Progress, slot: Slot): { number: number; cou
   return { number: line.findIndex(({ id }) => id === slot.id) + 1, count: line.length };
 }
 
+const SETTLE_SEC = 0.8;
+
+/** A tap this soon was meant for the step before: a finger bounced, or the clock or the GPS came first. */
+export const hasJustBegun = ({ phaseStartSec }: Progress, clockSec: number): boolean =>
+  clockSec - phaseStartSec < SETTLE_SEC;
+
 /** What to hold in a slot, with the rider's change of intensity applied to power. */
 export function slotEffort(slot: Slot, thresholds: Thresholds, intensityPercent = 100): Effort | undefined {
   const effort = stepEffort(slot.step, slot.sport, thresholds);

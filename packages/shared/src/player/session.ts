@@ -7,7 +7,7 @@ import { isEnduranceSport, thresholdsOf } from '../workout';
 import { instantOfClockMs } from './clock';
 import { isRoxzone } from './edits';
 import { lapsOf, setLogsOf } from './entries';
-import { abandon, currentSlot, draftOf } from './flow';
+import { abandon, currentSlot, draftOf, isOver } from './flow';
 import { momentAt, playerAt } from './reducer';
 import { resultOfClock, spanSec, withExtraReps } from './results';
 import type { PlayerState, Progress } from './state';
@@ -23,7 +23,7 @@ function endOf(state: PlayerState, atMs: number): { progress: Progress; endSec: 
   // Readings may have come in since the chosen end, and must not push it later.
   const ending = { ...state, lastEventMs: Math.min(state.lastEventMs, atMs) };
   const { progress } = playerAt(ending, atMs);
-  if (progress.phase === 'done') return { progress, endSec: progress.phaseStartSec };
+  if (isOver(progress)) return { progress, endSec: progress.phaseStartSec };
   const at = momentAt(ending, atMs);
   const draft = draftOf(progress);
   if (draft.phase === 'work' && currentSlot(draft)?.face !== 'swim') abandon(draft, at);

@@ -20,8 +20,32 @@ function endSwimWorkout(draft: Progress, swumSec: number, at: Moment): void {
   setPhase(draft, 'done', { ...at, sec: endSec });
 }
 
+/** Repeats beyond those written follow the line's last one, and answer no step of the plan. */
+function addRepeats(draft: Progress, lineId: string, repeats: number): void {
+  const line = draft.slots.filter((slot) => slot.lineId === lineId);
+  const last = line.at(-1);
+  if (!last || repeats <= line.length) return;
+  const index = draft.slots.indexOf(last);
+  const extras = Array.from({ length: repeats - line.length }, (): Slot => {
+    const id = `x${++draft.added}`;
+    return {
+      ...last,
+      id,
+      groupId: id,
+      planned: false,
+      scored: false,
+      gated: false,
+      breakSec: 0,
+      outcome: undefined,
+    };
+  });
+  draft.slots.splice(index + 1, 0, ...extras);
+  if (draft.cursor > index) draft.cursor += extras.length;
+}
+
 /** Answers every swim step that the swimmer did not tap: as written, but for the lines that differed. */
 export function finishSwim(draft: Progress, differences: Record<string, SwimDifference>, at: Moment): void {
+  for (const [lineId, { repeats = 0 }] of Object.entries(differences)) addRepeats(draft, lineId, repeats);
   const seenOnLine = new Map<string, number>();
   let swumSec = 0;
   draft.slots.forEach((slot, index) => {

@@ -3,6 +3,8 @@ import type { Lap, Session } from '../records';
 export const isTimedLap = (lap: Lap): boolean =>
   !lap.estimated && lap.durationSec > 0 && Boolean(lap.distanceM);
 
+export const isUnmeasured = (lap: Lap): boolean => lap.distanceM === undefined && lap.role !== 'transition';
+
 const metresOf = (laps: readonly Lap[]): number => laps.reduce((sum, lap) => sum + (lap.distanceM ?? 0), 0);
 
 export function lapsSecPerM(laps: readonly Lap[]): number | undefined {
@@ -19,5 +21,7 @@ export function sessionSecPerM(
   const { sport, laps = [], durationSec, distanceM } = session;
   if (!distanceM) return undefined;
   const isAllTimed = sport === 'swim' && metresOf(laps.filter(isTimedLap)) >= 0.95 * distanceM;
-  return isAllTimed ? lapsSecPerM(laps) : durationSec / distanceM;
+  // Without GPS a timed warm-up has no distance, and its minutes say nothing of the pace over the metres that are known.
+  const isPartlyMeasured = laps.some(isUnmeasured) && Math.abs(metresOf(laps) - distanceM) < 1;
+  return isAllTimed || isPartlyMeasured ? lapsSecPerM(laps) : durationSec / distanceM;
 }

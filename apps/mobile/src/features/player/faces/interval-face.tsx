@@ -166,7 +166,7 @@ export function IntervalFace(): ReactNode {
           )}
           {travels(slot) && <GpsChip />}
         </Row>
-        <LocationNotice />
+        <LocationNotice needsLap={progress.slots.some(endsByGps)} />
       </Column>
       <Column gap="none">
         <Text

@@ -16,9 +16,9 @@ import { PauseButton } from '../parts/controls';
 import { PlayerFrame } from '../parts/frame';
 import { BigClock, ElapsedFigure, readPhaseClock } from '../parts/live-text';
 import { useRestLabel } from '../parts/rest-bar';
-import { HeartRateFigure } from '../parts/route-status';
 import { BestFigure, RepsCount } from '../parts/score-card';
 import { NextSlot, RoundList, SlotHeader } from '../parts/slot-views';
+import { ZoneStrip } from '../parts/zone-strip';
 
 /** EMOM, Tabata and timed circuits, which need no taps. */
 export function PacedFace(): ReactNode {
@@ -79,9 +79,9 @@ export function PacedFace(): ReactNode {
       {group.length > 1 ? <RoundList slots={group} /> : <SlotHeader slot={slot} size={112} />}
       <Row top>
         <ElapsedFigure />
-        <HeartRateFigure />
         {clock.score && <BestFigure clock={clock} />}
       </Row>
+      <ZoneStrip slot={slot} />
       <NextSlot slot={slots[cursor + group.length]} />
     </PlayerFrame>
   );

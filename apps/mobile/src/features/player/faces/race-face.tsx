@@ -23,6 +23,7 @@ import { BigClock, LiveFigure, readBlockClock, readPhaseClock } from '../parts/l
 import { RestBar } from '../parts/rest-bar';
 import { HeartRateFigure, LocationNotice } from '../parts/route-status';
 import { SlotHeader, useSetting } from '../parts/slot-views';
+import { ZoneStrip } from '../parts/zone-strip';
 import { describeSlot, distanceContextOf, NO_VALUE } from '../wording';
 
 const styles = StyleSheet.create({
@@ -139,7 +140,7 @@ export function RaceFace(): ReactNode {
         </Text>
         <BigClock label={t('clock')} size={104} read={readBlockClock(slot.clockId)} />
       </Column>
-      <SlotHeader slot={slot} size={72} />
+      <SlotHeader slot={{ ...slot, step: { ...slot.step, zone: undefined } }} size={72} />
       <Row top>
         <LiveFigure
           label={t('thisLeg')}
@@ -148,6 +149,7 @@ export function RaceFace(): ReactNode {
         />
         <Standing clockId={slot.clockId} />
       </Row>
+      <ZoneStrip slot={slot} />
       {travels(slot) && <LegReadings slot={slot} />}
       {splits.length > 0 && (
         <Section title={t('legs')}>

@@ -19,6 +19,7 @@ import { BigClock, readBlockClock, readCapLeft } from '../parts/live-text';
 import { RestBar } from '../parts/rest-bar';
 import { BestFigure } from '../parts/score-card';
 import { RoundList, SlotHeader } from '../parts/slot-views';
+import { ZoneStrip } from '../parts/zone-strip';
 import { NO_VALUE } from '../wording';
 
 /** An AMRAP counts down and counts rounds; for time counts up and counts off its rounds. */
@@ -102,6 +103,7 @@ export function RoundsFace(): ReactNode {
         )}
         <BestFigure clock={clock} />
       </Row>
+      <ZoneStrip slot={slot} />
     </PlayerFrame>
   );
 }

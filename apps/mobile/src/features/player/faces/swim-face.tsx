@@ -11,6 +11,7 @@ import { PlayerFrame } from '../parts/frame';
 import { BigClock, readElapsed, readPhaseClock } from '../parts/live-text';
 import { useRestLabel } from '../parts/rest-bar';
 import { useSetting } from '../parts/slot-views';
+import { ZoneStrip } from '../parts/zone-strip';
 import { describeSlot } from '../wording';
 
 const useStyles = themedStyles((palette) => ({
@@ -109,6 +110,7 @@ export function SwimFace(): ReactNode {
           read={isRunning ? readPhaseClock : readElapsed}
         />
       </Column>
+      {slot && <ZoneStrip slot={slot} />}
       <Card flush role="group" aria-label={t('whiteboard')}>
         {lines.map((line, index) => {
           const { cardId, blockIndex } = line[0] as Slot;

@@ -1,11 +1,11 @@
-import { isPaused } from '@multisport/shared/player';
+import { hasJustBegun, isPaused } from '@multisport/shared/player';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Row, Tappable, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { radii, space, themedStyles } from '@/theme';
-import { act, useLive } from '../engine/store';
+import { act, tick, useLive, usePlayerStore } from '../engine/store';
 
 const THUMB_HEIGHT = 80;
 
@@ -52,7 +52,12 @@ export function UndoButton(): ReactNode {
   );
 }
 
-const moveOn = (): void => act({ type: 'next' });
+function moveOn(): void {
+  tick();
+  const { live } = usePlayerStore.getState();
+  if (live && (isPaused(live.state) || !hasJustBegun(live.state.progress, live.clockSec)))
+    act({ type: 'next' });
+}
 
 /** Pause, the main tap and skip, each large enough to hit at a run. */
 export function Transport({ label }: { label: string }): ReactNode {

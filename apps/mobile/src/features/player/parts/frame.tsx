@@ -1,4 +1,4 @@
-import { idleSinceMs, isPaused } from '@multisport/shared/player';
+import { idleSinceMs, isOver, isPaused } from '@multisport/shared/player';
 import { wallClockAt } from '@multisport/shared/units';
 import type { ReactNode, Ref } from 'react';
 import type { ScrollView } from 'react-native';
@@ -16,7 +16,7 @@ function IdleOffer(): ReactNode {
   const { timeZone } = useStart().athlete;
   // The whole list of steps is only walked once a minute has passed without a tap.
   const sinceMs = useLive(({ state, nowMs }) =>
-    nowMs - state.lastActivityMs > MINUTE_MS && state.progress.phase !== 'done'
+    nowMs - state.lastActivityMs > MINUTE_MS && !isOver(state.progress)
       ? idleSinceMs(state, nowMs)
       : undefined,
   );

@@ -6,9 +6,10 @@ import { usePlayerSettings } from '../engine/settings';
 import { act, useLive, usePlayerStore } from '../engine/store';
 import { NO_VALUE } from '../wording';
 
-export function LocationNotice(): ReactNode {
+export function LocationNotice({ needsLap }: { needsLap?: boolean }): ReactNode {
   const isDenied = usePlayerStore(({ isLocationDenied, live }) => isLocationDenied && live?.state.usesGps);
-  return isDenied ? <Notice icon="map-marker-off-outline" text={t('locationDenied')} /> : null;
+  const text = needsLap ? `${t('locationDenied')} ${t('tapLap')}` : t('locationDenied');
+  return isDenied ? <Notice icon="map-marker-off-outline" text={text} /> : null;
 }
 
 /** Says whether distances end by themselves, and switches between GPS and the Lap button. */

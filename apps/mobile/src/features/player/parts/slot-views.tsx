@@ -1,6 +1,6 @@
 import type { Slot } from '@multisport/shared/player';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { ExercisePicture, useExerciseGuide } from '@/features/library';
 import { SportIcon } from '@/features/workout-view';
@@ -11,6 +11,9 @@ import { describeSlot, slotLine, type Setting } from '../wording';
 
 const SHOWN_CUES = 2;
 const THUMBNAIL = 36;
+/** In a narrower window, cues beside a picture wrap after every few words. */
+const CUES_BESIDE_FROM_WIDTH = 360;
+const NARROW_PICTURE = 56;
 
 const styles = StyleSheet.create({
   next: { paddingVertical: space.md },
@@ -41,22 +44,27 @@ export function ExerciseHeader({
   trailing,
 }: ExerciseHeaderProps): ReactNode {
   const formCues = useExerciseGuide(exerciseId, useSetting().progress.customExercises)?.formCues ?? [];
+  const isNarrow = useWindowDimensions().width < CUES_BESIDE_FROM_WIDTH;
+  const cues = formCues.slice(0, SHOWN_CUES).map((cue) => (
+    <Text key={cue} kind="caption">
+      {cue}
+    </Text>
+  ));
   return (
-    <Row gap="md">
-      <ExercisePicture exerciseId={exerciseId} size={size} />
-      <Column gap="none" grow>
-        <Text kind="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        {detail ? <Text kind="captionStrong">{detail}</Text> : null}
-        {formCues.slice(0, SHOWN_CUES).map((cue) => (
-          <Text key={cue} kind="caption">
-            {cue}
+    <Column gap="xs">
+      <Row gap="md">
+        <ExercisePicture exerciseId={exerciseId} size={isNarrow ? NARROW_PICTURE : size} />
+        <Column gap="none" grow>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {title}
           </Text>
-        ))}
-      </Column>
-      {trailing}
-    </Row>
+          {detail ? <Text kind="captionStrong">{detail}</Text> : null}
+          {!isNarrow && cues}
+        </Column>
+        {trailing}
+      </Row>
+      {isNarrow && <Column gap="none">{cues}</Column>}
+    </Column>
   );
 }
 

@@ -13,6 +13,7 @@ import { ElapsedFigure } from '../parts/live-text';
 import { Outline } from '../parts/outline';
 import { RestBar, TimerBar } from '../parts/rest-bar';
 import { NextSlot } from '../parts/slot-views';
+import { ZoneStrip } from '../parts/zone-strip';
 import { ExerciseTable } from './exercise-table';
 
 function Counters(): ReactNode {
@@ -104,6 +105,7 @@ function Tables({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): Rea
   return (
     <>
       <ExerciseTable card={card} currentId={current?.id} past={past} />
+      {current && <ZoneStrip slot={current} />}
       {next && <NextSlot slot={next} />}
       {cards.length > 1 && (
         <Section title={t('allSteps')}>

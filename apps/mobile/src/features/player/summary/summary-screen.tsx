@@ -6,6 +6,7 @@ import { SessionBody } from '@/features/log';
 import { workoutTitle } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
 import { saveRecord, usePlan, useRecords, useSession, useUser, useWholeHistory } from '@/store';
+import { DistancePrompt } from './distance-prompt';
 import { ThresholdOffer } from './threshold-offer';
 
 const leave = (): void => openTab('/');
@@ -57,6 +58,7 @@ function Summary({ session }: { session: Session }): ReactNode {
     >
       <Review finished={session}>
         <ThresholdOffer session={session} />
+        <DistancePrompt key={session.id} session={session} />
         <Note session={session} />
       </Review>
     </Screen>
