@@ -30,6 +30,10 @@ describe('no part of a request is dropped in silence', () => {
     ['legs, no heavy squats', /squat/],
     ['wod without toes to bar or handstand pushups', /toes-to-bar|handstand/],
     ['shoulder friendly upper body', /overhead|shoulder-press/],
+    ['don’t give me any burpees, hiit 20 min', /burpee/],
+    ['leg day > get rid of the plank', /plank/],
+    ['leg day > I can’t do bulgarian split squats', /bulgarian/],
+    ['go easy on the deadlifts, leg day', /deadlift/],
     ['workout with lunges > no lunges', /lunge/],
     [`leg day, no ${'squats, lunges, '.repeat(100)}thanks`, /squat|lunge/],
   ])('leaves out what "%.50s" refuses', (message, refused) => {
@@ -49,6 +53,10 @@ describe('no part of a request is dropped in silence', () => {
 
   it.each<[string, Brief]>([
     ['I’m not able to run this week', { avoidSports: ['run'] }],
+    ['please don’t make me run this week', { avoidSports: ['run'] }],
+    ['plan my week, tuesdays and thursdays I’m busy', { restDays: [2, 4] }],
+    ['marathon plan, long run sunday, rest friday', { longDay: 0, restDays: [5] }],
+    ['plan my week, monday run, long run sunday, wednesday gym', { weekdays: [1, 3, 0] }],
     ['anything but running, 40 min', { avoidSports: ['run'] }],
     ['5k run, not on the treadmill', { sports: ['run'], distanceM: 5000 }],
     ['plan my week, busy tuesday and thursday', { restDays: [2, 4] }],

@@ -11,15 +11,18 @@ export interface Mention extends Meaning {
 
 const TERM = new RegExp(`\\b(?:${VOCABULARY.map(([words]) => `(${words})`).join('|')})\\b`, 'g');
 const FILLER = String.raw`(?: +(?:a|an|the|any|my|to|do|doing|use|using|have|want|like|need|go|get|on|more|all|of|out|access|train|training|for|include|really|much|able|be|take|handle|stand|enjoy|fan|manage|make|workout|own|allowed))*`;
-const REFUSING = String.raw`\b(?:no|not|non|zero|low|without|skip|skipping|avoid|avoiding|except|dont|cant|wont|unable|neither|havent got|hate|dislike|drop|remove|ditch|exclude|excluding|take out|leave out|cut out|instead of|rather than|other than|apart from|(?:anything|everything|any day) but|nothing (?:with|for)|(?:sick|tired|bored) of|break from|minus|swap|replace|switch|rest|off)${FILLER}`;
+const REFUSING = String.raw`\b(?:no|not|non|zero|low|without|skip|skipping|avoid|avoiding|except|dont|cant|wont|unable|neither|havent got|hate|dislike|drop|remove|ditch|exclude|excluding|take out|leave out|cut out|instead of|rather than|other than|apart from|(?:anything|everything|any day) but|nothing (?:with|for)|(?:sick|tired|bored) of|break from|get rid of|stopped|quit|minus|swap|replace|switch|rest|off)${FILLER}`;
 const REFUSAL = new RegExp(`${REFUSING} +$`);
 /** A word that is not known may stand before an exercise: "no weighted lunges". */
-const EXERCISE_REFUSAL = /\b(?:no|without|avoid|skip) [a-z]+ $/;
+const EXERCISE_REFUSAL = /\b(?:(?:no|without|avoid|skip) [a-z]+|lose the|fewer|less|easy on the) $/;
+/** "Don't make me run" refuses; "don't mind running" and "no idea how to swim" do not. */
+const DISTANT_REFUSAL =
+  /\b(?:dont|never want|no (?:desire|wish|interest))(?: (?!(?:mind|know|care|forget|but|so|and|just|only|time)\b)[a-z]+){1,3} $/;
 const BUSY_BEFORE = new RegExp(
   String.raw`\b(?:busy|away|unavailable|(?:i|im|to) work(?:ing)?(?: late| nights)?|(?:play )?(?:${OTHER_SPORT})(?: practice| training)?)(?: on| every)? $`,
 );
 const REFUSAL_AFTER =
-  /^ (?:(?:is|are|s) )?(?:closed|broken|shut|off|free|out|unavailable|busy|taken|sore|tired|fried|dead|wrecked|(?:a |as )?rest days?|(?:isnt|arent|not) (?:an option|possible|available|allowed)|(?:doesnt|dont|wont) work|no good)\b/;
+  /^ (?:(?:is|are|s) )?(?:closed|broken|shut|off|free|out|unavailable|impossible|(?:im |i am )?busy|taken|sore|tired|fried|dead|wrecked|(?:a |as )?rest days?|(?:isnt|arent|not) (?:an option|happening|possible|available|allowed)|(?:doesnt|dont|wont) work|no good)\b/;
 const TOO_HARD_AFTER = /^ (?:is|are) too (?:hard|difficult|much)\b/;
 /** A refusal carries along a list: "no running or cycling". */
 const JOINER = /^ *,? *(?:or|nor|and|\/) *(?:a |an |any )?$/;
@@ -65,6 +68,7 @@ export function mentionsIn(text: string): Mention[] {
         : (REFUSAL_AFTER.exec(after) ?? (meaning.movement && TOO_HARD_AFTER.exec(after)))?.[0];
     const wordsBefore = (REFUSAL.exec(before) ??
       (meaning.movement && EXERCISE_REFUSAL.exec(before)) ??
+      ((meaning.movement ?? meaning.sport) && DISTANT_REFUSAL.exec(before)) ??
       (meaning.weekdays && BUSY_BEFORE.exec(before)))?.[0];
     if (wordsAfter && isListed && areAlike(previous, meaning)) previous.refused = true;
     mentions.push({

@@ -31,7 +31,7 @@ export interface Stated {
   problem?: string;
 }
 
-const LONG_DAY = new RegExp(`\\blong (?:run|ride|day|session|1)s? (?:on|to) (${ANY_WEEKDAY})\\b`);
+const LONG_DAY = new RegExp(`\\blong (?:run|ride|day|session|1)s? (?:on |to )?(${ANY_WEEKDAY})\\b`);
 const RECURS = /\b(?:weeks?|weekly|plan|runs|rides|move|marathon|race)\b/;
 const START_DAY = new RegExp(`\\b(?:start|starting|from|beginning) (?:on |next |this )?(${ANY_WEEKDAY})\\b`);
 const NEW_RUNNER =
@@ -60,6 +60,18 @@ function daysBySportOf({ sportDays }: Brief): Brief['daysBySport'] {
   );
 }
 
+/** Where the training days are listed, the day of the long workout is one more. */
+function withLongDay(brief: Brief, day: string | undefined, text: string): Brief {
+  const weekday = weekdayNamed(day ?? '');
+  if (!day || !brief.weekdays || brief.weekdays.includes(weekday)) return brief;
+  const sport = /\blong ride/.test(text) ? 'bike' : 'run';
+  return {
+    ...brief,
+    weekdays: [...brief.weekdays, weekday],
+    sportDays: brief.sportDays && [...brief.sportDays, { weekday, sport }],
+  };
+}
+
 /** Reads what a tidied message states. Nothing is filled in from the profile here. */
 export function readBrief(text: string, athlete: Athlete, today: LocalDate): Stated {
   // The order matters: each step uses up words that a later one would misread.
@@ -84,7 +96,7 @@ export function readBrief(text: string, athlete: Athlete, today: LocalDate): Sta
   const race = namesOneWorkout(horizon) ? undefined : (namedRace ?? implied);
   const goalSec = race && takeGoalSec(unread, usualFinishSec(RACES[race]));
   const { minutesChange, ...amounts } = takeTimesAndDays(unread);
-  const mentioned = briefOfMentions(mentionsIn(unread.text));
+  const mentioned = withLongDay(briefOfMentions(mentionsIn(unread.text)), longDay, text);
   const sportRace = race ?? namedRace;
 
   const brief: Brief = {

@@ -175,7 +175,10 @@ const EVERYDAY_WORDS: readonly [words: string, Meaning][] = [
   ['strides', { sport: 'run', style: 'technique' }],
   ['technique|drills?', { style: 'technique' }],
   ['recovery|shake ?out|z1', { style: 'recovery' }],
-  ['easy|z2|aerobic|conversational|gentle|light|slow|relaxed|chill', { style: 'easy' }],
+  [
+    'easy(?! on the (?!bike|turbo|treadmill|rower|erg|track))|z2|aerobic|conversational|gentle|light|slow|relaxed|chill',
+    { style: 'easy' },
+  ],
   ['(?<!(?:too|how|as|so) )long', { style: 'long' }],
 
   ['triathlons?|triathlete|tri', { sport: 'triathlon' }],
