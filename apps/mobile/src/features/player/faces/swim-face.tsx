@@ -110,7 +110,6 @@ export function SwimFace(): ReactNode {
           read={isRunning ? readPhaseClock : readElapsed}
         />
       </Column>
-      {slot && <ZoneStrip slot={slot} />}
       <Card flush role="group" aria-label={t('whiteboard')}>
         {lines.map((line, index) => {
           const { cardId, blockIndex } = line[0] as Slot;
@@ -131,6 +130,7 @@ export function SwimFace(): ReactNode {
           );
         })}
       </Card>
+      {slot && <ZoneStrip slot={slot} />}
     </PlayerFrame>
   );
 }
