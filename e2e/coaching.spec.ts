@@ -100,6 +100,7 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   for (const repeatSec of [200, 202, 206, 210, 216]) {
     await player.at((sec += repeatSec));
     await player.tap('Lap');
+    await player.at(++sec);
     await player.tap('Skip rest');
   }
   await player.tap('Finish');

@@ -120,7 +120,10 @@ describe('with three weeks of training', () => {
     await heading();
     act(() => beginWorkout({ workout: knownWorkout(workoutId) }));
     for (const name of [...taps, 'Finish', 'Save without rating']) {
-      fireEvent.press(await waitFor(() => screen.queryByLabelText(name) ?? screen.getByText(name)));
+      const control = await waitFor(() => screen.queryByLabelText(name) ?? screen.getByText(name));
+      // A tap in a step's first moment counts as a bounce.
+      jest.setSystemTime(Date.now() + 1000);
+      fireEvent.press(control);
     }
     expect(await screen.findByText('Saved')).toBeTruthy();
   });
