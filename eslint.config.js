@@ -95,6 +95,11 @@ export default defineConfig(
         { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Text goes through i18next.' },
         {
           selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone crashes on text outside <Text>.',
+        },
+        {
+          selector:
             'CallExpression[callee.property.name=/^(toSorted|groupBy)$/][callee.object.name!=/^(query|db)$/]',
           message: 'Hermes may lack this method.',
         },

@@ -10,6 +10,19 @@ export { expect };
 /** A Wednesday morning. The server and the page both start each test here, and their clocks run on. */
 export const TEST_NOW = '2027-01-06T09:00:00Z';
 
+/** A browser draws text that stands outside `<Text>`, such as the 0 of `count && …`, and a phone crashes on it. */
+const FAIL_ON_BARE_TEXT = `new MutationObserver((mutations) => {
+  for (const node of mutations.flatMap((mutation) => [...mutation.addedNodes])) {
+    const walker = document.createTreeWalker(node, NodeFilter.SHOW_TEXT);
+    for (let text = node.nodeType === Node.TEXT_NODE ? node : walker.nextNode(); text; text = walker.nextNode()) {
+      const parent = text.parentElement;
+      if (text.data && parent?.matches('[class*=css-]:not(textarea)') && !parent.closest('[dir=auto]')) {
+        throw new Error('Text outside <Text>: ' + JSON.stringify(text.data) + ' in ' + parent.textContent.slice(0, 80));
+      }
+    }
+  }
+}).observe(document, { childList: true, subtree: true })`;
+
 interface TestFixtures {
   /** Fields of the athlete's User: `test.use({ profile: { units: 'imperial' } })`. */
   profile: Partial<User>;
@@ -42,6 +55,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   context: async ({ context }, provide) => {
     const crashes: string[] = [];
     context.on('weberror', (webError) => crashes.push(webError.error().stack ?? ''));
+    await context.addInitScript(FAIL_ON_BARE_TEXT);
     await context.clock.install({ time: TEST_NOW });
     await provide(context);
     expect(crashes, 'uncaught errors in the page').toEqual([]);

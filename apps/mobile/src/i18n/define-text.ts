@@ -21,12 +21,20 @@ export function defineText<Strings extends Record<string, string>>(
   english: Strings,
 ): Translator<Strings> {
   i18n.addResourceBundle('en', namespace, english);
-  return (key, values) =>
-    i18n.t(key, {
-      ns: namespace,
-      replace: values,
-      count: typeof values?.count === 'number' ? values.count : undefined,
-    });
+  const fixed = new Map<string, string>();
+  i18n.on('languageChanged', () => fixed.clear());
+  return (key, values) => {
+    if (values)
+      return i18n.t(key, {
+        ns: namespace,
+        replace: values,
+        count: typeof values.count === 'number' ? values.count : undefined,
+      });
+    // A screen asks for hundreds of plain labels at each draw.
+    const text = fixed.get(key) ?? i18n.t(key, { ns: namespace });
+    fixed.set(key, text);
+    return text;
+  };
 }
 
 /** A message from the schemas or the server. Its English wording is its key. */

@@ -1,6 +1,7 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
@@ -15,7 +16,12 @@ export const useAppearance = createPreferences<{ appearance: Appearance }>('appe
   appearance: 'system',
 });
 
-const FONT_FILES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold };
+const FONT_FILES = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Figtree_800ExtraBold,
+  ...MaterialCommunityIcons.font,
+};
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { appearance } = useAppearance();

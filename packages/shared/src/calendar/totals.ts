@@ -1,4 +1,4 @@
-import type { Athlete } from '../records';
+import type { Athlete, Workout } from '../records';
 import { expectedDistanceM, plannedLoad, totalsOfTimeline, workoutTimeline } from '../workout';
 import type { AgendaDay } from './days';
 
@@ -6,6 +6,22 @@ export interface AgendaAmounts {
   durationSec: number;
   distanceM: number;
   load: number;
+}
+
+const known = new WeakMap<Workout, { athlete: Athlete; amounts: AgendaAmounts }>();
+
+/** Remembered, since a month asks again at every step. A stored record is replaced, never changed. */
+function amountsOf(workout: Workout, athlete: Athlete): AgendaAmounts {
+  const last = known.get(workout);
+  if (last?.athlete === athlete) return last.amounts;
+  const steps = workoutTimeline(workout, athlete);
+  const amounts = {
+    durationSec: totalsOfTimeline(steps, workout).durationSec,
+    distanceM: expectedDistanceM(steps, athlete),
+    load: plannedLoad(steps, athlete),
+  };
+  known.set(workout, { athlete, amounts });
+  return amounts;
 }
 
 /** A skipped workout is no longer part of the plan's totals. */
@@ -22,11 +38,10 @@ export function agendaTotals(
       done.load += session.loadScore;
     }
     if (!plan || plan.status === 'skipped') continue;
-    const steps = workoutTimeline(plan.templateSnapshot, athlete);
-    const { durationSec } = totalsOfTimeline(steps, plan.templateSnapshot);
+    const { durationSec, distanceM, load } = amountsOf(plan.templateSnapshot, athlete);
     planned.durationSec += durationSec;
-    planned.distanceM += expectedDistanceM(steps, athlete);
-    planned.load += plannedLoad(steps, athlete);
+    planned.distanceM += distanceM;
+    planned.load += load;
   }
   return { done, planned };
 }

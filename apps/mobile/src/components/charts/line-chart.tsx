@@ -124,20 +124,18 @@ export function LineChart(props: LineChartProps): ReactNode {
               <View style={[styles.cursor, { left: pxOfX(cursorX), backgroundColor: palette.faintInk }]} />
             )}
             {width > 0 &&
-              series.map(
-                ({ points, tone, hasArea, isDashed, hasDots = points.length <= MOST_DOTS }, index) => (
-                  <LineMarks
-                    key={index}
-                    points={points.map(({ x, y }) => ({
-                      x: pxOfX(x),
-                      y: (height * (y - bottom)) / (top - bottom),
-                    }))}
-                    color={palette[tone]}
-                    {...{ width, height, hasArea, isDashed }}
-                    hasDots={hasDots || points.length === 1}
-                  />
-                ),
-              )}
+              series.map(({ points, tone, hasArea, isDashed, hasDots }, index) => (
+                <LineMarks
+                  key={index}
+                  points={points.map(({ x, y }) => ({
+                    x: pxOfX(x),
+                    y: (height * (y - bottom)) / (top - bottom),
+                  }))}
+                  color={palette[tone]}
+                  {...{ width, height, hasArea, isDashed }}
+                  hasDots={hasDots || points.length === 1}
+                />
+              ))}
           </View>
           <Row spread style={styles.dates}>
             {xLabels.map((text) => (

@@ -55,10 +55,11 @@ export function Chip({
   icon,
   tone = 'accent',
   selected,
-  role = selected === undefined ? 'button' : 'radio',
+  role: statedRole,
   onPress,
 }: ChipProps): ReactNode {
   const palette = usePalette();
+  const role = statedRole ?? (selected === undefined ? 'button' : 'radio');
   const colors = selected
     ? { backgroundColor: tint(palette[tone], 0.06), borderColor: palette[tone] }
     : { backgroundColor: palette.field, borderColor: palette.field };

@@ -1,11 +1,18 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { usePalette, type Tone } from '@/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-/** Decoration: the control or text beside it carries the name. */
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), textAlign: 'center', userSelect: 'none' },
+});
+
+/**
+ * Decoration: the control or text beside it carries the name. It is one glyph of the library's font, since the
+ * library's own component is three components deep and a screen has dozens.
+ */
 export function Icon({
   name,
   size = 20,
@@ -15,10 +22,14 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  const palette = usePalette();
+  const color = usePalette()[tone];
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={palette[tone]} style={{ lineHeight: size }} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, minWidth: size }]}
+    >
+      {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name])}
+    </Text>
   );
 }

@@ -25,19 +25,18 @@ interface NoticeProps {
 }
 
 /** A line of news in the flow of a screen. With the tone `bad` it is announced as an alert. */
-export function Notice({
-  text,
-  tone = 'softInk',
-  icon = tone === 'bad' ? 'alert-circle-outline' : 'information-outline',
-  action,
-}: NoticeProps): ReactNode {
+export function Notice({ text, tone = 'softInk', icon, action }: NoticeProps): ReactNode {
   const palette = usePalette();
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tint(palette[tone]) }]}
     >
-      <Icon name={icon} size={18} tone={tone} />
+      <Icon
+        name={icon ?? (tone === 'bad' ? 'alert-circle-outline' : 'information-outline')}
+        size={18}
+        tone={tone}
+      />
       <Text kind="caption" tone="ink" grow style={styles.text}>
         {text}
       </Text>

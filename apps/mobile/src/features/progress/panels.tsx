@@ -36,7 +36,6 @@ export function Panel({
   return (
     <Card role="region" aria-label={title}>
       <Row top>
-        {' '}
         <Text kind="label" role="heading" aria-level={2} grow>
           {title}
         </Text>

@@ -6,8 +6,10 @@ import { preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
 import { CoachNotifications } from '@/features/coaching';
 import { PhoneHealthHost } from '@/features/connections';
-import { PlayerHost } from '@/features/player';
+import { CalendarScreen } from '@/features/calendar';
+import { PlayerHost, PlayerScreen } from '@/features/player';
 import { ProgressScreen } from '@/features/progress';
+import { WorkoutsScreen } from '@/features/workouts';
 import { i18n } from '@/i18n';
 import { keepAppFiles } from '@/platform/app-files';
 import { deferSharedChunk } from '@/platform/shared-chunk';
@@ -19,6 +21,15 @@ deferSharedChunk();
 
 /** Long enough for the first screen to settle before the rest of the app is fetched behind it. */
 const SETTLE_MS = 1000;
+/** One at a time, so that a tap can get in between. */
+const PRELOAD_GAP_MS = 250;
+const PRELOADS = [
+  PlayerScreen.preload,
+  preloadSheets,
+  CalendarScreen.preload,
+  ProgressScreen.preload,
+  WorkoutsScreen.preload,
+];
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: palette.canvas },
@@ -48,11 +59,10 @@ export function RootLayout(): ReactNode {
   const { language } = useTranslation(undefined, { i18n, useSuspense: false }).i18n;
   useEffect(() => {
     keepAppFiles();
-    const timer = setTimeout(
-      () => Promise.allSettled([preloadSheets(), ProgressScreen.preload()]),
-      SETTLE_MS,
+    const timers = PRELOADS.map((preload, index) =>
+      setTimeout(() => preload().catch(() => undefined), SETTLE_MS + index * PRELOAD_GAP_MS),
     );
-    return () => clearTimeout(timer);
+    return () => timers.forEach(clearTimeout);
   }, []);
 
   return (

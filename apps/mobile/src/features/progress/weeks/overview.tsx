@@ -27,7 +27,7 @@ function Balance({ balance }: Pick<OverviewWeek, 'balance'>): ReactNode {
     ratio !== undefined &&
     t(ratio > 1 + LEVEL_RATIO ? 'ratioAbove' : ratio < 1 - LEVEL_RATIO ? 'ratioBelow' : 'ratioLevel');
   const pointsOf = (mean: 'over7Days' | 'over28Days'): ChartPoint[] =>
-    balance.flatMap(({ date, [mean]: y }) => (y === undefined ? [] : { x: xOfDate(date), y }));
+    balance.flatMap((day) => (day[mean] === undefined ? [] : { x: xOfDate(day.date), y: day[mean] }));
   const text = (load: number | undefined): string => (load === undefined ? '–' : formatDecimal(load));
   return (
     <Panel title={t('balance')}>
