@@ -133,7 +133,7 @@ export function LineChart(props: LineChartProps): ReactNode {
                   }))}
                   color={palette[tone]}
                   {...{ width, height, hasArea, isDashed }}
-                  hasDots={hasDots || points.length === 1}
+                  hasDots={(hasDots ?? points.length <= MOST_DOTS) || points.length === 1}
                 />
               ))}
           </View>
