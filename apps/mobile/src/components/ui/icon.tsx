@@ -29,7 +29,7 @@ export function Icon({
       allowFontScaling={false}
       style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, minWidth: size }]}
     >
-      {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name])}
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );
 }
