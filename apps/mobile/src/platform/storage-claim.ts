@@ -7,5 +7,4 @@ export async function claimStorage(_beforeRelease: () => Promise<void>): Promise
 
 export const takeOverStorage = claimStorage;
 
-/** Whether the app is starting again to get at its storage, which never helps on a phone. */
-export const restartStorage = (): boolean => false;
+export const whenFilesAreFree = <T>(open: () => Promise<T>): Promise<T> => open();

@@ -2,9 +2,9 @@ import type { StorageClaim } from './storage-claim';
 
 const LOCK = 'multisport.storage';
 const STEPPED_ASIDE = 'multisport.steppedAside';
-/** Longer than a slow launch, so that a lasting fault is shown and not reloaded for ever. */
-const RESTART_GAP_MS = 20_000;
-const RESTARTED = 'multisport.restartedAt';
+const RESTARTS = 'multisport.restarts';
+const MOST_RESTARTS = 10;
+const RESTART_AFTER_MS = 200;
 /** A reloading page can start well before the old one has let go. */
 const RELEASE_MS = 10_000;
 const channel = new BroadcastChannel(LOCK);
@@ -48,11 +48,17 @@ export const takeOverStorage = (beforeRelease: () => Promise<void>): Promise<Sto
 
 /**
  * The last page's worker can hold the files a moment longer than its lock, and SQLite's web build never recovers
- * from a failed start. So the page starts again, unless it has only just done so.
+ * from a failed start. So the page starts again.
  */
-export function restartStorage(): boolean {
-  if (Date.now() - Number(sessionStorage.getItem(RESTARTED)) < RESTART_GAP_MS) return false;
-  sessionStorage.setItem(RESTARTED, String(Date.now()));
-  location.reload();
-  return true;
+export async function whenFilesAreFree<T>(open: () => Promise<T>): Promise<T> {
+  const restarts = Number(sessionStorage.getItem(RESTARTS));
+  sessionStorage.removeItem(RESTARTS);
+  try {
+    return await open();
+  } catch (error) {
+    const isBusy = /NoModificationAllowed|Access Handle|Invalid VFS state/.test(String(error));
+    if (!isBusy || restarts >= MOST_RESTARTS) throw error;
+    sessionStorage.setItem(RESTARTS, String(restarts + 1));
+    return new Promise(() => setTimeout(() => location.reload(), RESTART_AFTER_MS));
+  }
 }

@@ -4,7 +4,7 @@ import { deleteAccountFile, openAccountFile } from '@/db/account-file';
 import { hasJournalEntries } from '@/db/queries';
 import { credentialVault } from '@/platform/credentials';
 import { newId } from '@/platform/ids';
-import { claimStorage, restartStorage, takeOverStorage, type StorageClaim } from '@/platform/storage-claim';
+import { claimStorage, takeOverStorage, whenFilesAreFree, type StorageClaim } from '@/platform/storage-claim';
 import { api, authorization, useConnection, watchForRefusal, type Credentials } from './api';
 import { Replica } from './replica';
 import { emptyReplicaState } from './replica-state';
@@ -46,7 +46,8 @@ export function onAccountClose(listener: () => void): void {
 }
 
 async function open({ token, userId, serverUrl }: Credentials, user?: SignInReply['user']): Promise<void> {
-  const replica = await Replica.open(await openAccountFile(userId), useReplicaState, () => Date.now());
+  const file = await whenFilesAreFree(() => openAccountFile(userId));
+  const replica = await Replica.open(file, useReplicaState, () => Date.now());
   if (user && !replica.state.records.user.has(userId))
     replica.adoptPulled([{ collection: 'user', id: userId, updatedAt: 0, data: user }], replica.position);
   const deviceId = (replica.state.deviceValues.deviceId as string | undefined) ?? newId();
@@ -105,7 +106,7 @@ async function resume(claim: StorageClaim): Promise<void> {
     if (!stored) return enter({ name: 'signedOut' });
     await open(JSON.parse(stored) as Credentials);
   } catch (error) {
-    if (!restartStorage()) failToOpen(error);
+    failToOpen(error);
   }
 }
 
