@@ -9,6 +9,9 @@ const BULLET =
   /^(?:(?:[-*•·●◦▪‣–—>]\s+|[•·●◦▪‣]|[-*](?=[a-z]|\d+\s*[a-z×])|\d{1,2}[.)]\s+|[a-h][.)]\s+)\s*)+/i;
 /** Hevy and Strong number each set when they share a workout. */
 const SET_LABEL = /^set ?\d+ ?: ?(?=[+-]?[\d.,]+ ?(?:kg|lb|reps?\b))/i;
+const ODD_AND_EVEN = /[,:]? odds?(?: min(?:ute)?s?)?: ([^:]{1,200}?)[,;/]? evens?(?: min(?:ute)?s?)?: /i;
+/** `1 clean + 2 jerks x 5 sets` repeats the whole complex. */
+const COMPLEX = /^((?:\d [a-z -]{1,40} \+ ){1,6}\d [a-z -]{1,40}) x ?(\d+) sets( @[^,]*)?$/i;
 /** A `"` straight after a digit is seconds or inches. */
 const QUOTED = /(?<![\d\\])"((?:[^"\\]|\\.)*)"|“([^“”]*)”|\{([^{}]*)\}|(?:^|\s)\/\/\s*(.*)$/g;
 const AFTER_DECIMAL = new RegExp(r`^ ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|%|pood|h(?:ours?|rs?)?\b|/)`, 'i');
@@ -84,6 +87,8 @@ export function tidyLine(line: string, quotes: string[]): Line {
     .replace(/\[/g, '(')
     .replace(/\]/g, ')')
     .replace(/\s+/g, ' ')
+    .replace(ODD_AND_EVEN, ': $1 / ')
+    .replace(COMPLEX, '$2x($1$3)')
     .replace(/(?<=\b(?:on|work)) ?[,/] ?(?=[\d:]+ ?[a-z"']* (?:off|rest)\b)/gi, ' ')
     .replace(/(?<=\d ?(?:m|km|k|mi|min|s|yd|h))(?=z\d)/gi, ' ')
     .replace(/(?<![\d:.])(\d{1,2}) (000|500)(?= ?(?:m|yd)\b)/gi, '$1$2')

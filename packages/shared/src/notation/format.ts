@@ -75,6 +75,8 @@ function headWords(block: Block): string[] {
   return [...words, ...clockWords(block)];
 }
 
+const isPause = (step: Step | undefined): boolean => step?.kind === 'rest' || step?.role === 'recovery';
+
 /** The ways to write a block as a person would, shortest first. */
 function plainTexts(block: Block, context: WritingContext): string[] {
   const { sets, repeats, setRest } = block;
@@ -113,7 +115,7 @@ function plainTexts(block: Block, context: WritingContext): string[] {
   for (const restWord of ['', 'then ']) {
     const lines = steps.map(
       (text, index) =>
-        `${isTurns ? `Min ${index + 1}: ` : block.steps[index]?.kind === 'rest' ? restWord : ''}${text}`,
+        `${isTurns ? `Min ${index + 1}: ` : isPause(block.steps[index]) ? restWord : ''}${text}`,
     );
     texts.push([label && `${label}:`, ...[...lines, ...between].map((line) => `- ${line}`)].join('\n'));
   }

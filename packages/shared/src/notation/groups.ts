@@ -112,6 +112,8 @@ const isShort = ({ step, count }: StepDraft): boolean =>
   (step.durationSec ?? Infinity) <= MAX_RECOVERY.sec ||
   (step.distanceM ?? count?.low ?? Infinity) <= MAX_RECOVERY.metres;
 
+const mayBeCoolDown = ({ step }: StepDraft): boolean => !step.role && step.durationSec === MAX_RECOVERY.sec;
+
 /** The `2min easy` of `6x3min hard, 2min easy`. A longer one is a cool-down, and a swimmer's follows the whole set. */
 function isShortAndEasy({ draft }: WrittenStep, { sport }: ReadingContext): boolean {
   const { step, flags, percent } = draft;
@@ -201,7 +203,7 @@ export function addStep(
       joint === 'slash'
         ? !hasSets(added) && !isLift(added)
         : joint === 'start'
-          ? isRecovery(draft) && isShort(draft)
+          ? isRecovery(draft) && isShort(draft) && !mayBeCoolDown(draft)
           : isEasy;
     if (isItsRecovery && !previous.draft.ladder && !isLift(previous))
       return void asRounds(group, previous).children.push(added);

@@ -87,7 +87,12 @@ export class Outline {
     const [name = ''] = SECTION.exec(text) ?? [];
     const rest = text.slice(name.length).trim();
     if (!name || rest.startsWith(':')) return text;
-    const isSetApart = rest === '' || rest.startsWith('- ') || (/set$/i.test(name) && /^\d/.test(rest));
+    const isSwimList =
+      this.context.sport === 'swim' &&
+      /^\d+[a-z ]*(?:\/ ?\d+[a-z ]*)+$/i.test(rest) &&
+      !/\b(?:cd|down)\b/i.test(rest);
+    const isSetApart =
+      rest === '' || isSwimList || rest.startsWith('- ') || (/set$/i.test(name) && /^\d/.test(rest));
     if (isSetApart) return `${name}: ${rest.replace(/^- /, '')}`;
     return readHead(rest.replace(/[()]/g, ''), this.context)?.rest === '' ? `${text}:` : text;
   }

@@ -6,7 +6,7 @@ import {
   type ExerciseFacts,
 } from '../exercises';
 import { isEnduranceSport } from '../workout';
-import { AMOUNT_PHRASES, LOAD_PHRASES, NEXT_STEP, PAUSE_PHRASES } from './amount-phrases';
+import { AMOUNT_PHRASES, NEXT_STEP, PAUSE_PHRASES } from './amount-phrases';
 import {
   emptyDraft,
   hasAmount,
@@ -26,6 +26,7 @@ import {
   type Phrase,
   type ReadingContext,
 } from './lexicon';
+import { LOAD_PHRASES } from './load-phrases';
 import { Unreadable } from './problems';
 import { isWayToMove } from './settle-step';
 import { TARGET_PHRASES } from './target-phrases';
