@@ -13,9 +13,9 @@ export function setMarks(sets: readonly SetLog[]): string[] {
   );
 }
 
-/** `Swim`, `T1`, `Bike`, `T2`, `Run`. */
+/** `Swim`, `T1`, `Bike`, `T2`, `Run`. A brick's only transition, off the bike, is `T2` too. */
 export function legNames(legs: readonly Leg[]): string[] {
-  let number = 0;
+  let number = legs[0]?.sport === 'bike' ? 1 : 0;
   return legs.map(({ sport }) =>
     sport === 'transition' ? t('transition', { number: ++number }) : sportName(sport),
   );

@@ -144,7 +144,7 @@ export const logText = defineText('log', {
   faster: 'Faster',
   slower: 'Slower',
   skipped: 'Skipped',
-  notCounted: 'Not counted',
+  notCounted: 'Well under',
 
   swappedFor: 'Swapped for {{name}}',
   added: 'Added',

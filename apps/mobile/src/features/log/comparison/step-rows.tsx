@@ -11,7 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Icon, Row, Text } from '@/components/ui';
-import { describeStep, effortQuantity, exerciseName, joinParts } from '@/features/workout-view';
+import { describeStep, effortQuantity, exerciseName, joinParts, sportName } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { loggedSetText } from '../set-wording';
 import { outcomeMark, type OutcomeMark } from './outcome';
@@ -72,7 +72,11 @@ function lapText(
   );
 }
 
-function heldText({ target, held, actual = {} }: StepReview, context: DistanceContext): string | undefined {
+function heldText(
+  { planned, target, held, actual = {} }: StepReview,
+  context: DistanceContext,
+): string | undefined {
+  if (planned.step.role === 'transition') return undefined;
   if (target && held !== undefined)
     return quantityText(effortQuantity({ ...target, low: held, high: held }, context));
   const { durationSec, distanceM, estimated, setNo } = actual;
@@ -112,8 +116,11 @@ function lineOf(
 
 function addedLine(actual: Actual, { review: { workout }, athlete, exercises }: ReviewProps): Line {
   const mark = { icon: 'plus-circle-outline', tone: 'softInk', name: t('added') } as const;
-  if (actual.setNo === undefined)
-    return { mark, title: t('extraLap'), actual: lapText(actual, { ...workout, units: athlete.units }) };
+  if (actual.setNo === undefined) {
+    const { sport = workout.sport } = actual;
+    const title = sport === workout.sport ? t('extraLap') : sportName(sport);
+    return { mark, title, actual: lapText(actual, { sport, pool: workout.pool, units: athlete.units }) };
+  }
   const actualText = loggedSetText(actual, athlete, findExercise(actual.exerciseId, exercises));
   return { mark, title: exerciseName(actual.exerciseId, exercises), detail: t('added'), actual: actualText };
 }

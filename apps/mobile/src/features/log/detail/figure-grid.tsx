@@ -2,17 +2,19 @@ import type { SessionFigure } from '@multisport/shared/logbook';
 import type { Session } from '@multisport/shared/records';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Figure, Row, Text } from '@/components/ui';
 import { logText as t } from '@/i18n/en/log';
 import { space } from '@/theme';
 
 const HEADLINE_COUNT = 3;
+const THREE_COLUMNS_PX = 352;
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', flexGrow: 1, flexBasis: 104 },
   grid: { rowGap: space.md },
-  cell: { width: '33.3%', minWidth: 96, paddingRight: space.xs },
+  cell: { width: '33.3%', paddingRight: space.xs },
+  half: { width: '50%' },
 });
 
 export function HeadlineFigures({
@@ -46,6 +48,8 @@ export function OtherFigures({
   figures: readonly SessionFigure[];
   session: Session;
 }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < THREE_COLUMNS_PX;
   if (figures.length <= HEADLINE_COUNT) return null;
   return (
     <Card>
@@ -53,7 +57,7 @@ export function OtherFigures({
         {figures.slice(HEADLINE_COUNT).map(({ name, value, unit }) => {
           const label = labelOf(name, figures, session);
           return (
-            <View key={name} role="group" aria-label={label} style={styles.cell}>
+            <View key={name} role="group" aria-label={label} style={[styles.cell, isNarrow && styles.half]}>
               <Text kind="caption">{label}</Text>
               <Text kind="lead">
                 {value}

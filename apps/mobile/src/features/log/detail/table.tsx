@@ -1,11 +1,25 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Column, Row, Text } from '@/components/ui';
 import { logText as t } from '@/i18n/en/log';
+import { space } from '@/theme';
 
 const ROWS_AT_FIRST = 24;
 
+/** Rough widths at the usual text size. Text that is longer than any figure may wrap. */
+const PX = {
+  headingChar: 7.3,
+  headingSlack: 7,
+  digit: 9.6,
+  punctuation: 4.8,
+  wideLetter: 14,
+  longestFigure: 92,
+  drawing: 24,
+};
+const MOST_TEXT_SCALE = 2;
+
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   row: { minHeight: 30 },
   number: { fontVariant: ['tabular-nums'] },
   end: { textAlign: 'right' },
@@ -15,12 +29,23 @@ export interface TableColumn<T> {
   heading: string;
   /** Text, or a drawing. A column with nothing in any row is left out. */
   cell: (row: T, index: number) => ReactNode;
-  /** Its share of the width; 1 unless given. */
+  /** Its share of the spare width; 1 unless given. */
   share?: number;
   isLeft?: boolean;
   isStrong?: boolean;
 }
 
+function contentPx(content: ReactNode): number {
+  if (typeof content === 'object') return PX.drawing;
+  const charPx = (char: string): number =>
+    /[.,: /]/.test(char) ? PX.punctuation : /[mwMW]/.test(char) ? PX.wideLetter : PX.digit;
+  return Math.min(
+    PX.longestFigure,
+    [...String(content || '')].reduce((sum, char) => sum + charPx(char), 0),
+  );
+}
+
+/** A column is never narrower than its figures, so on a small screen or with large text the table scrolls sideways. */
 export function Table<T>({
   label,
   rows,
@@ -32,45 +57,52 @@ export function Table<T>({
 }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const shownRows = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
-  const shown = columns.filter(({ cell }) => rows.some((row, index) => cell(row, index)));
+  const textScale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
+  const shown = columns
+    .filter(({ cell }) => rows.some((row, index) => cell(row, index)))
+    .map((column) => {
+      const leastPx = shownRows.reduce(
+        (widest, row, index) => Math.max(widest, contentPx(column.cell(row, index))),
+        column.heading.length * PX.headingChar + PX.headingSlack,
+      );
+      return { ...column, size: { width: Math.ceil(leastPx * textScale), flexGrow: column.share ?? 1 } };
+    });
+  const width = shown.reduce((sum, { size }) => sum + size.width + space.sm, -space.sm);
   return (
     <>
-      <Column gap="none" role="table" aria-label={label}>
-        <Row role="row" style={styles.row}>
-          {shown.map(({ heading, share = 1, isLeft }) => (
-            <Text
-              key={heading}
-              kind="label"
-              role="columnheader"
-              style={[{ flex: share }, !isLeft && styles.end]}
-            >
-              {heading}
-            </Text>
-          ))}
-        </Row>
-        {shownRows.map((row, index) => (
-          <Row key={index} role="row" style={styles.row}>
-            {shown.map(({ heading, cell, share = 1, isLeft, isStrong }) => {
-              const content = cell(row, index);
-              return (
-                <View key={heading} role="cell" style={{ flex: share }}>
-                  {typeof content === 'object' ? (
-                    content
-                  ) : (
-                    <Text
-                      kind={isStrong ? 'strong' : 'body'}
-                      tone={isStrong ? 'ink' : 'softInk'}
-                      style={[styles.number, !isLeft && styles.end]}
-                    >
-                      {content || ''}
-                    </Text>
-                  )}
-                </View>
-              );
-            })}
+      <ScrollView horizontal bounces={false} contentContainerStyle={styles.grow}>
+        <Column gap="none" role="table" aria-label={label} style={[styles.grow, { width }]}>
+          <Row role="row" style={styles.row}>
+            {shown.map(({ heading, size, isLeft }) => (
+              <Text key={heading} kind="label" role="columnheader" style={[size, !isLeft && styles.end]}>
+                {heading}
+              </Text>
+            ))}
           </Row>
-        ))}
-      </Column>
+          {shownRows.map((row, index) => (
+            <Row key={index} role="row" style={styles.row}>
+              {shown.map(({ heading, cell, size, isLeft, isStrong }) => {
+                const content = cell(row, index);
+                return (
+                  <View key={heading} role="cell" style={size}>
+                    {typeof content === 'object' ? (
+                      content
+                    ) : (
+                      <Text
+                        kind={isStrong ? 'strong' : 'body'}
+                        tone={isStrong ? 'ink' : 'softInk'}
+                        style={[styles.number, !isLeft && styles.end]}
+                      >
+                        {content || ''}
+                      </Text>
+                    )}
+                  </View>
+                );
+              })}
+            </Row>
+          ))}
+        </Column>
+      </ScrollView>
       {shownRows.length < rows.length && (
         <Button label={t('showAll', { count: rows.length })} onPress={() => setShowsAll(true)} />
       )}
