@@ -64,6 +64,7 @@ const VARIANT_NAMES: Record<string, Record<string, string>> = {
 };
 
 const UNNAMED = 'Unnamed exercise';
+const LOAD_UNITS: Record<string, NamedSet['loadUnit']> = { kilogram: 'kg', pound: 'lb' };
 
 /** An unlisted variant keeps its number, since a leg press must never count as a squat record. */
 function exerciseNameOf(set: FitMessage<'set'>, titles: readonly FitMessage<'exercise_title'>[]): string {
@@ -91,7 +92,7 @@ export function setsOf(
         unidentified: exerciseName === UNNAMED || undefined,
         reps: set.repetitions ?? 0,
         loadKg: set.weight ?? 0,
-        loadUnit: set.weight_display_unit === 'pound' ? 'lb' : undefined,
+        loadUnit: set.weight ? LOAD_UNITS[set.weight_display_unit ?? ''] : undefined,
         durationSec: set.repetitions ? undefined : Math.round(set.duration ?? 0),
         restTakenSec: next?.set_type === 'rest' ? Math.round(next.duration ?? 0) : 0,
       },

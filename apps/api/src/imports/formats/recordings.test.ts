@@ -80,13 +80,14 @@ describe('a FIT file', () => {
       [5, 'Uint8', 1],
       [7, 'Uint16', 28],
       [8, 'Uint16', variant],
+      [9, 'Uint16', 1],
     ];
     const rest: FitMessage = [225, [6, 'Uint32', timeAt(20)], [0, 'Uint32', 90_000], [5, 'Uint8', 0]];
     const gym: FitMessage = [18, ...fitTotals(part(0, 300, 0)), [5, 'Enum', 10], [6, 'Enum', 20]];
     const [draft] = (await readBytes(fitOf([set(0, 6), rest, set(110, 0), set(200, 55), gym]))).drafts;
     expect(draft?.session).toMatchObject({ sport: 'gym', activityType: 'strength training' });
     expect(draft?.sets).toMatchObject([
-      { exerciseName: 'Back squat', reps: 5, loadKg: 100, restTakenSec: 90 },
+      { exerciseName: 'Back squat', reps: 5, loadKg: 100, loadUnit: 'kg', restTakenSec: 90 },
       { exerciseName: 'Leg press' },
       { exerciseName: 'Squat (variant 55)' },
     ]);
