@@ -34,6 +34,8 @@ import {
   type CoachedLog,
   type RosterRow,
   type WeekDraft,
+  mostTelling,
+  wasStruggle,
 } from '.';
 
 const [LAST_WEEK, TODAY] = ['2030-03-04', '2030-03-11'];
@@ -291,4 +293,13 @@ describe('suggestions', () => {
     ]);
     expect(suggestionsFor(withPreset(draft, 'deload', contextOf(log)), factsOf(log))).toEqual([]);
   });
+});
+
+test('a finished workout that was a struggle opens first in the review', () => {
+  const plans = ['2030-03-05', '2030-03-07'].map((date) => planOn(date, REPEATS));
+  const even = [203, 203, 203, 203, 203, 203];
+  const sessions = plans.map((plan, at) => ran(plan, even, at === 0 ? 7 : 9));
+  const { entries } = factsOf(logOf(plans, sessions));
+  expect(entries.map(wasStruggle)).toEqual([false, true]);
+  expect(mostTelling(entries)?.date).toBe('2030-03-07');
 });

@@ -1,6 +1,13 @@
 import { agendaDays, writtenWorkoutOf, type DayEntry } from '../calendar';
 import type { Athlete, Comment, PlannedWorkout, PlanUpdate, Session, Sport, Workout } from '../records';
-import { compareToPlan, workoutAsGiven, workoutToCompare, type Adherence, type PlanReview } from '../review';
+import {
+  compareToPlan,
+  workoutAsGiven,
+  workoutToCompare,
+  type Adherence,
+  type PlanReview,
+  verdictParts,
+} from '../review';
 import { joinLegSessions, sessionDate, sessionIdsOf } from '../training';
 import { shiftDate, weekStartOf, type LocalDate } from '../units';
 import { isFromAthlete, threadOf } from './comments';
@@ -110,8 +117,16 @@ export function reviewDays(first: LocalDate, dayCount: number, log: CoachedLog):
   }));
 }
 
-/** The workout to open first: one with news for the coach, else one that went off plan, else one with repeats. */
+/** The athlete faded, fell under the targets or found it much harder than planned, even if they finished. */
+export const wasStruggle = ({ review }: ReviewEntry): boolean =>
+  review !== undefined &&
+  verdictParts(review).some((part) =>
+    part.kind === 'rpe' ? part.actual > part.planned : part.kind === 'fade' || part.kind === 'under',
+  );
+
+/** The workout to open first: one with news for the coach, else one off plan or a struggle, else one with repeats. */
 export const mostTelling = (entries: readonly ReviewEntry[]): ReviewEntry | undefined =>
   entries.find(({ openNote, crossedEdit }) => openNote ?? crossedEdit) ??
   entries.find(({ outcome }) => outcome === 'partial' || outcome === 'over') ??
+  entries.find(wasStruggle) ??
   entries.find(({ review }) => review?.repeats.length);

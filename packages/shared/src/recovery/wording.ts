@@ -16,5 +16,5 @@ export function readinessSentence({ score, terms, hrv, sleep, load }: Readiness)
 
 export function adaptationReason(readiness: Readiness): string {
   const isLow = readinessBand(readiness.score ?? 0) === 'low';
-  return `${readinessSentence(readiness)} ${isLow ? 'An easier day helps you recover.' : 'There is room for a little more load.'}`;
+  return `${readinessSentence(readiness)} ${isLow ? 'An easier day helps recovery.' : 'There is room for a little more load.'}`;
 }

@@ -11,7 +11,7 @@ export const MARKS: Record<DayMark, { icon: IconName; tone: Tone }> = {
   skipped: { icon: 'skip-next-circle', tone: 'caution' },
   unsynced: { icon: 'cloud-question-outline', tone: 'faintInk' },
   planned: { icon: 'circle-outline', tone: 'faintInk' },
-  rest: { icon: 'minus', tone: 'line' },
+  rest: { icon: 'minus', tone: 'faintInk' },
 };
 
 export const markName = (mark: DayMark): string =>

@@ -54,6 +54,7 @@ export function SignalCard({ log, days, signal }: TrendProps & { signal: Signal 
             <Figure
               label={t('average')}
               {...quantityOf(signal, averageOf(valuesIn(readings, latest.series)))}
+              note={series.length > 1 ? readingSource(latest) : undefined}
             />
           </Row>
           <LineChart

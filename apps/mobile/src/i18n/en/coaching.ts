@@ -33,7 +33,7 @@ export const coachingText = defineText('coaching', {
   moreNeeds: '+{{count}}',
 
   'need.moveRequest': 'Asks to move {{title}}',
-  'need.proposal': 'A change to {{title}} waits for an answer',
+  'need.proposal': 'Change proposed for today',
   'need.note': '“{{text}}”',
   'need.crossedEdit': 'Did a workout before your edit arrived',
   'need.lowReadiness': 'Low readiness',

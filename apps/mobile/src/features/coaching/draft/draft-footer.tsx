@@ -17,7 +17,12 @@ import type { DraftEditor } from './use-draft';
 const styles = StyleSheet.create({ wide: { flexDirection: 'row', alignItems: 'center' } });
 
 /** Keeps the keyboard on Approve from one athlete to the next. */
-const handOver = createStore<{ toId?: string }>(() => ({}));
+const handOver = createStore<{ toId?: string; arrivedAtMs: number }>(() => ({ arrivedAtMs: 0 }));
+
+const DOUBLE_TAP_MS = 400;
+
+/** The next athlete's button appears under the finger, and a double tap must not publish their week unseen. */
+const isSecondTap = (): boolean => Math.abs(Date.now() - handOver.getState().arrivedAtMs) < DOUBLE_TAP_MS;
 
 const changeOf = (before: string, after: string): string =>
   before === after ? after : t('changedTo', { before, after });
@@ -49,7 +54,10 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
 
   const approveButton = useRef<View>(null);
   useEffect(() => {
-    if (handOver.getState().toId === athleteId) approveButton.current?.focus();
+    if (handOver.getState().toId === athleteId) {
+      approveButton.current?.focus();
+      handOver.setState({ arrivedAtMs: Date.now() });
+    }
     handOver.setState({ toId: undefined });
   }, [athleteId]);
 
@@ -126,7 +134,7 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
               ref={approveButton}
               label={t(next ? 'approveNext' : 'approve')}
               busy={isBusy}
-              onPress={() => run(approve)}
+              onPress={() => (isSecondTap() ? undefined : run(approve))}
             />
           </Row>
         )}

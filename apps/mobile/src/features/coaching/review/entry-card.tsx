@@ -1,4 +1,4 @@
-import type { ReviewEntry } from '@multisport/shared/coaching';
+import { wasStruggle, type ReviewEntry } from '@multisport/shared/coaching';
 import type { Athlete } from '@multisport/shared/records';
 import { verdictParts } from '@multisport/shared/review';
 import type { ReactNode } from 'react';
@@ -38,6 +38,8 @@ export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCa
   const amount = plan ? amountOf(review?.workout ?? plan.templateSnapshot, athlete) : markName(outcome);
   const verdict = entryVerdict(entry, athlete);
   const isAmountSaid = title.includes(amount) || title.includes('×') || verdict.includes(amount);
+  const isCalm = tone === 'good' || outcome === 'unplanned';
+  const verdictTone = !isCalm ? tone : wasStruggle(entry) ? 'caution' : 'ink';
   const marks = (
     <>
       {(openNote ?? thread[0]) && (
@@ -55,7 +57,7 @@ export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCa
     >
       <CardFace sport={entry.sport} title={title} marks={marks} isListed={isListed}>
         {!isAmountSaid && <Text kind="caption">{amount}</Text>}
-        <Text kind="caption" tone={tone === 'good' || outcome === 'unplanned' ? 'ink' : tone}>
+        <Text kind="caption" tone={verdictTone}>
           {verdict}
         </Text>
       </CardFace>

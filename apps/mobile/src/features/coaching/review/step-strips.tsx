@@ -37,7 +37,9 @@ export function StepStrips({
 }): ReactNode {
   const byStep = new Map<string, StepReview[]>();
   for (const step of review.steps.filter(({ isWork }) => isWork)) {
-    const key = step.planned.key.split('.', 2).join();
+    const { blockIndex, stepIndex } = step.planned;
+    // Steps that ask the same share a strip, such as the eight runs of a HYROX.
+    const key = JSON.stringify(review.workout.blocks[blockIndex]?.steps[stepIndex] ?? step.planned.step);
     byStep.set(key, [...(byStep.get(key) ?? []), step]);
   }
   const isOff = (sets: StepReview[]): number =>
