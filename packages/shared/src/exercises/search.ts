@@ -86,11 +86,14 @@ function typoTest(typed: string): (word: string) => boolean {
 /** By position, the cost of the exercise's best match. Flat arrays keep a keystroke quick in a long list. */
 function costsOfWord(index: SearchIndex, typed: string): Uint8Array {
   const best = new Uint8Array(index.size).fill(NO_MATCH);
-  const collect = ({ word, positions, costs }: IndexedWord, extraCost: number): void =>
-    positions.forEach((position, at) => {
-      const cost = (costs[at] ?? 0) + (word === typed ? 0 : extraCost);
+  const collect = ({ word, positions, costs }: IndexedWord, inexactCost: number): void => {
+    const extraCost = word === typed ? 0 : inexactCost;
+    for (let at = 0; at < positions.length; at++) {
+      const position = positions[at] ?? 0;
+      const cost = (costs[at] ?? 0) + extraCost;
       if (cost < (best[position] ?? 0)) best[position] = cost;
-    });
+    }
+  };
   const startsAlike = index.words.get(typed.charAt(0))?.filter(({ word }) => word.startsWith(typed)) ?? [];
   startsAlike.forEach((entry) => collect(entry, COST.prefix));
   if (startsAlike.length === 0 && typed.length >= MIN_TYPO_LENGTH) {

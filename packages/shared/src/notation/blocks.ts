@@ -23,8 +23,9 @@ export const roleOfBlockName = (name: string): StepRole | undefined =>
   ROLE_NAMES.find(([, pattern]) => pattern.test(name))?.[0];
 
 /** Its steps have been checked one by one, and their number is checked with the whole workout's. */
-function checkedBlock(block: Block): Block {
-  checked(blockSchema, { ...block, steps: [] });
+function checkedBlock(block: Block, { memory }: ReadingContext): Block {
+  const head = { ...block, steps: [] };
+  memory.recall('block', JSON.stringify(head), () => checked(blockSchema, head));
   return block;
 }
 
@@ -68,7 +69,10 @@ export class SectionReader {
     const block = this.attempt(line, () => {
       const found = parts();
       const shape = shapeBlock(found);
-      return checkedBlock({ name: this.section.name ?? nameFor(found.head, found.steps), ...shape });
+      return checkedBlock(
+        { name: this.section.name ?? nameFor(found.head, found.steps), ...shape },
+        this.context,
+      );
     });
     return block && (block.steps.length > 0 || this.isExact) ? [{ line, block }] : [];
   }

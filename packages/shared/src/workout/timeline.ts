@@ -81,7 +81,7 @@ export function workoutTimeline(workout: Workout, athlete: Athlete = {}): TimedS
       fixedSec: (everySec ?? durationSec * sidesOf(played.exercise)) + restSec,
     });
   });
-  fitRounds(steps, workout.blocks);
-  fitCaps(steps, workout.blocks);
+  if (workout.blocks.some(({ everySec }) => everySec)) fitRounds(steps, workout.blocks);
+  if (workout.blocks.some(({ capSec }) => capSec)) fitCaps(steps, workout.blocks);
   return steps;
 }

@@ -57,9 +57,10 @@ const followsRepScheme = (step: Step): boolean =>
 
 /** The sets of one repeat in playing order, as pairs of step and set. */
 function playingOrder(block: Block): [stepIndex: number, setIndex: number][] {
-  const order = block.steps.flatMap((step, stepIndex) =>
-    Array.from({ length: step.sets ?? 1 }, (_, setIndex): [number, number] => [stepIndex, setIndex]),
-  );
+  const order: [number, number][] = [];
+  block.steps.forEach(({ sets = 1 }, stepIndex) => {
+    for (let setIndex = 0; setIndex < sets; setIndex++) order.push([stepIndex, setIndex]);
+  });
   return block.alternate ? order.sort((a, b) => a[1] - b[1] || a[0] - b[0]) : order;
 }
 

@@ -88,7 +88,7 @@ export function SearchField({
   onChange,
   autoFocus,
 }: Pick<TextFieldProps, 'label' | 'value' | 'onChange' | 'autoFocus'>): ReactNode {
-  const clear = value ? (
+  const clear = (
     <IconButton
       icon="close"
       size={18}
@@ -96,7 +96,7 @@ export function SearchField({
       label={commonText('clearSearch')}
       onPress={() => onChange('')}
     />
-  ) : null;
+  );
   return (
     <TextField
       role="searchbox"
@@ -110,7 +110,7 @@ export function SearchField({
       autoFocus={autoFocus}
       value={value}
       onChange={onChange}
-      trailing={clear}
+      trailing={value ? clear : null}
     />
   );
 }

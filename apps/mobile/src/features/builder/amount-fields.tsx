@@ -1,7 +1,7 @@
 import { amountsOf, measuredBy, type AmountField } from '@multisport/shared/editing';
 import { lengthUnitFor, METRES_PER, poolLengthM, roundTo, type LengthUnit } from '@multisport/shared/units';
 import { resolveStep } from '@multisport/shared/workout';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DistanceField, Row, Segments } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
@@ -66,6 +66,25 @@ function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): R
   );
 }
 
+interface MeasureChoiceProps {
+  amounts: readonly AmountField[];
+  value: AmountField | undefined;
+  onChange: (field: AmountField) => void;
+}
+
+const MeasureChoice = memo(function MeasureChoice({
+  amounts,
+  value,
+  onChange,
+}: MeasureChoiceProps): ReactNode {
+  const isCramped = useWindowDimensions().width / amounts.length < MIN_SEGMENT_WIDTH;
+  const options = amounts.map((field) => ({
+    value: field,
+    label: t(isCramped && field === 'distanceM' ? 'shortDistance' : field),
+  }));
+  return <Segments label={t('measure')} options={options} value={value} onChange={onChange} />;
+});
+
 export function AmountFields({
   hasScheme,
   hasSets,
@@ -77,7 +96,6 @@ export function AmountFields({
   const [shown, setShown] = useState(() =>
     [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1),
   );
-  const isCramped = useWindowDimensions().width / options.amounts.length < MIN_SEGMENT_WIDTH;
   const isExercise = value.kind === 'exercise';
   const measure = (field: AmountField): void => {
     setShown([field]);
@@ -87,15 +105,7 @@ export function AmountFields({
   return (
     <>
       {options.amounts.length > 1 && (
-        <Segments
-          label={t('measure')}
-          options={options.amounts.map((field) => ({
-            value: field,
-            label: t(isCramped && field === 'distanceM' ? 'shortDistance' : field),
-          }))}
-          value={shown[0]}
-          onChange={measure}
-        />
+        <MeasureChoice amounts={options.amounts} value={shown[0]} onChange={measure} />
       )}
       <Row top>
         {hasSets && (

@@ -1,11 +1,12 @@
 import { moveBlock, moveStep } from '@multisport/shared/editing';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { DragArea } from '@/components/drag';
 import { Notice, Section } from '@/components/ui';
 import { StepList } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
+import { OUT_OF_VIEW } from '@/platform/out-of-view';
 import { useUser } from '@/store';
 import { space } from '@/theme';
 import { BlockCard } from './block-card';
@@ -29,6 +30,7 @@ function UnreadSteps({ count }: { count: number }): ReactNode {
 export function BlockList(): ReactNode {
   const editor = useEditor();
   const blocks = useEditorState((state) => state.covered ?? state.workout.blocks);
+  const isCovered = useEditorState((state) => state.covered !== undefined);
   const problemCount = useEditorState((state) => state.problems.length);
   const sport = useEditorState((state) => state.workout.sport);
   const pool = useEditorState((state) => state.workout.pool);
@@ -57,7 +59,9 @@ export function BlockList(): ReactNode {
   return (
     <DragArea onDrop={drop} style={styles.cards}>
       {blocks.map((block, index) => (
-        <BlockCard key={index} block={block} index={index} setting={setting} />
+        <View key={index} style={isCovered ? OUT_OF_VIEW.skipped : OUT_OF_VIEW.drawn}>
+          <BlockCard block={block} index={index} setting={setting} />
+        </View>
       ))}
     </DragArea>
   );

@@ -2,7 +2,7 @@ import { patched } from '@multisport/shared/editing';
 import { findExercise } from '@multisport/shared/exercises';
 import type { Workout } from '@multisport/shared/records';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Column, IconButton, Notice, Row, Screen, Scroller, Segments } from '@/components/ui';
 import { ThresholdPrompt } from '@/features/thresholds';
@@ -44,7 +44,7 @@ interface BuilderProps {
 
 function Reminders(): ReactNode {
   const editor = useEditor();
-  const workout = useEditorState((state) => state.workout);
+  const workout = useDeferredValue(useEditorState((state) => state.workout));
   const unmark = (): void => editor.editSetting((marked) => patched(marked, { benchmarkId: undefined }));
   return (
     <>

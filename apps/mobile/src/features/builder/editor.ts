@@ -124,6 +124,11 @@ export class Editor {
     this.commit(this.read(text, this.workout), group);
   }
 
+  /** Reads the text once ahead of typing, so that the first keystroke has only its own line to read. */
+  prepareToType(): void {
+    this.read(Editor.textOf(this.store.getState()), this.workout);
+  }
+
   /** The text as typed, or else the form's workout written out. */
   static textOf({ text, workout }: Draft): string {
     return text ?? formatBlocks(workout, currentUser());

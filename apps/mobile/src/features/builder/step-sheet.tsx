@@ -11,7 +11,7 @@ import {
   type StepPlace,
 } from '@multisport/shared/editing';
 import { LIMITS, type Step } from '@multisport/shared/records';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useLiveForm } from '@/components/live-form';
 import {
   Button,
@@ -97,7 +97,8 @@ function StepForm({ place, step, ref }: { place: StepPlace; step: Step; ref: Ref
   useImperativeHandle(ref, () => (proceed) => whenValid(proceed)(), [whenValid]);
   const more = useMoreOptions();
   // From the step as it was opened, so that a field stays on offer while it is empty.
-  const options = stepOptions({ ...step, sport: value.sport }, workout);
+  const { sport } = value;
+  const options = useMemo(() => stepOptions({ ...step, sport }, workout), [step, sport, workout]);
   const setting = { sport: workout.sport, pool: workout.pool, exercises };
   const parts = { form, options, setting };
   const isBetweenSets = place.step === SET_REST;

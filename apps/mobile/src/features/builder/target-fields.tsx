@@ -2,7 +2,7 @@ import { patched, withTargets, withTargetToggled } from '@multisport/shared/edit
 import type { Target, TargetMetric } from '@multisport/shared/records';
 import { lengthUnitFor, METRES_PER, quantityText, roadUnitOf, roundTo } from '@multisport/shared/units';
 import { stepEffort, ZONES } from '@multisport/shared/workout';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Chip, ChipGroup, DurationField, NumberField, PaceField, Row, Section, Text } from '@/components/ui';
 import { effortQuantity } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
@@ -12,6 +12,35 @@ import type { StepFieldsProps } from './form-fields';
 
 const ERG_SPLIT_M = 500;
 const NO_TARGETS: Target[] = [];
+
+interface TargetChipsProps {
+  metrics: readonly TargetMetric[];
+  targets: readonly Target[];
+  setting: StepFieldsProps['setting'];
+  update: StepFieldsProps['form']['update'];
+}
+
+const TargetChips = memo(function TargetChips({
+  metrics,
+  targets,
+  setting,
+  update,
+}: TargetChipsProps): ReactNode {
+  const user = useUser();
+  return (
+    <ChipGroup label={t('targets')}>
+      {metrics.map((metric) => (
+        <Chip
+          key={metric}
+          role="checkbox"
+          label={t(metric)}
+          selected={targets.some((target) => target.metric === metric)}
+          onPress={() => update((step) => withTargetToggled(step, metric, setting, user))}
+        />
+      ))}
+    </ChipGroup>
+  );
+});
 
 export function TargetFields({
   form,
@@ -26,8 +55,6 @@ export function TargetFields({
   const context = { sport, pool: setting.pool, units: user.units };
   const effort = form.errorAt('targets.0.low') ? undefined : stepEffort(value, sport, user);
   const put = (next: Target[]): void => update((step) => withTargets(step, next, user));
-  const toggle = (metric: TargetMetric): void =>
-    update((step) => withTargetToggled(step, metric, setting, user));
 
   const poolUnit = lengthUnitFor(100, context);
   const [paceUnit, paceM] =
@@ -109,17 +136,7 @@ export function TargetFields({
       )}
       {offersTargets && options.targets.length > 0 && (
         <Section title={t('targets')}>
-          <ChipGroup label={t('targets')}>
-            {options.targets.map((metric) => (
-              <Chip
-                key={metric}
-                role="checkbox"
-                label={t(metric)}
-                selected={targets.some((target) => target.metric === metric)}
-                onPress={() => toggle(metric)}
-              />
-            ))}
-          </ChipGroup>
+          <TargetChips metrics={options.targets} targets={targets} setting={setting} update={update} />
           {targets.map((target, index) => (
             <Row key={`${target.metric}${index}`} top>
               {field(target, index, 'low')}

@@ -1,5 +1,5 @@
 import { MAX_TEXT_CHARS, NOTATION_EXAMPLES, type NotationProblem } from '@multisport/shared/notation';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Card, Item, Notice, Section, Text } from '@/components/ui';
 import { translateMessage } from '@/i18n';
@@ -8,6 +8,8 @@ import { FACES, radii, space, themedStyles, tint, usePalette } from '@/theme';
 import { Editor, useEditor, useEditorState } from './editor';
 
 const MAX_LISTED_PROBLEMS = 5;
+/** Long enough for the view to be painted first. */
+const PREPARE_AFTER_MS = 100;
 /** A keystroke lays out only its own run again. */
 const LINES_PER_RUN = 24;
 /** One past what the notation reads, so that a longer paste is refused by name and never laid out. */
@@ -85,6 +87,11 @@ export function TextView(): ReactNode {
   const workout = useEditorState((state) => state.workout);
   const problems = useEditorState((state) => state.problems);
   const text = Editor.textOf({ text: typed, workout });
+
+  useEffect(() => {
+    const timer = setTimeout(() => editor.prepareToType(), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [editor]);
 
   const fix = ({ line, fixedLine }: NotationProblem): void =>
     editor.type(

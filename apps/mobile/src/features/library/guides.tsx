@@ -1,8 +1,7 @@
 // The built-in text and media. Only use-guides.ts may import this, so that none of it loads at launch.
 import { mediaFilesOf, mediaPathOf } from '@multisport/shared/exercise-guides';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StillImage } from '@/platform/still-image';
 import { PICTURES } from './pictures.generated';
 
 export { guideOf } from '@multisport/shared/exercise-guides';
@@ -20,13 +19,5 @@ export interface StillProps {
 export function Still({ exerciseId, moment, label = '' }: StillProps): ReactNode {
   const pictures = PICTURES.get(exerciseId);
   if (!pictures) return null;
-  return (
-    <Image
-      source={pictures[moment ?? pictures.cover]}
-      recyclingKey={exerciseId}
-      accessibilityLabel={label}
-      contentFit="contain"
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <StillImage source={pictures[moment ?? pictures.cover]} label={label} />;
 }

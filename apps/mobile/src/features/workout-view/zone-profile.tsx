@@ -44,6 +44,19 @@ function barsOf(steps: readonly TimedStep[], athlete: Athlete): Bar[] {
   });
 }
 
+/** Where gaps would be finer than a pixel, like neighbours are one bar. */
+function barsThatFit(bars: Bar[], width: number, currentIndex: number | undefined): Bar[] {
+  if (bars.length < width / 2) return bars;
+  const joined: Bar[] = [];
+  for (const bar of bars) {
+    const last = joined.at(-1);
+    const isCurrent = bar.stepIndex === currentIndex || last?.stepIndex === currentIndex;
+    if (last?.tone === bar.tone && last.level === bar.level && !isCurrent) last.sec += bar.sec;
+    else joined.push({ ...bar });
+  }
+  return joined;
+}
+
 /** A bar too narrow for its corners to show is drawn square, which keeps a long workout's path short. */
 function barPath(left: number, wide: number, tall: number, floor: number): string {
   const [x, w, h] = [roundTo(left, 2), roundTo(wide, 2), Math.round(tall)];
@@ -97,6 +110,7 @@ export function ZoneProfile({
   const palette = usePalette();
   const [measured, setMeasured] = useState(320);
   const drawnWidth = width ?? measured;
+  const bars = barsThatFit(barsOf(steps, athlete), drawnWidth, currentIndex);
   return (
     <View
       role="img"
@@ -107,11 +121,9 @@ export function ZoneProfile({
       }
     >
       <Svg width="100%" height={height} viewBox={`0 0 ${drawnWidth} ${height}`} preserveAspectRatio="none">
-        {[...pathsOf(barsOf(steps, athlete), drawnWidth, height, currentIndex)].map(
-          ([key, { tone, isDim, d }]) => (
-            <Path key={key} d={d} fill={palette[tone]} opacity={isDim ? 0.35 : 1} />
-          ),
-        )}
+        {[...pathsOf(bars, drawnWidth, height, currentIndex)].map(([key, { tone, isDim, d }]) => (
+          <Path key={key} d={d} fill={palette[tone]} opacity={isDim ? 0.35 : 1} />
+        ))}
       </Svg>
     </View>
   );

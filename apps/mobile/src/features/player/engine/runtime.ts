@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { RpePicker, SessionBody } from '@/features/log';
 import { playerText as t } from '@/i18n/en/player';
+import { afterPaint } from '@/platform/after-paint';
 import { watchLocation } from '@/platform/location';
 import { notifier } from '@/platform/notifier';
 import { sensors } from '@/platform/sensors';
@@ -13,18 +14,11 @@ import { usePlayerSettings } from './settings';
 import { act, loadPlay, recordEvents, tick, usePlayerStore } from './store';
 
 const TICK_MS = 200;
-const PAINT_MS = 40;
 const SETTLE_MS = 2000;
 /** A power meter sends several readings a second, and a route keeps one. */
 const READING_GAP_MS = 900;
 
 const keepAlerts = alertKeeper(notifier);
-
-/** Lets a tap's result reach the screen first. In the background there is none, and timers may not run. */
-function afterPaint(work: () => void): void {
-  if (AppState.currentState === 'active') setTimeout(work, PAINT_MS);
-  else work();
-}
 
 function updateAlerts(): void {
   void keepAlerts(usePlayerSettings.getState().alerts ? usePlayerStore.getState().live?.state : undefined);

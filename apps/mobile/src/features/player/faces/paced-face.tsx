@@ -34,6 +34,7 @@ export function PacedFace(): ReactNode {
   const byRound = { number: rounds.findIndex((round) => round.includes(slot)) + 1, count: rounds.length };
   const place = rounds.length > 1 ? byRound : repeatOf(progress, slot);
   const previous = slots[cursor - 1];
+  const heading = joinParts(isResting && restLabel, place.count > 1 && t('round', place));
 
   const footer = (
     <>
@@ -64,7 +65,7 @@ export function PacedFace(): ReactNode {
           tone={isResting ? 'softInk' : workout.sport}
           centred
         >
-          {joinParts(isResting && restLabel, place.count > 1 && t('round', place)) || t('timeLeft')}
+          {heading || t('timeLeft')}
         </Text>
         <BigClock
           label={isResting ? t('rest') : t('timeLeft')}

@@ -8,6 +8,7 @@ import { Button, Column, IconButton, Row, showToast, Text } from '@/components/u
 import { markKindName, markName, markQuantity } from '@/features/progress';
 import { exerciseName } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
+import { afterPaint } from '@/platform/after-paint';
 import { TARGET_SIZE } from '@/theme';
 import { playCue } from '../engine/cues';
 import type { LiftingPast } from '../engine/history';
@@ -51,8 +52,10 @@ function logSet(slotId: string, values: SetValues, past: LiftingPast | undefined
     kind: markKindName(mark).toLowerCase(),
     value: quantityText(markQuantity(mark, state.start.athlete)),
   };
-  showToast(t('newRecord', what));
-  playCue({ sound: 'record', touch: 'record' });
+  afterPaint(() => {
+    showToast(t('newRecord', what));
+    playCue({ sound: 'record', touch: 'record' });
+  });
 }
 
 function Headings({ columnUnit, amount }: { columnUnit: LoadUnit | undefined; amount: Amount }): ReactNode {
@@ -78,6 +81,31 @@ function Headings({ columnUnit, amount }: { columnUnit: LoadUnit | undefined; am
   );
 }
 
+interface TableHeaderProps {
+  cardId: string;
+  exerciseId: string;
+  title: string;
+  detail: string;
+  canSwap: boolean;
+}
+
+/** Takes only plain values, so that a tick within one exercise leaves it alone. */
+function TableHeader({ cardId, exerciseId, title, detail, canSwap }: TableHeaderProps): ReactNode {
+  const swap = canSwap && (
+    <IconButton
+      icon="swap-horizontal"
+      tone="softInk"
+      label={t('swapExercise')}
+      onPress={() => openOverlay({ name: 'swap', cardId })}
+    />
+  );
+  return <ExerciseHeader exerciseId={exerciseId} title={title} detail={detail} trailing={swap} />;
+}
+
+function AddSetButton({ cardId }: { cardId: string }): ReactNode {
+  return <Button icon="plus" label={t('addSet')} onPress={() => act({ type: 'addSet', cardId })} />;
+}
+
 interface ExerciseTableProps {
   card: Slot[];
   currentId: string | undefined;
@@ -101,20 +129,12 @@ export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): Re
 
   return (
     <Column gap="xs">
-      <ExerciseHeader
+      <TableHeader
+        cardId={cardId}
         exerciseId={exerciseId}
         title={exerciseName(exerciseId, setting.progress.customExercises)}
         detail={describeSlot(open?.slot ?? (card.at(-1) as Slot), setting).detail}
-        trailing={
-          open && (
-            <IconButton
-              icon="swap-horizontal"
-              tone="softInk"
-              label={t('swapExercise')}
-              onPress={() => openOverlay({ name: 'swap', cardId })}
-            />
-          )
-        }
+        canSwap={open !== undefined}
       />
       <Row wrap style={isBarbell && styles.hints}>
         {nextWork && past && <OverloadChip slot={nextWork} past={past} />}
@@ -134,7 +154,7 @@ export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): Re
           onLog={onLog}
         />
       ))}
-      <Button icon="plus" label={t('addSet')} onPress={() => act({ type: 'addSet', cardId })} />
+      <AddSetButton cardId={cardId} />
     </Column>
   );
 }

@@ -1,6 +1,14 @@
-import { cardsOf, currentSlot, isPaused, isTimed, setCounts, type Slot } from '@multisport/shared/player';
+import {
+  cardsOf,
+  currentSlot,
+  isPaused,
+  isTimed,
+  setCounts,
+  type Progress,
+  type Slot,
+} from '@multisport/shared/player';
 import { formatDecimal, loadFromKg, loadUnitOf } from '@multisport/shared/units';
-import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button, Card, EmptyState, Figure, Row, Section } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
@@ -74,11 +82,46 @@ function Footer(): ReactNode {
 
 const addExercise = (): void => openOverlay({ name: 'addExercise' });
 
+interface Opened {
+  cardId: string;
+  whileOn: string | undefined;
+}
+
+interface RestOfWorkoutProps {
+  progress: Progress;
+  shownId: string | undefined;
+  onOpen: (opened: Opened) => void;
+}
+
+const RestOfWorkout = memo(function RestOfWorkout({
+  progress,
+  shownId,
+  onOpen,
+}: RestOfWorkoutProps): ReactNode {
+  const cards = cardsOf(progress);
+  const whileOn = currentSlot(progress)?.cardId;
+  const next = progress.slots.find(
+    (slot, index) => index >= progress.cursor && !slot.outcome && slot.cardId !== shownId,
+  );
+  return (
+    <>
+      {next && <NextSlot slot={next} />}
+      {cards.length > 1 && (
+        <Section title={t('allSteps')}>
+          <Card flush>
+            <Outline cards={cards} shownId={shownId} onOpenSets={(cardId) => onOpen({ cardId, whileOn })} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+});
+
 /** The table of the exercise in hand, or of another that the lifter has opened, above the rest of the workout. */
 function Tables({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): ReactNode {
   const progress = useProgress();
   const past = useLiftingPast();
-  const [opened, setOpened] = useState<{ cardId: string; whileOn: string | undefined }>();
+  const [opened, setOpened] = useState<Opened>();
   const current = currentSlot(progress);
   const cards = cardsOf(progress);
   // Once the workout moves to another exercise, it is followed again.
@@ -92,6 +135,9 @@ function Tables({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): Rea
   useEffect(() => {
     if (freshId) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [freshId, scrollRef]);
+  // What stands under the table follows a moment later, so that a long workout does not slow a tick.
+  const laterProgress = useDeferredValue(progress);
+  const laterShownId = useDeferredValue(shownId);
   if (!card) {
     return (
       <EmptyState icon="dumbbell" title={t('empty')} detail={t('emptyDetail')}>
@@ -99,25 +145,11 @@ function Tables({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): Rea
       </EmptyState>
     );
   }
-  const next = progress.slots.find(
-    (slot, index) => index >= progress.cursor && !slot.outcome && slot.cardId !== shownId,
-  );
   return (
     <>
       <ExerciseTable card={card} currentId={current?.id} past={past} />
       {current && <ZoneStrip slot={current} />}
-      {next && <NextSlot slot={next} />}
-      {cards.length > 1 && (
-        <Section title={t('allSteps')}>
-          <Card flush>
-            <Outline
-              cards={cards}
-              shownId={shownId}
-              onOpenSets={(cardId) => setOpened({ cardId, whileOn: current?.cardId })}
-            />
-          </Card>
-        </Section>
-      )}
+      <RestOfWorkout progress={laterProgress} shownId={laterShownId} onOpen={setOpened} />
       <Button kind="link" icon="plus" label={t('addExercise')} onPress={addExercise} />
     </>
   );
