@@ -69,20 +69,28 @@ function StepDistance({ form, options: { sport }, setting }: StepFieldsProps): R
 interface MeasureChoiceProps {
   amounts: readonly AmountField[];
   value: AmountField | undefined;
-  onChange: (field: AmountField) => void;
+  setting: StepFieldsProps['setting'];
+  update: StepFieldsProps['form']['update'];
+  onShow: (fields: AmountField[]) => void;
 }
 
 const MeasureChoice = memo(function MeasureChoice({
   amounts,
   value,
-  onChange,
+  setting,
+  update,
+  onShow,
 }: MeasureChoiceProps): ReactNode {
   const isCramped = useWindowDimensions().width / amounts.length < MIN_SEGMENT_WIDTH;
   const options = amounts.map((field) => ({
     value: field,
     label: t(isCramped && field === 'distanceM' ? 'shortDistance' : field),
   }));
-  return <Segments label={t('measure')} options={options} value={value} onChange={onChange} />;
+  const measure = (field: AmountField): void => {
+    onShow([field]);
+    update((step) => measuredBy(step, field, setting));
+  };
+  return <Segments label={t('measure')} options={options} value={value} onChange={measure} />;
 });
 
 export function AmountFields({
@@ -97,15 +105,17 @@ export function AmountFields({
     [...amountsOf(value), ...options.amounts].slice(0, amountsOf(value).length || 1),
   );
   const isExercise = value.kind === 'exercise';
-  const measure = (field: AmountField): void => {
-    setShown([field]);
-    update((step) => measuredBy(step, field, setting));
-  };
 
   return (
     <>
       {options.amounts.length > 1 && (
-        <MeasureChoice amounts={options.amounts} value={shown[0]} onChange={measure} />
+        <MeasureChoice
+          amounts={options.amounts}
+          value={shown[0]}
+          setting={setting}
+          update={update}
+          onShow={setShown}
+        />
       )}
       <Row top>
         {hasSets && (

@@ -6,13 +6,12 @@ import {
   type TagFilters,
 } from '@multisport/shared/exercises';
 import type { Sport } from '@multisport/shared/records';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button, Chip, Column, EmptyState, IconButton, Row, SearchField, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { libraryText as t } from '@/i18n/en/library';
 import { ExerciseForm } from './exercise-form';
-import { LibraryRow } from './library-row';
+import { LibraryRows, type LibraryRowsHandle } from './library-rows';
 import { FilterBar, TagSheet } from './filter-bar';
 import { useLibrary } from './use-library';
 
@@ -25,10 +24,6 @@ interface ExerciseListProps {
   /** Also called with an exercise that the user has just created. */
   onPress: (exercise: ExerciseFacts) => void;
 }
-
-/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
-const FIRST_ROWS = 60;
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 function NoMatch({
   typed,
@@ -58,26 +53,20 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
   const [filters, setFilters] = useState<TagFilters>({});
   const [wantsArchived, setWantsArchived] = useState(false);
   const [sheet, setSheet] = useState<keyof TagFilters | 'create'>();
-  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
-  const list = useRef<FlashListRef<ExerciseFacts>>(null);
+  const rows = useRef<LibraryRowsHandle>(null);
 
   const showsArchived = wantsArchived && archived.length > 0;
   const matches = exercisesTagged(searchExercises(showsArchived ? archived : active, query), filters);
   const isFiltered = hasFilters(filters);
   const typed = query.trim();
 
-  const scrollToTop = (): void => {
-    setRowLimit(FIRST_ROWS);
-    if (list.current?.getAbsoluteLastScrollOffset())
-      list.current.scrollToOffset({ offset: 0, animated: false });
-  };
   const search = (text: string): void => {
     setQuery(text);
-    scrollToTop();
+    rows.current?.scrollToTop();
   };
   const filter = (next: TagFilters): void => {
     setFilters(next);
-    scrollToTop();
+    rows.current?.scrollToTop();
   };
   const closeSheet = (): void => setSheet(undefined);
 
@@ -103,21 +92,12 @@ export function ExerciseList({ sport, chosen, offersArchived, onPress }: Exercis
       <Text kind="caption" role="status">
         {joinParts(t('count', { count: matches.length }), isOrderedByUse && !typed && t('mostUsedFirst'))}
       </Text>
-      <FlashList
-        ref={list}
-        role="group"
-        aria-label={t('exercises')}
-        data={matches.slice(0, rowLimit)}
-        onEndReached={() => setRowLimit(Math.max(rowLimit, Math.min(2 * rowLimit, matches.length)))}
-        onEndReachedThreshold={2}
-        drawDistance={72}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        renderItem={({ item }) => (
-          <LibraryRow exercise={item} isChosen={chosen?.some(({ id }) => id === item.id)} onPress={onPress} />
-        )}
-        ListEmptyComponent={
+      <LibraryRows
+        ref={rows}
+        exercises={matches}
+        chosen={chosen}
+        onPress={onPress}
+        empty={
           <NoMatch
             typed={typed}
             onClear={isFiltered ? () => filter({}) : undefined}
