@@ -248,6 +248,9 @@ test('marks what it cannot read, keeps the text through a restart, and repairs i
 test('refuses a value past a limit at its field, and keeps the one before', async ({ page, openApp }) => {
   await openApp('/builder?sport=bike');
   await press(page, /^Endurance/, /^1 h/);
+  // A field selects its text a moment after focus, sooner than any person could type.
+  await field(page, 'Repeats').focus();
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await field(page, 'Repeats').pressSequentially('51');
   await fill(page, { Time: '13h' });
   await press(page, 'Done');
