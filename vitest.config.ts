@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -6,6 +7,8 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
     include: ['{apps,packages}/*/src/**/*.test.ts', 'tools/**/*.test.ts'],
+    // The default leaves a core idle, which on two cores is half the machine. Each API file holds a database in memory.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -5,6 +5,7 @@ export async function claimStorage(_beforeRelease: () => Promise<void>): Promise
   return 'granted';
 }
 
-export const takeOverStorage = claimStorage;
+export const takeOverStorage = (beforeRelease: () => Promise<void>): Promise<StorageClaim> =>
+  claimStorage(beforeRelease);
 
 export const whenFilesAreFree = <T>(open: () => Promise<T>): Promise<T> => open();
