@@ -30,6 +30,10 @@
         outline: 2px solid light-dark(#5a7209, #cdf546);
         outline-offset: -2px;
       }
+      /* A text field's frame shows its focus. */
+      :is(input:not([type='date'], [type='time'], [type='range']), textarea):focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -27,6 +27,7 @@ import {
   suggestionsFor,
   weekDraftSchema,
   weekSummaryOf,
+  withAdded,
   withAllSuggestions,
   withItem,
   withoutPreset,
@@ -200,6 +201,17 @@ describe('the draft', () => {
     const repeated = withPreset(draftOf(planned), 'repeat', contextOf(planned));
     expect(lines(repeated).sort()).toEqual(['11 Lifts', '12 6 × 800 m', '16 6 × 800 m']);
     expect(draftTotals(repeated, planned).changeCount).toBe(4);
+  });
+
+  test.each(PRESETS)('%s keeps what the coach added or edited by hand', (preset) => {
+    const log = logOf(lastWeek);
+    const started = draftOf(log);
+    const edited = withItem(started, started.items[0].id, { workout: EASY, isByHand: true });
+    const draft = withAdded(edited, [{ date: TODAY, workout: LIFTS }], newId);
+    const byHand = ({ items }: WeekDraft) => items.filter((item) => item.isByHand);
+    const applied = withPreset(draft, preset, contextOf(log));
+    expect(byHand(draft)).toHaveLength(2);
+    expect([byHand(applied), byHand(withoutPreset(applied))]).toEqual([byHand(draft), byHand(draft)]);
   });
 
   test('presets never compound, always give a draft that can be published, and turn off to no change', () => {

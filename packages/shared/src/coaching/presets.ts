@@ -29,27 +29,32 @@ export const withoutPreset = ({ weekStart, items, preset }: WeekDraft): WeekDraf
   }),
 });
 
-/** Always worked out from what the draft started as, so presets never compound. */
+/** Always worked out from what the draft started as, so presets never compound. Hand-made changes are never lost to one. */
 export function withPreset(
   draft: WeekDraft,
   preset: Preset,
   context: DraftContext & { athlete: Athlete },
 ): WeekDraft {
   const { athlete, today, weekStart } = context;
-  if (preset === 'repeat') return { ...withOnly(draft, lastWeekAgain(context), context), preset };
+  if (preset === 'repeat') {
+    const byHand = draft.items.filter((item) => item.isByHand);
+    const repeated = withOnly(draft, lastWeekAgain(context), context).items.filter(
+      ({ id }) => !byHand.some((item) => item.id === id),
+    );
+    return { weekStart, preset, items: [...repeated, ...byHand] };
+  }
 
   const restFrom = today > weekStart ? today : weekStart;
   const adjusted = (item: DraftItem): DraftItem => {
     const { date, workout } = item;
-    if (date < today) return item;
+    if (date < today || item.isByHand) return item;
     if (preset === 'ill') {
       if (isTestOrRace(workout) || daysBetween(restFrom, date) < ILL.restDays)
         return { ...item, isRemoved: true };
-      if (item.isByHand) return item;
       const easy = easeZones(workout, (zone) => Math.min(zone, ILL.hardestZone), athlete);
       return { ...item, workout: scaleVolume(easy, ILL.volume) };
     }
-    if (item.isByHand || isTestOrRace(workout)) return item;
+    if (isTestOrRace(workout)) return item;
     return {
       ...item,
       workout: preset === 'deload' ? scaleVolume(workout, DELOAD_VOLUME) : progressed(workout, athlete),

@@ -192,6 +192,7 @@ export const coachingText = defineText('coaching', {
   loadTotal: 'load {{value}}',
   notSaved: 'The draft is not saved. {{reason}}',
   weekFull: 'A week holds at most {{count}} workouts.',
+  showDraft: 'Scroll to the draft',
   approveNext: 'Approve and next',
   approve: 'Approve',
   published: 'Published for {{name}}',

@@ -3,7 +3,7 @@ import { formatDecimal, shiftDate } from '@multisport/shared/units';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { createStore } from 'zustand';
-import { Button, Column, Icon, Notice, Row, showUndo, Text } from '@/components/ui';
+import { Button, Column, Icon, IconButton, Notice, Row, showUndo, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
@@ -40,10 +40,18 @@ interface DraftFooterProps {
   next: RosterRow | undefined;
   editor: DraftEditor;
   onOpen: (athleteId: string) => void;
+  /** A long review pushes the draft out of view. */
+  onShowDraft: () => void;
 }
 
 /** The week's totals and cautions stay in view beside the button that publishes it. */
-export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: DraftFooterProps): ReactNode {
+export function DraftFooter({
+  row: { athleteId, name },
+  next,
+  editor,
+  onOpen,
+  onShowDraft,
+}: DraftFooterProps): ReactNode {
   const { isWide } = useSurroundings();
   const { isBusy, failure, run } = useCall();
   const [kept, setKept] = useState('');
@@ -127,6 +135,12 @@ export function DraftFooter({ row: { athleteId, name }, next, editor, onOpen }: 
           </Row>
         ) : (
           <Row>
+            <IconButton
+              icon="arrow-collapse-down"
+              tone="softInk"
+              label={t('showDraft')}
+              onPress={onShowDraft}
+            />
             <Button tall label={commonText('undo')} disabled={!undo} onPress={undo} />
             <Button
               kind="main"

@@ -1,6 +1,6 @@
 import { LOW_READINESS, nextToReview, type RosterRow } from '@multisport/shared/coaching';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Screen, Segments, Tag, type ScreenProps } from '@/components/ui';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { useSurroundings } from '@/theme';
@@ -29,6 +29,7 @@ interface AthletePaneProps {
 export function AthletePane({ place, row, rows, onOpen }: AthletePaneProps): ReactNode {
   const { isWide } = useSurroundings();
   const [view, setView] = useState<(typeof VIEWS)[number]>('review');
+  const scroller = useRef<ScrollView>(null);
   const fetched = useAthleteLog(row, 'review');
   const log = fetched.data;
   const { saved, editor } = useDraft(row, log);
@@ -65,9 +66,21 @@ export function AthletePane({ place, row, rows, onOpen }: AthletePaneProps): Rea
     <Screen
       place={place}
       width="full"
+      scrollRef={scroller}
       title={row.name}
       actions={actions}
-      footer={isReview && editor && <DraftFooter row={row} next={next} editor={editor} onOpen={onOpen} />}
+      footer={
+        isReview &&
+        editor && (
+          <DraftFooter
+            row={row}
+            next={next}
+            editor={editor}
+            onOpen={onOpen}
+            onShowDraft={() => scroller.current?.scrollToEnd()}
+          />
+        )
+      }
     >
       {!isWide && views}
       {isReview ? <FetchState of={fetched} /> : <AthleteHistory view={view} row={row} />}
