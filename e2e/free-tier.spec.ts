@@ -1,11 +1,15 @@
 import type { AssistantStatus, CoachLink } from '@multisport/shared/records';
 import { expect, newAthlete, signInByMail, test } from './support';
 
-test('a free account signs up, plans a week, builds, plays, logs, views a week and joins a coach, and meets no paywall', async ({ page, server }) => {
+test('a free account signs up, plans a week, builds, plays, logs, views a week and joins a coach, and meets no paywall', async ({
+  page,
+  server,
+}) => {
   const coach = await newAthlete(server, { role: 'coach', displayName: 'Coach Kim' });
   const { inviteCode } = (await coach.request<CoachLink>('POST', '/invites', {})).body;
   const email = `${crypto.randomUUID()}@example.com`;
-  const tap = (name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') => page.getByRole(role, { name, exact: true }).click();
+  const tap = (name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') =>
+    page.getByRole(role, { name, exact: true }).click();
   const paywalls: string[] = [];
   page.on('response', (response) => void (response.status() === 402 && paywalls.push(response.url())));
   page.on('framenavigated', (frame) => void (frame.url().includes('paywall') && paywalls.push(frame.url())));
@@ -58,7 +62,9 @@ test('a free account signs up, plans a week, builds, plays, logs, views a week a
     await page.getByRole('textbox', { name: 'Duration' }).fill('45');
     await page.getByRole('textbox', { name: 'Distance' }).fill('8');
     await tap('Save session');
-    await expect.poll(async () => (await account.records('session')).map(({ source }) => source).sort()).toEqual(['guided', 'manual']);
+    await expect
+      .poll(async () => (await account.records('session')).map(({ source }) => source).sort())
+      .toEqual(['guided', 'manual']);
   });
 
   await test.step('view a sport’s week', async () => {

@@ -15,7 +15,13 @@ export class Player {
 
   async plan(templateSnapshot: Workout): Promise<void> {
     const date = TEST_NOW.slice(0, 10);
-    await this.athlete.save('plannedWorkout', { id: crypto.randomUUID(), athleteId: this.athlete.user.id, templateSnapshot, date, status: 'planned' });
+    await this.athlete.save('plannedWorkout', {
+      id: crypto.randomUUID(),
+      athleteId: this.athlete.user.id,
+      templateSnapshot,
+      date,
+      status: 'planned',
+    });
   }
 
   /** Plans the workout for today and starts it from Today, at second 0. */
@@ -60,7 +66,8 @@ export class Player {
   }
 
   async storedSession(): Promise<Session> {
-    const guided = async (): Promise<Session[]> => (await this.athlete.records('session')).filter(({ source }) => source === 'guided');
+    const guided = async (): Promise<Session[]> =>
+      (await this.athlete.records('session')).filter(({ source }) => source === 'guided');
     await expect.poll(guided).toHaveLength(1);
     return (await guided())[0] as Session;
   }

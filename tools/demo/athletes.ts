@@ -42,7 +42,8 @@ export async function addDemoRoster(
       shiftDate(reviewWeek, -7),
     );
     // These are on Pro's trial, so that readiness and adaptation can be seen.
-    if (isOnTrial(options.user.email)) await client.request('POST', '/billing/purchase', { product: 'athlete_monthly' });
+    if (isOnTrial(options.user.email))
+      await client.request('POST', '/billing/purchase', { product: 'athlete_monthly' });
   }
   return coach;
 }

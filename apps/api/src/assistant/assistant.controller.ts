@@ -1,4 +1,9 @@
-import { assistantStatusSchema, chatRequestSchema, type AssistantStatus, type ChatRequest } from '@multisport/shared/records';
+import {
+  assistantStatusSchema,
+  chatRequestSchema,
+  type AssistantStatus,
+  type ChatRequest,
+} from '@multisport/shared/records';
 import { Body, Controller, Get, Inject, Post, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Endpoint, UserId } from '../http/endpoint';
@@ -18,13 +23,20 @@ export class AssistantController {
   ) {}
 
   @Get('status')
-  @Endpoint({ summary: 'The messages left today, and the language model if there is one', reply: assistantStatusSchema })
+  @Endpoint({
+    summary: 'The messages left today, and the language model if there is one',
+    reply: assistantStatusSchema,
+  })
   async status(@UserId() userId: string): Promise<AssistantStatus> {
     return { ...(await this.cap.status(await this.trainees.user(userId))), model: this.model.description };
   }
 
   @Post('chat')
-  @Endpoint({ summary: 'Ask the AI coach: `text` events, then `cards` or `error`. 402 past the free cap', body: chatRequestSchema, reply: 'text/event-stream' })
+  @Endpoint({
+    summary: 'Ask the AI coach: `text` events, then `cards` or `error`. 402 past the free cap',
+    body: chatRequestSchema,
+    reply: 'text/event-stream',
+  })
   chat(@UserId() userId: string, @Body() request: ChatRequest, @Res() reply: FastifyReply): Promise<void> {
     return this.assistant.chat(userId, request, () => openEventStream(reply));
   }

@@ -20,7 +20,10 @@ const WHOLE_ENDINGS = ['stop', 'tool-calls', 'length'];
 
 function failureOf(cause: unknown): ModelFailure {
   const isBusy = (cause as { statusCode?: number } | undefined)?.statusCode === 429;
-  return new ModelFailure(isBusy ? 'The language model is busy.' : 'The language model did not finish its answer.', { cause });
+  return new ModelFailure(
+    isBusy ? 'The language model is busy.' : 'The language model did not finish its answer.',
+    { cause },
+  );
 }
 
 /** The operator's OpenAI-compatible endpoint. Without one, nothing here is loaded and no host is contacted. */
@@ -42,7 +45,10 @@ export class LanguageModel {
 
   /** Throws a `ModelFailure` on an error, a silence or an answer that breaks off. */
   async *stream({ signal, ...call }: ModelCall): AsyncGenerator<TextStreamPart<ToolSet>> {
-    const [{ stepCountIs, streamText }, { createOpenAICompatible }] = await Promise.all([import('ai'), import('@ai-sdk/openai-compatible')]);
+    const [{ stepCountIs, streamText }, { createOpenAICompatible }] = await Promise.all([
+      import('ai'),
+      import('@ai-sdk/openai-compatible'),
+    ]);
     const { AI_BASE_URL = '', AI_MODEL = '', AI_API_KEY, AI_TIMEOUT_SEC } = this.settings;
     const ending = new AbortController();
     const end = (): void => ending.abort();
@@ -52,7 +58,12 @@ export class LanguageModel {
       if (signal?.aborted) return;
       const { fullStream } = streamText({
         ...call,
-        model: createOpenAICompatible({ name: 'operator', baseURL: AI_BASE_URL, apiKey: AI_API_KEY, supportsStructuredOutputs: true })(AI_MODEL),
+        model: createOpenAICompatible({
+          name: 'operator',
+          baseURL: AI_BASE_URL,
+          apiKey: AI_API_KEY,
+          supportsStructuredOutputs: true,
+        })(AI_MODEL),
         stopWhen: stepCountIs(MAX_STEPS),
         maxOutputTokens: MAX_OUTPUT_TOKENS,
         // The user is waiting, and is offered Retry or the built-in coach instead.
@@ -65,7 +76,8 @@ export class LanguageModel {
         silence.refresh();
         if (part.type === 'error') throw part.error;
         if (part.type === 'abort') throw new Error(`It was silent for ${AI_TIMEOUT_SEC} s.`);
-        if (part.type === 'finish-step' && !WHOLE_ENDINGS.includes(part.finishReason)) throw new Error('Its answer broke off.');
+        if (part.type === 'finish-step' && !WHOLE_ENDINGS.includes(part.finishReason))
+          throw new Error('Its answer broke off.');
         yield part;
       }
     } catch (error) {

@@ -14,7 +14,10 @@ type MessageDay = typeof messageDays.$inferSelect;
 
 const DAY_MS = 86_400_000;
 
-const digestOf = ({ id, content }: ChatRequest): string => createHash('sha256').update(id + content).digest('base64url');
+const digestOf = ({ id, content }: ChatRequest): string =>
+  createHash('sha256')
+    .update(id + content)
+    .digest('base64url');
 
 const midnightAfterMs = (instantMs: number, timeZone: string): number =>
   instantMsAt(shiftDate(localDateAt(instantMs, timeZone), 1), '00:00', timeZone);
@@ -23,7 +26,12 @@ const midnightAfterMs = (instantMs: number, timeZone: string): number =>
 function dayAt(stored: MessageDay | undefined, { id, timeZone = 'UTC' }: User, nowMs: number): MessageDay {
   if (stored && nowMs < stored.endsAtMs) return stored;
   const earliestMs = stored && stored.timeZone !== timeZone ? stored.endsAtMs + DAY_MS - 1 : 0;
-  return { userId: id, timeZone, endsAtMs: midnightAfterMs(Math.max(nowMs, earliestMs), timeZone), digests: [] };
+  return {
+    userId: id,
+    timeZone,
+    endsAtMs: midnightAfterMs(Math.max(nowMs, earliestMs), timeZone),
+    digests: [],
+  };
 }
 
 @Injectable()
@@ -50,7 +58,10 @@ export class MessageCap {
       throw new ApiError(402, 'message_cap', `You have used today’s ${limit} free AI messages.`);
     }
     const counted = { ...day, digests: [...day.digests, digestOf(request)] };
-    await tx.insert(messageDays).values(counted).onConflictDoUpdate({ target: messageDays.userId, set: counted });
+    await tx
+      .insert(messageDays)
+      .values(counted)
+      .onConflictDoUpdate({ target: messageDays.userId, set: counted });
   }
 
   async refund(userId: string, request: ChatRequest): Promise<void> {

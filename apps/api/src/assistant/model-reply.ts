@@ -43,7 +43,10 @@ interface Turn {
 }
 
 /** Streams the model's text through `say`, and gives the cards that passed. */
-export async function modelReply(model: LanguageModel, { trainee, earlier, content, say, signal }: Turn): Promise<Omit<Reply, 'text'>> {
+export async function modelReply(
+  model: LanguageModel,
+  { trainee, earlier, content, say, signal }: Turn,
+): Promise<Omit<Reply, 'text'>> {
   const repairs = new Repairs();
   let proposed: Proposal = { cards: [] };
   let saidChars = 0;
@@ -54,19 +57,29 @@ export async function modelReply(model: LanguageModel, { trainee, earlier, conte
     startsParagraph = false;
   };
 
-  const call = { system: systemPrompt(trainee), messages: modelMessages(earlier, content), tools: toolsFor(trainee), signal };
+  const call = {
+    system: systemPrompt(trainee),
+    messages: modelMessages(earlier, content),
+    tools: toolsFor(trainee),
+    signal,
+  };
   for await (const part of model.stream(call)) {
     if (part.type === 'start-step') {
       repairs.startStep();
       startsParagraph = true;
     } else if (part.type === 'text-delta') {
       write(part.text.slice(0, MOST_TEXT_CHARS - saidChars));
-    } else if ((part.type === 'tool-result' || part.type === 'tool-error') && part.toolName.startsWith('propose_')) {
+    } else if (
+      (part.type === 'tool-result' || part.type === 'tool-error') &&
+      part.toolName.startsWith('propose_')
+    ) {
       repairs.note(part.type === 'tool-result');
       if (part.type === 'tool-result') {
         const { cards, plan, brief } = part.output as Proposal;
         // A second plan is a revision of the first, not an addition to it.
-        proposed = plan ? { cards, plan, brief } : { brief, ...proposed, cards: [...proposed.cards, ...cards].slice(0, MOST_CARDS) };
+        proposed = plan
+          ? { cards, plan, brief }
+          : { brief, ...proposed, cards: [...proposed.cards, ...cards].slice(0, MOST_CARDS) };
       }
     }
     if (repairs.isClosed || saidChars >= MOST_TEXT_CHARS) break;
@@ -74,8 +87,11 @@ export async function modelReply(model: LanguageModel, { trainee, earlier, conte
 
   startsParagraph = true;
   if (repairs.unrepaired > 0 && !signal.aborted) {
-    write(`${repairs.unrepaired === 1 ? 'One workout was' : `${repairs.unrepaired} workouts were`} left out for failing the app’s checks.`);
+    write(
+      `${repairs.unrepaired === 1 ? 'One workout was' : `${repairs.unrepaired} workouts were`} left out for failing the app’s checks.`,
+    );
   }
-  if (saidChars === 0 && proposed.cards.length === 0 && !signal.aborted) throw new ModelFailure('The language model gave an empty answer.');
+  if (saidChars === 0 && proposed.cards.length === 0 && !signal.aborted)
+    throw new ModelFailure('The language model gave an empty answer.');
   return { ...proposed, choices: [] };
 }

@@ -151,7 +151,13 @@ beforeAll(async () => {
   const plan = aPlan((await athlete.records('plannedWorkout'))[0]);
   planId = plan.id;
   // A night this short makes the server propose a change to the workout.
-  await athlete.save('dailyMetric', { id: newId(), userId: athleteId(), date: TODAY, source: 'polar', sleepMin: 60 });
+  await athlete.save('dailyMetric', {
+    id: newId(),
+    userId: athleteId(),
+    date: TODAY,
+    source: 'polar',
+    sleepMin: 60,
+  });
   await athlete.save('comment', {
     id: commentId,
     athleteId: athleteId(),

@@ -121,17 +121,15 @@ test('of two people who race for place 100, one wins', async () => {
     .values(
       ids.map((id) => ({ id, email: id, name: '', emailVerified: true, createdAt: now, updatedAt: now })),
     );
-  await db
-    .insert(coachLinks)
-    .values(
-      ids.map((id) => ({
-        coachId: coach.user.id,
-        athleteId: id,
-        inviteCode: id,
-        status: 'active' as const,
-        createdAt: now,
-      })),
-    );
+  await db.insert(coachLinks).values(
+    ids.map((id) => ({
+      coachId: coach.user.id,
+      athleteId: id,
+      inviteCode: id,
+      status: 'active' as const,
+      createdAt: now,
+    })),
+  );
   const codes = [await invite(coach), await invite(coach)];
   const refusals = await Promise.all(
     athletes.map((athlete, at) => refusalOf(athlete, codes[at]?.inviteCode ?? '')),

@@ -12,8 +12,16 @@ export interface ChatResult {
 }
 
 /** Sends one message to the AI coach and reads the whole stream. */
-export async function askCoach(client: TestClient, content: string, fields: Partial<ChatRequest> = {}): Promise<ChatResult> {
-  const { status, body } = await client.request<string | Pick<ChatResult, 'error'>>('POST', '/ai/chat', { id: crypto.randomUUID(), content, ...fields });
+export async function askCoach(
+  client: TestClient,
+  content: string,
+  fields: Partial<ChatRequest> = {},
+): Promise<ChatResult> {
+  const { status, body } = await client.request<string | Pick<ChatResult, 'error'>>('POST', '/ai/chat', {
+    id: crypto.randomUUID(),
+    content,
+    ...fields,
+  });
   const result: ChatResult = { status, events: [], text: '' };
   if (typeof body !== 'string') return { ...result, ...body };
   for (const [, event = '', data = ''] of body.matchAll(/^event: (\w+)\ndata: (.*)$/gm)) {

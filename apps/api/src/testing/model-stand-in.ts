@@ -31,16 +31,23 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
     requests.push(await readText(request));
     const { status = 200, chunks = [], calls = [], end } = script.shift() ?? { status: 500 };
     response.writeHead(status, { 'content-type': status === 200 ? 'text/event-stream' : 'application/json' });
-    if (status !== 200) return void response.end(JSON.stringify({ error: { message: `Scripted ${status}` } }));
+    if (status !== 200)
+      return void response.end(JSON.stringify({ error: { message: `Scripted ${status}` } }));
 
     const send = (delta: object, finishReason: string | null = null): Promise<unknown> => {
-      const chunk = { id: 'c', object: 'chat.completion.chunk', choices: [{ index: 0, delta, finish_reason: finishReason }] };
+      const chunk = {
+        id: 'c',
+        object: 'chat.completion.chunk',
+        choices: [{ index: 0, delta, finish_reason: finishReason }],
+      };
       return new Promise((flushed) => response.write(`data: ${JSON.stringify(chunk)}\n\n`, flushed));
     };
     for (const content of chunks) await send({ content });
     for (const [index, { name, input }] of calls.entries()) {
       const call = { name, arguments: typeof input === 'string' ? input : JSON.stringify(input) };
-      await send({ tool_calls: [{ index, id: `call-${requests.length}-${index}`, type: 'function', function: call }] });
+      await send({
+        tool_calls: [{ index, id: `call-${requests.length}-${index}`, type: 'function', function: call }],
+      });
     }
     if (end === 'stall') return;
     // A moment apart, so that what was sent is read before the connection drops.
@@ -51,7 +58,10 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
   await once(server, 'listening');
 
   return {
-    settings: { AI_BASE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`, AI_MODEL: 'stand-in' },
+    settings: {
+      AI_BASE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+      AI_MODEL: 'stand-in',
+    },
     script,
     requests,
     async close() {

@@ -11,7 +11,11 @@ vi.mock('expo-notifications', async () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
 }));
-vi.mock('expo-location', async () => ({ ...(await standIns()).location, Accuracy: { BestForNavigation: 6 }, ActivityType: { Fitness: 3 } }));
+vi.mock('expo-location', async () => ({
+  ...(await standIns()).location,
+  Accuracy: { BestForNavigation: 6 },
+  ActivityType: { Fitness: 3 },
+}));
 vi.mock('expo-task-manager', async () => (await standIns()).taskManager);
 vi.mock('expo-audio', async () => (await standIns()).audio);
 vi.mock('expo-haptics', () => ({}));
@@ -20,7 +24,12 @@ vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 vi.mock('react-native-ble-plx', async () => {
   const { bleManager } = await standIns();
   const State = { Unknown: 'Unknown', Resetting: 'Resetting', PoweredOn: 'PoweredOn' };
-  return { State, BleManager: vi.fn(function () { return bleManager; }) };
+  return {
+    State,
+    BleManager: vi.fn(function () {
+      return bleManager;
+    }),
+  };
 });
 
 const NOTICE = { title: 'Recording', body: '' };
@@ -40,18 +49,29 @@ test('a notification is set for its instant, replaced by its id and cancelled', 
   expect(await notifier.requestPermission()).toBe(false);
 });
 
-test.each([true, false])('with onlyWhenAway %s, an alert is kept off the open app or not', async (onlyWhenAway) => {
-  await notifier.schedule({ id: 'item', title: 'Title', onlyWhenAway });
-  const behaviour = await phone.notificationHandler.handleNotification({ request: phone.notifications.get('item') });
-  expect(behaviour.shouldShowBanner).toBe(!onlyWhenAway);
-});
+test.each([true, false])(
+  'with onlyWhenAway %s, an alert is kept off the open app or not',
+  async (onlyWhenAway) => {
+    await notifier.schedule({ id: 'item', title: 'Title', onlyWhenAway });
+    const behaviour = await phone.notificationHandler.handleNotification({
+      request: phone.notifications.get('item'),
+    });
+    expect(behaviour.shouldShowBanner).toBe(!onlyWhenAway);
+  },
+);
 
 test('location records in the background until it is stopped, with each fix at its own time', async () => {
   const onFixes = vi.fn();
   const stop = watchLocation({ onFixes, onDenied: vi.fn() }, NOTICE);
   await vi.runAllTimersAsync();
-  expect(phone.locationOptions).toMatchObject({ pausesUpdatesAutomatically: false, foregroundService: { notificationTitle: 'Recording' } });
-  await deliverLocations({ timestamp: 1000.4, coords: { latitude: 48, longitude: 11, altitude: null, accuracy: 4 } });
+  expect(phone.locationOptions).toMatchObject({
+    pausesUpdatesAutomatically: false,
+    foregroundService: { notificationTitle: 'Recording' },
+  });
+  await deliverLocations({
+    timestamp: 1000.4,
+    coords: { latitude: 48, longitude: 11, altitude: null, accuracy: 4 },
+  });
   expect(onFixes).toHaveBeenCalledWith([{ atMs: 1000, lat: 48, lng: 11, accuracyM: 4 }]);
   stop();
   await vi.runAllTimersAsync();
@@ -73,7 +93,10 @@ test('a beep mixes with the music', async () => {
 });
 
 test('pairing takes the nearest strap, and fails without Bluetooth', async () => {
-  phone.nearbyDevices = [{ id: 'other', name: 'Far', rssi: -85 }, { id: 'mine', name: 'Near', rssi: -48 }];
+  phone.nearbyDevices = [
+    { id: 'other', name: 'Far', rssi: -85 },
+    { id: 'mine', name: 'Near', rssi: -48 },
+  ];
   const found = sensors.find('hr');
   await vi.runAllTimersAsync();
   expect(await found).toEqual({ id: 'mine', name: 'Near' });

@@ -52,20 +52,30 @@ export const taskManager = {
 } satisfies Partial<typeof TaskManager>;
 
 export async function deliverLocations(...locations: Location.LocationObject[]): Promise<void> {
-  await phone.locationTask?.({ data: { locations }, error: null, executionInfo: { eventId: '1', taskName: '' } });
+  await phone.locationTask?.({
+    data: { locations },
+    error: null,
+    executionInfo: { eventId: '1', taskName: '' },
+  });
 }
 
 export const audio = {
   setAudioModeAsync: async (mode) => void (phone.audioMode = mode),
   createAudioPlayer: (source = null) => {
-    const player: Pick<Audio.AudioPlayer, 'seekTo' | 'play'> = { seekTo: async () => undefined, play: () => void phone.played.push(source) };
+    const player: Pick<Audio.AudioPlayer, 'seekTo' | 'play'> = {
+      seekTo: async () => undefined,
+      play: () => void phone.played.push(source),
+    };
     return player as Audio.AudioPlayer;
   },
 } satisfies Partial<typeof Audio>;
 
 const subscription: Ble.Subscription = { remove: () => undefined };
 
-const connectedDevice: Pick<Ble.Device, 'discoverAllServicesAndCharacteristics' | 'monitorCharacteristicForService' | 'cancelConnection'> = {
+const connectedDevice: Pick<
+  Ble.Device,
+  'discoverAllServicesAndCharacteristics' | 'monitorCharacteristicForService' | 'cancelConnection'
+> = {
   discoverAllServicesAndCharacteristics: async () => connectedDevice as Ble.Device,
   monitorCharacteristicForService: (_service, _characteristic, listener) => {
     phone.onPacket = listener;
@@ -77,12 +87,16 @@ const connectedDevice: Pick<Ble.Device, 'discoverAllServicesAndCharacteristics' 
   },
 };
 
-export const bleManager: Pick<Ble.BleManager, 'onStateChange' | 'startDeviceScan' | 'stopDeviceScan' | 'connectToDevice'> = {
+export const bleManager: Pick<
+  Ble.BleManager,
+  'onStateChange' | 'startDeviceScan' | 'stopDeviceScan' | 'connectToDevice'
+> = {
   onStateChange: (listener) => {
     void Promise.resolve().then(() => listener((phone.grants ? 'PoweredOn' : 'Unauthorized') as Ble.State));
     return subscription;
   },
-  startDeviceScan: async (_services, _options, listener) => phone.nearbyDevices.forEach((device) => listener(null, device as Ble.Device)),
+  startDeviceScan: async (_services, _options, listener) =>
+    phone.nearbyDevices.forEach((device) => listener(null, device as Ble.Device)),
   stopDeviceScan: async () => undefined,
   connectToDevice: async (id) => {
     phone.connectedId = id;

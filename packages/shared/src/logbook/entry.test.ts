@@ -3,7 +3,11 @@ import { KNOWN_ATHLETE, KNOWN_WORKOUTS, knownWorkout, sessionOn, setOf } from '.
 import { sessionSchema } from '../records';
 import { compareToPlan, sessionAsPlanned, sessionTotals } from '../review';
 import { loadToKg, quantityText } from '../units';
-import { correctedDeviceSession, sessionToConfirm, setsForRounds, withBenchmark,
+import {
+  correctedDeviceSession,
+  sessionToConfirm,
+  setsForRounds,
+  withBenchmark,
   entryOf,
   entrySchema,
   sessionFigures,
@@ -167,7 +171,11 @@ describe('editing', () => {
     const brick = asPlanned(knownWorkout('T1'));
     brick.legs[0].metrics = { avgWatts: 180 };
     const saved = edit(brick, { laps: brick.laps.with(2, { ...brick.laps[2], durationSec: 900 }) });
-    expect(saved.legs).toMatchObject([{ metrics: { avgWatts: 180 } }, { sport: 'transition' }, { durationSec: 900 }]);
+    expect(saved.legs).toMatchObject([
+      { metrics: { avgWatts: 180 } },
+      { sport: 'transition' },
+      { durationSec: 900 },
+    ]);
   });
 
   test('a workout of one interval is reviewed by what was typed', () => {
@@ -204,25 +212,40 @@ describe('editing', () => {
 });
 
 describe('Log as done', () => {
-  const toConfirm = (workoutId, date = '2026-03-08') => sessionToConfirm(ID, { id: ID, date, templateSnapshot: knownWorkout(workoutId) }, athlete, TODAY);
+  const toConfirm = (workoutId, date = '2026-03-08') =>
+    sessionToConfirm(ID, { id: ID, date, templateSnapshot: knownWorkout(workoutId) }, athlete, TODAY);
 
   test('is on the plan’s day, never a day ahead, and names the plan', () => {
-    expect(edit(toConfirm('R4'), {})).toMatchObject({ localDate: '2026-03-08', durationSec: 2400, plannedWorkoutId: ID, source: 'manual' });
+    expect(edit(toConfirm('R4'), {})).toMatchObject({
+      localDate: '2026-03-08',
+      durationSec: 2400,
+      plannedWorkoutId: ID,
+      source: 'manual',
+    });
     expect(toConfirm('R4', '2026-03-12').localDate).toBe(TODAY);
   });
 
   test('never takes the plan’s estimate for a finish time', () => {
     const fran = toConfirm('C1');
     expect(entrySchema(TODAY).safeParse(entryOf(fran, athlete)).success).toBe(false);
-    expect(edit(fran, { durationSec: 272 }).results).toEqual([{ blockIndex: 0, score: 'time', timeSec: 272, rx: true }]);
+    expect(edit(fran, { durationSec: 272 }).results).toEqual([
+      { blockIndex: 0, score: 'time', timeSec: 272, rx: true },
+    ]);
   });
 
   test('counts the reps that an AMRAP’s score stands for: Cindy 18+7 is 547', () => {
     const cindy = toConfirm('C2');
     const results = [{ ...cindy.results[0], rounds: 18, reps: 7 }];
-    const session = edit(cindy, { results, sets: setsForRounds(cindy.setsLogged, results[0], cindy.performed) });
+    const session = edit(cindy, {
+      results,
+      sets: setsForRounds(cindy.setsLogged, results[0], cindy.performed),
+    });
     expect(sessionTotals(session).reps).toBe(547);
-    expect(compareToPlan(session.performed, session).steps.map((step) => step.outcome)).toEqual(['met', 'met', 'met']);
+    expect(compareToPlan(session.performed, session).steps.map((step) => step.outcome)).toEqual([
+      'met',
+      'met',
+      'met',
+    ]);
   });
 });
 

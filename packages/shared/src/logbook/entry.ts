@@ -2,7 +2,9 @@ import { scoreRank } from '../bests';
 import { plainWords } from '../exercises';
 import type {
   Athlete,
-  BlockResult, Lap, Leg,
+  BlockResult,
+  Lap,
+  Leg,
   PlannedWorkout,
   RoutePoint,
   Session,
@@ -104,7 +106,6 @@ export function entryOf(session: Session, athlete: Athlete): Entry {
   };
 }
 
-
 const filled = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : undefined);
 const metresOf = (parts: readonly { distanceM?: number }[]): number | undefined =>
   parts.reduce((sum, part) => sum + (part.distanceM ?? 0), 0) || undefined;
@@ -149,9 +150,13 @@ function scoresOf({ results }: Entry, base: Session, durationSec: number): Block
 
 /** Legs follow the laps once those are edited, and keep what the sensors saw of them. */
 function legsOf({ legs, sport }: Entry, before: Entry, laps: readonly Lap[]): Leg[] {
-  const amountsOf = (list: readonly Lap[]): string => list.map((lap) => `${lap.durationSec} ${lap.distanceM}`).join();
-  if (laps.length === 0 || amountsOf(laps) === amountsOf(before.laps)) return legs.filter((leg) => leg.durationSec || leg.distanceM);
-  return legsOfLaps(laps, sport).map((leg, at) => (legs[at]?.sport === leg.sport ? { ...legs[at], ...leg } : leg));
+  const amountsOf = (list: readonly Lap[]): string =>
+    list.map((lap) => `${lap.durationSec} ${lap.distanceM}`).join();
+  if (laps.length === 0 || amountsOf(laps) === amountsOf(before.laps))
+    return legs.filter((leg) => leg.durationSec || leg.distanceM);
+  return legsOfLaps(laps, sport).map((leg, at) =>
+    legs[at]?.sport === leg.sport ? { ...legs[at], ...leg } : leg,
+  );
 }
 
 function startOf(entry: Entry, before: Entry, athlete: Athlete): Partial<Session> {

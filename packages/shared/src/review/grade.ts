@@ -101,7 +101,8 @@ export function gradeStep(
   ];
   const isEmptySet = Boolean(step.reps) && actual.reps === 0;
   // Against the clock nobody coasts: a slow split is a result.
-  const wasCoasted = !planned.scored && target && held !== undefined && isFarTooEasy(planned, target, held, thresholds);
+  const wasCoasted =
+    !planned.scored && target && held !== undefined && isFarTooEasy(planned, target, held, thresholds);
   return {
     actual,
     outcome: outcomes.includes('under') ? 'under' : outcomes.includes('over') ? 'over' : 'met',

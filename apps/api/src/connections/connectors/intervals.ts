@@ -92,11 +92,13 @@ export function intervalsConnector(settings: Settings, limits: HttpLimits): Conn
       ? readReply(
           http,
           streamsSchema,
-          (await call(`${path}/streams.json`, { query: { types: types.join() } }).catch(withoutDetails)) ?? [],
+          (await call(`${path}/streams.json`, { query: { types: types.join() } }).catch(withoutDetails)) ??
+            [],
         )
       : [];
     const intervals = hasStreams
-      ? readReply(http, lapsSchema, (await call(`${path}/intervals`).catch(withoutDetails)) ?? {}).icu_intervals
+      ? readReply(http, lapsSchema, (await call(`${path}/intervals`).catch(withoutDetails)) ?? {})
+          .icu_intervals
       : [];
 
     const [time, latlng, hr, alt, speed, distance, watts, cadence] = STREAM_TYPES.map((type) =>

@@ -3,14 +3,24 @@ import { workoutTimeline } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { ExercisePicture } from '@/features/library';
-import { blockName, describeBlock, describeStep, joinParts, StepLine, WorkoutFigures, ZoneProfile } from '@/features/workout-view';
+import {
+  blockName,
+  describeBlock,
+  describeStep,
+  joinParts,
+  StepLine,
+  WorkoutFigures,
+  ZoneProfile,
+} from '@/features/workout-view';
 import { assistantText as t } from '@/i18n/en/assistant';
 
 /** Ramp sets, stretches and rests are left to the player, so that the work stands out. */
-const isShown = ({ kind, role }: Step): boolean => kind === 'interval' || (kind === 'exercise' && role === undefined);
+const isShown = ({ kind, role }: Step): boolean =>
+  kind === 'interval' || (kind === 'exercise' && role === undefined);
 
 function CardStep({ step, card, athlete }: { step: Step; card: ChatCard; athlete: Athlete }): ReactNode {
-  if (step.kind !== 'exercise' || !step.exerciseId) return <StepLine step={step} workout={card} athlete={athlete} />;
+  if (step.kind !== 'exercise' || !step.exerciseId)
+    return <StepLine step={step} workout={card} athlete={athlete} />;
   const { title, detail } = describeStep(step, card, athlete);
   return (
     <Row gap="md">
@@ -36,19 +46,29 @@ export function CardDetails({ card, athlete }: { card: ChatCard; athlete: Athlet
         return (
           shown.length > 0 && (
             <Column key={blockIndex} gap="sm">
-              {scheme ? <Text kind="label">{joinParts(!/\d/.test(block.name) && blockName(block, blockIndex), scheme)}</Text> : null}
-              {shown.map((step, stepIndex) => <CardStep key={stepIndex} step={step} card={card} athlete={athlete} />)}
+              {scheme ? (
+                <Text kind="label">
+                  {joinParts(!/\d/.test(block.name) && blockName(block, blockIndex), scheme)}
+                </Text>
+              ) : null}
+              {shown.map((step, stepIndex) => (
+                <CardStep key={stepIndex} step={step} card={card} athlete={athlete} />
+              ))}
             </Column>
           )
         );
       })}
       {card.overloadNotes?.length ? (
         <Column gap="xs">
-          <Text kind="label" tone="accent">{t('overload')}</Text>
+          <Text kind="label" tone="accent">
+            {t('overload')}
+          </Text>
           {card.overloadNotes.map((note) => (
             <Row key={note} top>
               <Icon name="trending-up" size={18} tone="accent" />
-              <Text kind="caption" tone="ink" grow>{note}</Text>
+              <Text kind="caption" tone="ink" grow>
+                {note}
+              </Text>
             </Row>
           ))}
         </Column>

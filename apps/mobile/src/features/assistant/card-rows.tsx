@@ -2,7 +2,14 @@ import type { Athlete, ChatCard } from '@multisport/shared/records';
 import { workoutTimeline } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { Item, Sheet, Text } from '@/components/ui';
-import { dayName, joinParts, SportIcon, workoutSizeText, workoutTitle, ZoneProfile } from '@/features/workout-view';
+import {
+  dayName,
+  joinParts,
+  SportIcon,
+  workoutSizeText,
+  workoutTitle,
+  ZoneProfile,
+} from '@/features/workout-view';
 import { useToday } from '@/store';
 import { CardDetails } from './card-details';
 
@@ -27,7 +34,9 @@ export function CardRows({ cards, athlete, renderButtons }: CardRowsProps): Reac
           leading={<SportIcon sport={card.sport} size={22} />}
           title={workoutTitle(card)}
           detail={joinParts(card.date && dayName(card.date, today), workoutSizeText(card, athlete))}
-          trailing={<ZoneProfile steps={workoutTimeline(card, athlete)} athlete={athlete} width={72} height={26} />}
+          trailing={
+            <ZoneProfile steps={workoutTimeline(card, athlete)} athlete={athlete} width={72} height={26} />
+          }
           onPress={() => setOpenIndex(index)}
         />
       ))}

@@ -1,7 +1,20 @@
 import { suggestedPrompts } from '@multisport/shared/planner';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
-import { Button, Card, Chip, ChipGroup, Column, EmptyState, IconButton, Item, MenuSheet, Notice, Screen, showUndo } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  Column,
+  EmptyState,
+  IconButton,
+  Item,
+  MenuSheet,
+  Notice,
+  Screen,
+  showUndo,
+} from '@/components/ui';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { newId } from '@/platform/ids';
 import { removeRecords, saveRecords, useRecords, useToday, useUser } from '@/store';
@@ -39,7 +52,10 @@ export function ChatScreen(): ReactNode {
 
   const ask = (content: string): void => {
     followsLatest.current = true;
-    void send({ request: { id: newId(), content, builtIn: !usesModel, athleteId: subject.athleteId }, writtenBy: usesModel && !subject.athleteId ? 'model' : 'rules' });
+    void send({
+      request: { id: newId(), content, builtIn: !usesModel, athleteId: subject.athleteId },
+      writtenBy: usesModel && !subject.athleteId ? 'model' : 'rules',
+    });
   };
   // A reply is read from its start, so the view rests on the question rather than on the end of a long card.
   const follow = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -54,28 +70,51 @@ export function ChatScreen(): ReactNode {
   };
   const clear = (): void => {
     dropTurn();
-    removeRecords('chatMessage', messages.map(({ id }) => id));
+    removeRecords(
+      'chatMessage',
+      messages.map(({ id }) => id),
+    );
     showUndo(t('cleared'), () => saveRecords('chatMessage', messages));
   };
 
   const menu = [
-    model && { icon: 'creation' as const, title: t(usesModel ? 'stopModel' : 'allowModel'), onPress: () => allowModel(usesModel ? false : undefined) },
+    model && {
+      icon: 'creation' as const,
+      title: t(usesModel ? 'stopModel' : 'allowModel'),
+      onPress: () => allowModel(usesModel ? false : undefined),
+    },
     exchanges.length > 0 && { icon: 'delete-outline' as const, title: t('clear'), onPress: clear },
   ];
   return (
     <Screen
       width="form"
       title={t('title')}
-      subtitle={typeof status?.messagesLeft === 'number' ? t('messagesLeft', { count: status.messagesLeft }) : undefined}
-      actions={menu.some(Boolean) && <IconButton icon="dots-horizontal" label={t('options')} onPress={() => setMenuOpen(true)} />}
+      subtitle={
+        typeof status?.messagesLeft === 'number'
+          ? t('messagesLeft', { count: status.messagesLeft })
+          : undefined
+      }
+      actions={
+        menu.some(Boolean) && (
+          <IconButton icon="dots-horizontal" label={t('options')} onPress={() => setMenuOpen(true)} />
+        )
+      }
       scrollRef={scroll}
       footer={
         <>
           {model && user.allowsLanguageModel === undefined && <ModelConsent model={model} />}
-          {subject.athleteId && <Notice icon="account-outline" text={t('aboutAthlete', { name: subject.name ?? t('yourAthlete') })} action={{ label: t('aboutMe'), onPress: subject.leave }} />}
-{choices.length > 0 && (
+          {subject.athleteId && (
+            <Notice
+              icon="account-outline"
+              text={t('aboutAthlete', { name: subject.name ?? t('yourAthlete') })}
+              action={{ label: t('aboutMe'), onPress: subject.leave }}
+            />
+          )}
+          {choices.length > 0 && (
             <ChipGroup scroll label={t('suggestions')}>
-              {choices.map((choice) => <Chip key={choice} label={choice} onPress={() => ask(choice)} />)}
+              {choices.map((choice) => (
+                <Chip key={choice} label={choice} onPress={() => ask(choice)} />
+              ))}
             </ChipGroup>
           )}
           <Composer turn={latest?.turn} onSend={ask} />
@@ -84,15 +123,27 @@ export function ChatScreen(): ReactNode {
     >
       {exchanges.length === 0 && (
         <>
-          <EmptyState icon="creation" title={t('emptyTitle')} detail={t(user.role === 'coach' ? 'coachDetail' : 'emptyDetail')} />
+          <EmptyState
+            icon="creation"
+            title={t('emptyTitle')}
+            detail={t(user.role === 'coach' ? 'coachDetail' : 'emptyDetail')}
+          />
           <Card flush role="group" aria-label={t('suggestions')}>
-            {openers.map((prompt) => <Item key={prompt} title={prompt} onPress={() => ask(prompt)} />)}
+            {openers.map((prompt) => (
+              <Item key={prompt} title={prompt} onPress={() => ask(prompt)} />
+            ))}
           </Card>
         </>
       )}
       {exchanges.length > shownCount && <Button kind="link" label={t('showEarlier')} onPress={showEarlier} />}
       {exchanges.slice(-shownCount).map((exchange) => (
-        <Column key={exchange.id} aria-live={exchange === latest ? 'polite' : undefined} onLayout={exchange === latest ? follow : undefined} onPointerDown={stopFollowing} onTouchStart={stopFollowing}>
+        <Column
+          key={exchange.id}
+          aria-live={exchange === latest ? 'polite' : undefined}
+          onLayout={exchange === latest ? follow : undefined}
+          onPointerDown={stopFollowing}
+          onTouchStart={stopFollowing}
+        >
           {exchange.question ? <Question text={exchange.question} /> : null}
           {exchange.answer && <Answer message={exchange.answer} />}
           {exchange.turn && <UnfinishedAnswer turn={exchange.turn} />}

@@ -4,7 +4,13 @@ import { IconButton, Row, TextField } from '@/components/ui';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { setDraft, stop, useDraft, type Turn } from './turn';
 
-export function Composer({ turn, onSend }: { turn: Turn | undefined; onSend: (content: string) => void }): ReactNode {
+export function Composer({
+  turn,
+  onSend,
+}: {
+  turn: Turn | undefined;
+  onSend: (content: string) => void;
+}): ReactNode {
   const draft = useDraft();
   const isTooLong = draft.length > CHAT_MESSAGE_CHARS;
   const canSend = draft.trim() !== '' && !isTooLong && turn?.state !== 'sending' && turn?.state !== 'offline';
@@ -30,7 +36,14 @@ export function Composer({ turn, onSend }: { turn: Turn | undefined; onSend: (co
       {turn?.state === 'sending' ? (
         <IconButton icon="stop" fill="field" label={t('stop')} onPress={() => stop(turn)} />
       ) : (
-        <IconButton icon="arrow-up" fill={canSend ? 'accent' : 'field'} tone={canSend ? 'onAccent' : 'softInk'} label={t('send')} disabled={!canSend} onPress={submit} />
+        <IconButton
+          icon="arrow-up"
+          fill={canSend ? 'accent' : 'field'}
+          tone={canSend ? 'onAccent' : 'softInk'}
+          label={t('send')}
+          disabled={!canSend}
+          onPress={submit}
+        />
       )}
     </Row>
   );

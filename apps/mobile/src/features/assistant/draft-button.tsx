@@ -22,8 +22,17 @@ export function DraftButton({ message, athleteId }: { message: ChatMessage; athl
   return (
     <Column gap="sm">
       {failure && <Notice tone="bad" text={failure} />}
-      <Button kind="main" tall={false} icon="file-edit-outline" label={t('openDraft')} busy={isBusy} onPress={openAsDraft} />
-      <Text kind="caption" centred>{t(message.plan ? 'draftReplaces' : 'draftHidden', { name: message.athlete?.displayName })}</Text>
+      <Button
+        kind="main"
+        tall={false}
+        icon="file-edit-outline"
+        label={t('openDraft')}
+        busy={isBusy}
+        onPress={openAsDraft}
+      />
+      <Text kind="caption" centred>
+        {t(message.plan ? 'draftReplaces' : 'draftHidden', { name: message.athlete?.displayName })}
+      </Text>
     </Column>
   );
 }

@@ -14,7 +14,11 @@ export function exchangesOf(messages: readonly ChatMessage[], turn: Turn | undef
   const byId = new Map<string, Exchange>();
   for (const message of [...messages].sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
     const id = message.replyTo ?? message.id;
-    byId.set(id, { id, ...byId.get(id), ...(message.role === 'user' ? { question: message.content } : { answer: message }) });
+    byId.set(id, {
+      id,
+      ...byId.get(id),
+      ...(message.role === 'user' ? { question: message.content } : { answer: message }),
+    });
   }
   if (turn) {
     const { id, content } = turn.request;

@@ -12,7 +12,9 @@ export function allowModel(allowsLanguageModel: boolean | undefined): void {
 export function ModelConsent({ model }: { model: NonNullable<AssistantStatus['model']> }): ReactNode {
   return (
     <Card>
-      <Text kind="lead" role="heading" aria-level={2}>{t('consentTitle')}</Text>
+      <Text kind="lead" role="heading" aria-level={2}>
+        {t('consentTitle')}
+      </Text>
       <Text kind="caption">{t('consentDetail', model)}</Text>
       <Row>
         <Button grow label={t('decline')} onPress={() => allowModel(false)} />

@@ -58,7 +58,6 @@ export function usualFinishSec({ legsM }: Race): number {
   return legSec.reduce((sum, sec) => sum + sec) || USUAL_HYROX_SEC;
 }
 
-
 /** Said where an implied race is not exactly what was typed. */
 export function raceNote(race: RaceId, distanceM: number | undefined): string[] {
   const { legsM, sport, name }: Race = RACES[race];

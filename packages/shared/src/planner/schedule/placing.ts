@@ -61,7 +61,10 @@ function separateHardDays(all: Placed[], hardDates: LocalDate[]): void {
 }
 
 /** Gives each week's workouts their dates and lengths. */
-export function placeWorkouts({ span, phases, slots, table, isOpen, hardDates }: Outline, setting: Setting): Placed[] {
+export function placeWorkouts(
+  { span, phases, slots, table, isOpen, hardDates }: Outline,
+  setting: Setting,
+): Placed[] {
   const { brief } = setting;
   const layouts = new Map<string, number[]>();
   const placed = phases.flatMap((week, weekIndex): Placed[] => {

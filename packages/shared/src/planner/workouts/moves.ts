@@ -20,4 +20,3 @@ export function pickMove(moves: readonly Move[], turn: number, setting: Setting)
 
 export const withRpe = (steps: Step[], low: number): Step[] =>
   steps.map((step) => ({ ...step, targets: [{ metric: 'rpe', low }] }));
-

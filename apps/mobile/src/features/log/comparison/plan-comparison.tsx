@@ -14,7 +14,9 @@ export function PlanComparison(props: ReviewProps): ReactNode {
   const context = { sport: workout.sport, pool: workout.pool, units: athlete.units };
   const actual = measureQuantity(measure.kind, measure.actual, context);
   const planned = measureQuantity(measure.kind, measure.planned, context);
-  const hasIntervals = review.steps.some(({ isWork, planned: { step } }) => isWork && step.kind === 'interval');
+  const hasIntervals = review.steps.some(
+    ({ isWork, planned: { step } }) => isWork && step.kind === 'interval',
+  );
   const outOf = (total: string | number): string => t('ofPlanned', { planned: total });
 
   return (
@@ -26,7 +28,11 @@ export function PlanComparison(props: ReviewProps): ReactNode {
         <Text kind="lead">{verdictText(verdictParts(review), context)}</Text>
       </Column>
       <Row top>
-        <Figure label={t(measure.kind === 'sets' && hasIntervals ? 'workSteps' : measure.kind)} {...actual} note={outOf(quantityText(planned))} />
+        <Figure
+          label={t(measure.kind === 'sets' && hasIntervals ? 'workSteps' : measure.kind)}
+          {...actual}
+          note={outOf(quantityText(planned))}
+        />
         {measure.kind !== 'sets' && workPlanned > 1 && !sendOffs && (
           <Figure label={t('workSteps')} value={String(workDone)} note={outOf(workPlanned)} />
         )}

@@ -13,13 +13,17 @@ import { loggedSetText, setMarks } from '../set-wording';
 import { Table } from './table';
 
 /** The like rounds of a scored block take one row, such as `1–14`. */
-function foldedRows(sets: readonly SetLog[], textOf: (set: SetLog) => string): { set: SetLog; mark: string }[] {
+function foldedRows(
+  sets: readonly SetLog[],
+  textOf: (set: SetLog) => string,
+): { set: SetLog; mark: string }[] {
   const marks = setMarks(sets);
   const rows: { set: SetLog; mark: string; first: string }[] = [];
   sets.forEach((set, index) => {
     const mark = marks[index] ?? '';
     const last = rows.at(-1);
-    if (set.scored && last?.set.scored && textOf(last.set) === textOf(set)) last.mark = `${last.first}–${mark}`;
+    if (set.scored && last?.set.scored && textOf(last.set) === textOf(set))
+      last.mark = `${last.first}–${mark}`;
     else rows.push({ set, mark, first: mark });
   });
   return rows;
@@ -52,7 +56,7 @@ export function SetsSection({
         const name = exerciseName(exerciseId, exercises);
         const textOf = (set: SetLog): string =>
           loggedSetText(set, athlete, findExercise(exerciseId, exercises)) || t('done');
-        
+
         const topSet = topSetOf(sets);
         return (
           <Card key={exerciseId} gap="xs">
@@ -68,7 +72,13 @@ export function SetsSection({
               rows={foldedRows(sets, textOf)}
               columns={[
                 { heading: t('set'), cell: ({ mark }) => mark, share: 0.7, isLeft: true },
-                { heading: t('done'), cell: ({ set }) => textOf(set), share: 2.2, isLeft: true, isStrong: true },
+                {
+                  heading: t('done'),
+                  cell: ({ set }) => textOf(set),
+                  share: 2.2,
+                  isLeft: true,
+                  isStrong: true,
+                },
                 { heading: t('rirShort'), cell: ({ set }) => set.rir?.toString(), share: 0.5 },
                 { heading: t('estimatedMax'), cell: ({ set }) => maxText(set), share: 1.3 },
               ]}

@@ -36,7 +36,9 @@ export function useEntryForm(base: Session, draftKey: string): WholeForm {
   const [draft, setDraft] = useState(() => readDeviceValue<Partial<Entry>>(draftKey));
   const { control, setValue, getValues, trigger, reset, handleSubmit } = useForm<Entry>({
     defaultValues: { ...entryOf(base, user), ...draft },
-    resolver: zodResolver(entrySchema(today, { isRecorded: base.source !== 'manual' }), undefined, { raw: true }),
+    resolver: zodResolver(entrySchema(today, { isRecorded: base.source !== 'manual' }), undefined, {
+      raw: true,
+    }),
   });
   const entry = useWatch({ control }) as Entry;
   const { errors, isSubmitted } = useFormState({ control });
@@ -45,7 +47,8 @@ export function useEntryForm(base: Session, draftKey: string): WholeForm {
     for (const [name, value] of Object.entries(fields)) setValue(name as keyof Entry, value);
     const typed = { ...readDeviceValue<Partial<Entry>>(draftKey), ...fields };
     // Only what was touched, so that a change from elsewhere survives. A sport alone is nothing to keep.
-    if (Object.keys(typed).some((name) => name !== 'sport')) setDeviceValue(draftKey, { date: getValues('date'), sport: getValues('sport'), ...typed });
+    if (Object.keys(typed).some((name) => name !== 'sport'))
+      setDeviceValue(draftKey, { date: getValues('date'), sport: getValues('sport'), ...typed });
     if (isSubmitted) void trigger();
   };
   const errorAt = (path: string): string | undefined =>

@@ -135,7 +135,11 @@ export function EntryScreen({ title, base, isStored, draftKey }: EntryScreenProp
       {form.isRestored && (
         <Notice text={t('draftRestored')} action={{ label: t('startOver'), onPress: form.startOver }} />
       )}
-      <SportChips sports={[...new Set([openedWith, ...sports])]} value={entry.sport} onChange={(sport) => change({ sport })} />
+      <SportChips
+        sports={[...new Set([openedWith, ...sports])]}
+        value={entry.sport}
+        onChange={(sport) => change({ sport })}
+      />
       <TextField
         label={t('title')}
         placeholder={sessionTitle({ sport: entry.sport })}
