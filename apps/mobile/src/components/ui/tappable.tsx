@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { LINGERING_PRESS } from '@/platform/pointer';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -26,6 +27,7 @@ export function Tappable({ style, disabled, ...props }: TappableProps): ReactNod
     <Pressable
       role="button"
       disabled={disabled}
+      {...LINGERING_PRESS}
       {...props}
       style={({ pressed, hovered }) => [
         style,

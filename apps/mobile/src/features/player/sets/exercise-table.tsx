@@ -1,8 +1,8 @@
 import { isDone, type SetValues, type Slot } from '@multisport/shared/player';
 import { learnedRestSec } from '@multisport/shared/progression';
-import type { LoadUnit } from '@multisport/shared/records';
+import type { LoadUnit, Units } from '@multisport/shared/records';
 import { loadUnitOf, quantityText } from '@multisport/shared/units';
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { markKindName, markName, markQuantity } from '@/features/progress';
@@ -112,23 +112,25 @@ interface ExerciseTableProps {
   past: LiftingPast | undefined;
 }
 
-export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): ReactNode {
-  const setting = useSetting();
-  const onLog = useCallback((slotId: string, values: SetValues) => logSet(slotId, values, past), [past]);
-  const rows = rowsOfCard(card, past);
+const columnUnitOf = (card: Slot[], units: Units | undefined): LoadUnit | undefined =>
+  card.some(takesLoad) ? (card[0]?.step.loadUnit ?? loadUnitOf(units)) : undefined;
+
+const TableTop = memo(function TableTop({
+  card,
+  past,
+  setting,
+}: Omit<ExerciseTableProps, 'currentId'> & { setting: ReturnType<typeof useSetting> }): ReactNode {
   const first = card[0] as Slot;
   const { cardId, exercise } = first;
   const exerciseId = first.step.exerciseId ?? '';
-  const open = rows.find(({ slot }) => !slot.outcome);
+  const open = rowsOfCard(card, past).find(({ slot }) => !slot.outcome);
   const nextSet = open && { ...open.slot.step, ...prefilled(open.slot, open.last) };
   const nextWork = card.find(({ outcome, step }) => !outcome && step.role === undefined);
-  const columnUnit = card.some(takesLoad)
-    ? (first.step.loadUnit ?? loadUnitOf(setting.start.athlete.units))
-    : undefined;
+  const columnUnit = columnUnitOf(card, setting.start.athlete.units);
   const isBarbell = exercise?.equipment[0] === 'barbell';
 
   return (
-    <Column gap="xs">
+    <>
       <TableHeader
         cardId={cardId}
         exerciseId={exerciseId}
@@ -142,19 +144,36 @@ export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): Re
           <PlatesTag loadKg={nextSet.loadKg} unit={nextSet.loadUnit ?? columnUnit} />
         ) : null}
       </Row>
+    </>
+  );
+});
+
+export function ExerciseTable({ card, currentId, past }: ExerciseTableProps): ReactNode {
+  const setting = useSetting();
+  const onLog = useCallback((slotId: string, values: SetValues) => logSet(slotId, values, past), [past]);
+  const first = card[0] as Slot;
+  const columnUnit = columnUnitOf(card, setting.start.athlete.units);
+  // Within one exercise a tick paints its own row first, and the hints and the next row's mark a frame later.
+  const now = useMemo(() => ({ card, currentId, setting }), [card, currentId, setting]);
+  const later = useDeferredValue(now);
+  const around = later.card[0]?.cardId === first.cardId ? later : now;
+
+  return (
+    <Column gap="xs">
+      <TableTop card={around.card} past={past} setting={around.setting} />
       <Headings columnUnit={columnUnit} amount={amountOf(first)} />
       {/* By position, so that the next exercise reuses these rows instead of building its own. */}
-      {rows.map((row, position) => (
+      {rowsOfCard(card, past).map((row, position) => (
         <SetLine
           key={position}
           {...row}
           columnUnit={columnUnit}
-          isCurrent={row.slot.id === currentId}
+          isCurrent={row.slot.id === around.currentId}
           isRecord={isDone(row.slot) && recordOfSlot(row.slot, card, past) !== undefined}
           onLog={onLog}
         />
       ))}
-      <AddSetButton cardId={cardId} />
+      <AddSetButton cardId={first.cardId} />
     </Column>
   );
 }

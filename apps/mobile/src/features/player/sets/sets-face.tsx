@@ -37,7 +37,8 @@ function Counters(): ReactNode {
 }
 
 function Footer(): ReactNode {
-  const phase = useLive(({ state }) => state.progress.phase);
+  // The rest bar follows the ticked row by a frame.
+  const phase = useDeferredValue(useLive(({ state }) => state.progress.phase));
   const paused = useLive(({ state }) => isPaused(state));
   const hasSets = useLive(({ state }) => state.progress.slots.length > 0);
   const isHolding = useLive(
