@@ -146,7 +146,9 @@ test('a launch waits for the last page to let go of the database', async ({ page
   await openApp();
   await page.goto('/api/health');
   const dying = await context.newPage();
-  await dying.goto('/api/health');
+  // A page of the same origin without the server's policy, which forbids this worker.
+  await dying.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await dying.goto('/blank');
   await dying.evaluate(`new Promise((resolve) => {
     const hold = \`(async () => {
       const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');

@@ -210,7 +210,7 @@ test('a paired strap gives the live heart rate, and the Session its average', as
   await player.tap('Workout options');
   await player.tap('Cues and sensors');
   await player.tap('Pair Heart-rate strap');
-  await page.waitForFunction('globalThis.sendPacket');
+  await page.waitForFunction(() => 'sendPacket' in globalThis);
   await player.tap('Close');
   await expect(player.figure('Heart rate')).toContainText('no signal');
   for (const sec of [700, 702]) {

@@ -23,6 +23,10 @@ const FAIL_ON_BARE_TEXT = `new MutationObserver((mutations) => {
   }
 }).observe(document, { childList: true, subtree: true })`;
 
+const FAIL_ON_POLICY_VIOLATION = `addEventListener('securitypolicyviolation', (event) => {
+  throw new Error('Content security policy: ' + event.effectiveDirective + ' blocked ' + event.blockedURI + ' in ' + event.sourceFile);
+})`;
+
 interface TestFixtures {
   /** Fields of the athlete's User: `test.use({ profile: { units: 'imperial' } })`. */
   profile: Partial<User>;
@@ -56,6 +60,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const crashes: string[] = [];
     context.on('weberror', (webError) => crashes.push(webError.error().stack ?? ''));
     await context.addInitScript(FAIL_ON_BARE_TEXT);
+    await context.addInitScript(FAIL_ON_POLICY_VIOLATION);
     await context.clock.install({ time: TEST_NOW });
     await provide(context);
     expect(crashes, 'uncaught errors in the page').toEqual([]);

@@ -10,6 +10,7 @@ import { StartupError } from './core/settings';
 import { API_BASE, enforceEndpoints } from './http/endpoint';
 import { ErrorFilter, sendError } from './http/error-filter';
 import { serveOpenApi } from './http/openapi';
+import { sendSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { Jobs } from './jobs/jobs';
 import { ChangeFeed } from './sync/change-feed';
@@ -49,12 +50,13 @@ export async function startServer(
   }
 
   const fastify = adapter.getInstance<FastifyInstance>();
+  sendSecurityHeaders(fastify, settings);
   addHooks?.(fastify);
   app.get(Tokens).guard(fastify);
   enforceEndpoints(fastify);
   serveOpenApi(fastify);
   await app.init();
-  await serveWebApp(fastify, settings.WEB_DIR);
+  await serveWebApp(fastify, settings);
   await app.get(Jobs).start();
 
   async function close(): Promise<void> {

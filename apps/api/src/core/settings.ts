@@ -20,7 +20,7 @@ const settingsSchema = z.object({
   WEB_DIR: z.string().default(fileURLToPath(new URL('../../../mobile/dist/web', import.meta.url))),
   SECRET: z.string().min(32, 'Use at least 32 characters.').optional(),
   TRUSTED_PROXIES: commaList.pipe(z.array(ipOrRange)).optional(),
-  CORS_ORIGINS: commaList.optional(),
+  CORS_ORIGINS: commaList.pipe(z.array(webUrl.transform((url) => new URL(url).origin))).optional(),
   PUBLIC_URL: webUrl.optional(),
   MAP_STYLE_URL: webUrl.optional(),
 

@@ -12,11 +12,13 @@ import { ProgressScreen } from '@/features/progress';
 import { WorkoutsScreen } from '@/features/workouts';
 import { i18n } from '@/i18n';
 import { keepAppFiles } from '@/platform/app-files';
+import { obeyScriptPolicy } from '@/platform/script-policy';
 import { deferSharedChunk } from '@/platform/shared-chunk';
 import { themedStyles, ThemeProvider, useSurroundings } from '@/theme';
 import { NavigationBar } from './navigation-bars';
 import { WithSyncBanner } from './sync-banner';
 
+obeyScriptPolicy();
 deferSharedChunk();
 
 /** Long enough for the first screen to settle before the rest of the app is fetched behind it. */

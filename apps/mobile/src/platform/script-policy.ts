@@ -1,0 +1,2 @@
+/** A phone has no content security policy. */
+export function obeyScriptPolicy(): void {}
