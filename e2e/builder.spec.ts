@@ -4,7 +4,7 @@ import { KNOWN_ATHLETE, KNOWN_WORKOUTS, knownWorkout } from '@multisport/shared/
 import type { Workout, WorkoutTemplate } from '@multisport/shared/records';
 import { workoutTotals } from '@multisport/shared/workout';
 import type { Locator, Page } from '@playwright/test';
-import { expect, test } from './support';
+import { expect, goWithinApp, test } from './support';
 
 const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true }).last();
@@ -202,11 +202,7 @@ test('opens every known workout and saves it unchanged, through the form and the
   const templates = await Promise.all(KNOWN_WORKOUTS.map(({ template }) => seedTemplate(athlete, template)));
   await openApp('/');
   for (const { id, title } of templates) {
-    // Within the page, since 32 launches would take a minute.
-    await page.evaluate((path) => {
-      history.pushState(null, '', path);
-      dispatchEvent(new PopStateEvent('popstate'));
-    }, `/builder?templateId=${id}`);
+    await goWithinApp(page, `/builder?templateId=${id}`);
     await expect(field(page, 'Workout name')).toHaveValue(title);
     await choice(page, 'Text').click();
     await fill(page, { 'Workout text': `${await field(page, 'Workout text').inputValue()}\n` });

@@ -38,7 +38,7 @@ test('the week shows plan and actual with totals, filters by sport, and widens t
   await openApp('/calendar');
 
   await expect(
-    day(page, 'Monday 4 January').getByRole('button', { name: /Norwegian 4×4 · Run · Completed · 42 min/ }),
+    day(page, 'Monday 4 January').getByRole('button', { name: /Norwegian 4×4 · 42 min.* · Run · Completed/ }),
   ).toBeVisible();
   await expect(
     day(page, 'Tuesday 5 January').getByRole('button', { name: /StrongLifts.*Missed/ }),

@@ -107,7 +107,7 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   await button(page.getByRole('dialog'), 'RPE 9').click();
   await button(page, 'Done').click();
 
-  await button(desk, /6 × 800 m · Partial · 5 of 6 repeats, faded \d%, RPE 9 against 7/).click();
+  await button(desk, /6 × 800 m · 5 of 6 repeats, faded \d%, RPE 9 against 7 · Partial/).click();
   const focus = desk.getByRole('region', { name: '6 × 800 m', exact: true });
   await expect(focus.getByRole('img')).toHaveAccessibleName(/3:20.*3:36.*Skipped/);
   await expect(desk.getByText('Faded: hold at 5 repeats')).toBeVisible();

@@ -22,7 +22,7 @@ const shownNames = (page: Page): Promise<string[]> =>
   rows(page).evaluateAll((elements) =>
     elements
       .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-      .map((element) => element.ariaLabel ?? ''),
+      .map((element) => element.ariaLabel?.split(', ')[0] ?? ''),
   );
 
 async function filterBy(page: Page, kind: string, choice: string): Promise<void> {
@@ -74,7 +74,7 @@ test('a mistyped search leads to an exercise whose video plays and which starts 
 }) => {
   await openLibrary();
   await search(page, 'dedlifts romanian');
-  await page.getByRole('button', { name: 'Romanian deadlift', exact: true }).click();
+  await page.getByRole('button', { name: /^Romanian deadlift,/ }).click();
   await expect(page.getByText('Hips go back, not down')).toBeVisible();
   await expectDrawn(page.getByRole('img', { name: 'Romanian deadlift, end position' }));
 
@@ -99,7 +99,7 @@ test('the most used exercise comes first and shows its history', async ({ page, 
   await athlete.save('session', sessionOn('2027-01-04', 'gym', { athleteId: athlete.user.id, setsLogged }));
   await openLibrary();
   await expect.poll(async () => (await shownNames(page))[0]).toBe('Front squat');
-  await page.getByRole('button', { name: 'Front squat', exact: true }).click();
+  await page.getByRole('button', { name: /^Front squat,/ }).click();
   await expect(page.getByRole('group', { name: 'Est. 1RM' })).toContainText('116.7 kg');
   await expect(page.getByRole('button', { name: /Mon 4 Jan 2027/ })).toContainText(
     '2 × 5 reps at 100 kg, 8 reps at 80 kg',

@@ -110,7 +110,7 @@ test('a figure opens the Sessions behind it, and records follow a deletion', asy
   await openApp('/progress');
   await choose(page, 'Gym');
   await expect(figure(page, 'Records')).toContainText('Records1');
-  await figure(page, 'Tonnage').click();
+  await figure(page, 'Volume').click();
   await expect(page.getByText('Reps × load for every set')).toBeVisible();
   await page.getByRole('button', { name: /Heavy squats.*500 kg/ }).click();
   await page.getByRole('button', { name: /^More/ }).click();
@@ -151,7 +151,7 @@ for (const [units, run, tonnage] of [
     const views = [
       ['Run', await dateOf('activities/triathlon-garmin-fr945.fit'), 'Distance', run],
       ['Swim', await dateOf('activities/swim-pool-25yd-garmin-fr910xt.fit'), 'Distance', '1,500 yd'],
-      ['Gym', await dateOf('strength/hevy-lb.csv'), 'Tonnage', tonnage],
+      ['Gym', await dateOf('strength/hevy-lb.csv'), 'Volume', tonnage],
     ] as const;
     await openApp('/progress');
     for (const [sport, date, name, amount] of views) {

@@ -44,3 +44,10 @@ export async function waitUntilKeptOffline(page: Page): Promise<void> {
     timeout: 60_000,
   });
 }
+
+/** Goes to a path without launching the app again, which takes a second or two. */
+export async function goWithinApp(page: Page, path: string): Promise<void> {
+  await page.evaluate(
+    `history.pushState(null, '', ${JSON.stringify(path)}); dispatchEvent(new PopStateEvent('popstate'))`,
+  );
+}

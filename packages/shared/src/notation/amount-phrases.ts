@@ -67,7 +67,7 @@ export function stateCount(draft: StepDraft, low: string, high: string, plus: st
 /** Rests and send-offs, which are tried before a plain time. */
 export const PAUSE_PHRASES: readonly Phrase<StepReading>[] = [
   // In `R 200 jog` the rest is a step of its own.
-  phrase(r`(?:rest|r) ?(?=(?:${TIME}|\d+ ?m?) ?(?:jog|walk|float|easy))`, () => true),
+  phrase(r`(?:rest|r) ?(?=(?:${TIME}|\d+ ?m?) ?(?:jog|jg|walk|float|easy))`, () => true),
   phrase(r`(?:rest|r) ?(\d+) ?m${END}|(\d+) ?m ?rest${END}(?! ?:?\d)`, (_, after, before) => {
     const wrong = after || before;
     throw new Unreadable('“m” is metres, and a rest is a time.', `Write ${wrong}min.`, {

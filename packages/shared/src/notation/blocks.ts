@@ -97,6 +97,7 @@ export class SectionReader {
     const key = [
       draft.text,
       draft.step.sets,
+      draft.ladder && JSON.stringify(draft.ladder),
       draft.flags.between,
       role,
       subject?.text,

@@ -65,7 +65,6 @@ export function tidyLine(line: string, quotes: string[]): Line {
   const text = trimmed
     .slice(bullet.length)
     .replace(SET_LABEL, '')
-    .replace(/^[♀♂].*/, '// $&')
     .replace(/,? of ?:$/i, ':')
     .replace(/(?<=\d ?[x×] ?)\{( ?\d[^{},]*,[^{}]*)\}/gi, '($1)')
     .replace(QUOTED, (_, straight?: string, curly?: string, braced?: string, comment?: string) =>

@@ -4,6 +4,7 @@ import type { ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
 import { givesAmounts, isRepeating, mergeHeads, type Head } from './read-head';
 import { readSteps } from './read-step';
+import { relativeRest } from './relative-rest';
 import { isWayToMove } from './settle-step';
 import { BETWEEN } from './word-phrases';
 
@@ -11,6 +12,8 @@ export interface WrittenStep {
   line: number;
   draft: StepDraft;
   joint: Joint;
+  /** Nothing but a space sets it apart from the step before. */
+  runsOn?: boolean;
 }
 
 /** Steps that are done together. An outermost one is a section: it may have a name, and has no head. */
@@ -72,6 +75,32 @@ function describe(step: WrittenStep, more: string, context: ReadingContext): voi
 /** `2min between sets` as more about the step before: `2min rest`. */
 const asRest = (text: string): string => text.replace(BETWEEN, /\b(?:rest|off)\b/i.test(text) ? '' : 'rest');
 
+const rungsOf = ({ draft, ...written }: WrittenStep): WrittenStep[] =>
+  (draft.ladder ?? []).map((_, at) => ({
+    ...written,
+    draft: { ...draft, ladder: draft.ladder?.slice(at, at + 1) },
+  }));
+
+/** `rest 1:1` follows each repeat of the step before it, or else each round. */
+export function addRelativeRest(group: Group, text: string, line: number): void {
+  const last = group.children.at(-1);
+  if (!last || (!isGroup(last) && last.draft.ladder))
+    throw new Unreadable(`“${text}” follows no work of one length.`, 'Write the rest as a time.');
+  const rounds = isGroup(last) ? last : hasSets(last) ? asRounds(group, last) : group;
+  const work = isRepeating(rounds.head) ? rounds.children : [last];
+  const timesSec = work.map((node) =>
+    isGroup(node) ? NaN : (node.draft.step.durationSec ?? node.draft.finishSec ?? NaN),
+  );
+  const workSec = timesSec.reduce((sum, each) => sum + each, 0) || undefined;
+  rounds.children.push({ line, joint: 'comma', draft: relativeRest(text, workSec) });
+}
+
+/** The count that closes `run 5min, walk 1min x 6` is of both. */
+function repeatWithRecovery(group: Group, work: WrittenStep, recovery: WrittenStep): void {
+  group.children.splice(-1, 1, recovery);
+  asRounds(group, recovery).children.unshift(work);
+}
+
 function addBetween(group: Group, added: WrittenStep, context: ReadingContext): void {
   const last = group.children.at(-1);
   const { betweenRounds, betweenSets } = added.draft.flags;
@@ -83,7 +112,13 @@ function addBetween(group: Group, added: WrittenStep, context: ReadingContext): 
     if (isOnlyRest(added) && (isLift(step) || step.draft.ladder))
       describe(step, asRest(added.draft.text), context);
     else if (step.draft.ladder)
-      throw new Unreadable('A ladder takes only a rest between its steps.', 'List its steps with commas.');
+      group.children.splice(
+        -1,
+        1,
+        ...rungsOf(step)
+          .flatMap((rung) => [added, rung])
+          .slice(1),
+      );
     else asRounds(group, step).between = added;
     return;
   }
@@ -208,12 +243,23 @@ export function addStep(
     if (isItsRecovery && !previous.draft.ladder && !isLift(previous))
       return void asRounds(group, previous).children.push(added);
   }
+  const closesRounds =
+    isRecovery(draft) && joint !== 'start' && /(?:x ?\d+|\d+ ?(?:x|times))$/i.test(draft.text);
+  if (previous && closesRounds && draft.step.sets && !hasSets(previous))
+    return repeatWithRecovery(group, previous, added);
   const isLongEffort =
     previous &&
     !hasSets(previous) &&
     ((previous.draft.step.durationSec ?? 0) >= LONG.sec ||
       (previous.draft.step.distanceM ?? 0) >= LONG.metres);
-  if (joint === 'with' && isLongEffort && hasSets(added) && !draft.step.exerciseId)
+  const isHarderPart =
+    !added.runsOn &&
+    hasAmount(draft) &&
+    !draft.sportWord &&
+    !draft.step.role &&
+    !isPause(added) &&
+    !draft.flags.easy;
+  if (joint === 'with' && isLongEffort && (hasSets(added) || isHarderPart) && !draft.step.exerciseId)
     throw new Unreadable(
       `It is not clear where “${draft.text}” falls within “${previous.draft.text}”.`,
       'Write the parts in order, with commas between them.',

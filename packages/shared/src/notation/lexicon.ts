@@ -21,7 +21,7 @@ export const MINUTES = r`(?:(?:minutes?|mins?|mn)${END}|'(?!'))`;
 export const SECONDS = r`(?:(?:seconds?|secs?|s)${END}|"|'')`;
 export const TIME_UNIT = `(?:${HOURS}|${MINUTES}|${SECONDS})`;
 export const CLOCK = r`(?:\d+(?::\d\d){1,2}(?:\.\d+)?|:\d\d)(?!\d)`;
-const NOT_A_REST = r`(?! ?(?:rest|off|rec|jog|walk|float)\w*(?! ?:?\d))`;
+const NOT_A_REST = r`(?! ?(?:rest|off|rec|jog|jg|walk|float)\w*(?! ?:?\d))`;
 export const TIME =
   r`(?:${CLOCK}(?: ?${TIME_UNIT})?` +
   r`|${NUMBER}[ -]?${HOURS}(?: ?\d\d? ?(?:${MINUTES}|m${END})${NOT_A_REST}|\d\d(?!\d))?` +

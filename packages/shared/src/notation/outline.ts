@@ -1,11 +1,21 @@
 import { LIMITS } from '../records';
 import { splitClauses, type Clause, type Joint, type Line } from './clauses';
 import { hasAmount, onlyDescribes, type StepDraft } from './draft';
-import { addStep, isGroup, joinClosingPause, newGroup, takeHead, type Group } from './groups';
+import {
+  addRelativeRest,
+  addStep,
+  isGroup,
+  joinClosingPause,
+  newGroup,
+  takeHead,
+  type Group,
+} from './groups';
 import { QUOTE, quoteAt, type ReadingContext } from './lexicon';
 import { Unreadable, type Attempt } from './problems';
 import { isRepeating, mergeHeads, readHead, type Head } from './read-head';
 import { readSteps } from './read-step';
+import { isRelativeRest } from './relative-rest';
+import { spellOut } from './shorthand';
 import { COOL_DOWN, WARM_UP } from './word-phrases';
 
 const MAX_OPEN_GROUPS = 6;
@@ -39,7 +49,9 @@ export class Outline {
     private readonly attempt: Attempt,
   ) {}
 
-  addLine(lineNumber: number, { indent, text, isNumbered }: Line): void {
+  addLine(lineNumber: number, { indent, text: written, isNumbered }: Line): void {
+    const { memory, sport } = this.context;
+    const text = memory.recall('spelled', written, () => spellOut(written, sport));
     const runsOn = this.endsInComma;
     this.endsInComma = text.endsWith(',');
     this.line = lineNumber;
@@ -149,6 +161,7 @@ export class Outline {
         'Paste one workout at a time.',
       );
     if (isLabel && ONLY_QUOTE.test(text)) return void this.openSection(quoteAt(text, this.context));
+    if (isRelativeRest(text)) return addRelativeRest(this.current, text, this.line);
     if (this.addBracketed(clause)) return;
     const found = readHead(text, this.context);
     if (found?.rest && joint === 'comma' && this.tryReading(found.rest)?.every(onlyDescribes)) {
@@ -256,7 +269,7 @@ export class Outline {
       const isExact = this.open.some(({ head }) => head.isExact);
       addStep(
         group,
-        { line: this.line, draft, joint: index > 0 ? 'with' : joint },
+        { line: this.line, draft, joint: index > 0 ? 'with' : joint, runsOn: index > 0 },
         { isExact, context: this.context },
       );
       if (group.children.length > 0) for (const each of this.open) each.hasSteps = true;

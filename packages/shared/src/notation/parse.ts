@@ -13,6 +13,7 @@ import { parseDecimal } from '../units';
 import { passedLimit, withExerciseCopies } from '../workout';
 import { SectionReader, type PlacedBlock } from './blocks';
 import { tidyLine, unescaped, withQuotes, type Line } from './clauses';
+import { DIVISION_LINE, withDivisionLoads } from './division-loads';
 import { freeRestsBetweenClocks } from './groups';
 import type { ReadingContext } from './lexicon';
 import { NotationMemory } from './memory';
@@ -21,8 +22,12 @@ import { checked, Unreadable, type Attempt, type NotationProblem } from './probl
 
 export const MAX_TEXT_CHARS = 100_000;
 const MAX_LINES = 1000;
+const MAX_REMARK_CHARS = 400;
 const MAX_PROBLEMS = 50;
 const FACT = /^(?:(#{1,3})\s+|#(?=[a-z])|(title|sport|pool|benchmark|notes?)\s*:\s*)(.*)$/i;
+/** What CrossFit.com adds under a workout. */
+const REMARK =
+  /^\*? ?(?:post .{1,60} to (?:the )?comments|compare to \d|wear(?:ing)? an? \d|if you.ve got an? )/i;
 const IN_YARDS = /\d ?(?:yards?|yds?|y)\b/i;
 
 export interface NotationOptions {
@@ -106,9 +111,14 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
   };
 
   const tidied = (line: string): Line => memory.recall('line', line, () => tidyLine(line, quotes));
+  const divisionLines = new Map<number, string>();
   written.forEach((line, index) =>
     attempt(index + 1, () => {
-      const [fact, , name = 'title', value = ''] = FACT.exec(line.trim()) ?? [];
+      const trimmed = line.trim();
+      if (trimmed.length <= MAX_REMARK_CHARS && DIVISION_LINE.test(trimmed))
+        divisionLines.set(index + 1, trimmed);
+      const isNote = divisionLines.has(index + 1) || REMARK.test(trimmed);
+      const [fact, , name = 'title', value = ''] = FACT.exec(isNote ? `Note: ${trimmed}` : trimmed) ?? [];
       const isHeading = fact?.startsWith('#') && (template.title !== '' || isSectionName(value));
       if (fact && !isHeading) template = { ...template, ...factOf(name.toLowerCase(), value, template) };
       else lines.set(index + 1, tidied(isHeading ? `${value}:` : line));
@@ -126,10 +136,8 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
   lines.forEach((line, number) => attempt(number, () => outline.addLine(number, line)));
   freeRestsBetweenClocks(outline.sections);
 
-  const blocks = withinLimits(
-    outline.sections.flatMap((section) => new SectionReader(section, context, attempt).read()),
-    attempt,
-  );
+  const placed = outline.sections.flatMap((section) => new SectionReader(section, context, attempt).read());
+  const blocks = withinLimits(withDivisionLoads(placed, divisionLines, context), attempt);
   const remarks = outline.sections.flatMap(({ children, name, head }) =>
     children.length === 0 && name === undefined && head.note !== undefined ? [head.note] : [],
   );

@@ -70,7 +70,7 @@ const PHRASES: readonly Phrase<HeadReading>[] = [
   count(r`(\d+) ?rft${END}`, { score: 'time' }),
   count(r`(?:x ?|for |repeat )?(\d+) ?(?:rounds?|rds?|rnds?|times(?: through)?|x through)${END}`),
   count(
-    r`(?:x ?|for )?(\d+) ?(?:sets?|repeats?|reps)${END}(?=(?: of)?(?: ?\(|$| \d+ rounds?| \d+ ?x ?(?:\(|${TIME}|\d+ ?${LENGTH_UNIT})))(?<!reps)`,
+    r`(?:x ?|for )?(\d+) ?(?:sets?|repeats?|reps)${END}(?=(?: of)?(?: ?\(|$| \d+ rounds?| \d+ ?x ?(?:\(|$|${TIME}|\d+ ?${LENGTH_UNIT})))(?<!reps)`,
   ),
   count(r`(?:repeat )?(\d+) ?x(?= ?(?:\(|$|amrap|emom|\d+ ?x ?(?:\(|${TIME}|\d+ ?${LENGTH_UNIT})))`),
   count(r`(?:repeat ?x?|x) ?(\d+)(?= ?(?:\(|$))`),

@@ -65,7 +65,7 @@ export const TARGET_PHRASES: readonly Phrase<StepReading>[] = [
     },
   ),
   phrase(r`ftp${END}`, ({ draft }) => addTarget(draft, 'pctFtp', { low: 100 })),
-  phrase(r`sweet ?-?spot${END}`, ({ draft }) =>
+  phrase(r`(?:sweet ?-?spot|sst)${END}`, ({ draft }) =>
     draft.text.includes('%') ? true : addTarget(draft, 'pctFtp', { low: 88, high: 94 }),
   ),
   phrase(

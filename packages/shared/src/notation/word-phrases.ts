@@ -80,7 +80,7 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
     draft.flags.wayBack = true;
     draft.notes.push(text);
   }),
-  word('jog(?:ging)?|float|walk(?:ing)?', ({ draft }, text) => {
+  word('jog(?:ging|s)?|jg|float|walk(?:ing)?', ({ draft }, text) => {
     draft.implied = { zone: /^f/i.test(text) ? 2 : 1, role: 'recovery' };
     if (!/^j/i.test(text)) draft.notes.push(text);
     if (draft.words.length > 0) draft.words.push(text);
@@ -110,6 +110,7 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
   zone('tempo|steady|moderate|mod', 3),
   zone('threshold|lt|hard|strong', 4),
   zone('fast', 5),
+  noted('(?:interval|repetition) pace', 5),
   noted('half[ -]?marathon (?:pace|effort)|hmp|hm (?:pace|effort)|race (?:pace|effort)', 4),
   noted('marathon (?:pace|effort)|mp|build(?:ing)?|progressive|neg(?:ative)? split', 3),
   noted('all[ -]?out|max effort|sprints?|time trial|tt|surges?', 5),
@@ -118,7 +119,7 @@ export const WORD_PHRASES: readonly Phrase<StepReading>[] = [
     ({ draft }) => state(draft, 'open', true),
   ),
   noted(
-    'open water|over[ /-]unders?|no breath(?:er)?s?|ramp|straight(?! [a-z])|continuous|(?:odd|even)s? (?:fast|easy|hard)|fartlek|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
+    'open water|(?<=jump )overs?|over[ /-]unders?|no breath(?:er)?s?|ramp|straight(?! [a-z])|continuous|(?:odd|even)s? (?:fast|easy|hard)|fartlek|off the bike|drills?|choice|im|medley|paddles|fins|snorkel|(?:up|down)hill|hills?|long|unbroken|touch and go|paused?|heavy|light|(?:in|out of) the saddle|high cadence|low cadence|big gear|technique|smooth|alternating|alt',
   ),
   phrase(r`(?:(?:each|per|a|/) ?(side|leg|arm|hand)|e/s|ea)${END}`, ({ draft }, limb) =>
     draft.notes.push(`each ${limb.toLowerCase() || 'side'}`),

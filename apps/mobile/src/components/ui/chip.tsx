@@ -125,7 +125,7 @@ export function Tag({
 }): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[styles.tag, { backgroundColor: tint(palette[tone]) }]}>
+    <View style={[styles.tag, { backgroundColor: tint(palette[tone], 0.06) }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text kind="captionStrong" tone={tone} style={styles.label}>
         {label}

@@ -16,7 +16,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.85 },
+  // Fading would take the text's contrast below 4.5.
+  hovered: { filter: 'brightness(0.92)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

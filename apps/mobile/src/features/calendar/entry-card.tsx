@@ -86,9 +86,9 @@ export function EntryCard({
       isFixed={!plan || !isChangeable(plan)}
       aria-label={joinParts(
         title,
+        detail,
         sportName(sport),
         isDone && (plan ? statusName(status) : t('logged')),
-        detail,
       )}
       onPress={() => onOpen(entry)}
       style={[styles.card, isNarrow && styles.narrow, look]}

@@ -31,9 +31,8 @@ export const LibraryRow = memo(function LibraryRow({
   return (
     <Tappable
       role={isCheckbox ? 'checkbox' : 'button'}
-      aria-label={exercise.name}
+      aria-label={`${exercise.name}, ${caption}`}
       aria-checked={isChosen}
-      accessibilityHint={caption}
       onPress={() => onPress(exercise)}
       style={styles.row}
     >

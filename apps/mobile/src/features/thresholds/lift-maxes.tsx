@@ -24,7 +24,7 @@ export function LiftMaxes({ form, wanted }: LiftMaxesProps): ReactNode {
   const [isPicking, setPicking] = useState(false);
 
   const put = (id: string, max: Maxes[string]): void => {
-    const { [id]: _before, ...others } = maxes;
+    const others = Object.fromEntries(Object.entries(maxes).filter(([other]) => other !== id));
     const isSet = (max.oneRepMaxKg ?? max.trainingMaxKg) !== undefined;
     form.change({ liftMaxes: isSet ? { ...others, [id]: max } : others });
   };

@@ -33,12 +33,12 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
         return (
           <Tappable
             key={date}
-            aria-label={`${dateText(date, 'EEEE')}: ${spoken || t('restDay')}`}
+            aria-label={`${dateText(date, 'EEE')}: ${spoken || t('restDay')}`}
             onPress={() => openTab(`/calendar?date=${date}`)}
             style={[styles.day, date === today && styles.today]}
           >
             <Text kind="caption" tone={date === today ? 'ink' : 'softInk'}>
-              {dateText(date, 'EEEEE')}
+              {dateText(date, 'EEE')}
             </Text>
             <Row gap="none" style={styles.icons}>
               {entries.slice(0, ICONS_SHOWN).map(({ id, sport }) => (

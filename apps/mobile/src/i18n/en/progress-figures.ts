@@ -11,7 +11,7 @@ export const figureText = defineText('progressFigures', {
   workoutsHow: 'The number of Sessions.',
   hardSets: 'Hard sets',
   hardSetsHow: 'The sets of gym Sessions, without warm-ups and drop sets.',
-  tonnage: 'Tonnage',
+  tonnage: 'Volume',
   tonnageHow:
     'Reps × load for every set, warm-ups included. A pair of dumbbells and both sides count twice. Bodyweight, assistance, carries and sleds count nothing.',
   liftRecords: 'Records',

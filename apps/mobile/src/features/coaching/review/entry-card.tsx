@@ -50,7 +50,13 @@ export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCa
   );
   return (
     <Tappable
-      aria-label={joinParts(title, markName(outcome), entry.session && verdict, openNote && t('hasNote'))}
+      aria-label={joinParts(
+        title,
+        !isAmountSaid && amount,
+        verdict,
+        entry.session && markName(outcome),
+        openNote && t('hasNote'),
+      )}
       aria-expanded={isOpen}
       onPress={onPress}
       style={[styles.card, isOpen && styles.chosen]}

@@ -72,8 +72,8 @@ export function RepeatBars({
   const strongest = Math.max(0, ...repeats.map((repeat) => strengthOf(repeat) ?? 0));
   const hasLabels = repeats.length <= (isWide ? 1.5 : 1) * MOST_LABELS;
   // A tenth off the best halves a bar, since repeats differ by a few percent.
-  const heightOf = (strength = strongest * 0.95): number =>
-    HEIGHT * (strongest ? Math.max(0.3, 1 - 5 * (1 - strength / strongest)) : 0.5);
+  const heightOf = (strength: number | undefined): number =>
+    HEIGHT * (strongest ? Math.max(0.3, 1 - 5 * (1 - (strength ?? strongest * 0.95) / strongest)) : 0.5);
   const title = joinParts(
     t('repeatsTitle', { count: repeats.length, what: amountText(first.planned.step, own) }),
     targetText(first, own),

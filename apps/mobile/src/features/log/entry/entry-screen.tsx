@@ -9,7 +9,7 @@ import {
   withBenchmark,
   type Entry,
 } from '@multisport/shared/logbook';
-import type { Session } from '@multisport/shared/records';
+import type { Session, User } from '@multisport/shared/records';
 import { sessionLoad } from '@multisport/shared/training';
 import { formatDecimal } from '@multisport/shared/units';
 import { zoneOn } from '@multisport/shared/workout';
@@ -77,6 +77,21 @@ function SportParts({ form, base }: { form: EntryForm; base: Session }): ReactNo
   );
 }
 
+async function sessionOf(valid: Entry, base: Session, user: User): Promise<Session> {
+  if (base.source !== 'device') {
+    const session = sessionFromEntry(valid, base, user);
+    if (!session.results || !session.title || session.performed) return session;
+    const starters = await import('@multisport/shared/starters').catch(() => undefined);
+    return starters ? withBenchmark(session, starters.STARTER_WORKOUTS) : session;
+  }
+  // Out of reach of the recording, the old sport's bests are dropped and none take their place.
+  const route =
+    valid.sport !== base.sport && base.routeId
+      ? await fetchRoute(base.routeId).catch(() => undefined)
+      : undefined;
+  return correctedDeviceSession(valid, base, user, route?.points);
+}
+
 export interface EntryScreenProps {
   title: string;
   /** The Session to edit, or what a new one starts from. */
@@ -96,25 +111,11 @@ export function EntryScreen({ title, base, isStored, draftKey }: EntryScreenProp
   const isDevice = base.source === 'device';
   const parts = entryParts(entry);
 
-  const sessionOf = async (valid: Entry): Promise<Session> => {
-    if (!isDevice) {
-      const session = sessionFromEntry(valid, base, user);
-      if (!session.results || !session.title || session.performed) return session;
-      const starters = await import('@multisport/shared/starters').catch(() => undefined);
-      return starters ? withBenchmark(session, starters.STARTER_WORKOUTS) : session;
-    }
-    // Out of reach of the recording, the old sport's bests are dropped and none take their place.
-    const route =
-      valid.sport !== base.sport && base.routeId
-        ? await fetchRoute(base.routeId).catch(() => undefined)
-        : undefined;
-    return correctedDeviceSession(valid, base, user, route?.points);
-  };
   const save = (): void =>
     form.submit(async (valid) => {
       if (hasSaved.current) return;
       hasSaved.current = true;
-      saveRecord('session', await sessionOf(valid));
+      saveRecord('session', await sessionOf(valid, base, user));
       if (!isStored) {
         router.replace(`/session/${base.id}`);
         showToast(t('saved'));
