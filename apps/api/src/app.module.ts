@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
 import { AdaptationModule } from './adaptation/adaptation.module';
 import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
@@ -26,6 +27,7 @@ import { SyncModule } from './sync/sync.module';
     AdaptationModule,
     MapModule,
     ExercisesModule,
+    AccountModule,
   ],
   controllers: [HealthController],
 })

@@ -68,7 +68,7 @@ export class ReasonWriter {
   }
 
   private async ask(athlete: User, plan: PlannedWorkout, reason: string): Promise<string> {
-    await this.limiter.spend(`${JOB}:${athlete.id}`, MODEL_CALLS);
+    await this.limiter.spend(`${JOB}:${athlete.id}`, MODEL_CALLS, athlete.id);
     const content = JSON.stringify({
       ...recoveryWeekFacts(await readRecoveryLog(this.store, athlete, plan.date)),
       rulesReason: reason,

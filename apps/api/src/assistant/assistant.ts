@@ -163,7 +163,7 @@ export class Assistant {
     let reply: Omit<Reply, 'text'>;
     if (!special && !request.builtIn && !isHealthTopic(topic) && this.model.mayRead(user)) {
       message.writtenBy = 'model';
-      await this.limiter.spend(`model:${user.id}`, MODEL_CALLS).catch((error: Error) => {
+      await this.limiter.spend(`model:${user.id}`, MODEL_CALLS, user.id).catch((error: Error) => {
         throw new ModelFailure(error.message);
       });
       reply = await modelReply(this.model, { trainee, earlier, content: request.content, say, signal });

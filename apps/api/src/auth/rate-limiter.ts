@@ -20,13 +20,20 @@ export class RateLimiter {
     });
   }
 
-  /** Counts one use of `key`, and answers 429 past `max` in a window. Call it outside any transaction. */
-  async spend(key: string, { max, windowMin }: { max: number; windowMin: number }): Promise<void> {
+  /**
+   * Counts one use of `key`, and answers 429 past `max` in a window. Call it outside any transaction.
+   * With a `userId`, the count goes when that account is deleted.
+   */
+  async spend(
+    key: string,
+    { max, windowMin }: { max: number; windowMin: number },
+    userId?: string,
+  ): Promise<void> {
     const nowMs = this.clock.nowMs();
     const isOver = lte(rateLimits.resetsAtMs, nowMs);
     const [limit] = await this.database.db
       .insert(rateLimits)
-      .values({ key, used: 1, resetsAtMs: nowMs + windowMin * 60_000 })
+      .values({ key, userId, used: 1, resetsAtMs: nowMs + windowMin * 60_000 })
       .onConflictDoUpdate({
         target: rateLimits.key,
         set: {

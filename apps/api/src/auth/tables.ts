@@ -68,4 +68,11 @@ export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
   used: integer().notNull(),
   resetsAtMs: bigint('resets_at_ms', { mode: 'number' }).notNull(),
+  userId: uuid('user_id').references(() => accounts.id, { onDelete: 'cascade' }),
+});
+
+/** Lets a deleted account's devices be told so. A digest of a random token says nothing of whose it was. */
+export const deletedSignIns = pgTable('deleted_sign_ins', {
+  tokenDigest: text('token_digest').primaryKey(),
+  expiresAt: instant('expires_at').notNull(),
 });

@@ -1,15 +1,21 @@
+import { hash } from 'node:crypto';
+import { ACCOUNT_DELETED } from '@multisport/shared/records';
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { Database } from '../db/database';
+import { Database, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { API_BASE } from '../http/endpoint';
 import { Jobs } from '../jobs/jobs';
-import { signInCodes, signIns } from './tables';
+import { deletedSignIns, signInCodes, signIns } from './tables';
 
 const DAY_MS = 86_400_000;
 /** Counted from the token's last use. */
 export const TOKEN_LIFE_MS = 90 * DAY_MS;
+/** How long a device may lie in a drawer and still learn that its account was deleted. */
+const DELETION_NOTICE_MS = 730 * DAY_MS;
+
+const digestOf = (token: string): string => hash('sha256', token);
 
 const tokenOf = (request: FastifyRequest): string =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -34,7 +40,7 @@ export class Tokens {
     jobs.register('forget-expired-sign-ins', {
       cron: '20 3 * * *',
       async run() {
-        for (const table of [signIns, signInCodes]) {
+        for (const table of [signIns, signInCodes, deletedSignIns]) {
           await database.db.delete(table).where(lt(table.expiresAt, new Date()));
         }
       },
@@ -48,8 +54,7 @@ export class Tokens {
       const { url, config } = request.routeOptions;
       if (!url?.startsWith(`${API_BASE}/`) || config.endpoint?.public) return;
       const userId = await this.userIdOf(request);
-      if (!userId)
-        throw new ApiError(401, 'unauthorized', 'Sign in again.', { 'www-authenticate': 'Bearer' });
+      if (!userId) throw await this.refusalOf(request);
       request.userId = userId;
       reply.header('cache-control', 'no-store');
     });
@@ -69,5 +74,22 @@ export class Tokens {
 
   async revoke(request: FastifyRequest): Promise<void> {
     await this.database.db.delete(signIns).where(eq(signIns.token, tokenOf(request)));
+  }
+
+  /** Call in the transaction that deletes the account. */
+  async markDeleted(userId: string, tx: Db): Promise<void> {
+    const ended = await tx.delete(signIns).where(eq(signIns.userId, userId)).returning();
+    const expiresAt = new Date(Date.now() + DELETION_NOTICE_MS);
+    for (const { token } of ended)
+      await tx.insert(deletedSignIns).values({ tokenDigest: digestOf(token), expiresAt });
+  }
+
+  /** A device clears its copy only when told of a deletion: after any other refusal that copy may be the only one. */
+  private async refusalOf(request: FastifyRequest): Promise<ApiError> {
+    const isNoted = eq(deletedSignIns.tokenDigest, digestOf(tokenOf(request)));
+    const headers = { 'www-authenticate': 'Bearer' };
+    return (await this.database.db.$count(deletedSignIns, isNoted)) > 0
+      ? new ApiError(401, ACCOUNT_DELETED, 'This account has been deleted.', headers)
+      : new ApiError(401, 'unauthorized', 'Sign in again.', headers);
   }
 }

@@ -124,7 +124,9 @@ const ROUTES: Record<string, Trial> = {
   }),
   'DELETE /publications/{id}': { params: () => [publicationId], statuses: only({ coach: 200 }, 404) },
   'DELETE /links/{id}': { params: () => [link.id], statuses: only({ athlete: 200, coach: 200 }) },
+  'GET /account/export': OWN,
   'POST /auth/signout': { isFinal: true },
+  'DELETE /account': { isFinal: true, statuses: only({}, 204) },
 };
 
 beforeAll(async () => {
@@ -208,6 +210,8 @@ const inOrder = Object.entries(ROUTES).sort(
 
 test.each(inOrder)('%s, as each of the five and with no token', async (name, trial) => {
   expect((await call(name, trial)).status === 401).toBe(!trial.isPublic);
+  for (const caller of trial.isFinal ? CALLERS : [])
+    clients[caller] = await server.signIn(clients[caller].user.email);
   const { athlete } = clients;
   for (const caller of CALLERS) {
     const isOutsider = caller !== 'athlete' && caller !== 'coach';
@@ -217,6 +221,8 @@ test.each(inOrder)('%s, as each of the five and with no token', async (name, tri
     else expect(status).toBeLessThan(500);
     if (!isOutsider) continue;
     expect(text).not.toContain(SECRET);
+    // A former coach's deletion takes their name off the athlete's old link.
+    if (name === 'DELETE /account' && caller === 'revokedCoach') continue;
     expect((await athlete.pull(cursor)).changes).toEqual([]);
   }
 });

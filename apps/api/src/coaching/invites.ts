@@ -54,8 +54,8 @@ export class Invites {
   ) {}
 
   async create(coachId: string, email?: string): Promise<CoachLink> {
-    await this.limiter.spend(`invite:${coachId}`, INVITES);
-    if (email) await this.limiter.spend(`invite-mail:${coachId}:${email}`, MAILS_PER_ADDRESS);
+    await this.limiter.spend(`invite:${coachId}`, INVITES, coachId);
+    if (email) await this.limiter.spend(`invite-mail:${coachId}:${email}`, MAILS_PER_ADDRESS, coachId);
     const link = await this.links.change(async (tx) =>
       this.links.share(await this.insert(coachId, email, tx), tx),
     );
@@ -75,7 +75,7 @@ export class Invites {
   }
 
   async redeem(athleteId: string, inviteCode: string, replacesCoach = false): Promise<CoachLink> {
-    await this.limiter.spend(`redeem:${athleteId}`, GUESSES);
+    await this.limiter.spend(`redeem:${athleteId}`, GUESSES, athleteId);
     return this.links.change(async (tx) => {
       const [invite] = await tx.select().from(coachLinks).where(eq(coachLinks.inviteCode, inviteCode));
       if (!invite)

@@ -83,7 +83,7 @@ export class Connections {
     refusal: string,
     obtain: () => Promise<Grant>,
   ): Promise<Source> {
-    await this.limiter.spend(`providers:${userId}`, PROVIDER_CALLS);
+    await this.limiter.spend(`providers:${userId}`, PROVIDER_CALLS, userId);
     const grant = await obtain().catch((error: unknown) => {
       if (error instanceof GrantRefused) throw new ApiError(400, 'provider_refused', refusal);
       throw error instanceof ProviderFailure
@@ -97,7 +97,7 @@ export class Connections {
 
   async sync(userId: string, provider: Provider): Promise<Source> {
     const row = await this.require(userId, provider);
-    await this.limiter.spend(`providers:${userId}`, PROVIDER_CALLS);
+    await this.limiter.spend(`providers:${userId}`, PROVIDER_CALLS, userId);
     await Promise.race([this.syncer.syncNow(row), sleep(PATIENCE_MS, undefined, { ref: false })]);
     return this.sourceOf(provider, await this.rows.find(userId, provider));
   }

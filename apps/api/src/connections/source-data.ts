@@ -15,6 +15,9 @@ import type { Haul } from './connector';
 
 const DECIMALS = { hrvMs: 1, restingHr: 0, sleepMin: 0, sleepScore: 0 } as const;
 
+export const metricIdOf = (userId: string, source: string, date: string): string =>
+  v5(`${userId}/metric/${source}/${date}`, v5.URL);
+
 /** Nothing for a day without one sound value. A zero is a device that was not worn. */
 function metricOf(userId: string, source: Provider, day: HealthDay): DailyMetric | undefined {
   const values: Partial<DailyMetric> = {};
@@ -24,9 +27,8 @@ function metricOf(userId: string, source: Provider, day: HealthDay): DailyMetric
   }
   if (Object.keys(values).length === 0) return undefined;
   const { date, deviceName, hrvMethod } = day;
-  const id = v5(`${userId}/metric/${source}/${date}`, v5.URL);
   return withoutUnknowns({
-    id,
+    id: metricIdOf(userId, source, date),
     userId,
     date,
     source,

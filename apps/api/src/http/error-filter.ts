@@ -12,6 +12,8 @@ const CODES: Record<number, string> = {
 };
 /** PostgreSQL's class for a value that it cannot take, such as a malformed UUID. */
 const DATA_EXCEPTION = /^22/;
+/** A write that was under way when its account was deleted. */
+const FOREIGN_KEY_VIOLATION = /^23503$/;
 
 function toApiError(error: unknown, bodyLimit: number): ApiError {
   if (error instanceof ApiError) return error;
@@ -25,6 +27,8 @@ function toApiError(error: unknown, bodyLimit: number): ApiError {
     );
   }
   if (status < 500) return new ApiError(status, CODES[status] ?? 'invalid', message);
+  if (FOREIGN_KEY_VIOLATION.test(code))
+    return new ApiError(409, 'gone', 'What this belongs to has been deleted.');
   logFault('HTTP', error);
   if (DATA_EXCEPTION.test(code)) return new ApiError(400, 'invalid', `A value cannot be stored: ${message}`);
   return new ApiError(500, 'internal', 'The server could not do that. Try again.');

@@ -15,7 +15,7 @@ import { arrivals } from './tables';
 const BATCH_SIZE = 200;
 const DAY_MS = 86_400_000;
 
-function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
+export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
   for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);
 }
 

@@ -1,5 +1,6 @@
 import { IMPORT_LIMITS } from '@multisport/shared/records';
-import { openPromise, type ZipFile } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
+import { MANIFEST_FILE } from '../account/archive-layout';
 import type { FileSource } from './file-source';
 import { ImportProblem, tooLarge, truncated } from './import-problem';
 
@@ -13,25 +14,33 @@ export interface Archive {
   /** A Strava export's `activities.csv`. */
   index: FileSource | undefined;
   files: FileSource[];
+  /** It is this app's own export, and `files` are its JSON files. */
+  isAccountExport?: boolean;
 }
 
 export const startsAsZip = (head: Buffer): boolean =>
   ['PK\x03\x04', 'PK\x05\x06'].includes(head.toString('latin1', 0, 4));
+
+const isManifest = (name: string): boolean => `/${name}`.endsWith(`/${MANIFEST_FILE}`);
 
 async function trainingFilesIn(zip: ZipFile, path: string): Promise<FileSource[]> {
   if (zip.entryCount > IMPORT_LIMITS.zipEntries) {
     const limit = IMPORT_LIMITS.zipEntries.toLocaleString('en');
     throw new ImportProblem('too_large', `This ZIP has too many files: the limit is ${limit}.`);
   }
+  const entries: Entry[] = [];
+  for await (const entry of zip.eachEntry()) entries.push(entry);
+  // An export's CSV and GPX files only repeat its JSON.
+  const wanted = entries.some(({ fileName }) => isManifest(fileName)) ? /\.json$/ : TRAINING_FILE;
   const files: FileSource[] = [];
   let [unpackedBytes, storedBytes] = [0, 0];
-  for await (const entry of zip.eachEntry()) {
+  for (const entry of entries) {
     if (entry.fileName === '[Content_Types].xml')
       throw new ImportProblem(
         'unknown_format',
         'This is an Office document. Save a lifting log as CSV to import it.',
       );
-    if (!TRAINING_FILE.test(entry.fileName) || SHADOW_FILE.test(entry.fileName)) continue;
+    if (!wanted.test(entry.fileName) || SHADOW_FILE.test(entry.fileName)) continue;
     if (entry.isEncrypted())
       throw new ImportProblem('unknown_format', 'This ZIP has a password. Unpack it and import the files.');
     unpackedBytes += entry.uncompressedSize;
@@ -67,6 +76,16 @@ export async function listArchive(path: string): Promise<Archive> {
   }
   if (files.length === 0)
     throw new ImportProblem('no_activity', 'This ZIP holds no FIT, GPX, TCX or CSV file.');
+  const [manifest, another] = files.filter(({ name }) => isManifest(name));
+  if (another)
+    throw new ImportProblem('unknown_format', 'This ZIP holds several exports. Import one at a time.');
+  if (manifest) {
+    // Unpacked and zipped again, an export lies in a folder.
+    const root = manifest.name.slice(0, -MANIFEST_FILE.length);
+    const inside = files.filter(({ name }) => name.startsWith(root));
+    const named = inside.map((file) => ({ ...file, name: file.name.slice(root.length) }));
+    return { index: undefined, files: named, isAccountExport: true };
+  }
   const index = files.find(({ name }) => STRAVA_INDEX.test(name));
   if (!index) return { index, files };
   // The rest of a Strava export is planned routes and tables of followers and shoes.

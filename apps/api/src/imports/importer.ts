@@ -8,8 +8,9 @@ import type {
   User,
 } from '@multisport/shared/records';
 import { Inject, Injectable } from '@nestjs/common';
+import { Restorer } from '../account/restorer';
 import { ActivityStore } from './activity-store';
-import { listArchive } from './archive';
+import { type Archive, listArchive } from './archive';
 import type { SessionDraft } from './draft-session';
 import { FileReader } from './file-reader';
 import { ImportProblem } from './import-problem';
@@ -57,6 +58,7 @@ export class Importer {
   constructor(
     @Inject(FileReader) private readonly reader: FileReader,
     @Inject(ActivityStore) private readonly activities: ActivityStore,
+    @Inject(Restorer) private readonly restorer: Restorer,
   ) {}
 
   /** A bad file in a ZIP is reported and the rest land. An upload in which nothing can be read throws. */
@@ -65,12 +67,18 @@ export class Importer {
     upload: Upload,
     { name = '', preview, ...answers }: ImportRequest,
   ): Promise<ImportReply> {
+    const whole = { name, path: upload.path, offset: 0, storedBytes: upload.sizeBytes, isDeflated: false };
+    const archive: Archive = upload.isZip
+      ? await listArchive(upload.path)
+      : { index: undefined, files: [whole] };
+    if (archive.isAccountExport) return this.restorer.restore(user, archive.files, preview === true);
+
     const save = preview
       ? await this.activities.rehearsal(user)
       : (drafts: readonly SessionDraft[]) => this.activities.save(user, 'upload', drafts);
     const tally = new Tally();
     let firstProblem: ReadResult['problem'];
-    for await (const [fileName, { drafts, problem }] of this.readAll(upload, name, {
+    for await (const [fileName, { drafts, problem }] of this.readAll(archive, {
       athlete: user,
       answers,
     })) {
@@ -91,14 +99,9 @@ export class Importer {
 
   /** Reads one file ahead, so that the next is parsed while this one is stored and no more than two are in memory. */
   private async *readAll(
-    upload: Upload,
-    name: string,
+    { index, files }: Archive,
     context: Omit<ReadTask, 'source'>,
   ): AsyncGenerator<[string, ReadResult]> {
-    const whole = { name, path: upload.path, offset: 0, storedBytes: upload.sizeBytes, isDeflated: false };
-    const { index, files } = upload.isZip
-      ? await listArchive(upload.path)
-      : { index: undefined, files: [whole] };
     const listed = index && (await this.reader.read({ ...context, source: index, isIndex: true }));
     let pending: [string, Promise<ReadResult>] | undefined;
     for (const source of files) {

@@ -23,7 +23,8 @@ export class ImportsController {
 
   @Post()
   @Endpoint({
-    summary: 'Import a FIT, GPX or TCX file, gzipped or many in a ZIP, or a Strong or Hevy CSV',
+    summary:
+      'Import a FIT, GPX or TCX file, gzipped or many in a ZIP, a Strong or Hevy CSV, or an account export',
     query: importQuerySchema,
     body: 'bytes',
     reply: importReplySchema,

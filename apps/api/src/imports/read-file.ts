@@ -37,6 +37,8 @@ export interface ReadResult {
 }
 
 const FORMATS = 'a FIT, GPX or TCX file, a ZIP of them, or a Strong or Hevy CSV export in UTF-8';
+/** An export's two tables, and its manifest. */
+const PART_OF_EXPORT = /^"?session_id\W+date\b|^\{\s*"format": \d+,\s*"userId"/;
 /** A device that has had no GPS fix counts from 1989. */
 const EARLIEST_START_MS = Date.UTC(1991, 0);
 
@@ -84,6 +86,11 @@ async function readActivities(file: OpenedFile, task: ReadTask): Promise<DeviceA
     throw new ImportProblem(
       'no_activity',
       'This is only the index of a Strava export. Import the whole ZIP.',
+    );
+  if (PART_OF_EXPORT.test(text))
+    throw new ImportProblem(
+      'no_activity',
+      'This is only one file of a Multisport export. Import the whole ZIP.',
     );
   const isLog = findHeader(text, isLiftingHeader);
   const table = isLog && readDelimited(await buffer(file.chunks(IMPORT_LIMITS.csvBytes)), isLiftingHeader);

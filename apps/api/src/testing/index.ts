@@ -10,3 +10,4 @@ export { type ModelStandIn, startModelStandIn } from './model-stand-in';
 export { HAS_SAMPLES, readSample } from '../imports/testing/samples';
 export { addCoachedAthlete, linkCoach } from './coaching';
 export { intervalsRun, whoopRecovery, whoopSleep } from '../connections/testing/samples';
+export { downloadExport } from '../account/testing/exports';

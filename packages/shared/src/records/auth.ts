@@ -33,3 +33,6 @@ export const signInOptionsSchema = z.object({
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
 export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+/** The code of the 401 that a deleted account's tokens get. */
+export const ACCOUNT_DELETED = 'account_deleted';

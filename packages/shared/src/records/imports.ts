@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { exerciseSchema } from './exercise';
 import { loadUnitField, sportField, textField, type LoadUnit, type Sport } from './fields';
 import { sessionSchema } from './session';
+import { userSchema } from './user';
 
 const MB = 1024 * 1024;
 
@@ -15,6 +16,7 @@ export const IMPORT_LIMITS = {
   xmlBytes: 128 * MB,
   fitBytes: 24 * MB,
   csvBytes: 32 * MB,
+  jsonBytes: 48 * MB,
   csvRows: 200_000,
 } as const;
 
@@ -55,6 +57,32 @@ const importedFileSchema = z.object({
 });
 export type ImportedFile = z.infer<typeof importedFileSchema>;
 
+export const exportFileName = (date: string): string => `multisport-${date}.zip`;
+
+/** What an account export brings back beside the profile, in the order that it is stored. */
+export const RESTORED_COLLECTIONS = [
+  'exercise',
+  'workoutTemplate',
+  'program',
+  'session',
+  'plannedWorkout',
+  'comment',
+  'goal',
+  'measurement',
+  'dailyMetric',
+  'chatMessage',
+] as const;
+export type RestoredCollection = (typeof RESTORED_COLLECTIONS)[number];
+
+const restoredSchema = z.object({
+  /** The new records, but for Sessions. */
+  ids: z.partialRecord(z.enum(RESTORED_COLLECTIONS), z.array(z.string())),
+  routeCount: z.number(),
+  /** Present when the profile changes, so that it can be undone. */
+  profileBefore: userSchema.optional(),
+});
+export type Restored = z.infer<typeof restoredSchema>;
+
 export const importReplySchema = z.object({
   /** The new Sessions. */
   sessions: z.array(sessionSchema),
@@ -65,5 +93,7 @@ export const importReplySchema = z.object({
   exercises: z.array(exerciseSchema),
   /** One for the upload, or one for each training file in a ZIP. */
   files: z.array(importedFileSchema),
+  /** Only for an account export. Its `sessions` come without their detail, and its `files` are those with a problem. */
+  restored: restoredSchema.optional(),
 });
 export type ImportReply = z.infer<typeof importReplySchema>;

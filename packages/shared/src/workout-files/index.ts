@@ -1,1 +1,2 @@
 export * from './export-workout';
+export { escapeXml } from './zwo-workout';

@@ -11,8 +11,10 @@ interface Power {
 }
 
 /** XML has no way to write a control character. */
-const escapeXml = (text: string): string =>
-  text.replace(/(?![\n\t])\p{Cc}/gu, '').replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+export const escapeXml = (text: string): string =>
+  text
+    .replace(/(?![\n\t])[\p{Cc}\ufffe\uffff]/gu, '')
+    .replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 function element(name: string, attributes: Record<string, number | undefined>, message?: string): string {
   const stated = Object.entries(attributes).flatMap(([key, value]) =>
