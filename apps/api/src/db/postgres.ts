@@ -24,8 +24,25 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   }
 }
 
+/** drizzle never gives back a connection whose BEGIN fails, so each restart of the database would shrink the pool. */
+function pooledDb(pool: pg.Pool): Db {
+  const db = drizzle(pool);
+  db.transaction = async (work, options) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, options)
+      .finally(() => client.release());
+  };
+  return db as unknown as Db;
+}
+
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   await migrateAlone(config);
 
   const pool = new pg.Pool(config);
@@ -49,7 +66,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   };
 
   return {
-    db: drizzle(pool) as unknown as Db,
+    db: pooledDb(pool),
     isEmbedded: false,
     jobConnection: { connectionString, max: 3 },
     listen,

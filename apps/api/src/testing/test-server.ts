@@ -1,16 +1,22 @@
 import { tmpdir } from 'node:os';
 import type { Abstract, Type } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { signIns } from '../auth/tables';
 import type { Mail, Mailer } from '../core/mailer';
 import { readSettings } from '../core/settings';
+import type { Database } from '../db/database';
 import { Jobs } from '../jobs/jobs';
 import { startServer } from '../server';
 import { Faults } from './faults';
+import { type Snapshot, takeSnapshot } from './snapshot';
 import { callApi, type Reply, signInByCode, type TestClient } from './test-client';
 import { TestClock } from './test-clock';
 import { openTestDatabase } from './test-database';
 
 interface TestServerOptions {
   webDir?: string;
+  /** In place of an empty one. */
+  database?: Database;
   /** As they would stand in the environment. */
   settings?: Record<string, string>;
 }
@@ -30,6 +36,9 @@ export interface TestServer {
   get<T>(token: Type<T> | Abstract<T> | symbol): T;
   /** Jobs on a timetable run only through this. Enqueued ones run by themselves. */
   runJob(name: string, data?: unknown): Promise<void>;
+  /** Moves the clock, and ages every token, whose life follows the system's time. */
+  passDays(days: number): Promise<void>;
+  backUp(): Promise<Snapshot>;
   close(): Promise<void>;
 }
 
@@ -50,9 +59,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const faults = new Faults();
   const mails: Mail[] = [];
   const mailer: Mailer = { send: async (mail) => void mails.push(mail) };
-  const { url, app, close } = await startServer(
-    { settings, database: await openTestDatabase(), clock, mailer },
-    (fastify) => faults.install(fastify),
+  const database = options.database ?? (await openTestDatabase());
+  const { url, app, close } = await startServer({ settings, database, clock, mailer }, (fastify) =>
+    faults.install(fastify),
   );
 
   function lastCode(email: string): string {
@@ -74,6 +83,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     request: (method, path, body) => callApi({ url }, method, path, body),
     get: (token) => app.get(token),
     runJob: (name, data) => app.get(Jobs).run(name, data),
+    async passDays(days) {
+      clock.advance(days * 86_400_000);
+      await database.db.update(signIns).set({ expiresAt: sql`expires_at - make_interval(days => ${days})` });
+    },
+    backUp: () => takeSnapshot(database.db),
     close() {
       const closing = close();
       // A browser's spare connections would hold up every test's end.

@@ -1,12 +1,15 @@
 import type { SqlDriver, SqlValue, Statement } from './driver';
 
+const RETRY_MS = 3000;
+
 /**
  * The one way to the database, since overlapping transactions fail. Everything written in one turn of the event
- * loop is one transaction. A write that fails is kept, and goes again ahead of the next one.
+ * loop is one transaction. A write that fails is kept, and goes again ahead of the next one or by itself.
  */
 export class DiskQueue {
   private unwritten: Statement[] = [];
   private tail: Promise<unknown> = Promise.resolve();
+  private retry: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly driver: SqlDriver,
@@ -21,6 +24,7 @@ export class DiskQueue {
   /** Whether everything written so far is now on disk. */
   flush(): Promise<boolean> {
     return this.inTurn(async () => {
+      clearTimeout(this.retry);
       const batch = [...this.unwritten];
       if (batch.length === 0) return true;
       try {
@@ -31,6 +35,7 @@ export class DiskQueue {
         // SQLite has already rolled back after some faults, a full disk among them.
         await this.driver.execAsync('ROLLBACK').catch(() => undefined);
         this.onOutcome(error instanceof Error ? error.message : String(error));
+        this.retry = setTimeout(() => void this.flush(), RETRY_MS);
         return false;
       }
       this.unwritten.splice(0, batch.length);
@@ -46,7 +51,10 @@ export class DiskQueue {
 
   async close(): Promise<void> {
     await this.flush();
-    await this.inTurn(() => this.driver.closeAsync());
+    await this.inTurn(() => {
+      clearTimeout(this.retry);
+      return this.driver.closeAsync();
+    });
   }
 
   private inTurn<T>(job: () => Promise<T>): Promise<T> {

@@ -1,4 +1,4 @@
-import { SESSION_DETAIL_FIELDS, type Change } from '@multisport/shared/records';
+import { SESSION_DETAIL_FIELDS, type Change, type Route } from '@multisport/shared/records';
 import type { DiskQueue } from './disk-queue';
 import type { SqlValue } from './driver';
 import type { OutboxEntry } from './statements';
@@ -23,6 +23,23 @@ async function readJson<T>(
 const asChange = (data = 'data'): string =>
   `'{"collection":' || json_quote(collection) || ',"id":' || json_quote(id) || ',"updatedAt":' || updated_at ||
    coalesce(',"data":' || ${data}, ',"deleted":true') || '}'`;
+
+/** Routes share the records' table and the outbox, but are too large for a push or for memory. */
+export const ROUTES = 'route';
+
+/** A Route comes without its data, which is read when its turn comes to be sent. */
+const AS_UNSENT_CHANGE = `CASE collection
+  WHEN '${ROUTES}' THEN json_object('collection', collection, 'id', id, 'updatedAt', updated_at)
+  ELSE ${asChange()} END`;
+
+export function readEverythingToSend(disk: DiskQueue): Promise<Change[]> {
+  return readJson(disk, AS_UNSENT_CHANGE, 'SELECT * FROM records', []);
+}
+
+export async function readRoute(disk: DiskQueue, id: string): Promise<Route | undefined> {
+  const [stored] = await readRecords(disk, 'collection = ? AND id = ?', [ROUTES, id]);
+  return stored?.data as Route | undefined;
+}
 
 export function readRecords(disk: DiskQueue, where: string, params: SqlValue[] = []): Promise<Change[]> {
   return readJson(disk, asChange(), `SELECT * FROM records WHERE ${where}`, params);
@@ -55,7 +72,7 @@ export async function readDated(
 export async function readOutboxEntries(disk: DiskQueue): Promise<OutboxEntry[]> {
   const rows = await readJson<[Change, string | null, Change | null]>(
     disk,
-    `'[' || ${asChange()} || ',' || json_quote(refusal) || ',' || coalesce(server_copy, 'null') || ']'`,
+    `'[' || ${AS_UNSENT_CHANGE} || ',' || json_quote(refusal) || ',' || coalesce(server_copy, 'null') || ']'`,
     'SELECT * FROM outbox JOIN records USING (collection, id) ORDER BY outbox.rowid',
     [],
   );

@@ -6,6 +6,7 @@ import { credentialVault } from '@/platform/credentials';
 import { newId } from '@/platform/ids';
 import { claimStorage, takeOverStorage, whenFilesAreFree, type StorageClaim } from '@/platform/storage-claim';
 import { api, authorization, useConnection, watchForRefusal, type Credentials } from './api';
+import { reclaimLapsed, rememberLapsed } from './lapsed-accounts';
 import { Replica } from './replica';
 import { emptyReplicaState } from './replica-state';
 import { SyncLoop } from './sync-loop';
@@ -25,6 +26,7 @@ const enter = (phase: AccountPhase): void => useAccountPhase.setState(phase, tru
 
 interface OpenAccount {
   userId: string;
+  serverUrl: string;
   replica: Replica;
   sync: SyncLoop;
   stopTriggers: () => void;
@@ -61,6 +63,7 @@ async function open({ token, userId, serverUrl }: Credentials, user?: SignInRepl
   const sync = new SyncLoop({ replica, http, deviceId });
   current = {
     userId,
+    serverUrl,
     replica,
     sync,
     requests,
@@ -81,7 +84,9 @@ async function close(account: OpenAccount, isLeaving: boolean): Promise<void> {
     isLeaving && replica.state.outbox.size === 0 && !(await hasJournalEntries(replica.disk));
   current = undefined;
   await replica.disk.close();
-  if (isDisposable) await deleteAccountFile(userId);
+  if (isDisposable) return deleteAccountFile(userId);
+  const email = replica.state.records.user.get(userId)?.email ?? '';
+  await rememberLapsed({ serverUrl: account.serverUrl, email, userId, epoch: replica.position.epoch });
 }
 
 function endSignIn(hasExpired: boolean): void {
@@ -119,10 +124,12 @@ export const retryLaunch = (): Promise<void> => resume('granted');
 
 export const launchInThisTab = (): Promise<void> => takeOverStorage(flushDisk).then(resume);
 
-export async function completeSignIn({ token, user }: SignInReply): Promise<void> {
+export async function completeSignIn(reply: SignInReply): Promise<void> {
+  const { token, user } = reply;
   const credentials = { token, userId: user.id, serverUrl: useConnection.getState().serverUrl };
   try {
     await closing;
+    await reclaimLapsed(credentials.serverUrl, reply);
     await credentialVault.write(JSON.stringify(credentials));
     await open(credentials, user);
   } catch (error) {

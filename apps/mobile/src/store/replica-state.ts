@@ -14,9 +14,6 @@ export const DATED_COLLECTIONS = ['session', 'plannedWorkout'] as const;
 export type DatedCollection = (typeof DATED_COLLECTIONS)[number];
 export const BEGINNING: LocalDate = '1800-01-01';
 
-/** Routes share the outbox but are too large for a push or for memory. */
-export const ROUTES = 'route';
-
 export interface ReplicaState {
   records: { [C in Collection]: ReadonlyMap<string, RecordOf<C>> };
   /** Every record on or after this date is in `records`. */

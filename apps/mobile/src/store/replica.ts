@@ -9,7 +9,13 @@ import { shiftDate, type LocalDate } from '@multisport/shared/units';
 import type { StoreApi } from 'zustand';
 import { DiskQueue } from '@/db/disk-queue';
 import type { SqlDriver } from '@/db/driver';
-import { readDated, readDeviceValues, readOutboxEntries, readRecords } from '@/db/queries';
+import {
+  readDated,
+  readDeviceValues,
+  readEverythingToSend,
+  readOutboxEntries,
+  readRecords,
+} from '@/db/queries';
 import { migrateSchema } from '@/db/schema';
 import { deleteRows, putDeviceValue, putOutbox, putRecords, type OutboxEntry } from '@/db/statements';
 import {
@@ -17,11 +23,11 @@ import {
   DATED_COLLECTIONS,
   emptyReplicaState,
   keyOf,
-  ROUTES,
   withChanges,
   type DatedCollection,
   type ReplicaState,
 } from './replica-state';
+import { sortAfterRestore } from './restore';
 
 /** Today's week and the month of load before it. */
 const LAUNCH_DAYS = 45;
@@ -164,13 +170,9 @@ export class Replica {
 
   /** After the server was restored from a backup: offers it everything, under the stamps that it had. */
   async resendEverything(epoch: string): Promise<void> {
-    const writable = (collection: string): boolean =>
-      collection === ROUTES || (isCollection(collection) && COLLECTIONS[collection].ownerField !== undefined);
-    const stored = await readRecords(this.disk, 'TRUE');
-    const unqueued = stored.filter(
-      (change) => writable(change.collection) && !this.state.outbox.has(keyOf(change)),
-    );
-    this.commit({ queued: unqueued.map((change) => ({ change })) });
+    const { offered, withdrawn } = sortAfterRestore(await readEverythingToSend(this.disk));
+    const unqueued = offered.filter((change) => !this.state.outbox.has(keyOf(change)));
+    this.commit({ changes: withdrawn, queued: unqueued.map((change) => ({ change })) });
     this.setDeviceValue(SYNC_POSITION, { ...this.position, cursor: 0, epoch });
   }
 

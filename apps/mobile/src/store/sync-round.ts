@@ -1,12 +1,13 @@
 import { LIMITS, pullReplySchema, pushReplySchema, type Change } from '@multisport/shared/records';
 import type { AxiosInstance } from 'axios';
+import { readRoute, ROUTES } from '@/db/queries';
 import { describeApiError } from './api-error';
 import { SYNC_POSITION, type Replica } from './replica';
-import { ROUTES } from './replica-state';
 
 /** Small enough to cross a poor mobile connection before the request times out. */
 const BATCH_CHARS = 1_000_000;
 const PULL_PAGE = 1000;
+const ROUTE_TIMEOUT_MS = 300_000;
 /** An offset within the time that a request takes is not worth a disk write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
@@ -47,27 +48,26 @@ async function holdIfRefused(replica: Replica, changes: Change[], send: () => Pr
 /** True when the server turns out to have been restored, and everything has been queued again. */
 async function noteServer(
   replica: Replica,
-  { serverTime, epoch }: { serverTime: number; epoch: string },
+  { serverTime, epoch, cursor = Infinity }: { serverTime: number; epoch: string; cursor?: number },
 ): Promise<boolean> {
   const { position } = replica;
   const clockOffsetMs = serverTime - replica.deviceNowMs();
   if (position.epoch === undefined || Math.abs(clockOffsetMs - position.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
     replica.setDeviceValue(SYNC_POSITION, { ...position, clockOffsetMs, epoch: position.epoch ?? epoch });
   }
-  if (replica.position.epoch === epoch) return false;
+  // A cursor goes back only where a backup was restored without a new epoch.
+  if (replica.position.epoch === epoch && cursor >= position.cursor) return false;
   await replica.resendEverything(epoch);
   return true;
 }
 
-async function push({ replica, http, deviceId }: SyncParts): Promise<void> {
-  for (let waiting = sendableChanges(replica); waiting.length > 0; waiting = sendableChanges(replica)) {
-    const records = nextBatch(waiting.filter(({ collection }) => collection !== ROUTES));
-    const changes = records.length > 0 ? records : waiting.slice(0, 1);
+const sendableRecords = (replica: Replica): Change[] =>
+  sendableChanges(replica).filter(({ collection }) => collection !== ROUTES);
+
+async function pushRecords({ replica, http, deviceId }: SyncParts): Promise<void> {
+  for (let waiting = sendableRecords(replica); waiting.length > 0; waiting = sendableRecords(replica)) {
+    const changes = nextBatch(waiting);
     await holdIfRefused(replica, changes, async () => {
-      if (records.length === 0) {
-        await http.put(`/routes/${changes[0]?.id}`, changes[0]?.data, { timeout: 300_000 });
-        return replica.settle(changes, []);
-      }
       const reply = pushReplySchema.parse((await http.post('/sync/push', { deviceId, changes })).data);
       replica.settle(changes, reply.rejected);
       await noteServer(replica, reply);
@@ -75,22 +75,45 @@ async function push({ replica, http, deviceId }: SyncParts): Promise<void> {
   }
 }
 
-/**
- * Pushes the whole outbox, then pulls. That order matters: an edit that a pull passes over has then never been
- * sent, so its push is sure to bring back the server's verdict.
- */
-export async function syncRound(parts: SyncParts): Promise<void> {
-  const { replica, http } = parts;
-  await push(parts);
+/** Stops early where the server turns out to have been restored, and then gives false. */
+async function pullRecords({ replica, http }: SyncParts): Promise<boolean> {
   for (;;) {
     const params = { cursor: replica.position.cursor, limit: PULL_PAGE };
     const reply = pullReplySchema.parse((await http.get('/sync/pull', { params })).data);
-    if (await noteServer(replica, reply)) return syncRound(parts);
+    if (await noteServer(replica, reply)) return false;
     const { position } = replica;
     const hasCaughtUp = position.hasCaughtUp || !reply.hasMore;
     if (reply.cursor !== position.cursor || hasCaughtUp !== position.hasCaughtUp) {
       replica.adoptPulled(reply.changes, { ...position, cursor: reply.cursor, hasCaughtUp });
     }
-    if (!reply.hasMore) return;
+    if (!reply.hasMore) return true;
+  }
+}
+
+function uploadRoute({ replica, http }: SyncParts, change: Change): Promise<void> {
+  const path = `/routes/${change.id}`;
+  const isOnServer = async (): Promise<boolean> =>
+    (await http.head(path, { validateStatus: (status) => status === 200 || status === 404 })).status === 200;
+  return holdIfRefused(replica, [change], async () => {
+    // A Route never changes, and after a restore the server lacks few of them.
+    const route =
+      change.data ?? ((await isOnServer()) ? undefined : await readRoute(replica.disk, change.id));
+    if (route) await http.put(path, route, { timeout: ROUTE_TIMEOUT_MS });
+    replica.settle([change], []);
+  });
+}
+
+/**
+ * Pushes every record, then pulls. That order matters: an edit that a pull passes over has then never been sent,
+ * so its push is sure to bring back the server's verdict. Routes go last and one at a time, so that a slow one holds
+ * up no record.
+ */
+export async function syncRound(parts: SyncParts): Promise<void> {
+  for (;;) {
+    await pushRecords(parts);
+    if (!(await pullRecords(parts))) continue;
+    const route = sendableChanges(parts.replica).find(({ collection }) => collection === ROUTES);
+    if (!route) return;
+    await uploadRoute(parts, route);
   }
 }

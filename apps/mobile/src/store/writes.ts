@@ -7,11 +7,10 @@ import {
   type Route,
   type User,
 } from '@multisport/shared/records';
-import { readJournalEntries, readRecords } from '@/db/queries';
+import { readJournalEntries, readRoute, ROUTES } from '@/db/queries';
 import { appendJournal, clearJournal, putRecords } from '@/db/statements';
 import { openAccount } from './account';
 import { api } from './api';
-import { ROUTES } from './replica-state';
 
 /** In memory at once. Writes made in one turn of the event loop reach the disk in one transaction. */
 export function saveRecords<C extends Collection>(collection: C, records: readonly RecordOf<C>[]): void {
@@ -50,8 +49,8 @@ export function saveRoute(route: Route): void {
 /** From this device where it has been recorded or seen before, else from the server. */
 export async function fetchRoute(id: string, athleteId?: string): Promise<Route> {
   const { replica, userId } = openAccount();
-  const [stored] = await readRecords(replica.disk, 'collection = ? AND id = ?', [ROUTES, id]);
-  if (stored?.data) return stored.data as Route;
+  const stored = await readRoute(replica.disk, id);
+  if (stored) return stored;
   const owner = athleteId && athleteId !== userId ? `/athletes/${athleteId}` : '';
   const route = routeSchema.parse((await api.get(`${owner}/routes/${id}`, { timeout: 120_000 })).data);
   // An athlete's route, which a coach fetches, must not outlast the link.

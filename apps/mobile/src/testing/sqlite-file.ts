@@ -1,18 +1,12 @@
 import initSqlJs from 'sql.js';
 import type { SqlDriver, SqlValue } from '@/db/driver';
 
-export type SqliteFile = SqlDriver & { isFull: boolean };
-
-/** Real SQLite in memory, behind expo-sqlite's async calls. While `isFull`, every write fails. */
-export async function sqliteFile(): Promise<SqliteFile> {
+/** Real SQLite in memory, behind expo-sqlite's async calls. */
+export async function sqliteFile(): Promise<SqlDriver> {
   const database = new (await initSqlJs()).Database();
-  const file: SqliteFile = {
-    isFull: false,
+  return {
     execAsync: async (sql) => void database.exec(sql),
-    async runAsync(sql, params) {
-      if (file.isFull) throw new Error('database or disk is full');
-      database.run(sql, params);
-    },
+    runAsync: async (sql, params) => void database.run(sql, params),
     async getAllAsync<Row>(sql: string, params: SqlValue[]) {
       return database
         .exec(sql, params)
@@ -24,5 +18,4 @@ export async function sqliteFile(): Promise<SqliteFile> {
     },
     closeAsync: async () => undefined,
   };
-  return file;
 }

@@ -13,7 +13,12 @@ export const signInCodeField = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the mail.');
 
-export const signInReplySchema = z.object({ token: z.string(), user: userSchema });
+export const signInReplySchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** As in a pull. By it a device tells an account that a restore lost from one that was deleted. */
+  epoch: z.string().optional(),
+});
 export type SignInReply = z.infer<typeof signInReplySchema>;
 
 /** `GET /auth/options`: how this server lets people sign in. */

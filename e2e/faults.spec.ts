@@ -1,0 +1,63 @@
+import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
+import { expect, newAthlete, openAppAs, signInByMail } from './support';
+import { test } from './support/player';
+
+test('a full disk is reported, the set stays on screen, and it is written once there is room', async ({
+  page,
+  context,
+  server,
+  player,
+}) => {
+  await player.start(knownWorkout('G2'));
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+  await player.set(1).click();
+  const warning = page.getByText('Could not save to this device');
+  await expect(warning).toBeVisible();
+  await player.set(2).click();
+  await expect(player.set(1)).toBeChecked();
+  await expect(player.figure('Volume')).toContainText('800 kg');
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await expect(warning).toBeHidden({ timeout: 20_000 });
+  await page.reload();
+  await expect(player.figure('Volume')).toContainText('800 kg');
+});
+
+test('an account that a restore lost comes back from the device at its next sign-in', async ({
+  page,
+  server,
+}) => {
+  const backup = await server.backUp();
+  const lost = await newAthlete(server);
+  await lost.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
+  await openAppAs(page, server, lost);
+  await expect(page.getByText('Commute')).toBeVisible();
+
+  await backup.restore();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  await signInByMail(page, server, lost.user.email);
+  await expect(page.getByText('Commute')).toBeVisible();
+  const heir = await server.signIn(lost.user.email);
+  await expect
+    .poll(() => heir.records('session'))
+    .toMatchObject([{ title: 'Commute', athleteId: heir.user.id }]);
+});
+
+test('an account that is gone with no restore leaves nothing to the next one of its address', async ({
+  page,
+  server,
+}) => {
+  const backup = await server.backUp();
+  const gone = await newAthlete(server);
+  await gone.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
+  await openAppAs(page, server, gone);
+  await expect(page.getByText('Commute')).toBeVisible();
+
+  await backup.restore({ isMarked: false });
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await signInByMail(page, server, gone.user.email);
+  await expect(page.getByRole('heading', { name: 'Set up your training' })).toBeVisible();
+  expect(await (await server.signIn(gone.user.email)).records('session')).toEqual([]);
+});
