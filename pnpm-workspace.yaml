@@ -8,3 +8,9 @@ nodeLinker: hoisted
 verifyDepsBeforeRun: install
 onlyBuiltDependencies:
   - esbuild
+# For the root's tools and tests. They are not in its package.json, where npm would refuse `workspace:`.
+packageExtensions:
+  multisport:
+    dependencies:
+      '@multisport/api': workspace:*
+      '@multisport/shared': workspace:*

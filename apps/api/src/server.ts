@@ -6,10 +6,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { AppModule } from './app.module';
 import { Tokens } from './auth/tokens';
 import { CoreModule, type Surroundings } from './core/core.module';
+import { nestLogger } from './core/log';
 import { StartupError } from './core/settings';
+import { prepareDrain } from './http/drain';
 import { API_BASE, enforceEndpoints } from './http/endpoint';
 import { ErrorFilter, sendError } from './http/error-filter';
 import { serveOpenApi } from './http/openapi';
+import { logRequests } from './http/request-log';
 import { sendSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { Jobs } from './jobs/jobs';
@@ -23,7 +26,6 @@ export interface Server {
 }
 
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
-const DRAIN_MS = 2000;
 
 /** `addHooks` may put hooks in front of the server's own. */
 export async function startServer(
@@ -42,7 +44,7 @@ export async function startServer(
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [CoreModule.from(surroundings)] },
     adapter,
-    { logger: ['error', 'warn'], abortOnError: false, bodyParser: false },
+    { logger: nestLogger, abortOnError: false, bodyParser: false },
   );
   app.setGlobalPrefix(API_BASE).useGlobalFilters(new ErrorFilter());
   if (settings.CORS_ORIGINS) {
@@ -51,6 +53,8 @@ export async function startServer(
 
   const fastify = adapter.getInstance<FastifyInstance>();
   sendSecurityHeaders(fastify, settings);
+  logRequests(fastify);
+  const drain = prepareDrain(fastify, () => app.get(ChangeFeed).endStreams());
   addHooks?.(fastify);
   app.get(Tokens).guard(fastify);
   enforceEndpoints(fastify);
@@ -60,11 +64,10 @@ export async function startServer(
   await app.get(Jobs).start();
 
   async function close(): Promise<void> {
-    const jobs = app.get(Jobs);
-    app.get(ChangeFeed).endStreams();
-    const cutOff = setTimeout(() => fastify.server.closeAllConnections(), DRAIN_MS);
-    await Promise.all([jobs.stop(), app.close()]);
-    clearTimeout(cutOff);
+    // First, since a request under way may need the job queue or the file reader.
+    await drain();
+    await app.get(Jobs).stop();
+    await app.close();
     await database.close();
   }
 

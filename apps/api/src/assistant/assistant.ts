@@ -8,10 +8,11 @@ import {
 } from '@multisport/shared/planner';
 import type { ChatMessage, ChatRequest, User } from '@multisport/shared/records';
 import { workoutTotals } from '@multisport/shared/workout';
-import { Inject, Injectable, Logger } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { v5 as derivedId, v7 as newId } from 'uuid';
 import { RateLimiter } from '../auth/rate-limiter';
 import { Clock } from '../core/clock';
+import { logFault } from '../core/log-fault';
 import type { Db } from '../db/database';
 import type { EventStream } from '../http/event-stream';
 import { RecordStore } from '../sync/record-store';
@@ -46,7 +47,6 @@ const chunksOf = (text: string): string[] => text.split(/(?<=[.:?]\s)(?=\S)/);
 
 @Injectable()
 export class Assistant {
-  private readonly logger = new Logger('Assistant');
   private readonly answerers = new Map<Topic, TopicAnswerer>();
 
   constructor(
@@ -103,7 +103,7 @@ export class Assistant {
       const { cards, ...rest } = answered ?? message;
       stream.send('cards', { cards, message: rest });
     } catch (error) {
-      if (!(error instanceof ModelFailure)) this.logger.error(error);
+      if (!(error instanceof ModelFailure)) logFault('Assistant', error);
       await this.cap.refund(userId, request);
       if (message.content && message.writtenBy === 'model')
         await this.keep({ ...message, cards: [], plan: undefined, isPartial: true });

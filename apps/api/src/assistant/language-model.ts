@@ -1,6 +1,7 @@
 import type { AssistantStatus, User } from '@multisport/shared/records';
-import { Inject, Injectable, Logger } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import type { ModelMessage, TextStreamPart, ToolSet } from 'ai';
+import { log } from '../core/log';
 import { SETTINGS, type Settings } from '../core/settings';
 
 /** The model gave no whole answer. The message is fit to show. */
@@ -29,8 +30,6 @@ function failureOf(cause: unknown): ModelFailure {
 /** The operator's OpenAI-compatible endpoint. Without one, nothing here is loaded and no host is contacted. */
 @Injectable()
 export class LanguageModel {
-  private readonly logger = new Logger('LanguageModel');
-
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   get description(): AssistantStatus['model'] {
@@ -82,8 +81,11 @@ export class LanguageModel {
       }
     } catch (error) {
       if (signal?.aborted) return;
-      this.logger.warn(error instanceof Error ? error.message : 'It sent an error.');
-      throw failureOf(error);
+      // Not the provider's own words, which can repeat the athlete's or the key.
+      const failure = failureOf(error);
+      const { name, statusCode } = Object(error) as Record<string, unknown>;
+      log.warn({ source: 'LanguageModel', error: { name, statusCode } }, failure.message);
+      throw failure;
     } finally {
       clearTimeout(silence);
       signal?.removeEventListener('abort', end);

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { Logger } from '@nestjs/common';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { log } from './log';
 import { logFault } from './log-fault';
 import { createMailer } from './mailer';
 import { readSettings } from './settings';
@@ -26,12 +26,36 @@ test('listening beyond loopback with codes on the console must be asked for', ()
   expect(readSettings({ HOST: '0.0.0.0', SMTP_URL: 'smtp://127.0.0.1' }).HOST).toBe('0.0.0.0');
 });
 
-test("a logged fault holds neither a query's values nor a connection's password", () => {
-  const log = vi.spyOn(Logger, 'error').mockImplementationOnce(() => undefined);
-  const lost = Object.assign(new Error('Connection lost'), { client: { password: 'hidden' } });
-  logFault('Test', new DrizzleQueryError('select $1', ['hidden'], lost));
-  expect(JSON.stringify(log.mock.calls)).toContain('Connection lost');
-  expect(JSON.stringify(log.mock.calls)).not.toContain('hidden');
+test.each<[string, () => unknown, string]>([
+  [
+    "a query's values and a connection's password",
+    () => {
+      const lost = Object.assign(new Error('Connection lost'), { client: { password: 'hidden' } });
+      throw new DrizzleQueryError('select $1', ['hidden'], lost);
+    },
+    'Connection lost',
+  ],
+  [
+    'a refused value',
+    () => Promise.reject(new Error('invalid input for type date: "a\nhidden"')),
+    'type date',
+  ],
+  ['broken JSON', () => JSON.parse('{"note": hidden}'), 'Unexpected token'],
+  ['an address', () => Promise.reject(new Error('550 <hidden@example.com> is unknown')), 'is unknown'],
+  ['a query', () => Promise.reject(new Error('GET /token?code=hidden failed')), 'GET /token'],
+  ['a reply', () => Promise.reject(new Error('Refused:\n    at hidden')), 'Refused'],
+])('a logged fault keeps its cause and leaves out %s', async (_, fail, cause) => {
+  const written = vi
+    .spyOn(log, 'error')
+    .mockClear()
+    .mockImplementationOnce(() => undefined);
+  await Promise.resolve()
+    .then(fail)
+    .catch((error) => logFault('Test', error));
+  const line = JSON.stringify(written.mock.calls);
+  expect(line).toContain(cause);
+  expect(line).toContain('core.test.ts');
+  expect(line).not.toContain('hidden');
 });
 
 test('without SMTP a mail is one line of output', async () => {

@@ -1,6 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { inPackage } from './package-root';
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 const flag = z.stringbool('Use true or false.');
 const count = z.coerce.number('Use a whole number.').int().min(1);
 const price = z.coerce.number('Use a price such as 9.99.').min(0);
@@ -17,8 +18,13 @@ const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address.')
     .optional(),
-  WEB_DIR: z.string().default(fileURLToPath(new URL('../../../mobile/dist/web', import.meta.url))),
+  WEB_DIR: z.string().default(inPackage('apps/mobile/dist/web')),
   SECRET: z.string().min(32, 'Use at least 32 characters.').optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `Use one of ${LOG_LEVELS.join(', ')}.`))
+    .default('info'),
   TRUSTED_PROXIES: commaList.pipe(z.array(ipOrRange)).optional(),
   CORS_ORIGINS: commaList.pipe(z.array(webUrl.transform((url) => new URL(url).origin))).optional(),
   PUBLIC_URL: webUrl.optional(),

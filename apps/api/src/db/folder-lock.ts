@@ -37,6 +37,9 @@ async function clearDeadHolder(folder: string, lockfilePath: string): Promise<vo
   }
 }
 
+export const isFolderHeld = (folder: string): Promise<boolean> =>
+  lockfile.check(folder, { lockfilePath: join(folder, 'lock'), stale: STALE_MS });
+
 /** Two processes on one embedded database silently lose commits. Gives the function that unlocks. */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const lockfilePath = join(folder, 'lock');

@@ -1,9 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import type { MigrationConfig } from 'drizzle-orm/migrator';
+import { inPackage } from '../core/package-root';
 
-const SOURCE_DIR = fileURLToPath(new URL('..', import.meta.url));
+const SOURCE_DIR = inPackage('apps/api/src');
 /** Other modules' tables refer to these. */
 const FOUNDATIONS = ['auth', 'sync'];
 

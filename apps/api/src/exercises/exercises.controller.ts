@@ -1,15 +1,15 @@
-import { fileURLToPath } from 'node:url';
 import { guideOf, mediaFilesOf, mediaPathOf } from '@multisport/shared/exercise-guides';
 import { BUILT_IN_EXERCISES } from '@multisport/shared/exercises';
 import { exerciseSchema, type Exercise } from '@multisport/shared/records';
 import { Controller, Get, Param, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { inPackage } from '../core/package-root';
 import { ApiError } from '../http/api-error';
 import { Endpoint } from '../http/endpoint';
 
-const PICTURES_DIR = fileURLToPath(new URL('../../../mobile/assets/exercises', import.meta.url));
-const VIDEOS_DIR = fileURLToPath(new URL('../../assets/exercises', import.meta.url));
+const PICTURES_DIR = inPackage('apps/mobile/assets/exercises');
+const VIDEOS_DIR = inPackage('apps/api/assets/exercises');
 
 const EXERCISES: Exercise[] = BUILT_IN_EXERCISES.map((facts) => {
   const { start, end, video } = mediaFilesOf(facts.id);

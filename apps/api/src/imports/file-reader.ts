@@ -1,5 +1,6 @@
-import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Piscina } from 'piscina';
+import { logFault } from '../core/log-fault';
 import type { ReadResult, ReadTask } from './read-file';
 
 const THREADS = 2;
@@ -15,6 +16,7 @@ export class FileReader implements OnModuleDestroy {
   async read(task: ReadTask): Promise<ReadResult> {
     this.pool ??= new Piscina({
       filename: new URL('read-file.worker.js', import.meta.url).href,
+      name: 'readFile',
       minThreads: 0,
       maxThreads: THREADS,
       idleTimeout: IDLE_MS,
@@ -28,7 +30,7 @@ export class FileReader implements OnModuleDestroy {
         const message = `This file is too large: reading it takes more than the limit of ${HEAP_MB} MB.`;
         return { drafts: [], problem: { code: 'too_large', message } };
       }
-      new Logger('Imports').error(error);
+      logFault('Imports', error);
       return {
         drafts: [],
         problem: { code: 'damaged_file', message: 'This file is damaged in a way that cannot be read.' },

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { StreamableFile } from '@nestjs/common';
+import { logFault } from '../core/log-fault';
 import { ApiError } from '../http/api-error';
 
 const BEAT_MS = 20_000;
@@ -20,7 +21,7 @@ export async function replyWhenDone<T extends object>(
 
   const outcome = work.catch((error: unknown) => {
     if (error instanceof ApiError) return { error: { code: error.code, message: error.message } };
-    console.error(error);
+    logFault('Imports', error);
     return { error: { code: 'internal', message: 'The server could not finish the import. Try again.' } };
   });
   async function* beats(): AsyncGenerator<string> {

@@ -9,15 +9,23 @@ export interface ServerProcess {
   pid: number;
   /** A new account unless an address is given. */
   signIn(email?: string): Promise<TestClient>;
+  /** All of its standard error so far. */
+  log(): string;
   /** Gives the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 const ROOT = fileURLToPath(new URL('../../../..', import.meta.url));
 
+/** Node's arguments for the `multisport` command, from source. */
+const FROM_SOURCE = ['--import', 'tsx', 'apps/api/src/main.ts'];
+
 /** Runs main.ts as an operator does, with only these settings. Rejects with its complaint if it does not start. */
-export async function startServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+export async function startServerProcess(
+  settings: Record<string, string>,
+  command = FROM_SOURCE,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, command, {
     cwd: ROOT,
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
@@ -50,6 +58,7 @@ export async function startServerProcess(settings: Record<string, string>): Prom
       subject.catch(() => undefined);
       return signInByCode(url, email, async () => (await subject).slice(0, 6));
     },
+    log: () => complaint,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return ended;

@@ -1,0 +1,65 @@
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build, type BuildOptions } from 'esbuild';
+import { ROOT_DIR } from './paths';
+
+const API_DIST = join(ROOT_DIR, 'apps/api/dist');
+const RULES_DIST = join(ROOT_DIR, 'packages/shared/dist');
+export const COMMAND_FILE = join(API_DIST, 'command/main.js');
+
+/** Nest and pg try these only for features that the server does not use. */
+const NEVER_LOADED = [
+  '@nestjs/microservices',
+  '@nestjs/websockets',
+  '@nestjs/platform-express',
+  '@fastify/multipart',
+  '@fastify/view',
+  'class-transformer',
+  'class-validator',
+  'pg-native',
+];
+
+const COMMON: BuildOptions = {
+  absWorkingDir: ROOT_DIR,
+  bundle: true,
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'warning',
+};
+
+/**
+ * Compiles the command with its libraries at the lockfile's versions. Those that load files of their own stay
+ * outside, as the root's `dependencies`. It is not split into chunks, which would run Nest ahead of reflect-metadata.
+ */
+export async function buildServer(): Promise<void> {
+  const { dependencies } = JSON.parse(await readFile(join(ROOT_DIR, 'package.json'), 'utf8')) as {
+    dependencies: Record<string, string>;
+  };
+  await rm(API_DIST, { recursive: true, force: true });
+  await build({
+    ...COMMON,
+    platform: 'node',
+    entryPoints: { main: 'apps/api/src/main.ts', 'read-file.worker': 'apps/api/src/imports/read-file.ts' },
+    outdir: join(API_DIST, 'command'),
+    external: [...Object.keys(dependencies), ...NEVER_LOADED],
+    // Libraries tell errors and providers apart by their classes' names.
+    keepNames: true,
+    banner: {
+      js: "import { createRequire as requireFor } from 'node:module'; const require = requireFor(import.meta.url);",
+    },
+  });
+}
+
+/** The rules that other programs may import, as the root's `exports`. */
+export async function buildRules(): Promise<void> {
+  await rm(RULES_DIST, { recursive: true, force: true });
+  await build({
+    ...COMMON,
+    entryPoints: ['workout', 'notation', 'recovery'].map((name) => ({
+      in: `packages/shared/src/${name}/index.ts`,
+      out: name,
+    })),
+    outdir: RULES_DIST,
+    splitting: true,
+  });
+}
