@@ -16,7 +16,7 @@ const FAIL_ON_BARE_TEXT = `new MutationObserver((mutations) => {
     const walker = document.createTreeWalker(node, NodeFilter.SHOW_TEXT);
     for (let text = node.nodeType === Node.TEXT_NODE ? node : walker.nextNode(); text; text = walker.nextNode()) {
       const parent = text.parentElement;
-      if (text.data && parent?.matches('[class*=css-]:not(textarea)') && !parent.closest('[dir=auto]')) {
+      if (text.data && parent?.matches('.box, [class*=css-]:not(textarea)') && !parent.closest('.words, [dir=auto]')) {
         throw new Error('Text outside <Text>: ' + JSON.stringify(text.data) + ' in ' + parent.textContent.slice(0, 80));
       }
     }

@@ -26,6 +26,55 @@
       * {
         scrollbar-width: thin;
       }
+      /* The elements of src/platform/elements.web.tsx. `:where` lets any style win over them. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.box, .words) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.words) {
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        unicode-bidi: plaintext;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      .selectable {
+        user-select: text;
+      }
+      .tappable {
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        .tappable:hover {
+          cursor: pointer;
+          opacity: 0.85;
+        }
+      }
+      .tappable:active {
+        opacity: 0.6;
+      }
+      .tappable:disabled {
+        cursor: default;
+        opacity: 0.4;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#5a7209, #cdf546);
         outline-offset: -2px;

@@ -13,7 +13,7 @@ import {
   withOnly,
 } from '@multisport/shared/coaching';
 import { describeFault } from '@multisport/shared/records';
-import { groupByDate } from '@multisport/shared/training';
+import { groupBy } from '@multisport/shared/training';
 import { type LocalDate, shiftDate, weekStartOf } from '@multisport/shared/units';
 import { missingSettings } from '@multisport/shared/workout';
 import { Inject, Injectable } from '@nestjs/common';
@@ -81,7 +81,7 @@ export class Planning {
   ): Promise<{ weekStarts: LocalDate[] }> {
     return this.links.forAthlete(coachId, athleteId, async (coached) => {
       const { tx, athlete, today } = coached;
-      const weeks = groupByDate(workouts, ({ date }) => weekStartOf(date, athlete.weekStartsOn));
+      const weeks = groupBy(workouts, ({ date }) => weekStartOf(date, athlete.weekStartsOn));
       for (const [weekStart, inWeek] of weeks) {
         const plans = await this.store.list(athleteId, 'plannedWorkout', {
           from: shiftDate(weekStart, -7),

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { TextCache } from './text-cache';
 
 export const i18n = createInstance({
   lng: 'en',
@@ -21,20 +22,16 @@ export function defineText<Strings extends Record<string, string>>(
   english: Strings,
 ): Translator<Strings> {
   i18n.addResourceBundle('en', namespace, english);
-  const fixed = new Map<string, string>();
-  i18n.on('languageChanged', () => fixed.clear());
-  return (key, values) => {
-    if (values)
-      return i18n.t(key, {
+  const made = new TextCache();
+  i18n.on('languageChanged', () => made.clear());
+  return (key, values) =>
+    made.get(values ? key + JSON.stringify(values) : key, () =>
+      i18n.t(key, {
         ns: namespace,
         replace: values,
-        count: typeof values.count === 'number' ? values.count : undefined,
-      });
-    // A screen asks for hundreds of plain labels at each draw.
-    const text = fixed.get(key) ?? i18n.t(key, { ns: namespace });
-    fixed.set(key, text);
-    return text;
-  };
+        count: typeof values?.count === 'number' ? values.count : undefined,
+      }),
+    );
 }
 
 /** A message from the schemas or the server. Its English wording is its key. */

@@ -5,6 +5,3 @@ export const HAS_MOUSE: boolean = false;
 export function holdScrollWhile(_isDragging: () => boolean): () => void {
   return () => undefined;
 }
-
-/** A phone already keeps the pressed look for a moment. */
-export const LINGERING_PRESS: object = {};

@@ -8,6 +8,3 @@ export function holdScrollWhile(isDragging: () => boolean): () => void {
   document.addEventListener('touchmove', hold, { passive: false });
   return () => document.removeEventListener('touchmove', hold);
 }
-
-/** Keeps the pressed look for a moment, so that redrawing the control does not stand between a tap and its result. */
-export const LINGERING_PRESS: object = { delayPressOut: 90 };

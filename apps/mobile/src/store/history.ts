@@ -1,8 +1,9 @@
 import type { PlannedWorkout, RecordOf, Session, SessionSummary } from '@multisport/shared/records';
-import { sessionDate, settlePlans } from '@multisport/shared/training';
+import { settlePlans } from '@multisport/shared/training';
 import { shiftDate, type LocalDate } from '@multisport/shared/units';
 import { useEffect, useMemo, useState } from 'react';
 import { openAccount, useReplicaState } from './account';
+import { plansBetween, sessionsBetween } from './by-date';
 import { listOf, useHasCaughtUp, useUser } from './hooks';
 import { BEGINNING, type DatedCollection } from './replica-state';
 import { useToday } from './today';
@@ -38,13 +39,10 @@ export function useSessionsBetween(from: LocalDate, to: LocalDate): readonly Ses
   const { timeZone } = useUser();
   const isLoaded = useLoadedFrom('session', from);
   const sessions = useReplicaState((state) => state.records.session);
-  return useMemo(() => {
-    if (!isLoaded) return undefined;
-    return sessionsInOrder(sessions).filter((session) => {
-      const date = sessionDate(session, timeZone);
-      return date >= from && date <= to;
-    });
-  }, [isLoaded, sessions, timeZone, from, to]);
+  return useMemo(
+    () => (isLoaded ? newestFirst(sessionsBetween(sessions, timeZone, [from, to])) : undefined),
+    [isLoaded, sessions, timeZone, from, to],
+  );
 }
 
 /** Every Session whole, newest first, or `undefined`: records and learned rest never answer from part of a history. */
@@ -116,12 +114,8 @@ export function usePlans(from: LocalDate, to: LocalDate): readonly PlannedWorkou
 
   return useMemo(() => {
     if (!hasPlans || !hasSessions) return undefined;
-    const isInRange = (date: LocalDate): boolean => date >= from && date <= to;
-    const shown = listOf(plans).filter((plan) => isInRange(plan.date));
-    const ids = new Set(shown.map((plan) => plan.id));
-    const relevant = listOf(sessions).filter(
-      (session) => ids.has(session.plannedWorkoutId ?? '') || isInRange(sessionDate(session, user.timeZone)),
-    );
+    const shown = plansBetween(plans, from, to);
+    const relevant = sessionsBetween(sessions, user.timeZone, [from, to], shown);
     return settlePlans(shown, relevant, today, user, plans).sort((a, b) =>
       a.date + a.id < b.date + b.id ? -1 : 1,
     );

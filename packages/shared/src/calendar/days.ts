@@ -1,5 +1,5 @@
 import type { Athlete, PlannedWorkout, SessionSummary, Sport } from '../records';
-import { groupByDate, sessionDate, sessionIdsOf } from '../training';
+import { groupBy, sessionDate, sessionIdsOf } from '../training';
 import { datesFrom, daysBetween, shiftDate, weekStartOf, type LocalDate } from '../units';
 import { passesSportFilter } from '../workout';
 
@@ -30,8 +30,8 @@ export function agendaDays(
   dayCount: number,
   { plans, sessions, athlete, sport }: AgendaInput,
 ): AgendaDay[] {
-  const plansByDate = groupByDate(plans, (plan) => plan.date);
-  const sessionsByDate = groupByDate(sessions, (session) => sessionDate(session, athlete.timeZone));
+  const plansByDate = groupBy(plans, (plan) => plan.date);
+  const sessionsByDate = groupBy(sessions, (session) => sessionDate(session, athlete.timeZone));
 
   return datesFrom(first, dayCount).map((date) => {
     const done = [...(sessionsByDate.get(date) ?? [])].sort(

@@ -1,6 +1,6 @@
 import type { Provider } from '../connections';
 import type { Athlete, DailyMetric, SessionSummary } from '../records';
-import { groupByDate, sessionDate } from '../training';
+import { groupBy, sessionDate } from '../training';
 import { datesFrom, shiftDate, type LocalDate } from '../units';
 
 export const WEEK_DAYS = 7;
@@ -68,7 +68,7 @@ export function dailyLoads(
   last: LocalDate,
   count: number,
 ): { date: LocalDate; load: number }[] {
-  const byDate = groupByDate(sessions, (session) => sessionDate(session, athlete.timeZone));
+  const byDate = groupBy(sessions, (session) => sessionDate(session, athlete.timeZone));
   return datesFrom(shiftDate(last, 1 - count), count).map((date) => ({
     date,
     load: (byDate.get(date) ?? []).reduce((sum, { loadScore }) => sum + loadScore, 0),

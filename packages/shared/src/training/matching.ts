@@ -93,13 +93,13 @@ function matchDay(
   }
 }
 
-export function groupByDate<T>(items: readonly T[], dateOf: (item: T) => LocalDate): Map<LocalDate, T[]> {
-  const groups = new Map<LocalDate, T[]>();
+export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
   for (const item of items) {
-    const date = dateOf(item);
-    const group = groups.get(date);
+    const key = keyOf(item);
+    const group = groups.get(key);
     if (group) group.push(item);
-    else groups.set(date, [item]);
+    else groups.set(key, [item]);
   }
   return groups;
 }
@@ -125,9 +125,9 @@ function linkSessions(
       if (session.linkMode !== 'none') free.push(session);
     } else if (!links.has(planId)) links.set(planId, [session.id]);
   }
-  const freeByDate = groupByDate(free, (session) => sessionDate(session, athlete.timeZone));
+  const freeByDate = groupBy(free, (session) => sessionDate(session, athlete.timeZone));
   const open = plans.filter((plan) => !links.has(plan.id) && plan.status !== 'skipped').sort(byId);
-  for (const [date, dayPlans] of groupByDate(open, (plan) => plan.date)) {
+  for (const [date, dayPlans] of groupBy(open, (plan) => plan.date)) {
     matchDay(dayPlans, freeByDate.get(date) ?? [], athlete, links);
   }
   return links;

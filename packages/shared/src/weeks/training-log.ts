@@ -8,7 +8,7 @@ import {
 } from '../bests';
 import { findExercise, type ExerciseFacts } from '../exercises';
 import type { Athlete, Goal, Measurement, PlannedWorkout, Session } from '../records';
-import { groupByDate, sessionDate } from '../training';
+import { groupBy, sessionDate } from '../training';
 import type { LocalDate } from '../units';
 
 /** One athlete's records. Plans carry the status that `settlePlans` gives them. */
@@ -74,7 +74,7 @@ function indexSessions(sessions: readonly Session[], bestsContext: BestsContext)
   const inputs = ['measurements', 'timeZone', 'division'] as const;
   if (held && inputs.every((input) => held.bestsContext[input] === bestsContext[input])) return held;
 
-  const byDate = groupByDate(sessions, (session) => sessionDate(session, bestsContext.timeZone));
+  const byDate = groupBy(sessions, (session) => sessionDate(session, bestsContext.timeZone));
   for (const day of byDate.values()) day.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const dates = [...byDate.keys()].sort();
   const sessionsOn = (date: LocalDate): readonly Session[] => byDate.get(date) ?? NONE;
@@ -108,7 +108,7 @@ export function indexTraining(records: TrainingRecords): TrainingLog {
     measurements = NONE,
     exercises = NONE,
   } = records;
-  const plansByDate = groupByDate(plans, (plan) => plan.date);
+  const plansByDate = groupBy(plans, (plan) => plan.date);
   return {
     ...indexSessions(sessions, bestsContextOf(athlete, measurements)),
     ...(isPartial && { ledger: () => EMPTY_LEDGER }),

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, type IconName } from '@/components/ui';
+import { Box, Icon, Text, type IconName } from '@/components/ui';
 import { chartText } from '@/i18n/en/charts';
 import { space, usePalette, type Tone } from '@/theme';
 import { AxisText, GridLines, scrubbing, ValueAxis } from './frame';
@@ -16,9 +16,21 @@ const styles = StyleSheet.create({
   plot: { flex: 1 },
   bars: { flexDirection: 'row', pointerEvents: 'none' },
   column: { flex: 1, minWidth: 0, alignItems: 'center' },
-  slot: { width: '72%', maxWidth: 44, justifyContent: 'flex-end', marginBottom: space.xs },
+  slot: {
+    position: 'relative',
+    width: '72%',
+    maxWidth: 44,
+    justifyContent: 'flex-end',
+    marginBottom: space.xs,
+  },
   outline: { position: 'absolute', left: 0, right: 0, bottom: 0, borderRadius: 6 },
-  fill: { borderRadius: 4, overflow: 'hidden', flexDirection: 'column-reverse', gap: 1 },
+  fill: {
+    position: 'relative',
+    borderRadius: 4,
+    overflow: 'hidden',
+    flexDirection: 'column-reverse',
+    gap: 1,
+  },
   inset: { marginHorizontal: 3 },
   dimmed: { opacity: 0.45 },
   label: { width: 64, maxWidth: 64 },
@@ -81,13 +93,13 @@ export function BarChart(props: BarChartProps): ReactNode {
   const detail = bars.map((bar) => describeBar(bar, props)).join('; ');
 
   return (
-    <View role="img" accessible aria-label={chartText('described', { label, detail })}>
+    <Box role="img" accessible aria-label={chartText('described', { label, detail })}>
       {axis && shown && (
         <Text kind="captionStrong" style={styles.readout}>
           {describeBar(shown, props)}
         </Text>
       )}
-      <View style={styles.row}>
+      <Box style={styles.row}>
         {axis && <ValueAxis labels={axis.map(format)} height={height} />}
         <View
           style={styles.plot}
@@ -96,23 +108,23 @@ export function BarChart(props: BarChartProps): ReactNode {
             scrubbing((xPx) => setPickedName(bars[Math.floor((xPx / widthPx) * bars.length)]?.name)))}
         >
           {axis && <GridLines count={axis.length} height={height} />}
-          <View style={styles.bars}>
+          <Box style={styles.bars}>
             {bars.map((bar, index) => {
               const total = totalOf(bar);
               return (
-                <View key={index} style={styles.column}>
-                  <View style={[styles.slot, { height }, picked && picked !== bar && styles.dimmed]}>
+                <Box key={index} style={styles.column}>
+                  <Box style={[styles.slot, { height }, picked && picked !== bar && styles.dimmed]}>
                     {bar.planned ? (
-                      <View style={[styles.outline, outline, { height: heightOf(bar.planned) }]} />
+                      <Box style={[styles.outline, outline, { height: heightOf(bar.planned) }]} />
                     ) : null}
                     {total > 0 && (
-                      <View style={[styles.fill, hasPlan && styles.inset, { height: heightOf(total) }]}>
+                      <Box style={[styles.fill, hasPlan && styles.inset, { height: heightOf(total) }]}>
                         {bar.parts?.map(({ value, tone }, part) => (
-                          <View key={part} style={{ flex: value / total, backgroundColor: palette[tone] }} />
+                          <Box key={part} style={{ flex: value / total, backgroundColor: palette[tone] }} />
                         ))}
-                      </View>
+                      </Box>
                     )}
-                  </View>
+                  </Box>
                   {!axis && (
                     <AxisText
                       kind={total > 0 ? 'captionStrong' : 'caption'}
@@ -140,12 +152,12 @@ export function BarChart(props: BarChartProps): ReactNode {
                     </AxisText>
                   )}
                   {bar.badge && <Icon name={bar.badge.icon} tone={bar.badge.tone} size={14} />}
-                </View>
+                </Box>
               );
             })}
-          </View>
+          </Box>
         </View>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

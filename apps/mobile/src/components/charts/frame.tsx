@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { Text, type TextProps } from '@/components/ui';
+import { StyleSheet, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { Box, Text, type TextProps } from '@/components/ui';
 import { space, themedStyles } from '@/theme';
 
 const LINE_HEIGHT = 14;
@@ -32,22 +32,22 @@ export function AxisText({ style, ...props }: TextProps): ReactNode {
 /** `labels` run from the top down. */
 export function ValueAxis({ labels, height }: { labels: readonly string[]; height: number }): ReactNode {
   return (
-    <View style={[useStyles().axis, { height: height + LINE_HEIGHT }]}>
+    <Box style={[useStyles().axis, { height: height + LINE_HEIGHT }]}>
       {labels.map((label, index) => (
         <AxisText key={index}>{label}</AxisText>
       ))}
-    </View>
+    </Box>
   );
 }
 
 export function GridLines({ count, height }: { count: number; height: number }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.grid, { height }]}>
+    <Box style={[styles.grid, { height }]}>
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.rule} />
+        <Box key={index} style={styles.rule} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Row, Text } from '@/components/ui';
 import { chartText } from '@/i18n/en/charts';
 import { space, tint, usePalette, type Tone } from '@/theme';
 import { PENDING_OPACITY, usePlanOutline } from './meter';
@@ -34,7 +34,7 @@ export function Legend({
       {[...swatches, ...(hasPlan ? [{ label: chartText('planned'), style: outline }] : [])].map(
         ({ label, style }) => (
           <Row key={label} gap="xs">
-            <View style={[styles.swatch, style]} />
+            <Box style={[styles.swatch, style]} />
             <Text kind="caption">{label}</Text>
           </Row>
         ),

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View, type DimensionValue, type ViewStyle } from 'react-native';
+import type { DimensionValue, ViewStyle } from 'react-native';
+import { Box } from '@/components/ui';
 import { radii, themedStyles, tint, usePalette, type Tone } from '@/theme';
 
 const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
-  meter: { height: 12, borderRadius: radii.pill },
+  meter: { position: 'relative', height: 12, borderRadius: radii.pill },
   band: { position: 'absolute', top: -7, bottom: -7, backgroundColor: palette.field },
   track: { backgroundColor: palette.field },
   bar: { position: 'absolute', left: 0, top: 0, bottom: 0, minWidth: 6, borderRadius: radii.pill },
@@ -56,15 +57,15 @@ export function Meter({
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View aria-hidden style={[styles.meter, hasTrack && styles.track]}>
+    <Box aria-hidden style={[styles.meter, hasTrack && styles.track]}>
       {band && (
-        <View
+        <Box
           style={[styles.band, { left: percentOf(band[0], max), width: percentOf(band[1] - band[0], max) }]}
         />
       )}
-      {planned > 0 && <View style={[styles.bar, styles.outline, { width: percentOf(planned, max) }]} />}
+      {planned > 0 && <Box style={[styles.bar, styles.outline, { width: percentOf(planned, max) }]} />}
       {pending > 0 && (
-        <View
+        <Box
           style={[
             styles.bar,
             { width: percentOf(value + pending, max), backgroundColor: tint(palette[tone], PENDING_OPACITY) },
@@ -72,9 +73,9 @@ export function Meter({
         />
       )}
       {value > 0 && (
-        <View style={[styles.bar, { width: percentOf(value, max), backgroundColor: palette[tone] }]} />
+        <Box style={[styles.bar, { width: percentOf(value, max), backgroundColor: palette[tone] }]} />
       )}
-      {mark !== undefined && <View style={[styles.mark, { left: percentOf(mark, max) }]} />}
-    </View>
+      {mark !== undefined && <Box style={[styles.mark, { left: percentOf(mark, max) }]} />}
+    </Box>
   );
 }

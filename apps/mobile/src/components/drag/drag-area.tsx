@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { useStore } from 'zustand';
 import { HAS_MOUSE, holdScrollWhile } from '@/platform/pointer';
 import { radii, themedStyles, tint } from '@/theme';
-import { ScrollingContext, Tappable, type TappableProps } from '../ui';
+import { Box, ScrollingContext, Tappable, type BoxProps, type TappableProps } from '../ui';
 import { DragController } from './drag-controller';
 
 const HOLD_MS = 250;
@@ -74,12 +74,12 @@ export function DragArea({
   );
 }
 
-export function DropZone({ zoneId, style, ...props }: ViewProps & { zoneId: string }): ReactNode {
+export function DropZone({ zoneId, style, ...props }: BoxProps & { zoneId: string }): ReactNode {
   const styles = useStyles();
   const controller = use(ControllerContext);
   const isOver = useStore(controller.shown, (shown) => shown.overZoneId === zoneId);
   return (
-    <View
+    <Box
       ref={(view) => controller.addZone(zoneId, view)}
       collapsable={false}
       {...props}
@@ -108,7 +108,7 @@ export function Draggable({
   };
   return (
     // A phone sends touches, and a browser pointer events.
-    <View
+    <Box
       ref={view}
       collapsable={false}
       onTouchStart={hold}
@@ -116,6 +116,6 @@ export function Draggable({
       style={isLifted && plain.lifted}
     >
       <Tappable {...props} onPress={() => controller.takeTap() && onPress()} />
-    </View>
+    </Box>
   );
 }

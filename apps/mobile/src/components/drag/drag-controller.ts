@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { Animated, type View } from 'react-native';
 import { createStore } from 'zustand';
+import { boundsInWindow } from '@/platform/elements';
+import type { Bounds } from '@/platform/elements-contract';
 import type { Scrolling } from '../ui';
 import { EdgeScroll } from './edge-scroll';
-
-interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
 
 export interface Held {
   id: string;
@@ -25,12 +20,9 @@ interface Finger {
   translationY: number;
 }
 
-const boxOf = (view: Pick<View, 'measureInWindow'>): Promise<Box> =>
-  new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
-
 /** The state of one drag area, kept out of React so that a moving finger redraws nothing. */
 export class DragController {
-  readonly shown = createStore<{ dragged?: Held & { box: Box }; overZoneId?: string }>(() => ({}));
+  readonly shown = createStore<{ dragged?: Held & { box: Bounds }; overZoneId?: string }>(() => ({}));
   readonly offset = new Animated.ValueXY();
   private readonly zones = new Map<View, string>();
   private area: View | null = null;
@@ -39,7 +31,7 @@ export class DragController {
   private touched: Held | undefined;
   private finger: Finger | undefined;
   private edgeScroll: EdgeScroll | undefined;
-  private zoneBoxes: [string, Box][] = [];
+  private zoneBoxes: [string, Bounds][] = [];
   private isActive = false;
   private hasDragged = false;
 
@@ -87,18 +79,18 @@ export class DragController {
     this.isActive = true;
     this.offset.setValue({ x: 0, y: 0 });
     const zoneBoxes = Promise.all(
-      [...this.zones].map(async ([view, id]): Promise<[string, Box]> => [id, await boxOf(view)]),
+      [...this.zones].map(async ([view, id]): Promise<[string, Bounds]> => [id, await boundsInWindow(view)]),
     );
-    const [origin, box] = await Promise.all([boxOf(area), boxOf(held.view)]);
+    const [origin, box] = await Promise.all([boundsInWindow(area), boundsInWindow(held.view)]);
     // The gesture reports positions within the area.
-    const inArea = (inWindow: Box): Box => ({
+    const inArea = (inWindow: Bounds): Bounds => ({
       ...inWindow,
       x: inWindow.x - origin.x,
       y: inWindow.y - origin.y,
     });
     this.zoneBoxes = (await zoneBoxes).map(([id, zone]) => [id, inArea(zone)]);
     const page = scrolling?.view()?.getNativeScrollRef();
-    const sight = page && inArea(await boxOf(page));
+    const sight = page && inArea(await boundsInWindow(page));
     if (!this.isActive) return;
     this.shown.setState({ dragged: { ...held, box: inArea(box) } });
     if (!scrolling || !sight) return;

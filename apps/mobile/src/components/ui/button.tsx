@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { MAIN_CONTROL_HEIGHT, radii, space, TARGET_SIZE, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
-import { Tappable, type TappableProps } from './tappable';
+import { Tappable } from '@/platform/elements';
+import type { TappableProps } from '@/platform/elements-contract';
 import { Text } from './text';
 
 const KINDS = {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radii, space, TARGET_SIZE, tint, usePalette, useSurroundings, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
-import { Tappable } from './tappable';
+import { Box, Tappable } from '@/platform/elements';
 import { Text } from './text';
 
 const styles = StyleSheet.create({
@@ -70,12 +70,12 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, colors]}>
+      <Box style={[styles.chip, colors]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text kind="captionStrong" tone={selected ? tone : 'ink'} style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Tappable>
   );
 }
@@ -125,11 +125,11 @@ export function Tag({
 }): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[styles.tag, { backgroundColor: tint(palette[tone], 0.06) }]}>
+    <Box style={[styles.tag, { backgroundColor: tint(palette[tone], 0.06) }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text kind="captionStrong" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { commonText } from '@/i18n';
 import { radii, space, TARGET_SIZE, themedStyles } from '@/theme';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
-import { Tappable } from './tappable';
+import { Box, Tappable } from '@/platform/elements';
 import { Text } from './text';
 
 const useStyles = themedStyles((palette) => ({
@@ -48,7 +47,7 @@ export function Segments<T extends string | number>({
 }: SegmentsProps<T>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -65,7 +64,7 @@ export function Segments<T extends string | number>({
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 
@@ -126,9 +125,9 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         <Text kind="strong">{label}</Text>
         {hint ? <Text kind="caption">{hint}</Text> : null}
       </Column>
-      <View style={[styles.switchTrack, value && styles.switchOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.switchTrack, value && styles.switchOn]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { translateMessage } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { FACES, radii, space, TARGET_SIZE, themedStyles } from '@/theme';
 import { Column } from './layout';
 import { Text } from './text';
@@ -64,9 +64,9 @@ export function FieldFrame({
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, error ? styles.faulty : undefined]}>
+      <Box style={[styles.box, isFocused && styles.focused, error ? styles.faulty : undefined]}>
         {children}
-      </View>
+      </Box>
       {error && !hideError ? (
         <Text kind="caption" tone="bad" role="alert">
           {translateMessage(error)}

@@ -1,13 +1,30 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { usePalette, type Tone } from '@/theme';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { Words } from '@/platform/elements';
+import type { Tone } from '@/theme';
+import { useTones } from './text';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), textAlign: 'center', userSelect: 'none' },
-});
+const stylesBySize = new Map<number, TextStyle>();
+function glyphStyle(size: number): TextStyle {
+  const style =
+    stylesBySize.get(size) ??
+    StyleSheet.create({
+      glyph: {
+        fontFamily: MaterialCommunityIcons.getFontFamily(),
+        fontSize: size,
+        lineHeight: size,
+        width: size,
+        minWidth: size,
+        textAlign: 'center',
+        userSelect: 'none',
+      },
+    }).glyph;
+  stylesBySize.set(size, style);
+  return style;
+}
 
 /**
  * Decoration: the control or text beside it carries the name. It is one glyph of the library's font, since the
@@ -22,14 +39,10 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  const color = usePalette()[tone];
+  const tones = useTones();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, minWidth: size }]}
-    >
+    <Words aria-hidden allowFontScaling={false} style={[glyphStyle(size), tones[tone]]}>
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
-    </Text>
+    </Words>
   );
 }

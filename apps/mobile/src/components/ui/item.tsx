@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
-import { Tappable } from './tappable';
+import { Box, Tappable } from '@/platform/elements';
 import { Text } from './text';
 
 const styles = StyleSheet.create({
@@ -44,7 +44,7 @@ export function Item({
   bare,
   onPress,
 }: ItemProps): ReactNode {
-  const Frame = onPress ? Tappable : View;
+  const Frame = onPress ? Tappable : Box;
   return (
     <Frame onPress={onPress} style={[styles.item, bare && styles.bare]}>
       {icon ? <Icon name={icon} size={22} tone={iconTone ?? tone ?? 'softInk'} /> : leading}

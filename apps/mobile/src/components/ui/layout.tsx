@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
+import type { BoxProps } from '@/platform/elements-contract';
 import { radii, space, themedStyles } from '@/theme';
 import { Text } from './text';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof space | 'none';
   grow?: boolean;
 }
@@ -26,7 +28,7 @@ const flow = StyleSheet.create({
 });
 
 export function Column({ gap = 'md', grow, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gaps[gap], grow && flow.grow, style]} />;
+  return <Box {...props} style={[gaps[gap], grow && flow.grow, style]} />;
 }
 
 export function Row({
@@ -39,7 +41,7 @@ export function Row({
   ...props
 }: StackProps & { wrap?: boolean; spread?: boolean; top?: boolean }): ReactNode {
   return (
-    <View
+    <Box
       {...props}
       style={[
         flow.row,
@@ -67,7 +69,7 @@ export function Card({ flush, style, ...props }: StackProps & { flush?: boolean 
 }
 
 export function Divider(): ReactNode {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 export function Section({

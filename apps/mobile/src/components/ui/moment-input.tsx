@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { commonText, dateText, deviceNoonOf } from '@/i18n';
 import { space, TARGET_SIZE, useSurroundings } from '@/theme';
-import { Tappable } from './tappable';
+import { Tappable } from '@/platform/elements';
 import { Text } from './text';
 
 export interface MomentInputProps {

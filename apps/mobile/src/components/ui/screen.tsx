@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { MAX_WIDTHS, space, themedStyles } from '@/theme';
 import { IconButton } from './button';
 import type { IconName } from './icon';
@@ -88,7 +89,7 @@ export function Screen({
           {children}
         </Scroller>
       ) : (
-        <View style={[measure, styles.fixed, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</View>
+        <Box style={[measure, styles.fixed, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</Box>
       )}
       {footer ? (
         <Column gap="sm" style={[measure, styles.footer, { paddingBottom: space.md + bottomInset }]}>

@@ -1,6 +1,7 @@
 import { createElement, use, useState, type ReactNode, type Ref } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { type TextInput, type TextInputProps } from 'react-native';
 import { commonText } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { usePalette } from '@/theme';
 import { IconButton } from './button';
 import { FieldFrame, useFieldStyles, type FieldProps } from './field-frame';
@@ -52,9 +53,9 @@ export function TextField({
       isFocused={isFocused}
     >
       {icon && (
-        <View style={styles.leading}>
+        <Box style={styles.leading}>
           <Icon name={icon} tone="faintInk" />
-        </View>
+        </Box>
       )}
       {createElement(input, {
         'aria-label': label,

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { Words } from '@/platform/elements';
+import type { WordsProps } from '@/platform/elements-contract';
 import { FACES, themedStyles, type Tone } from '@/theme';
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
@@ -29,7 +26,7 @@ const kinds = StyleSheet.create({
 });
 export type TextKind = keyof typeof kinds;
 
-const useTones = themedStyles(
+export const useTones = themedStyles(
   (palette) =>
     Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
       Tone,
@@ -39,7 +36,7 @@ const useTones = themedStyles(
 
 const layout = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   kind?: TextKind;
   /** Labels and captions default to soft ink, the rest to ink. */
   tone?: Tone;
@@ -51,7 +48,7 @@ export function Text({ kind = 'body', tone, centred, grow, style, ...props }: Te
   const tones = useTones();
   const color = tones[tone ?? (kind === 'label' || kind === 'caption' ? 'softInk' : 'ink')];
   return (
-    <NativeText
+    <Words
       // The largest sizes are already legible, and would only overflow.
       maxFontSizeMultiplier={kind === 'clock' || kind === 'display' ? 1 : 2}
       {...props}

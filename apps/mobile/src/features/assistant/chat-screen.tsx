@@ -1,12 +1,11 @@
 import { suggestedPrompts } from '@multisport/shared/planner';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import {
   Button,
   Card,
   Chip,
   ChipGroup,
-  Column,
   EmptyState,
   IconButton,
   Item,
@@ -18,6 +17,7 @@ import {
 import { assistantText as t } from '@/i18n/en/assistant';
 import { newId } from '@/platform/ids';
 import { removeRecords, saveRecords, useRecords, useToday, useUser } from '@/store';
+import { space } from '@/theme';
 import { Composer } from './composer';
 import { Answer, Question, UnfinishedAnswer } from './exchange';
 import { exchangesOf } from './exchanges';
@@ -26,6 +26,7 @@ import { dropTurn, refreshStatus, resumeTurn, send, useStatus, useTurn } from '.
 import { useSubject } from './use-subject';
 
 const PAGE_EXCHANGES = 6;
+const styles = StyleSheet.create({ exchange: { gap: space.md } });
 
 export function ChatScreen(): ReactNode {
   const user = useUser();
@@ -137,8 +138,9 @@ export function ChatScreen(): ReactNode {
       )}
       {exchanges.length > shownCount && <Button kind="link" label={t('showEarlier')} onPress={showEarlier} />}
       {exchanges.slice(-shownCount).map((exchange) => (
-        <Column
+        <View
           key={exchange.id}
+          style={styles.exchange}
           aria-live={exchange === latest ? 'polite' : undefined}
           onLayout={exchange === latest ? follow : undefined}
           onPointerDown={stopFollowing}
@@ -147,7 +149,7 @@ export function ChatScreen(): ReactNode {
           {exchange.question ? <Question text={exchange.question} /> : null}
           {exchange.answer && <Answer message={exchange.answer} />}
           {exchange.turn && <UnfinishedAnswer turn={exchange.turn} />}
-        </Column>
+        </View>
       ))}
       {isMenuOpen && <MenuSheet title={t('options')} entries={menu} onClose={() => setMenuOpen(false)} />}
     </Screen>

@@ -12,9 +12,9 @@ import {
 import { LIMITS, type Block, type Step, type Workout } from '@multisport/shared/records';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Draggable, DropZone } from '@/components/drag';
-import { Card, Chip, Column, Icon, IconButton, Row, Stepper, Text } from '@/components/ui';
+import { Box, Card, Chip, Column, Icon, IconButton, Row, Stepper, Text } from '@/components/ui';
 import { blockName, describeBlock, joinParts, sportName, StepLine } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { workoutText } from '@/i18n/en/workout-view';
@@ -64,14 +64,14 @@ const StepRow = memo(function StepRow({ step, block, index, setting }: StepRowPr
       style={styles.step}
       onPress={() => editor.open({ kind: 'step', place: { block, step: index } })}
     >
-      <View style={styles.grow}>
+      <Box style={styles.grow}>
         <StepLine
           step={step}
           workout={setting}
           athlete={user}
           lead={index === SET_REST ? t('betweenSets') : undefined}
         />
-      </View>
+      </Box>
       <Icon name="chevron-right" tone="faintInk" />
     </Draggable>
   );
@@ -138,7 +138,7 @@ export const BlockCard = memo(function BlockCard({ block, index, setting }: Bloc
   return (
     <Card flush role="group" aria-label={name}>
       <DropZone zoneId={String(index)} style={styles.header}>
-        <View style={styles.grow}>
+        <Box style={styles.grow}>
           <Draggable
             itemId={String(index)}
             style={styles.handle}
@@ -150,7 +150,7 @@ export const BlockCard = memo(function BlockCard({ block, index, setting }: Bloc
               {format ? <Text kind="captionStrong">{format}</Text> : null}
             </Column>
           </Draggable>
-        </View>
+        </Box>
         <Row gap="none">
           {hasStepper && (
             <Stepper

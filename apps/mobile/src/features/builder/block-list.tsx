@@ -1,9 +1,9 @@
 import { moveBlock, moveStep } from '@multisport/shared/editing';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { DragArea } from '@/components/drag';
-import { Notice, Section } from '@/components/ui';
+import { Box, Notice, Section } from '@/components/ui';
 import { StepList } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { OUT_OF_VIEW } from '@/platform/out-of-view';
@@ -59,9 +59,9 @@ export function BlockList(): ReactNode {
   return (
     <DragArea onDrop={drop} style={styles.cards}>
       {blocks.map((block, index) => (
-        <View key={index} style={isCovered ? OUT_OF_VIEW.skipped : OUT_OF_VIEW.drawn}>
+        <Box key={index} style={isCovered ? OUT_OF_VIEW.skipped : OUT_OF_VIEW.drawn}>
           <BlockCard block={block} index={index} setting={setting} />
-        </View>
+        </Box>
       ))}
     </DragArea>
   );

@@ -8,8 +8,7 @@ import {
 import type { Workout } from '@multisport/shared/records';
 import { workoutTimeline } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Tappable, Text, type IconName } from '@/components/ui';
+import { Box, Icon, Tappable, Text, type IconName } from '@/components/ui';
 import { workoutSizeText, ZoneProfile } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
@@ -60,13 +59,13 @@ function Tile({ name, blank }: { name: StartingBlock; blank: Workout }): ReactNo
   };
   return (
     <Tappable style={styles.tile} onPress={choose}>
-      <View aria-hidden style={styles.picture}>
+      <Box aria-hidden style={styles.picture}>
         {isFilledByUser(name) ? (
           <Icon name={ICONS[name]} size={PICTURE_HEIGHT} tone={blank.sport} />
         ) : (
           <ZoneProfile steps={workoutTimeline(sample, user)} athlete={user} height={PICTURE_HEIGHT} />
         )}
-      </View>
+      </Box>
       <Text kind="strong">{t(name)}</Text>
       <Text kind="caption">{isFilledByUser(name) ? t(`about_${name}`) : workoutSizeText(sample, user)}</Text>
     </Tappable>
@@ -80,10 +79,10 @@ export function StartingBlocks(): ReactNode {
   const pool = useEditorState((state) => state.workout.pool);
   const blank = { sport, pool, title: '', blocks: [] };
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {STARTING_BLOCKS[sport].map((name) => (
         <Tile key={name} name={name} blank={blank} />
       ))}
-    </View>
+    </Box>
   );
 }

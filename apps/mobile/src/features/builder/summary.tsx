@@ -2,8 +2,7 @@ import type { User, Workout } from '@multisport/shared/records';
 import { durationQuantity, quantityText } from '@multisport/shared/units';
 import { totalsOfTimeline, workoutTimeline, type TimedStep } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Column, Text } from '@/components/ui';
+import { Box, Column, Text } from '@/components/ui';
 import { WorkoutFigures, ZoneProfile } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { useUser } from '@/store';
@@ -51,11 +50,11 @@ export function Summary(): ReactNode {
       {steps.length > 0 ? (
         <ZoneProfile steps={steps} athlete={user} height={height} />
       ) : (
-        <View style={[styles.blank, { minHeight: height }]}>
+        <Box style={[styles.blank, { minHeight: height }]}>
           <Text kind="caption" tone="faintInk" centred>
             {t('blankProfile')}
           </Text>
-        </View>
+        </Box>
       )}
     </Column>
   );

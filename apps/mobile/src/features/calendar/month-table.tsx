@@ -2,9 +2,9 @@ import { agendaTotals, type AgendaDay } from '@multisport/shared/calendar';
 import type { Athlete } from '@multisport/shared/records';
 import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DropZone } from '@/components/drag';
-import { Tappable, Text } from '@/components/ui';
+import { Box, Tappable, Text } from '@/components/ui';
 import { SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
@@ -60,12 +60,12 @@ function DayCell({
         <Text kind="captionStrong" tone={tone}>
           {Number(date.slice(8))}
         </Text>
-        <View style={styles.marks}>
+        <Box style={styles.marks}>
           {shown.map(({ sport, plan }, index) => {
             const isDone = !plan || plan.status === 'completed';
             const isOpen = plan?.status === 'planned' || plan?.status === 'adapted';
             return (
-              <View
+              <Box
                 key={index}
                 style={[
                   styles.mark,
@@ -77,13 +77,13 @@ function DayCell({
                 ]}
               >
                 <SportIcon sport={sport} size={isWide ? 18 : 13} />
-              </View>
+              </Box>
             );
           })}
           {shown.length < entries.length && (
             <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
           )}
-        </View>
+        </Box>
       </Tappable>
     </DropZone>
   );
@@ -98,17 +98,17 @@ export function MonthTable({ days, athlete, ...cell }: MonthTableProps): ReactNo
   const styles = useStyles();
   const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
   return (
-    <View>
-      <View aria-hidden style={styles.week}>
+    <Box>
+      <Box aria-hidden style={styles.week}>
         {weeks[0]?.map(({ date }, weekday) => (
           <Text key={weekday} kind="label" centred grow>
             {dateText(date, 'EEEEE')}
           </Text>
         ))}
-        <View style={styles.total}>
+        <Box style={styles.total}>
           <Text kind="label">{t('time')}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {weeks.map((week, index) => {
         const { done, planned } = agendaTotals(week, athlete);
         const spoken = t('weekTotal', {
@@ -116,21 +116,21 @@ export function MonthTable({ days, athlete, ...cell }: MonthTableProps): ReactNo
           planned: quantityText(durationQuantity(planned.durationSec)),
         });
         return (
-          <View key={index} style={styles.week}>
+          <Box key={index} style={styles.week}>
             {week.map((day, weekday) => (
               <DayCell key={weekday} day={day} {...cell} />
             ))}
-            <View accessible role="group" aria-label={spoken} style={styles.total}>
+            <Box accessible role="group" aria-label={spoken} style={styles.total}>
               {done.durationSec > 0 && <Text kind="captionStrong">{hoursText(done.durationSec)}</Text>}
               {planned.durationSec > 0 && (
                 <Text kind="caption" tone="faintInk">
                   {hoursText(planned.durationSec)}
                 </Text>
               )}
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }

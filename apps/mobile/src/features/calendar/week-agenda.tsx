@@ -1,9 +1,9 @@
 import type { AgendaDay } from '@multisport/shared/calendar';
 import type { LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DropZone } from '@/components/drag';
-import { Column, IconButton, Text } from '@/components/ui';
+import { Box, Column, IconButton, Text } from '@/components/ui';
 import { dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
 import { radii, space, themedStyles } from '@/theme';
@@ -43,7 +43,7 @@ export interface WeekAgendaProps extends EntryActions {
 export function WeekAgenda({ days, today, asColumns, onAdd, ...actions }: WeekAgendaProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={asColumns && styles.columns}>
+    <Box style={asColumns && styles.columns}>
       {days.map(({ date, entries }, weekday) => {
         const day = dateText(date, 'EEEE d MMMM');
         return (
@@ -55,14 +55,14 @@ export function WeekAgenda({ days, today, asColumns, onAdd, ...actions }: WeekAg
             aria-label={day}
             style={asColumns ? styles.column : styles.row}
           >
-            <View style={styles.date}>
+            <Box style={styles.date}>
               <Text kind="label" tone={date === today ? 'accent' : 'softInk'}>
                 {dateText(date, 'EEE')}
               </Text>
               <Text kind="heading" tone={date === today ? 'accent' : 'ink'}>
                 {Number(date.slice(8))}
               </Text>
-            </View>
+            </Box>
             <Column gap="xs" grow={!asColumns}>
               {entries.map((entry, index) => (
                 <EntryCard key={index} entry={entry} isNarrow={asColumns} {...actions} />
@@ -81,6 +81,6 @@ export function WeekAgenda({ days, today, asColumns, onAdd, ...actions }: WeekAg
           </DropZone>
         );
       })}
-    </View>
+    </Box>
   );
 }

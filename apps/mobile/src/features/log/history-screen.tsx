@@ -19,8 +19,7 @@ import {
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
+import { Box, Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
 import { joinParts, SportChips, sportName } from '@/features/workout-view';
 import { dateRangeText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
@@ -130,9 +129,9 @@ export function HistoryScreen(): ReactNode {
   }
   return (
     <Screen title={t('history')} scroll={false} actions={actions}>
-      <View>
+      <Box>
         <SearchField label={t('search')} value={query} onChange={setQuery} />
-      </View>
+      </Box>
       <SportChips value={sport} onChange={setSport} onAll={() => setSport(undefined)} />
       <FlashList
         ref={list}
@@ -159,7 +158,7 @@ export function HistoryScreen(): ReactNode {
           item.kind === 'week' ? (
             <WeekHeading week={item} sport={sport} />
           ) : (
-            <View
+            <Box
               style={[
                 styles.row,
                 items[index - 1]?.kind === 'week' && styles.first,
@@ -171,7 +170,7 @@ export function HistoryScreen(): ReactNode {
                 athlete={user}
                 onPress={() => router.push(`/session/${item.session.id}`)}
               />
-            </View>
+            </Box>
           )
         }
       />

@@ -3,8 +3,8 @@ import type { Athlete } from '@multisport/shared/records';
 import { sessionDate } from '@multisport/shared/training';
 import { durationQuantity, quantityText } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Item, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Item, Text } from '@/components/ui';
 import { joinParts, SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { sessionText as t } from '@/i18n/en/session';
@@ -38,15 +38,15 @@ export function SessionRow({ session, athlete, lead, bare, onPress }: SessionRow
       )}
       onPress={onPress}
       leading={
-        <View style={[styles.badge, { backgroundColor: tint(palette[session.sport], 0.14) }]}>
+        <Box style={[styles.badge, { backgroundColor: tint(palette[session.sport], 0.14) }]}>
           <SportIcon sport={session.sport} size={22} />
-        </View>
+        </Box>
       }
       trailing={
-        <View style={styles.end}>
+        <Box style={styles.end}>
           <Text kind="strong">{quantityText(durationQuantity(session.durationSec))}</Text>
           {session.rpe ? <Text kind="caption">{t('rpe', { rpe: session.rpe })}</Text> : null}
-        </View>
+        </Box>
       }
     />
   );

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
-import { Button, Card, Column, Icon, Row, Text } from '@/components/ui';
+import { Box, Button, Card, Column, Icon, Row, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { progressText } from '@/i18n/en/progress';
 import { space, TARGET_SIZE, useSurroundings } from '@/theme';
@@ -39,7 +39,7 @@ export function Panel({
         <Text kind="label" role="heading" aria-level={2} grow>
           {title}
         </Text>
-        {action ? <View style={styles.action}>{action}</View> : null}
+        {action ? <Box style={styles.action}>{action}</Box> : null}
       </Row>
       {children}
     </Card>
@@ -81,9 +81,9 @@ export function Gap({ text, offersZones }: { text: string; offersZones?: boolean
   return (
     <Column gap="xs">
       <Row top>
-        <View style={styles.hintIcon}>
+        <Box style={styles.hintIcon}>
           <Icon name="information-outline" size={16} tone="softInk" />
-        </View>
+        </Box>
         <Text kind="caption" grow>
           {text}
         </Text>
@@ -113,11 +113,11 @@ const DIGIT_WIDTH = 7;
 export function MeterRows({ rows }: { rows: readonly MeterRowProps[] }): ReactNode {
   const amountWidth = DIGIT_WIDTH * Math.max(0, ...rows.map(({ amount }) => amount.length));
   return (
-    <View>
+    <Box>
       {rows.map((row) => (
         <MeterRow key={row.name} {...row} amountWidth={amountWidth} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -131,9 +131,9 @@ function MeterRow({
   return (
     <Row accessible role="group" aria-label={joinParts(name, amount, aside)} style={styles.meterRow}>
       <Text style={styles.name}>{name}</Text>
-      <View style={styles.meter}>
+      <Box style={styles.meter}>
         <Meter {...meter} />
-      </View>
+      </Box>
       <Text kind="caption" style={[styles.amount, { minWidth: amountWidth }]}>
         {amount}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Tappable, Text } from '@/components/ui';
+import { Box, Icon, Tappable, Text } from '@/components/ui';
 import { shellText } from '@/i18n/en/shell';
 import { radii, space, TARGET_SIZE, themedStyles } from '@/theme';
 import { useDestinations } from './destinations';
@@ -40,8 +40,8 @@ export function NavigationBar({ shape }: { shape: 'tabs' | 'rail' }): ReactNode 
   const insets = useSafeAreaInsets();
   const isRail = shape === 'rail';
   return (
-    <View role="navigation">
-      <View
+    <Box role="navigation">
+      <Box
         role="tablist"
         aria-label={shellText('navigation')}
         style={
@@ -67,7 +67,7 @@ export function NavigationBar({ shape }: { shape: 'tabs' | 'rail' }): ReactNode 
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

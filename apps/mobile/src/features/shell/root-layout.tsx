@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { preloadSheets, ToastHost } from '@/components/ui';
+import { Box, preloadSheets, ToastHost } from '@/components/ui';
 import { AccountGate } from '@/features/account';
 import { CoachNotifications } from '@/features/coaching';
 import { PhoneHealthHost } from '@/features/connections';
@@ -42,17 +41,17 @@ function SignedInFrame(): ReactNode {
   const styles = useStyles();
   const { isWide } = useSurroundings();
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       {isWide && <NavigationBar shape="rail" />}
-      <View style={styles.content}>
+      <Box style={styles.content}>
         <WithSyncBanner>
           <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
         </WithSyncBanner>
         <PlayerHost />
         <PhoneHealthHost />
         <CoachNotifications />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Notice, Row, Text } from '@/components/ui';
+import { Box, Icon, Notice, Row, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { shellText as t } from '@/i18n/en/shell';
@@ -41,7 +40,7 @@ export function WithSyncBanner({ children }: { children: ReactNode }): ReactNode
   return (
     <>
       {isShown && (
-        <View style={{ paddingTop: insets.top }}>
+        <Box style={{ paddingTop: insets.top }}>
           {hasDiskFailure && (
             <Notice
               tone="bad"
@@ -57,7 +56,7 @@ export function WithSyncBanner({ children }: { children: ReactNode }): ReactNode
             />
           )}
           {isOffline && <OfflineLine />}
-        </View>
+        </Box>
       )}
       <SafeAreaInsetsContext value={isShown ? { ...insets, top: 0 } : insets}>
         {children}

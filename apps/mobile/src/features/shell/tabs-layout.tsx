@@ -1,19 +1,21 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui';
 import { PlayerDock } from '@/features/player';
+import { OUT_OF_VIEW } from '@/platform/out-of-view';
 import { useSurroundings } from '@/theme';
 import { NavigationBar } from './navigation-bars';
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ tab: { flex: 1 } });
 
 function BelowTabs(): ReactNode {
   const { isWide } = useSurroundings();
   return (
-    <View>
+    <Box>
       <PlayerDock />
       {!isWide && <NavigationBar shape="tabs" />}
-    </View>
+    </Box>
   );
 }
 
@@ -26,7 +28,7 @@ export function TabsLayout(): ReactNode {
       screenLayout={({ children, route, navigation }) => {
         const { routes, index } = navigation.getState();
         return (
-          <View style={routes[index]?.key === route.key ? styles.shown : styles.hidden}>{children}</View>
+          <Box style={[styles.tab, routes[index]?.key !== route.key && OUT_OF_VIEW.hidden]}>{children}</Box>
         );
       }}
       tabBar={() => <BelowTabs />}

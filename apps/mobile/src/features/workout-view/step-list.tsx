@@ -1,8 +1,8 @@
 import type { Athlete, Step, Workout } from '@multisport/shared/records';
 import { sportOfStep, zoneOfStep } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Column, Row, Text } from '@/components/ui';
 import { workoutText } from '@/i18n/en/workout-view';
 import { radii, usePalette, zoneTone } from '@/theme';
 import { blockName, describeBlock, describeStep, joinParts } from './wording';
@@ -31,7 +31,7 @@ export function StepLine({ step, workout, athlete, lead }: StepLineProps): React
       : sportOfStep(step, workout.sport);
   return (
     <Row gap="md">
-      <View style={[styles.stripe, { backgroundColor: palette[tone] }]} />
+      <Box style={[styles.stripe, { backgroundColor: palette[tone] }]} />
       <Column gap="none" grow>
         <Text kind="strong">{title}</Text>
         {lead || detail ? <Text kind="caption">{joinParts(lead, detail)}</Text> : null}

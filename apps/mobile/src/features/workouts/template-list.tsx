@@ -2,8 +2,8 @@ import type { Athlete, Sport, Workout } from '@multisport/shared/records';
 import { STARTER_WORKOUTS } from '@multisport/shared/starters';
 import { searchWorkouts, workoutTimeline } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { Column, EmptyState, Item, SearchField, Text } from '@/components/ui';
+import { FlatList } from 'react-native';
+import { Box, Column, EmptyState, Item, SearchField, Text } from '@/components/ui';
 import {
   joinParts,
   SportChips,
@@ -36,12 +36,12 @@ function TemplateRow({
   onPick: (workout: Listed) => void;
 }): ReactNode {
   const profile = (
-    <View aria-hidden>
+    <Box aria-hidden>
       <ZoneProfile steps={workoutTimeline(workout, athlete)} athlete={athlete} width={72} height={28} />
-    </View>
+    </Box>
   );
   return (
-    <View style={useStyles().row}>
+    <Box style={useStyles().row}>
       <Item
         leading={<SportIcon sport={workout.sport} size={22} />}
         title={workoutTitle(workout)}
@@ -49,7 +49,7 @@ function TemplateRow({
         trailing={profile}
         onPress={() => onPick(workout)}
       />
-    </View>
+    </Box>
   );
 }
 

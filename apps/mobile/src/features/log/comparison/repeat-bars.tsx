@@ -1,9 +1,9 @@
 import type { StepReview } from '@multisport/shared/review';
 import { formatClock, paceQuantity, quantityText, type DistanceContext } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePlanOutline } from '@/components/charts/meter';
-import { Column, Icon, Row, Text } from '@/components/ui';
+import { Box, Column, Icon, Row, Text } from '@/components/ui';
 import { amountText, effortQuantity, joinParts } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { radii, usePalette, useSurroundings } from '@/theme';
@@ -99,13 +99,13 @@ export function RepeatBars({
           const fill = repeat.actual ? { backgroundColor: palette[tone] } : outline;
           return (
             <Column key={repeat.planned.key} gap="xs" grow>
-              <View style={styles.slot}>
-                <View style={[styles.bar, fill, { height: heightOf(strengthOf(repeat)) }]}>
+              <Box style={styles.slot}>
+                <Box style={[styles.bar, fill, { height: heightOf(strengthOf(repeat)) }]}>
                   {repeat.actual && repeat.outcome !== 'met' && repeats.length <= 2 * MOST_LABELS && (
                     <Icon name={icon} size={14} tone="canvas" />
                   )}
-                </View>
-              </View>
+                </Box>
+              </Box>
               {hasLabels && (
                 <Text kind="caption" centred>
                   {readingText(repeat, own)}

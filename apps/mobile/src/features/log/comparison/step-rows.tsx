@@ -9,8 +9,8 @@ import {
   type DistanceContext,
 } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Column, Icon, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Column, Icon, Row, Text } from '@/components/ui';
 import { describeStep, effortQuantity, exerciseName, joinParts, sportName } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { loggedSetText } from '../set-wording';
@@ -32,9 +32,9 @@ interface Line {
 function StepRow({ mark, title, detail, actual, note }: Line): ReactNode {
   return (
     <Row top role="listitem">
-      <View role="img" aria-label={mark.name}>
+      <Box role="img" aria-label={mark.name}>
         <Icon name={mark.icon} tone={mark.tone} />
-      </View>
+      </Box>
       <Column gap="none" grow>
         <Text kind="strong">{title}</Text>
         {detail ? <Text kind="caption">{detail}</Text> : null}

@@ -2,8 +2,8 @@ import type { SessionFigure } from '@multisport/shared/logbook';
 import type { Session } from '@multisport/shared/records';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Figure, Row, Text } from '@/components/ui';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box, Card, Figure, Row, Text } from '@/components/ui';
 import { logText as t } from '@/i18n/en/log';
 import { space } from '@/theme';
 
@@ -27,9 +27,9 @@ export function HeadlineFigures({
   return (
     <Row top wrap>
       {figures.slice(0, HEADLINE_COUNT).map(({ name, ...quantity }) => (
-        <View key={name} style={styles.headline}>
+        <Box key={name} style={styles.headline}>
           <Figure label={labelOf(name, figures, session)} {...quantity} />
-        </View>
+        </Box>
       ))}
     </Row>
   );
@@ -57,13 +57,13 @@ export function OtherFigures({
         {figures.slice(HEADLINE_COUNT).map(({ name, value, unit }) => {
           const label = labelOf(name, figures, session);
           return (
-            <View key={name} role="group" aria-label={label} style={[styles.cell, isNarrow && styles.half]}>
+            <Box key={name} role="group" aria-label={label} style={[styles.cell, isNarrow && styles.half]}>
               <Text kind="caption">{label}</Text>
               <Text kind="lead">
                 {value}
                 {unit ? <Text kind="caption">{` ${unit}`}</Text> : null}
               </Text>
-            </View>
+            </Box>
           );
         })}
       </Row>

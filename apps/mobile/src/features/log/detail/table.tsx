@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Column, Row, Text } from '@/components/ui';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Box, Button, Column, Row, Text } from '@/components/ui';
 import { logText as t } from '@/i18n/en/log';
 import { space } from '@/theme';
 
@@ -84,7 +84,7 @@ export function Table<T>({
               {shown.map(({ heading, cell, size, isLeft, isStrong }) => {
                 const content = cell(row, index);
                 return (
-                  <View key={heading} role="cell" style={size}>
+                  <Box key={heading} role="cell" style={size}>
                     {typeof content === 'object' ? (
                       content
                     ) : (
@@ -96,7 +96,7 @@ export function Table<T>({
                         {content || ''}
                       </Text>
                     )}
-                  </View>
+                  </Box>
                 );
               })}
             </Row>

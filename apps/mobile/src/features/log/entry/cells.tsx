@@ -1,8 +1,8 @@
 import type { LoadUnit } from '@multisport/shared/records';
 import type { LengthUnit } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DistanceField, DurationField, LoadField, NumberField, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, DistanceField, DurationField, LoadField, NumberField, Row, Text } from '@/components/ui';
 import { TARGET_SIZE } from '@/theme';
 
 export type CellKind =
@@ -77,7 +77,7 @@ export function CellHeadings({
           {heading}
         </Text>
       ))}
-      {removable && <View style={[cellStyles.narrow, cellStyles.flat]} />}
+      {removable && <Box style={[cellStyles.narrow, cellStyles.flat]} />}
     </Row>
   );
 }

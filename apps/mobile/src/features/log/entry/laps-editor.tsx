@@ -2,8 +2,7 @@ import { distanceAfterLaps } from '@multisport/shared/logbook';
 import type { Lap } from '@multisport/shared/records';
 import { formatClock, lengthUnitFor, roadUnitOf, type LengthUnit } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, IconButton, Row, Section, Segments, Text } from '@/components/ui';
+import { Box, Button, Card, IconButton, Row, Section, Segments, Text } from '@/components/ui';
 import { SportIcon } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { useUser } from '@/store';
@@ -52,7 +51,7 @@ export function LapsEditor({ form: { entry, change, errorAt } }: { form: EntryFo
         <CellHeadings first={t('lap')} headings={[lengthUnit, t('time')]} removable />
         {laps.map((lap, index) => (
           <Row key={index} top>
-            <View style={[cellStyles.narrow, { alignItems: 'center' }]}>
+            <Box style={[cellStyles.narrow, { alignItems: 'center' }]}>
               {lap.sport && sport === 'triathlon' ? (
                 <SportIcon sport={lap.sport} />
               ) : (
@@ -60,7 +59,7 @@ export function LapsEditor({ form: { entry, change, errorAt } }: { form: EntryFo
                   {index + 1}
                 </Text>
               )}
-            </View>
+            </Box>
             <Cell
               key={lengthUnit}
               reads={{ kind: 'distance', lengthUnit }}

@@ -3,8 +3,7 @@ import type { Leg } from '@multisport/shared/records';
 import { lengthUnitFor, loadUnitOf } from '@multisport/shared/units';
 import { HYROX_STATIONS } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Column, DurationField, Row, Section, Text } from '@/components/ui';
+import { Box, Button, Card, Column, DurationField, Row, Section, Text } from '@/components/ui';
 import { exerciseName } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
 import { useUser } from '@/store';
@@ -39,9 +38,9 @@ export function HyroxSplitsEditor({
           const lap = laps[index];
           return (
             <Row key={set.exerciseId} top>
-              <View style={cellStyles.name}>
+              <Box style={cellStyles.name}>
                 <Text kind="captionStrong">{name}</Text>
-              </View>
+              </Box>
               <Cell
                 reads={TIME}
                 label={t('runCell', { number: index + 1 })}
@@ -94,11 +93,11 @@ export function LegsEditor({ form: { entry, change, errorAt } }: { form: EntryFo
             sport !== 'transition' && lengthUnitFor(0, { sport, units, pool: entry.pool ?? undefined });
           return (
             <Row key={index} top>
-              <View style={cellStyles.narrow}>
+              <Box style={cellStyles.narrow}>
                 <Text kind="strong" centred>
                   {name}
                 </Text>
-              </View>
+              </Box>
               {lengthUnit ? (
                 <Cell
                   reads={{ kind: 'distance', lengthUnit }}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Column, Row, Text } from '@/components/ui';
+import { Box, Button, Column, Row, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { radii, space, themedStyles } from '@/theme';
 import { act, useLive } from '../engine/store';
@@ -30,14 +29,14 @@ function ShareLeft(): ReactNode {
     ({ state: { progress }, clockSec }) =>
       Math.ceil(progress.phaseEndSec - clockSec) / (progress.phaseEndSec - progress.phaseStartSec) || 0,
   );
-  return <View style={[useStyles().left, { transform: [{ scaleX: Math.min(1, share) }] }]} />;
+  return <Box style={[useStyles().left, { transform: [{ scaleX: Math.min(1, share) }] }]} />;
 }
 
 /** The phase's clock, docked under a face. `children` are its buttons. */
 export function TimerBar({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.bar}>
+    <Box role="group" aria-label={label} style={styles.bar}>
       <ShareLeft />
       <Row style={styles.content}>
         <Column gap="none" grow>
@@ -46,7 +45,7 @@ export function TimerBar({ label, children }: { label: string; children: ReactNo
         </Column>
         {children}
       </Row>
-    </View>
+    </Box>
   );
 }
 

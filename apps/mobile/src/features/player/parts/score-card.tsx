@@ -13,9 +13,10 @@ import {
 import { LIMITS, repsField, wholeField } from '@multisport/shared/records';
 import { formatClock } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import {
+  Box,
   Button,
   Card,
   Column,
@@ -161,9 +162,9 @@ export function ScoreCard({ clockId, children }: { clockId: string; children?: R
           <Text kind="label">{t('repsColumn')}</Text>
           <Row wrap top>
             {counted.map((slot, index) => (
-              <View key={slot.id} style={styles.count}>
+              <Box key={slot.id} style={styles.count}>
                 <RepsCount cell slot={slot} label={t('repsInRound', { number: index + 1 })} />
-              </View>
+              </Box>
             ))}
           </Row>
         </Column>

@@ -1,7 +1,7 @@
 import type { Slot } from '@multisport/shared/player';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box, Card, Column, Row, Text } from '@/components/ui';
 import { ExercisePicture, useExerciseGuide } from '@/features/library';
 import { SportIcon } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
@@ -99,9 +99,9 @@ export function RoundList({ slots }: { slots: readonly Slot[] }): ReactNode {
             {slot.step.exerciseId ? (
               <ExercisePicture exerciseId={slot.step.exerciseId} size={THUMBNAIL} />
             ) : (
-              <View style={styles.thumbnail}>
+              <Box style={styles.thumbnail}>
                 <SportIcon sport={slot.sport} size={24} />
-              </View>
+              </Box>
             )}
             <Text kind="heading" grow>
               {title}

@@ -2,9 +2,8 @@ import type { Slot } from '@multisport/shared/player';
 import { quantityText } from '@multisport/shared/units';
 import { ZONES } from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { Column, Row, Text } from '@/components/ui';
+import { Box, Column, Row, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { usePalette, zoneTone } from '@/theme';
 import { useZoneReadout } from './use-zone-readout';
@@ -21,7 +20,7 @@ export function ZoneStrip({ slot }: { slot: Slot }): ReactNode {
   if (!main || !(zone ?? isLive)) return null;
   return (
     <Row role="group" aria-label={t('dial')} gap="md">
-      <View aria-hidden>
+      <Box aria-hidden>
         <Svg width={ZONES.length * ZONE_WIDTH + 2 * MIDDLE} height={2 * MIDDLE}>
           {ZONES.map((each) => {
             const height = each === zone ? 14 : 8;
@@ -49,7 +48,7 @@ export function ZoneStrip({ slot }: { slot: Slot }): ReactNode {
             />
           )}
         </Svg>
-      </View>
+      </Box>
       <Column gap="none" grow>
         <Text kind="lead">
           {quantityText(main)}

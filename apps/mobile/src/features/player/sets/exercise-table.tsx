@@ -3,8 +3,8 @@ import { learnedRestSec } from '@multisport/shared/progression';
 import type { LoadUnit, Units } from '@multisport/shared/records';
 import { loadUnitOf, quantityText } from '@multisport/shared/units';
 import { memo, useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Box, Button, Column, IconButton, Row, showToast, Text } from '@/components/ui';
 import { markKindName, markName, markQuantity } from '@/features/progress';
 import { exerciseName } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
@@ -76,7 +76,7 @@ function Headings({ columnUnit, amount }: { columnUnit: LoadUnit | undefined; am
       <Text kind="label" centred style={table.amount}>
         {t(AMOUNT_HEADINGS[amount])}
       </Text>
-      <View style={table.tick} />
+      <Box style={table.tick} />
     </Row>
   );
 }

@@ -9,8 +9,8 @@ import {
 } from '@multisport/shared/records';
 import { formatClock, formatDecimal, loadFromKg } from '@multisport/shared/units';
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import {
+  Box,
   Column,
   DistanceField,
   DurationField,
@@ -161,7 +161,7 @@ export const SetLine = memo(function SetLine({
         )}
         {loadUnit !== columnUnit && columnUnit && <Text kind="caption">{loadUnit}</Text>}
         {columnUnit && loadUnit && (
-          <View style={styles.load}>
+          <Box style={styles.load}>
             <LoadField
               cell
               label={t('loadOf', { set: name })}
@@ -172,9 +172,9 @@ export const SetLine = memo(function SetLine({
               error={load.fault}
               {...load.field}
             />
-          </View>
+          </Box>
         )}
-        <View style={styles.amount}>
+        <Box style={styles.amount}>
           <AmountField
             amount={amount}
             label={t(label, { set: name })}
@@ -182,7 +182,7 @@ export const SetLine = memo(function SetLine({
             error={fault && !load.fault ? fault : undefined}
             {...count.field}
           />
-        </View>
+        </Box>
         <IconButton
           role="checkbox"
           aria-checked={done}

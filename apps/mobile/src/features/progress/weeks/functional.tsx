@@ -1,9 +1,8 @@
 import type { Pattern } from '@multisport/shared/records';
 import type { FunctionalWeek } from '@multisport/shared/weeks';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AxisText, Legend, usePlanOutline } from '@/components/charts';
-import { Column, Row, Text } from '@/components/ui';
+import { Box, Column, Row, Text } from '@/components/ui';
 import { dateText } from '@/i18n';
 import { termText } from '@/i18n/en/library';
 import { weekText as t } from '@/i18n/en/progress-weeks';
@@ -50,7 +49,7 @@ function PatternRow({
     >
       <Text style={styles.name}>{termText(pattern)}</Text>
       {cells.map(({ date, done, planned }) => (
-        <View key={date} style={[styles.cell, done > 0 ? styles.done : planned > 0 ? outline : styles.empty]}>
+        <Box key={date} style={[styles.cell, done > 0 ? styles.done : planned > 0 ? outline : styles.empty]}>
           {done + planned > 0 && (
             <Text
               kind="captionStrong"
@@ -61,7 +60,7 @@ function PatternRow({
               {done || planned}
             </Text>
           )}
-        </View>
+        </Box>
       ))}
       <Text
         kind="strong"
@@ -86,7 +85,7 @@ export function FunctionalBody({ week }: { week: FunctionalWeek }): ReactNode {
           <>
             <Column gap="xs">
               <Row gap="xs" aria-hidden>
-                <View style={styles.name} />
+                <Box style={styles.name} />
                 {week.dates.map((date) => (
                   <AxisText key={date} grow centred tone={date === today ? 'accent' : undefined}>
                     {dateText(date, 'EEEEEE')}
