@@ -65,7 +65,8 @@
       @media (hover: hover) {
         .tappable:hover {
           cursor: pointer;
-          opacity: 0.85;
+          /* Fading would take the text's contrast below 4.5. */
+          filter: brightness(0.92);
         }
       }
       .tappable:active {
