@@ -4,7 +4,7 @@ import type { Workout } from '@multisport/shared/records';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Box, Button, Column, IconButton, Notice, Row, Screen, Scroller, Segments } from '@/components/ui';
+import { Button, Column, IconButton, Notice, Row, Screen, Scroller, Segments } from '@/components/ui';
 import { ThresholdPrompt } from '@/features/thresholds';
 import { dayName } from '@/features/workout-view';
 import { commonText } from '@/i18n';

@@ -20,7 +20,7 @@ import {
 } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Box, Button, Card, Icon, Item, Row, Section, Text } from '@/components/ui';
+import { Button, Card, Icon, Item, Row, Section, Text } from '@/components/ui';
 import { joinParts, SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';

@@ -11,7 +11,7 @@ import {
 import type { Pool } from '@multisport/shared/records';
 import { useState, type ReactNode } from 'react';
 import { BarChart, dateOfX, LineChart, xOfDate } from '@/components/charts';
-import { Box, Chip, ChipGroup } from '@/components/ui';
+import { Chip, ChipGroup } from '@/components/ui';
 import { dateText } from '@/i18n';
 import { progressText as t } from '@/i18n/en/progress';
 import { figureName, scaleOf } from './figure-wording';

@@ -2,7 +2,7 @@ import type { LocalDate } from '@multisport/shared/units';
 import { weekOf, type View, type Week } from '@multisport/shared/weeks';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Box, Button, EmptyState, Row } from '@/components/ui';
+import { Button, EmptyState, Row } from '@/components/ui';
 import { SPORT_ICONS } from '@/features/workout-view';
 import { progressText as t } from '@/i18n/en/progress';
 import { Headlines } from './headlines';
