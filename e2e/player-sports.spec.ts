@@ -133,7 +133,7 @@ test('case 6: an AMRAP takes a tap a round, and its extra reps at the end', asyn
   await expect(player.timer('Get ready')).toHaveText('10');
   for (const sec of [70, 140, 150]) {
     await player.at(sec);
-    await player.tap('Round done');
+    await player.tap(/^Round done/);
   }
   await player.tap('Undo');
   await expect(player.timer('Clock')).toHaveText('17:40');
@@ -244,12 +244,12 @@ test('a mixed workout changes its face block by block and makes one Session', as
   }
   await player.tap('Start');
   await player.at(330);
-  await player.tap('Round done');
+  await player.tap(/^Round done/);
   await player.at(450);
   await page.getByRole('textbox', { name: 'Extra reps' }).fill('12');
   await player.tap('Save score');
   await player.at(600);
-  await player.tap('Round done');
+  await player.tap(/^Round done/);
   await player.at(700);
   expect(await player.rate(9)).toMatchObject({
     durationSec: 670,

@@ -64,9 +64,11 @@ test('a program is built, put on the calendar from a date, and removed as a whol
   }
   await button(page, /^Cindy/).click();
   await button(page, 'Edit workout').click();
+  await expect.poll(async () => (await athlete.records('program'))[0]?.days).toHaveLength(2);
+  await page.reload();
   await page.getByRole('radio', { name: 'Text' }).click();
   await page.getByRole('textbox', { name: 'Workout text' }).fill('AMRAP 10: 5 pull-ups');
-  await button(page, 'Done').click();
+  await button(page, 'Save').click();
   await expect
     .poll(async () =>
       (await athlete.records('program'))[0]?.days.map(({ workout }) => [
@@ -87,6 +89,8 @@ test('a program is built, put on the calendar from a date, and removed as a whol
   await expect.poll(dates).toEqual(['2027-01-11', '2027-01-14', '2027-01-18', '2027-01-21']);
 
   await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Workouts' }).click();
+  await page.getByRole('radio', { name: 'Programs' }).click();
   await button(page, 'Remove Benchmarks from the calendar').click();
   await expect.poll(dates).toEqual([]);
   expect(await athlete.records('program')).toMatchObject([{ title: 'Benchmarks' }]);

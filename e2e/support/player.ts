@@ -38,11 +38,11 @@ export class Player {
     return this.page.clock.setFixedTime(START_MS + sec * 1000);
   }
 
-  button(name: string): Locator {
+  button(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  tap(name: string): Promise<void> {
+  tap(name: string | RegExp): Promise<void> {
     return this.button(name).click();
   }
 

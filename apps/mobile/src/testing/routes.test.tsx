@@ -112,7 +112,7 @@ describe('with three weeks of training', () => {
     ['G2', 'Log set 1', 'Skip rest'],
     ['R1', 'Lap', 'Skip rest'],
     ['S2', 'Start the clock', 'Start now', 'Next', 'Done as written'],
-    ['C2', 'Start', 'Start now', 'Round done'],
+    ['C2', 'Start', 'Start now', /^Round done/],
     ['F3', 'Start', 'Start now', 'Work done'],
     ['T3', 'Start', 'Start now', 'Next: T1'],
   ])('the player plays and saves %s', async (workoutId, ...taps) => {

@@ -8,6 +8,7 @@ import {
   agendaReply,
   exerciseNamedIn,
   HEALTH_ADVICE,
+  DAY_OFF_ADVICE,
   helpReply,
   liftReply,
   METHOD,
@@ -80,6 +81,7 @@ const TOPIC_REPLIES: Record<Topic, (text: string, trainee: Trainee) => Reply> = 
   },
   technique: techniqueReply,
   missed: () => said([MISSED_ADVICE], ['What’s on today?', 'Plan my week']),
+  dayOff: () => said(DAY_OFF_ADVICE, ['10 min easy mobility', 'Plan an easier week']),
   method: () => said(METHOD, ['Plan my week']),
   nutrition: (_, trainee) =>
     helpReply(trainee, 'I do not give advice on food or supplements; a registered dietitian can.'),

@@ -3,7 +3,16 @@ import type { Exercise, Step } from '../records';
 import { athleteLoadKg, estimateWorkSec, sportOfStep } from '../workout';
 import type { Edit, SetValues, StartEvent } from './events';
 import { isTimed } from './faces';
-import { changeClock, changeSlot, currentSlot, enter, nextOpenIndex, repeatRound, type Moment } from './flow';
+import {
+  changeClock,
+  changeSlot,
+  currentSlot,
+  endLeg,
+  enter,
+  nextOpenIndex,
+  repeatRound,
+  type Moment,
+} from './flow';
 import { isDone } from './results';
 import type { Outcome, Progress, Slot } from './state';
 
@@ -69,7 +78,13 @@ function keepCustom(draft: Progress, custom: Exercise | undefined): void {
 }
 
 /** An open interval is free recording: each Lap starts another. */
-function addStep(draft: Progress, step: Step, { workout, athlete }: StartEvent, at: Moment): void {
+function addStep(
+  draft: Progress,
+  step: Step,
+  { workout, athlete }: StartEvent,
+  at: Moment,
+  isLeg = false,
+): void {
   const name = `x${++draft.added}`;
   const facts = {
     step,
@@ -90,17 +105,23 @@ function addStep(draft: Progress, step: Step, { workout, athlete }: StartEvent, 
       roundId: id,
       clockId: name,
       blockIndex: workout.blocks.length,
-      face: isSet ? 'sets' : 'interval',
+      face: isLeg ? 'leg' : isSet ? 'sets' : 'interval',
       estimateSec: estimateWorkSec(facts, athlete),
       restSec: step.restSec ?? 0,
       breakSec: 0,
       gated: isSet && isTimed(step),
       takesUsualRest: isSet,
-      endless: !isSet && step.open,
+      endless: !isSet && !isLeg && step.open,
     };
   });
   draft.clocks[name] = { blockIndex: workout.blocks.length };
   keepingPlace(draft, at, () => draft.slots.push(...slots));
+}
+
+function nextLeg(draft: Progress, step: Step, start: StartEvent, at: Moment): void {
+  if (draft.slots.length === 0) draft.originSec = at.sec;
+  if (currentSlot(draft)?.face === 'leg') endLeg(draft, at);
+  addStep(draft, step, start, at, true);
 }
 
 /** Sets already logged stay with the old exercise, in a table of their own. */
@@ -175,6 +196,8 @@ export function applyEdit(draft: Progress, edit: Edit, start: StartEvent, at: Mo
       return keepingPlace(draft, at, () => draft.slots.splice(index, 1));
     case 'addStep':
       return addStep(draft, edit.step, start, at);
+    case 'nextLeg':
+      return nextLeg(draft, edit.step, start, at);
     case 'swap':
       return swap(draft, edit);
     case 'overload':

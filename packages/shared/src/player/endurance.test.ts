@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { knownWorkout, TestPlay } from '../fixtures';
 import { sessionTotals } from '../review';
 import { sessionSecPerM } from '../training';
-import { lacksDistance, withWholeDistance } from './missing-distance';
+import { lacksDistance, legsLackingDistance, withLegDistances, withWholeDistance } from './missing-distance';
 import {
   currentSlot,
   dialPosition,
@@ -10,6 +10,7 @@ import {
   idleSinceMs,
   lacksTestPower,
   lastRepeat,
+  legChoices,
   liveReading,
   liveSecPerM,
   SENSOR_PROFILES,
@@ -101,6 +102,48 @@ test('a free run makes a lap of every tap', () => {
   });
   runUntil(runUntil(play, 0, 60).do({ type: 'next' }), 63, 90);
   expect(play.finish().laps.map(({ distanceM }) => distanceM)).toEqual([240, 120]);
+});
+
+test('an empty triathlon is made of the legs that are tapped, and takes their distances afterwards', () => {
+  const [swim, bike, , transition] = legChoices('triathlon', {});
+  const play = new TestPlay({ sport: 'triathlon', title: '', blocks: [] });
+  for (const [sec, step] of [
+    [30, swim],
+    [930, transition],
+    [1000, bike],
+  ])
+    play.at(sec).do({ type: 'nextLeg', step });
+  const session = play.at(4600).finish();
+  expect(session).toMatchObject({
+    durationSec: 4570,
+    legs: [
+      { sport: 'swim', durationSec: 900 },
+      { sport: 'transition', durationSec: 70 },
+      { sport: 'bike', durationSec: 3600 },
+    ],
+  });
+  expect(session.metrics).toBeUndefined();
+  expect(legsLackingDistance(session)).toEqual([0, 2]);
+  const measured = withLegDistances(session, { 0: 750, 2: 30_000 });
+  expect(measured.distanceM).toBe(30_750);
+  expect(sessionTotals(measured).distanceM).toEqual({ swim: 750, bike: 30_000 });
+  expect(legsLackingDistance(measured)).toEqual([]);
+});
+
+test('an empty HYROX times its runs and its stations at the division’s loads, the last one too', () => {
+  const [kilometre, roxzone, , sledPush] = legChoices('hyrox', { division: 'women' });
+  const play = new TestPlay({ sport: 'hyrox', title: '', blocks: [] });
+  for (const [sec, step] of [
+    [0, kilometre],
+    [300, roxzone],
+    [320, sledPush],
+  ])
+    play.at(sec).do({ type: 'nextLeg', step });
+  expect(play.at(500).finish()).toMatchObject({
+    distanceM: 1000,
+    metrics: { roxzoneSec: 20 },
+    setsLogged: [{ exerciseId: 'sled-push', distanceM: 50, loadKg: 102, durationSec: 180 }],
+  });
 });
 
 test('a strap gives laps their heart rate, and a silent one no live value', () => {

@@ -58,6 +58,8 @@ export type Edit =
   | { type: 'addSet'; cardId: string }
   | { type: 'removeSet'; slotId: string }
   | { type: 'addStep'; step: Step; custom?: Exercise }
+  /** Ends the leg in hand, if there is one, and starts this one. */
+  | { type: 'nextLeg'; step: Step }
   | { type: 'swap'; cardId: string; exerciseId: string; custom?: Exercise; values?: SetValues }
   | { type: 'overload'; slotId: string; values?: SetValues; liftMaxes?: Athlete['liftMaxes'] }
   | { type: 'score'; clockId: string; extraReps?: number; rx?: boolean; note?: string; confirmed?: boolean }

@@ -49,4 +49,4 @@ export function facesOnClock(
 }
 
 /** These run against one clock, which starts after a lead-in. */
-export const hasLeadIn = (face: Face): boolean => face !== 'sets' && face !== 'interval';
+export const hasLeadIn = (face: Face): boolean => face !== 'sets' && face !== 'interval' && face !== 'leg';

@@ -160,6 +160,11 @@ export function measuredM(draft: Progress, at: Moment): number | undefined {
   return isTravel ? roundTo(at.distanceM - draft.phaseStartM, 1) : undefined;
 }
 
+/** A leg that was chosen on the way is whole wherever it ends. */
+export function endLeg(draft: Progress, at: Moment): void {
+  complete(draft, at, { distanceM: measuredM(draft, at) });
+}
+
 /** Stops the current step short. An interval or a hold keeps what was done of it. */
 export function abandon(draft: Progress, at: Moment): number {
   const group = groupFrom(draft, draft.cursor);

@@ -11,6 +11,7 @@ export { playerAt, reducePlayer, restorePlayer, startPlayer } from './reducer';
 export {
   extraRepsLimit,
   isDone,
+  lapDistanceM,
   resultOfClock,
   roundsOnClock,
   roundSplitsSec,
@@ -22,3 +23,4 @@ export * from './session';
 export type * from './state';
 export * from './threshold-tests';
 export { hasLiveFix, liveReading, liveSecPerM } from './track';
+export * from './legs';

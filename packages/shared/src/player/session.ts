@@ -1,5 +1,5 @@
 import { LIMITS, type Lap, type Leg, type RoutePoint, type Route, type Session } from '../records';
-import { legsOfLaps, workoutAsGiven } from '../review';
+import { legsOfLaps, legSportOf, workoutAsGiven } from '../review';
 import { readingsOver, summarizeRecording, withoutUnknowns } from '../streams';
 import { sessionLoad } from '../training';
 import { localDateAt, poolLengthM, roundTo } from '../units';
@@ -7,7 +7,7 @@ import { isEnduranceSport, thresholdsOf } from '../workout';
 import { instantOfClockMs } from './clock';
 import { isRoxzone } from './edits';
 import { lapsOf, setLogsOf } from './entries';
-import { abandon, currentSlot, draftOf, isOver } from './flow';
+import { abandon, currentSlot, draftOf, endLeg, isOver } from './flow';
 import { momentAt, playerAt } from './reducer';
 import { resultOfClock, spanSec, withExtraReps } from './results';
 import type { PlayerState, Progress } from './state';
@@ -26,7 +26,9 @@ function endOf(state: PlayerState, atMs: number): { progress: Progress; endSec: 
   if (isOver(progress)) return { progress, endSec: progress.phaseStartSec };
   const at = momentAt(ending, atMs);
   const draft = draftOf(progress);
-  if (draft.phase === 'work' && currentSlot(draft)?.face !== 'swim') abandon(draft, at);
+  const face = draft.phase === 'work' ? currentSlot(draft)?.face : undefined;
+  if (face === 'leg') endLeg(draft, at);
+  else if (face && face !== 'swim') abandon(draft, at);
   return { progress: draft, endSec: at.sec };
 }
 
@@ -45,10 +47,8 @@ function legsOf(
 ): Leg[] {
   let first = 0;
   return legsOfLaps(laps, session.sport).map((leg) => {
-    const sportOf = (lap: Lap): Leg['sport'] =>
-      lap.role === 'transition' ? lap.role : (lap.sport ?? session.sport);
     const fromSec = laps[first]?.startSec;
-    while (laps[first] && sportOf(laps[first] as Lap) === leg.sport) first++;
+    while (laps[first] && legSportOf(laps[first] as Lap, session.sport) === leg.sport) first++;
     const own = fromSec === undefined ? [] : during(points, fromSec, laps[first]?.startSec ?? Infinity);
     if (leg.sport === 'transition' || own.length < 2) return withoutUnknowns(leg);
     const { avgHr, metrics } = summarizeRecording(own, {
@@ -89,7 +89,9 @@ export function finishPlayer(state: PlayerState, { atMs, rpe }: Finish): { sessi
     );
   const recording =
     points.length > 1 ? summarizeRecording(points, { sport: workout.sport, thresholds }) : undefined;
-  const roxzoneSec = slots.filter(isRoxzone).reduce((sum, slot) => sum + spanSec(slot), 0);
+  const roxzoneSec = slots
+    .filter((slot) => slot.sport === 'hyrox' && isRoxzone(slot))
+    .reduce((sum, slot) => sum + spanSec(slot), 0);
   const metrics = withoutUnknowns({
     ...recording?.metrics,
     lengths:

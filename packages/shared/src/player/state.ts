@@ -2,8 +2,8 @@ import type { ExerciseFacts } from '../exercises';
 import type { Exercise, RoutePoint, ScoreKind, Sport, Step } from '../records';
 import type { Fix, Sensor, StartEvent } from './events';
 
-/** `paced` needs no taps: EMOM, Tabata. `race` takes one tap per boundary: HYROX, triathlon. */
-export type Face = 'sets' | 'interval' | 'swim' | 'forTime' | 'amrap' | 'paced' | 'race';
+/** `paced` needs no taps: EMOM, Tabata. `race` takes one tap per boundary: HYROX, triathlon. `leg` is such a part that was chosen on the way. */
+export type Face = 'sets' | 'interval' | 'swim' | 'forTime' | 'amrap' | 'paced' | 'race' | 'leg';
 
 /** Times here are on the workout's clock: seconds since the start, without pauses. */
 export interface Outcome {

@@ -58,11 +58,15 @@ function lapsAsPlanned(steps: readonly TimedStep[], workoutSport: Sport, athlete
     }));
 }
 
+export const legSportOf = ({ role, sport }: Lap, sessionSport: Sport): Leg['sport'] =>
+  role === 'transition' ? role : (sport ?? sessionSport);
+
 /** Neighbouring laps of one sport make a leg. */
 export function legsOfLaps(laps: readonly Lap[], sessionSport: Sport): Leg[] {
   const legs: Leg[] = [];
-  for (const { role, sport = sessionSport, durationSec, distanceM } of laps) {
-    const legSport = role === 'transition' ? role : sport;
+  for (const lap of laps) {
+    const { durationSec, distanceM } = lap;
+    const legSport = legSportOf(lap, sessionSport);
     const last = legs.at(-1);
     if (last?.sport !== legSport) legs.push({ sport: legSport, durationSec, distanceM });
     else {

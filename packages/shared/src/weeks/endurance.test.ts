@@ -3,6 +3,7 @@ import { knownWorkout, sessionOn } from '../fixtures';
 import type { Measurement } from '../records';
 import { distanceQuantity, paceQuantity, weekStartOf } from '../units';
 import { bikeWeek } from './bike';
+import { overviewWeek } from './overview';
 import { runWeek } from './run';
 import { swimWeek } from './swim';
 import { figureIn, logOf, planOn, TEST_WEEK } from './test-week';
@@ -201,4 +202,16 @@ it('shares a watch’s mixed lap among its strokes', () => {
   const laps = [{ durationSec: 400, distanceM: 200, strokeLengths: { freestyle: 3, breaststroke: 1 } }];
   const swim = sessionOn('2025-01-07', 'swim', { distanceM: 200, laps });
   expect(swimWeek(logOf([swim]), TEST_WEEK).days[1]?.done).toEqual({ freestyle: 150, breaststroke: 50 });
+});
+
+it('counts a brick that was recorded as two Sessions as the one workout that was planned', () => {
+  const legs = [sessionOn('2025-01-07', 'bike'), sessionOn('2025-01-07', 'run')];
+  const plan = {
+    ...planOn('2025-01-07', knownWorkout('T1'), 'completed'),
+    legSessionIds: legs.map(({ id }) => id),
+  };
+  expect(figureIn(overviewWeek(logOf(legs, { plans: [plan] }), TEST_WEEK), 'workouts')).toMatchObject({
+    value: 1,
+    planned: 1,
+  });
 });

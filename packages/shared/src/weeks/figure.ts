@@ -1,4 +1,5 @@
 import type { Session } from '../records';
+import { sessionDate } from '../training';
 import type { LocalDate } from '../units';
 import type { Entry, PlannedEntry, WeekSpan } from './span';
 import { sumOf } from './sums';
@@ -95,6 +96,12 @@ export function baseOf(span: WeekSpan, gauges: readonly (Gauge | Gauge[])[]): We
   return { dates, today, done, planned, headlines };
 }
 
-export const WORKOUTS: Gauge = { id: 'workouts', of: () => 1 };
+/** Legs that were recorded apart are the one workout that they completed, which its first leg counts. */
+const isLaterLeg = (session: Session, log: TrainingLog): boolean =>
+  log
+    .plansOn(sessionDate(session, log.athlete.timeZone))
+    .some(({ legSessionIds = [] }) => legSessionIds.indexOf(session.id) > 0);
+
+export const WORKOUTS: Gauge = { id: 'workouts', of: (session, log) => (isLaterLeg(session, log) ? 0 : 1) };
 export const TIME: Gauge = { id: 'time', of: (session) => session.durationSec };
 export const LOAD: Gauge = { id: 'load', of: (session) => session.loadScore };

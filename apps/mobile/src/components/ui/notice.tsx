@@ -30,7 +30,7 @@ export function Notice({ text, tone = 'softInk', icon, action }: NoticeProps): R
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: tint(palette[tone]) }]}
+      style={[styles.notice, { backgroundColor: tint(palette[tone], 0.06) }]}
     >
       <Icon
         name={icon ?? (tone === 'bad' ? 'alert-circle-outline' : 'information-outline')}

@@ -10,7 +10,7 @@ import { readDraft, type DraftKey } from './drafts';
 import { lender, openBuilderOn } from './open-builder';
 
 type BuilderParams = Partial<
-  Record<'templateId' | 'planId' | 'sport' | 'date' | 'exerciseId' | 'draft', string>
+  Record<'templateId' | 'planId' | 'programId' | 'day' | 'sport' | 'date' | 'exerciseId' | 'draft', string>
 >;
 
 function Unavailable({ plan }: { plan?: PlannedWorkout }): ReactNode {
@@ -43,6 +43,16 @@ function TemplateBuilder({ id }: { id: string }): ReactNode {
   return <Builder draftKey={`template:${id}`} original={template} purpose={{ templateId: id }} />;
 }
 
+function ProgramBuilder({ id, index }: { id: string; index: number }): ReactNode {
+  const program = useRecord('program', id);
+  const hasCaughtUp = useHasCaughtUp();
+  const day = program?.days[index];
+  if (!program || !day) return hasCaughtUp && <Unavailable />;
+  // Not by index, which shifts as other workouts leave the program.
+  const draftKey = `program:${id}:${day.dayOffset}:${day.workout.title}` as const;
+  return <Builder draftKey={draftKey} original={day.workout} purpose={{ inProgram: { program, index } }} />;
+}
+
 /** A copy that was left unsaved has no other way back, so a new workout opens on it. */
 function keyOfNew(draft: string | undefined): DraftKey {
   if (draft === 'lent' || draft === 'copy') return draft;
@@ -73,6 +83,14 @@ function NewBuilder({ draft, sport, date, exerciseId }: BuilderParams): ReactNod
 export function BuilderScreen(): ReactNode {
   const params = useLocalSearchParams<BuilderParams>();
   if (params.planId) return <PlanBuilder key={params.planId} id={params.planId} />;
+  if (params.programId)
+    return (
+      <ProgramBuilder
+        key={`${params.programId}${params.day}`}
+        id={params.programId}
+        index={Number(params.day)}
+      />
+    );
   if (params.templateId) return <TemplateBuilder key={params.templateId} id={params.templateId} />;
   return <NewBuilder {...params} />;
 }

@@ -9,7 +9,8 @@ export interface Draft {
 }
 
 /** Each thing that can be edited has a draft of its own, so that one never overwrites another. */
-export type DraftKey = 'new' | 'copy' | 'lent' | `template:${string}` | `plan:${string}`;
+export type DraftKey =
+  'new' | 'copy' | 'lent' | `template:${string}` | `plan:${string}` | `program:${string}`;
 
 export const readDraft = (key: DraftKey): Draft | undefined => readDeviceValue<Draft>(`builderDraft:${key}`);
 

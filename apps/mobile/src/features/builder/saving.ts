@@ -1,5 +1,5 @@
 import { finishedWorkout, titleFromContent, withoutChangedBenchmark } from '@multisport/shared/editing';
-import type { Athlete, PlannedWorkout, Workout } from '@multisport/shared/records';
+import type { Athlete, PlannedWorkout, Program, Workout } from '@multisport/shared/records';
 import type { LocalDate } from '@multisport/shared/units';
 import { withExerciseCopies } from '@multisport/shared/workout';
 import { router } from 'expo-router';
@@ -15,6 +15,7 @@ import { lender } from './open-builder';
 export interface Purpose {
   templateId?: string;
   plan?: PlannedWorkout;
+  inProgram?: { program: Program; index: number };
   date?: LocalDate;
   isLent?: boolean;
 }
@@ -86,6 +87,13 @@ export function save(editor: Editor, purpose: Purpose, today: LocalDate): void {
   if (purpose.plan) {
     savePlan(purpose.plan, workout);
     return goBack();
+  }
+  if (purpose.inProgram) {
+    const { program, index } = purpose.inProgram;
+    const days = program.days.map((day, at) => (at === index ? { ...day, workout } : day));
+    saveRecord('program', { ...program, days });
+    // After a reload there is nothing to go back to.
+    return router.dismissTo(`/program/${program.id}`);
   }
   const { id } = saveTemplate(workout, purpose.templateId);
   // Behind a copy lies its unchanged original, which would look as if the edits were lost.

@@ -1,4 +1,4 @@
-import { shownFace, type ShownFace } from '@multisport/shared/player';
+import { legChoices, shownFace, type ShownFace } from '@multisport/shared/player';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Button, EmptyState, Notice, Screen } from '@/components/ui';
 import { SportChips, useSportsInOrder } from '@/features/workout-view';
@@ -7,6 +7,7 @@ import { discardPlay, useLive, usePlayerStore } from './engine/store';
 import { beginWorkout, usePlaying } from './entry';
 import { DoneFace } from './faces/done-face';
 import { IntervalFace } from './faces/interval-face';
+import { LegFace } from './faces/leg-face';
 import { PacedFace } from './faces/paced-face';
 import { RaceFace } from './faces/race-face';
 import { LeadInFace, ReadyFace } from './faces/ready-face';
@@ -24,13 +25,19 @@ const FACES: Record<ShownFace, ComponentType> = {
   amrap: RoundsFace,
   paced: PacedFace,
   race: RaceFace,
+  leg: LegFace,
   ready: ReadyFace,
   leadIn: LeadInFace,
   done: DoneFace,
 };
 
 function Playing(): ReactNode {
-  const Shown = FACES[useLive(({ state }) => shownFace(state.progress))];
+  const face = useLive(({ state: { progress, start } }) =>
+    progress.slots.length === 0 && legChoices(start.workout.sport, start.athlete).length > 0
+      ? 'leg'
+      : shownFace(progress),
+  );
+  const Shown = FACES[face];
   useEffect(() => () => useOverlay.setState({}, true), []);
   return (
     <>

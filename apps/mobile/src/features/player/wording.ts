@@ -1,7 +1,7 @@
 import { isRoxzone, type PlayerState, type Slot } from '@multisport/shared/player';
-import type { Step } from '@multisport/shared/records';
+import type { Step, Workout } from '@multisport/shared/records';
 import { formatClock, roundTo, type DistanceContext } from '@multisport/shared/units';
-import { describeStep, joinParts } from '@/features/workout-view';
+import { describeStep, exerciseName, joinParts, sportName } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
 
 export type Setting = Pick<PlayerState, 'start'> & {
@@ -14,6 +14,8 @@ export const NO_VALUE = '–';
 export const countdownText = (leftSec: number): string => formatClock(Math.ceil(roundTo(leftSec, 3)));
 export const stopwatchText = (sec: number): string => formatClock(Math.floor(sec));
 
+export const signedClock = (sec: number): string => `${sec < 0 ? '−' : '+'}${formatClock(Math.abs(sec))}`;
+
 export const distanceContextOf = (
   { sport }: Slot,
   { start }: Pick<PlayerState, 'start'>,
@@ -23,12 +25,19 @@ export const distanceContextOf = (
   units: start.athlete.units,
 });
 
+/** A leg or a station in a word or two. */
+export function legName({ role, sport, exerciseId }: Step, workout: Pick<Workout, 'sport'>): string {
+  if (role === 'transition') return t(workout.sport === 'hyrox' ? 'roxzone' : 'transition');
+  return exerciseId ? exerciseName(exerciseId, []) : sportName(sport ?? workout.sport);
+}
+
 /** One set of a slot, or with `sets` that many of it. */
 export function describeSlot(
   slot: Slot,
   { start, progress }: Setting,
   sets?: number,
 ): { title: string; detail: string } {
+  if (slot.face === 'leg' && slot.step.open) return { title: legName(slot.step, start.workout), detail: '' };
   if (isRoxzone(slot)) return { title: t('roxzone'), detail: '' };
   // The slot's load is settled already, and may have been edited since.
   const athlete = { ...start.athlete, liftMaxes: undefined, division: undefined };

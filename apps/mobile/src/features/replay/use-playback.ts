@@ -15,6 +15,17 @@ interface Playback {
   seek: (atSec: number) => void;
 }
 
+/** Gives the function that stops it. */
+function onEveryFrame(tick: (passedMs: number) => void): () => void {
+  let lastMs: number | undefined;
+  let frame = requestAnimationFrame(function advance(nowMs) {
+    tick(Math.min(MAX_FRAME_MS, nowMs - (lastMs ?? nowMs)));
+    lastMs = nowMs;
+    frame = requestAnimationFrame(advance);
+  });
+  return () => cancelAnimationFrame(frame);
+}
+
 /** A clock from `startSec` to `endSec`, which starts by itself unless the user has asked for less motion. */
 export function usePlayback(startSec: number, endSec: number): Playback {
   const [atSec, setAtSec] = useState(startSec);
@@ -31,14 +42,9 @@ export function usePlayback(startSec: number, endSec: number): Playback {
 
   useEffect(() => {
     if (!isPlaying) return;
-    let lastMs: number | undefined;
-    let frame = requestAnimationFrame(function advance(nowMs) {
-      const passedSec = (rate * Math.min(MAX_FRAME_MS, nowMs - (lastMs ?? nowMs))) / 1000;
-      lastMs = nowMs;
-      setAtSec((before) => Math.min(endSec, before + passedSec));
-      frame = requestAnimationFrame(advance);
-    });
-    return () => cancelAnimationFrame(frame);
+    return onEveryFrame((passedMs) =>
+      setAtSec((before) => Math.min(endSec, before + (rate * passedMs) / 1000)),
+    );
   }, [isPlaying, rate, endSec]);
 
   return {

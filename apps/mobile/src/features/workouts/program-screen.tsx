@@ -1,7 +1,7 @@
 import { programFrom, programWeekCount, withWeekCopies } from '@multisport/shared/calendar';
 import { LIMITS, type Program } from '@multisport/shared/records';
 import { shiftDate, weekStartOf, type LocalDate } from '@multisport/shared/units';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
   Button,
@@ -16,7 +16,6 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { editWorkout } from '@/features/builder';
 import { addToCalendar } from '@/features/calendar';
 import { AssignButton } from '@/features/coaching';
 import { DateSheet, workoutTitle } from '@/features/workout-view';
@@ -56,10 +55,8 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
     setLeastWeeks(Math.max(1, weekCount - 1));
     setDays(withWeekCopies(days, week, 0), t('weekRemoved'));
   };
-  const editDay = async (day: ProgramDay): Promise<void> => {
-    const workout = await editWorkout(day.workout);
-    if (workout) setDays(days.map((each) => (each === day ? { ...day, workout } : each)));
-  };
+  const editDay = (day: ProgramDay): void =>
+    router.push({ pathname: '/builder', params: { programId: program.id, day: days.indexOf(day) } });
   const schedule = (start: LocalDate): void => {
     const programId = newId();
     addToCalendar(

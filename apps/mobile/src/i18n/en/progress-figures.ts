@@ -8,7 +8,8 @@ export const figureText = defineText('progressFigures', {
   loadHow:
     'Minutes × RPE for each Session. Without an RPE it comes from heart rate, and without either it is estimated. A Session counts once, however many sports it holds.',
   workouts: 'Workouts',
-  workoutsHow: 'The number of Sessions.',
+  workoutsHow:
+    'The number of Sessions. Legs that were recorded apart and complete one planned triathlon count once.',
   hardSets: 'Hard sets',
   hardSetsHow: 'The sets of gym Sessions, without warm-ups and drop sets.',
   tonnage: 'Volume',

@@ -37,6 +37,11 @@ export const HEALTH_ADVICE = {
 export const MISSED_ADVICE =
   'One missed workout changes nothing. Let it go and carry on with the plan; do not squeeze it in beside a hard day. If you missed a week or more, ask me for a new plan, which will start from your log.';
 
+export const DAY_OFF_ADVICE = [
+  'Then take the day off. Rest is part of training, and one day costs you no fitness. If something is planned, skip it or move it on the calendar.',
+  'If it is only the start that is hard, ten easy minutes count too. And if you have felt this way for a week or more, ask me for an easier week.',
+];
+
 export const METHOD = [
   'Fitness is built while you recover. So most endurance work is easy, which lets you do enough of it and arrive fresh at the one to three hard days, and those are kept apart.',
   'Volume rises by about a tenth a week, every fourth week is lighter, and a taper sheds fatigue before a race. Three or four days a week suit most people, and nearly everyone does best with at least one day off.',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Row, Tappable, Text } from '@/components/ui';
+import { joinParts } from '@/features/workout-view';
 import { playerText as t } from '@/i18n/en/player';
 import { radii, space, themedStyles } from '@/theme';
 import { act, tick, useLive, usePlayerStore } from '../engine/store';
@@ -110,7 +111,11 @@ export function HugeButton({
   const minHeight = Math.min(HUGE_HEIGHT.max, Math.max(HUGE_HEIGHT.min, spare));
   const figureKind = minHeight < HUGE_HEIGHT.forClockDigits ? 'display' : 'clock';
   return (
-    <Tappable aria-label={label} style={[styles.main, styles.huge, { minHeight }]} onPress={moveOn}>
+    <Tappable
+      aria-label={joinParts(label, figure, caption)}
+      style={[styles.main, styles.huge, { minHeight }]}
+      onPress={moveOn}
+    >
       <Text kind={figure ? figureKind : 'title'} tone="onAccent" centred>
         {figure ?? label}
       </Text>
