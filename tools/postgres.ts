@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 
 /** Debian keeps the server's programs off the PATH, in a folder for each version. */
 const DEBIAN_DIR = '/usr/lib/postgresql';
@@ -32,8 +33,15 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** Starts a cluster on loopback and gives its address. It is stopped and erased when this process ends. */
-export async function startThrowawayPostgres(): Promise<string> {
+export interface ThrowawayCluster {
+  url: string;
+  /** Stops it with no checkpoint, so that the next start recovers from the log. */
+  crash(): Promise<void>;
+  start(): Promise<void>;
+}
+
+/** Starts a cluster on loopback. It is stopped and erased when this process ends. */
+export async function startThrowawayCluster(): Promise<ThrowawayCluster> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed. On Debian: apt-get install postgresql');
   const user = unprivilegedUser();
@@ -68,6 +76,20 @@ export async function startThrowawayPostgres(): Promise<string> {
     '-N',
   );
   const port = await freePort();
-  run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${folder} -N 300`);
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  const control = async (...args: string[]): Promise<void> =>
+    void (await promisify(execFile)(join(programs, 'pg_ctl'), ['-D', 'data', ...args], {
+      cwd: folder,
+      ...user,
+    }));
+  const start = (): Promise<void> =>
+    control('start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${folder} -N 300`);
+  await start();
+  return {
+    url,
+    start,
+    crash: () => control('stop', '-m', 'immediate'),
+  };
 }
+
+export const startThrowawayPostgres = async (): Promise<string> => (await startThrowawayCluster()).url;

@@ -19,5 +19,5 @@ test('a queued job runs once for its key, and only if its transaction commits', 
     for (const word of ['first', 'again']) await jobs.enqueue('note', { word }, { tx, key: 'same' });
   });
   await jobs.enqueue('note', { word: 'last' });
-  await expect.poll(() => done, { timeout: 30_000 }).toEqual(['first', 'last']);
+  await expect.poll(() => done.toSorted(), { timeout: 30_000 }).toEqual(['first', 'last']);
 });

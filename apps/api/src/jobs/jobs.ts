@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss } from 'pg-boss';
+import { fromDrizzle, type JobResult, PgBoss } from 'pg-boss';
 import { NIL } from 'uuid';
 import { logFault } from '../core/log-fault';
 import { Database, type Db } from '../db/database';
@@ -19,7 +19,10 @@ interface EnqueueOptions {
   delaySec?: number;
 }
 
-const RETRIES = { retryLimit: 5, retryDelay: 10, retryBackoff: true };
+/** Without a heartbeat, the job of a process that died would wait a quarter of an hour for its retry. */
+const QUEUE = { retryLimit: 5, retryDelay: 10, retryBackoff: true, heartbeatSeconds: 30 };
+/** One at a time, a morning's wordings for 1,000 athletes would take an hour. */
+const AT_ONCE = { batchSize: 8, burstWhenBatchFull: true, perJobResults: true } as const;
 const POLL_SEC = { scheduled: 20, enqueued: 1 };
 const STOP_TIMEOUT_MS = 5000;
 
@@ -61,17 +64,14 @@ export class Jobs {
   async start(): Promise<void> {
     await this.boss.start();
     for (const [name, { cron }] of this.jobs) {
-      await this.boss.createQueue(name, { policy: 'short', ...RETRIES });
+      await this.boss.createQueue(name, { policy: 'short', ...QUEUE });
+      await this.boss.updateQueue(name, QUEUE);
       // Fills pg-boss's cache of queues. A miss inside a transaction would wait on the embedded connection.
       await this.boss.findJobs(name, { id: NIL });
       const pollingIntervalSeconds = cron ? POLL_SEC.scheduled : POLL_SEC.enqueued;
-      await this.boss.work(name, { pollingIntervalSeconds }, async ([job]) => {
-        await this.run(name, job?.data).catch((error: unknown) => {
-          logFault(name, error);
-          // pg-boss stores what is thrown.
-          throw new Error(`${name} failed. See the server's log.`);
-        });
-      });
+      await this.boss.work(name, { pollingIntervalSeconds, ...AT_ONCE }, (jobs) =>
+        Promise.all(jobs.map(({ id, data }) => this.attempt(name, id, data))),
+      );
     }
   }
 
@@ -86,5 +86,16 @@ export class Jobs {
 
   stop(): Promise<void> {
     return this.boss.stop({ timeout: STOP_TIMEOUT_MS });
+  }
+
+  private async attempt(name: string, id: string, data: unknown): Promise<JobResult> {
+    try {
+      await this.run(name, data);
+      return { id, status: 'completed' };
+    } catch (error) {
+      // Only logged, since pg-boss would store an error with the users' data in it.
+      logFault(name, error);
+      return { id, status: 'failed' };
+    }
   }
 }

@@ -1,7 +1,7 @@
 export { Subscriptions } from '../billing/subscriptions';
 export { type ServerProcess, startServerProcess } from './server-process';
-export type { TestClient } from './test-client';
-export { createScratchDatabase } from './test-database';
+export { callApi, type TestClient } from './test-client';
+export { createScratchDatabase, executeOn, openTestDatabase } from './test-database';
 export { startTestServer, type TestServer } from './test-server';
 export { fitActivity, gpxActivity, strongLog } from '../imports/testing/files';
 export { type ProviderStandIn, startProviderStandIn } from '../connections/testing/provider-stand-in';
@@ -11,3 +11,4 @@ export { HAS_SAMPLES, readSample } from '../imports/testing/samples';
 export { addCoachedAthlete, linkCoach } from './coaching';
 export { intervalsRun, whoopRecovery, whoopSleep } from '../connections/testing/samples';
 export { downloadExport } from '../account/testing/exports';
+export { openPostgres } from '../db/postgres';

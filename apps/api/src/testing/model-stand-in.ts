@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** One completion. Without `end` it finishes as the protocol says. */
 export interface Completion {
   status?: number;
+  delayMs?: number;
   chunks?: string[];
   /** A string is sent as it is, so that it can be broken JSON. */
   calls?: { name: string; input: object | string }[];
@@ -29,7 +31,8 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
   const requests: string[] = [];
   const server = createServer(async (request, response) => {
     requests.push(await readText(request));
-    const { status = 200, chunks = [], calls = [], end } = script.shift() ?? { status: 500 };
+    const { status = 200, delayMs, chunks = [], calls = [], end } = script.shift() ?? { status: 500 };
+    if (delayMs) await sleep(delayMs);
     response.writeHead(status, { 'content-type': status === 200 ? 'text/event-stream' : 'application/json' });
     if (status !== 200)
       return void response.end(JSON.stringify({ error: { message: `Scripted ${status}` } }));

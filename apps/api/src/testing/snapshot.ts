@@ -8,7 +8,7 @@ export interface Snapshot {
 }
 
 /** The server's own tables, without those of the job queue and the migrations. */
-export async function tableNames(db: Db): Promise<string[]> {
+async function tableNames(db: Db): Promise<string[]> {
   const { rows } = await db.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
   );

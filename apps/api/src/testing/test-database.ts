@@ -40,30 +40,36 @@ async function migratedImage(): Promise<Buffer> {
   });
 }
 
+export async function executeOn(url: string, statements: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
+}
+
 /** An empty database on the cluster that `clusterUrl` names. */
 export async function createScratchDatabase(
   clusterUrl: string,
 ): Promise<{ url: string; drop(): Promise<void> }> {
   const name = `scratch_${crypto.randomUUID().replaceAll('-', '')}`;
-  const run = async (statement: string): Promise<void> => {
-    const client = new pg.Client(clusterUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  };
-  await run(`create database ${name}`);
+  await executeOn(clusterUrl, `create database ${name}`);
   const url = new URL(clusterUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => run(`drop database ${name} with (force)`) };
+  return { url: url.href, drop: () => executeOn(clusterUrl, `drop database ${name} with (force)`) };
 }
 
-export async function openTestDatabase(): Promise<Database> {
+async function inMemory(dump: string | undefined): Promise<PGlite> {
+  if (!dump) return PGlite.create({ loadDataDir: new Blob([new Uint8Array(await migratedImage())]) });
+  const client = await PGlite.create();
+  await client.exec(dump);
+  return client;
+}
+
+/** Empty, or loaded from a dump in SQL before it is migrated. */
+export async function openTestDatabase(dump?: string): Promise<Database> {
   const clusterUrl = process.env.TEST_DATABASE_URL;
-  if (!clusterUrl) {
-    return adoptPglite(
-      await PGlite.create({ loadDataDir: new Blob([new Uint8Array(await migratedImage())]) }),
-    );
-  }
+  if (!clusterUrl) return adoptPglite(await inMemory(dump));
   const scratch = await createScratchDatabase(clusterUrl);
+  if (dump) await executeOn(scratch.url, dump);
   const database = await openPostgres(scratch.url);
   return { ...database, listen: database.listen, close: () => database.close().then(scratch.drop) };
 }
