@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { FIREBASE_FILES, hasFirebase } from './firebase-files';
 
 const APP_ID = process.env.APP_ID ?? 'app.multisport.training';
 
@@ -13,6 +14,13 @@ const HEALTH_PERMISSIONS = [
   'DISTANCE',
 ].map((type) => `android.permission.health.READ_${type}`);
 
+const FIREBASE_PLUGINS: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+/** Firebase's pods need static frameworks. */
+const FIREBASE_PODS = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
+
 const config: ExpoConfig = {
   name: 'Multisport',
   slug: 'multisport',
@@ -21,15 +29,25 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+  icon: './assets/icons/app.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
+  },
   android: {
     package: APP_ID,
     // Without it Android may hold the end of a rest back by minutes.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...HEALTH_PERMISSIONS],
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive.png',
+      monochromeImage: './assets/icons/monochrome.png',
+      backgroundColor: '#000000',
+    },
+    googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
     'expo-router',
     '@maplibre/maplibre-react-native',
@@ -39,9 +57,19 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: '#5A7209' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: '#F4F5F7',
+        dark: { image: './assets/icons/adaptive.png', backgroundColor: '#000000' },
+      },
+    ],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
     'react-native-health-connect',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: hasFirebase ? FIREBASE_PODS : {} }],
     [
       '@kingstinct/react-native-healthkit',
       {
@@ -73,6 +101,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  extra: { reportsCrashes: hasFirebase },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -1,1 +1,2 @@
+export { AppErrorScreen as ErrorBoundary } from '@/features/account';
 export { RootLayout as default } from '@/features/shell';

@@ -14,4 +14,5 @@ export interface Notifier {
   requestPermission(): Promise<boolean>;
   schedule(item: NotifierItem): Promise<void>;
   cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
 }

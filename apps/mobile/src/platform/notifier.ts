@@ -37,4 +37,10 @@ export const notifier: Notifier = {
       Notifications.dismissNotificationAsync(id),
     ]);
   },
+  async cancelAll() {
+    await Promise.all([
+      Notifications.cancelAllScheduledNotificationsAsync(),
+      Notifications.dismissAllNotificationsAsync(),
+    ]);
+  },
 };

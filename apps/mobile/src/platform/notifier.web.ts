@@ -32,4 +32,10 @@ export const notifier: Notifier = {
     clearTimeout(waiting.get(id));
     waiting.delete(id);
   },
+  async cancelAll() {
+    waiting.forEach(clearTimeout);
+    waiting.clear();
+    const worker = await navigator.serviceWorker?.getRegistration();
+    for (const shown of (await worker?.getNotifications?.()) ?? []) shown.close();
+  },
 };

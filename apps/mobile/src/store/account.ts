@@ -5,12 +5,15 @@ import { hasJournalEntries } from '@/db/queries';
 import { credentialVault } from '@/platform/credentials';
 import { newId } from '@/platform/ids';
 import { claimStorage, takeOverStorage, whenFilesAreFree, type StorageClaim } from '@/platform/storage-claim';
-import { api, authorization, useConnection, watchForRefusal, type Credentials } from './api';
+import { api, authorization, useConnection, watchForRefusal, type Credentials, type Refusal } from './api';
 import { reclaimLapsed, rememberLapsed } from './lapsed-accounts';
 import { Replica } from './replica';
 import { emptyReplicaState } from './replica-state';
 import { SyncLoop } from './sync-loop';
 import { startSyncTriggers } from './sync-triggers';
+
+/** The server first waits for each connected provider. */
+const DELETION_TIMEOUT_MS = 120_000;
 
 export const useReplicaState = create(emptyReplicaState);
 
@@ -18,7 +21,7 @@ export type AccountPhase =
   | { name: 'launching' }
   | { name: Exclude<StorageClaim, 'granted'> }
   | { name: 'unreadable'; reason: string }
-  | { name: 'signedOut'; hasExpired?: boolean }
+  | { name: 'signedOut'; cause?: Refusal }
   | { name: 'signedIn'; userId: string };
 
 export const useAccountPhase = create<AccountPhase>(() => ({ name: 'launching' }));
@@ -72,31 +75,33 @@ async function open({ token, userId, serverUrl }: Credentials, user?: SignInRepl
   enter({ name: 'signedIn', userId });
 }
 
-async function close(account: OpenAccount, isLeaving: boolean): Promise<void> {
+async function close(account: OpenAccount, cause: Refusal | undefined): Promise<void> {
   const { replica, userId } = account;
   account.stopTriggers();
   account.requests.abort();
   for (const listener of closeListeners) listener();
-  await credentialVault.clear();
+  // A deleted account's token stays until its file is gone, so that a launch in between finishes the work.
+  if (cause !== 'deleted') await credentialVault.clear();
   await account.sync.stop();
   // Unsent writes and a workout in progress wait on this device for the account's return.
-  const isDisposable =
-    isLeaving && replica.state.outbox.size === 0 && !(await hasJournalEntries(replica.disk));
+  const isDisposable = !cause && replica.state.outbox.size === 0 && !(await hasJournalEntries(replica.disk));
   current = undefined;
   await replica.disk.close();
+  if (cause === 'deleted') return deleteAccountFile(userId).finally(credentialVault.clear);
   if (isDisposable) return deleteAccountFile(userId);
   const email = replica.state.records.user.get(userId)?.email ?? '';
   await rememberLapsed({ serverUrl: account.serverUrl, email, userId, epoch: replica.position.epoch });
 }
 
-function endSignIn(hasExpired: boolean): void {
+/** Without a cause, the user has signed out. */
+function endSignIn(cause?: Refusal): void {
   if (!current || useAccountPhase.getState().name !== 'signedIn') return;
-  enter({ name: 'signedOut', hasExpired });
-  useConnection.setState({ token: undefined, isRefused: false });
-  closing = close(current, !hasExpired).catch(() => undefined);
+  enter({ name: 'signedOut', cause });
+  useConnection.setState({ token: undefined, refusal: undefined });
+  closing = close(current, cause).catch(() => undefined);
 }
 
-useConnection.subscribe(({ isRefused }) => isRefused && endSignIn(true));
+useConnection.subscribe(({ refusal }) => refusal && endSignIn(refusal));
 
 const flushDisk = async (): Promise<void> => void (await current?.replica.disk.flush());
 
@@ -140,5 +145,11 @@ export async function completeSignIn(reply: SignInReply): Promise<void> {
 export function signOut(): void {
   // Offline, the token is forgotten here and lapses on the server by itself.
   api.post('/auth/signout').catch(() => undefined);
-  endSignIn(false);
+  endSignIn();
+}
+
+/** Throws, and changes nothing here, unless the server has deleted it. */
+export async function deleteAccount(): Promise<void> {
+  await api.delete('/account', { timeout: DELETION_TIMEOUT_MS });
+  endSignIn('deleted');
 }

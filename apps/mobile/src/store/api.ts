@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETED, errorReplySchema } from '@multisport/shared/records';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 import { create } from 'zustand';
 import { DEFAULT_SERVER_URL } from '@/platform/server-address';
@@ -8,8 +9,11 @@ export interface Credentials {
   serverUrl: string;
 }
 
-/** Which server is called, and as whom. `isRefused` means that it answered 401. */
-export const useConnection = create<{ serverUrl: string; token?: string; isRefused?: boolean }>(() => ({
+/** Why a server answers 401. */
+export type Refusal = 'expired' | 'deleted';
+
+/** Which server is called, and as whom. */
+export const useConnection = create<{ serverUrl: string; token?: string; refusal?: Refusal }>(() => ({
   serverUrl: DEFAULT_SERVER_URL,
 }));
 
@@ -22,9 +26,10 @@ export function authorization(): { Authorization?: string } {
 }
 
 /** A late 401 for an earlier sign-in must not end this one. */
-export function noteStatus(status: number | undefined, sentAuthorization: unknown): void {
-  if (status === 401 && sentAuthorization && sentAuthorization === authorization().Authorization)
-    useConnection.setState({ isRefused: true });
+export function noteStatus(status: number | undefined, data: unknown, sentAuthorization: unknown): void {
+  if (status !== 401 || !sentAuthorization || sentAuthorization !== authorization().Authorization) return;
+  const isDeleted = errorReplySchema.safeParse(data).data?.error.code === ACCOUNT_DELETED;
+  useConnection.setState({ refusal: isDeleted ? 'deleted' : 'expired' });
 }
 
 /** Paths are relative to `/api`. */
@@ -42,7 +47,8 @@ api.interceptors.request.use(
 
 export function watchForRefusal(client: AxiosInstance): void {
   client.interceptors.response.use(undefined, (error: unknown) => {
-    if (isAxiosError(error)) noteStatus(error.response?.status, error.config?.headers.get('Authorization'));
+    if (isAxiosError(error))
+      noteStatus(error.response?.status, error.response?.data, error.config?.headers.get('Authorization'));
     throw error;
   });
 }

@@ -23,8 +23,8 @@ export async function readEventStream(
     body: body && JSON.stringify(body),
   });
   if (!response.ok || !response.body) {
-    noteStatus(response.status, headers.Authorization);
     const data: unknown = await response.json().catch(() => undefined);
+    noteStatus(response.status, data, headers.Authorization);
     throw Object.assign(new Error(`${path} answered ${response.status}`), {
       response: { status: response.status, data },
     });

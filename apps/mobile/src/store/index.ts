@@ -1,5 +1,6 @@
 export {
   completeSignIn,
+  deleteAccount,
   launchAccount,
   launchInThisTab,
   onAccountClose,
@@ -8,7 +9,7 @@ export {
   useAccountPhase,
   useReplicaState,
 } from './account';
-export { api, serverUrlOf, useConnection } from './api';
+export { api, authorization, serverUrlOf, useConnection, type Refusal } from './api';
 export * from './api-error';
 export * from './event-stream';
 export * from './history';

@@ -25,18 +25,23 @@ export const phone = {
   onPacket: undefined as Parameters<Ble.Device['monitorCharacteristicForService']>[2] | undefined,
 };
 
+async function notificationAnswer(): Promise<Notifications.NotificationPermissionsStatus> {
+  const { ios, android, ...common } = answer(phone.grants);
+  return common;
+}
+
 export const notifications = {
   setNotificationHandler: (handler) => void (phone.notificationHandler = handler),
   setNotificationChannelAsync: async () => null,
-  requestPermissionsAsync: async () => {
-    const { ios, android, ...common } = answer(phone.grants);
-    return common;
-  },
+  requestPermissionsAsync: notificationAnswer,
+  getPermissionsAsync: notificationAnswer,
   scheduleNotificationAsync: async (request) => {
     phone.notifications.set(request.identifier, request);
     return request.identifier ?? '';
   },
   cancelScheduledNotificationAsync: async (id) => void phone.notifications.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => phone.notifications.clear(),
+  dismissAllNotificationsAsync: async () => undefined,
   dismissNotificationAsync: async () => undefined,
 } satisfies Partial<typeof Notifications>;
 

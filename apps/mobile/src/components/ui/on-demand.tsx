@@ -1,5 +1,7 @@
+import { reloadAppAsync } from 'expo';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { commonText } from '@/i18n';
+import { Button } from './button';
 import { Notice } from './notice';
 
 export type OnDemand<Props> = ((props: Props) => ReactNode) & { preload: () => Promise<unknown> };
@@ -31,7 +33,15 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
       label: commonText('retry'),
       onPress: () => setState({ Loaded: undefined, hasFailed: false }),
     };
-    return hasFailed && <Notice tone="bad" text={commonText('partNotLoaded')} action={retry} />;
+    // After a new release the old code is gone from the server, and only a reload helps.
+    return (
+      hasFailed && (
+        <>
+          <Notice tone="bad" text={commonText('partNotLoaded')} action={retry} />
+          <Button kind="link" label={commonText('restart')} onPress={() => reloadAppAsync()} />
+        </>
+      )
+    );
   }
   return Object.assign(Loader, { preload });
 }

@@ -15,6 +15,8 @@ import {
 import { OnboardingScreen } from './onboarding-screen';
 import { WelcomeScreen } from './welcome-screen';
 
+const clearDevice = async (): Promise<void> => (await import('./clear-device')).clearDevice();
+
 function UseHereButton(): ReactNode {
   const [isBusy, setBusy] = useState(false);
   const takeOver = (): void => {
@@ -45,8 +47,13 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
     if (!finishIdentityPopup()) void launchAccount();
   }, []);
 
+  const isDeleted = phase.name === 'signedOut' && phase.cause === 'deleted';
+  useEffect(() => {
+    if (isDeleted) clearDevice().catch(console.warn);
+  }, [isDeleted]);
+
   if (phase.name === 'launching') return null;
-  if (phase.name === 'signedOut') return <WelcomeScreen hasExpired={phase.hasExpired} />;
+  if (phase.name === 'signedOut') return <WelcomeScreen cause={phase.cause} />;
   if (phase.name === 'signedIn') return <OnboardedOnly key={phase.userId}>{children}</OnboardedOnly>;
   return (
     <Screen place="first" width="form" title={t('appName')}>

@@ -5,9 +5,11 @@ import { SubscriptionItem } from '@/features/billing';
 import { CoachItem } from '@/features/coaching';
 import { joinParts, sportName } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
+import { accountDataText as dataText } from '@/i18n/en/account-data';
 import { thresholdsText } from '@/i18n/en/thresholds';
 import { signOut, updateUser, useReplicaState, useUser } from '@/store';
 import { useAppearance } from '@/theme';
+import { ExportItem } from './export-item';
 import { deviceTimeZone, optionsOf } from './profile-fields';
 
 export function SettingsScreen(): ReactNode {
@@ -40,7 +42,7 @@ export function SettingsScreen(): ReactNode {
           <Item
             icon="account-outline"
             title={t('profile')}
-            detail={joinParts(t(user.role), user.sports.map(sportName).join(', '), t(user.units))}
+            detail={joinParts(t(user.role), user.sports.map(sportName).join(', '))}
             onPress={() => router.push('/profile')}
           />
           <Item
@@ -57,6 +59,12 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/cues')}
           />
           <Item
+            icon="bell-outline"
+            title={dataText('notifications')}
+            detail={dataText('notificationsDetail')}
+            onPress={() => router.push('/notifications')}
+          />
+          <Item
             icon="heart-pulse"
             title={t('recovery')}
             detail={t('recoveryDetail')}
@@ -69,6 +77,14 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/connections')}
           />
         </Card>
+      </Section>
+      <Section title={t('units')}>
+        <Segments
+          label={t('units')}
+          options={optionsOf(['metric', 'imperial'])}
+          value={user.units}
+          onChange={(units) => updateUser({ units })}
+        />
       </Section>
       <Section title={t('weekStart')}>
         <Segments
@@ -86,12 +102,30 @@ export function SettingsScreen(): ReactNode {
           onChange={(chosen) => useAppearance.setState({ appearance: chosen })}
         />
       </Section>
+      <Section title={dataText('yourData')}>
+        <Card flush>
+          <ExportItem title={dataText('export')} />
+          <Item
+            icon="tray-arrow-down"
+            title={dataText('import')}
+            detail={dataText('importDetail')}
+            onPress={() => router.push('/import')}
+          />
+        </Card>
+      </Section>
       <Section title={t('account')}>
         <Card flush>
           <SubscriptionItem />
           <Item icon="earth" title={t('timeZone')} detail={user.timeZone} trailing={switchZone} />
+          <Item
+            icon="delete-outline"
+            tone="bad"
+            title={dataText('delete')}
+            detail={dataText('deleteDetail')}
+            onPress={() => router.push('/delete-account')}
+          />
         </Card>
-        <Button kind="danger" label={t('signOut')} onPress={leave} />
+        <Button label={t('signOut')} onPress={leave} />
         {unsentCount > 0 && <Text kind="caption">{t('signOutUnsent', { count: unsentCount })}</Text>}
       </Section>
     </Screen>

@@ -6,6 +6,7 @@ import { Button, Column, Notice, onDemand, Row, showToast, Text, TextField } fro
 import { SportIcon } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
 import { CAN_CHOOSE_SERVER } from '@/platform/server-address';
+import type { Refusal } from '@/store';
 import { space, themedStyles } from '@/theme';
 import { ServerField } from './server-field';
 import { useSignIn } from './use-sign-in';
@@ -25,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-export function WelcomeScreen({ hasExpired }: { hasExpired?: boolean }): ReactNode {
+export function WelcomeScreen({ cause }: { cause?: Refusal }): ReactNode {
   const styles = useStyles();
   const { options, isBusy, failure, setFailure, submit } = useSignIn();
   const [email, setEmail] = useState('');
@@ -94,7 +95,7 @@ export function WelcomeScreen({ hasExpired }: { hasExpired?: boolean }): ReactNo
             </Column>
           ) : (
             <Column key="email">
-              {hasExpired && <Notice tone="caution" text={t('expired')} />}
+              {cause && <Notice tone={cause === 'expired' ? 'caution' : undefined} text={t(cause)} />}
               {CAN_CHOOSE_SERVER && <ServerField />}
               <TextField
                 label={t('email')}

@@ -2,6 +2,7 @@ import { onDemand } from '@/components/ui';
 import type { sendToDraft as SendToDraft } from './coach-screens';
 
 export { useIsCoach } from './links';
+export { useCoachSettings } from './settings';
 export { AssignButton, CoachItem, CoachNews, CoachNotifications, WorkoutComments } from './mounts';
 export { joinCoach, InviteCodeField } from './athlete-side/join';
 

@@ -8,6 +8,7 @@ import { joinParts } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { importText as t } from '@/i18n/en/imports';
 import { useUser } from '@/store';
+import { RestoredContents } from './restored-contents';
 
 const SESSIONS_SHOWN = 3;
 const NAMES_SHOWN = 8;
@@ -62,7 +63,7 @@ export function ImportContents({
   isImported: boolean;
 }): ReactNode {
   const user = useUser();
-  const { sessions, exercises, files } = reply;
+  const { sessions, exercises, files, restored } = reply;
   const newest = [...sessions].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)).slice(0, SESSIONS_SHOWN);
   const names =
     exercises
@@ -89,7 +90,8 @@ export function ImportContents({
         </Column>
       )}
       {exercises.length > 0 && <Notice text={t('ownExercises', { count: exercises.length, names })} />}
-      {files.length > 1 && <ArchiveResults files={files} isImported={isImported} />}
+      <RestoredContents restored={restored} isImported={isImported} />
+      {files.length > (restored ? 0 : 1) && <ArchiveResults files={files} isImported={isImported} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import {
   IMPORT_LIMITS,
   IMPORT_QUESTIONS,
   importReplySchema,
+  RESTORED_COLLECTIONS,
   type ImportAnswers,
   type ImportReply,
 } from '@multisport/shared/records';
@@ -20,6 +21,7 @@ import {
   syncNow,
   type ApiFailure,
 } from '@/store';
+import { restoredParts } from './restored-contents';
 
 export type Question = keyof ImportAnswers;
 const QUESTIONS = Object.keys(IMPORT_QUESTIONS) as Question[];
@@ -114,7 +116,9 @@ export function questionsOf({ answers, failure, reply }: QueuedFile): Question[]
 }
 
 export const isWorthImporting = ({ reply, isImported }: QueuedFile): boolean =>
-  !isImported && reply !== undefined && reply.sessions.length + reply.replaced.length > 0;
+  !isImported &&
+  reply !== undefined &&
+  reply.sessions.length + reply.replaced.length + restoredParts(reply.restored).length > 0;
 
 export const importFiles = (): void =>
   setFiles(queuedFiles().map((file) => (isWorthImporting(file) ? { ...file, task: 'import' } : file)));
@@ -132,6 +136,9 @@ export function undoImport(): void {
       'exercise',
       reply.exercises.map(({ id }) => id),
     );
+    const { ids = {}, profileBefore } = reply.restored ?? {};
+    for (const collection of RESTORED_COLLECTIONS) removeRecords(collection, ids[collection] ?? []);
+    if (profileBefore) saveRecords('user', [profileBefore]);
   }
   setFiles([]);
 }

@@ -65,6 +65,7 @@ function Introduction(): ReactNode {
           <Item icon="watch" title={t('devices')} detail={t('devicesHint')} />
           <Item icon="folder-zip-outline" title={t('strava')} detail={t('stravaHint')} />
           <Item icon="dumbbell" title={t('logs')} detail={t('logsHint')} />
+          <Item icon="backup-restore" title={t('ownExport')} detail={t('ownExportHint')} />
         </Card>
       </Section>
     </>

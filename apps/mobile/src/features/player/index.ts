@@ -1,5 +1,6 @@
 import { onDemand } from '@/components/ui';
 
+export { usePlayerSettings } from './engine/settings';
 export { beginWorkout, usePlaying } from './entry';
 export { PlayerDock, PlayerHost } from './player-host';
 

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, preloadSheets, ToastHost } from '@/components/ui';
-import { AccountGate } from '@/features/account';
+import { AccountGate, ErrorScreen } from '@/features/account';
 import { CoachNotifications } from '@/features/coaching';
 import { PhoneHealthHost } from '@/features/connections';
 import { CalendarScreen } from '@/features/calendar';
@@ -11,6 +11,7 @@ import { ProgressScreen } from '@/features/progress';
 import { WorkoutsScreen } from '@/features/workouts';
 import { i18n } from '@/i18n';
 import { keepAppFiles } from '@/platform/app-files';
+import { startCrashReports } from '@/platform/crash-reports';
 import { obeyScriptPolicy } from '@/platform/script-policy';
 import { deferSharedChunk } from '@/platform/shared-chunk';
 import { themedStyles, ThemeProvider, useSurroundings } from '@/theme';
@@ -19,6 +20,7 @@ import { WithSyncBanner } from './sync-banner';
 
 obeyScriptPolicy();
 deferSharedChunk();
+startCrashReports();
 
 /** Long enough for the first screen to settle before the rest of the app is fetched behind it. */
 const SETTLE_MS = 1000;
@@ -45,7 +47,10 @@ function SignedInFrame(): ReactNode {
       {isWide && <NavigationBar shape="rail" />}
       <Box style={styles.content}>
         <WithSyncBanner>
-          <Stack screenOptions={{ headerShown: false, contentStyle: styles.content }} />
+          <Stack
+            unstable_screenErrorBoundary={ErrorScreen}
+            screenOptions={{ headerShown: false, contentStyle: styles.content }}
+          />
         </WithSyncBanner>
         <PlayerHost />
         <PhoneHealthHost />

@@ -10,6 +10,7 @@ export const commonText = defineText('common', {
   delete: 'Delete',
   undo: 'Undo',
   retry: 'Retry',
+  restart: 'Restart the app',
   all: 'All',
   today: 'Today',
   tomorrow: 'Tomorrow',

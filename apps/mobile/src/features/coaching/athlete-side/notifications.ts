@@ -4,6 +4,7 @@ import { coachedText as t } from '@/i18n/en/coached';
 import { notifier } from '@/platform/notifier';
 import type { NotifierItem } from '@/platform/notifier-contract';
 import { setDeviceValue, useDeviceValue, useHasCaughtUp } from '@/store';
+import { useCoachSettings } from '../settings';
 import { useNews, type News } from './news';
 
 const NOTIFIED = 'coachNewsNotified';
@@ -29,9 +30,10 @@ export function Notifications({ link }: { link: CoachLink }): null {
     setDeviceValue(NOTIFIED, ids);
     // What a new device finds on its first sync is not news.
     if (!notified) return;
+    const { notifies } = useCoachSettings.getState();
     void Promise.allSettled([
       ...news
-        .filter(({ id }) => !notified.includes(id))
+        .filter(({ id }) => notifies && !notified.includes(id))
         .map((one) => notifier.schedule(itemOf(one, coachName))),
       ...notified.filter((id) => !ids.includes(id)).map((id) => notifier.cancel(id)),
     ]);

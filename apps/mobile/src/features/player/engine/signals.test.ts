@@ -14,6 +14,7 @@ function listNotifier(items = new Map()) {
     requestPermission: async () => true,
     schedule: async (item) => void items.set(item.id, item),
     cancel: async (id) => void items.delete(id),
+    cancelAll: async () => items.clear(),
   };
   return { items, keep: alertKeeper(notifier) };
 }

@@ -1,0 +1,3 @@
+import { createPreferences } from '@/platform/preferences';
+
+export const useCoachSettings = createPreferences('coaching', { notifies: true });

@@ -1,0 +1,79 @@
+import type { Workout } from '@multisport/shared/records';
+import type { Page } from '@playwright/test';
+import { expect } from './support';
+import { test } from './support/player';
+
+const SQUATS: Workout = {
+  sport: 'gym',
+  title: 'Squats',
+  blocks: [
+    {
+      name: 'Main',
+      repeats: 1,
+      steps: [{ kind: 'exercise', exerciseId: 'back-squat', sets: 3, reps: 5, loadKg: 100 }],
+    },
+  ],
+};
+
+/** Makes drawing a clock throw, as a bug would, until the function that it returns is called. */
+async function breakClocks(page: Page): Promise<() => Promise<void>> {
+  const working = await page.evaluateHandle(() => {
+    const { padStart } = String.prototype;
+    String.prototype.padStart = function (length, fill) {
+      if (length === 2) throw new TypeError('A bug');
+      return padStart.call(this, length, fill);
+    };
+    return padStart;
+  });
+  return () => working.evaluate((padStart) => void (String.prototype.padStart = padStart));
+}
+
+test('an error in the player, and then in the whole app, loses nothing of the workout', async ({
+  page,
+  player,
+}) => {
+  await player.start(SQUATS);
+  await player.set(1).click();
+  await expect(player.set(1)).toBeChecked();
+  let mend = await breakClocks(page);
+  await player.at(10);
+  await expect(page.getByText('Your workout is safe')).toBeVisible();
+  await expect(player.button('Go to Today')).toBeVisible();
+  await mend();
+  await player.tap('Try again');
+  await expect(player.set(1)).toBeChecked();
+  await player.set(2).click();
+
+  // The docked player is outside every screen.
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Calendar' }).waitFor();
+  mend = await breakClocks(page);
+  await player.at(20);
+  await expect(page.getByText('Your workout is safe')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeHidden();
+  await mend();
+  await player.tap('Try again');
+  await player.tap('Open workout in progress');
+  await expect(player.set(2)).toBeChecked();
+
+  await player.set(3).click();
+  await player.tap('Finish');
+  expect((await player.rate(7)).setsLogged).toHaveLength(3);
+});
+
+test('a screen whose code failed to load comes on Retry, and after a restart', async ({
+  page,
+  player,
+  openApp,
+}) => {
+  await openApp();
+  await page.route('**/settings-screen-*.js', (route) => route.abort(), { times: 1 });
+  await player.tap('Settings');
+  await expect(page.getByRole('alert')).toHaveText(/could not be loaded/);
+  await player.tap('Retry');
+
+  await page.route('**/profile-screen-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  await page.getByRole('button', { name: /^Profile/ }).click();
+  await player.tap('Restart the app');
+  await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+});
