@@ -55,6 +55,7 @@ const ROUTES: Record<string, Visit> = {
   coach: { shows: 'Leave this coach' },
   connections: { shows: 'intervals.icu', controls: sheets('Connect intervals.icu') },
   cues: { shows: 'Beeps' },
+  'delete-account': { shows: 'What happens' },
   'exercise/[id]': { shows: 'Est. 1RM' },
   goals: {
     shows: /^Due /,
@@ -64,6 +65,7 @@ const ROUTES: Record<string, Visit> = {
   import: { shows: /FIT/ },
   join: { shows: 'Leave this coach' },
   log: { shows: 'Duration', controls: [...radios('Swim', 'CrossFit', 'Gym'), ...sheets('Add exercise')] },
+  notifications: { shows: 'Workout timers' },
   paywall: { shows: 'Save 17%' },
   'plan-week': { shows: 'Plan my week' },
   'plan/[id]': { shows: 'Start workout', controls: sheets('More actions') },
