@@ -1,4 +1,4 @@
-import { readFile, rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { ROOT_DIR } from './paths';
@@ -28,26 +28,37 @@ const COMMON: BuildOptions = {
 };
 
 /**
- * Compiles the command with its libraries at the lockfile's versions. Those that load files of their own stay
- * outside, as the root's `dependencies`. It is not split into chunks, which would run Nest ahead of reflect-metadata.
+ * These load files of their own, so they are copied whole. They cannot be `dependencies`, which npm loses in a global
+ * install from git.
+ */
+const COPIED = ['@electric-sql/pglite', 'piscina'];
+/** Source maps, types and PostgreSQL's extensions. */
+const LEFT_OUT = /\.(map|[cm]?ts|tar\.gz)$/;
+
+/**
+ * Compiles the command with its libraries at the lockfile's versions. It is not split into chunks, which would run
+ * Nest ahead of reflect-metadata.
  */
 export async function buildServer(): Promise<void> {
-  const { dependencies } = JSON.parse(await readFile(join(ROOT_DIR, 'package.json'), 'utf8')) as {
-    dependencies: Record<string, string>;
-  };
   await rm(API_DIST, { recursive: true, force: true });
   await build({
     ...COMMON,
     platform: 'node',
     entryPoints: { main: 'apps/api/src/main.ts', 'read-file.worker': 'apps/api/src/imports/read-file.ts' },
     outdir: join(API_DIST, 'command'),
-    external: [...Object.keys(dependencies), ...NEVER_LOADED],
+    external: [...COPIED, ...NEVER_LOADED],
     // Libraries tell errors and providers apart by their classes' names.
     keepNames: true,
     banner: {
       js: "import { createRequire as requireFor } from 'node:module'; const require = requireFor(import.meta.url);",
     },
   });
+  for (const name of COPIED) {
+    await cp(join(ROOT_DIR, 'node_modules', name), join(API_DIST, 'node_modules', name), {
+      recursive: true,
+      filter: (file) => !LEFT_OUT.test(file),
+    });
+  }
 }
 
 /** The rules that other programs may import, as the root's `exports`. */
