@@ -3,6 +3,7 @@ import type { MigrationMeta } from 'drizzle-orm/migrator';
 import { causeOf } from '../core/log-fault';
 import { StartupError } from '../core/settings';
 import type { Db } from '../db/database';
+import { keepServersOut } from '../db/postgres';
 import { renewEpoch } from '../sync/epoch';
 import { type Backup, BACKUP_FORMAT } from './backup-file';
 import { knownMigrations, listTables } from './catalog';
@@ -40,6 +41,7 @@ async function loadRows(tx: Db, { batches }: Backup): Promise<number> {
 /** Rebuilds the tables as the backup's release had them, fills them, and migrates them on to this release. */
 async function replaceTables(tx: Db, backup: Backup, known: Map<string, MigrationMeta[]>): Promise<number> {
   const countOf = (module: string): number => backup.header.migrations[module] ?? 0;
+  await keepServersOut(tx);
   const tablesBefore = await listTables(tx);
   for (const table of tablesBefore) await tx.execute(sql`drop table ${sql.identifier(table)} cascade`);
   // Waiting jobs concern the data that is being replaced.

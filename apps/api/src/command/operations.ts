@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { sql } from 'drizzle-orm';
 import { accounts } from '../auth/tables';
 import { openBackup } from '../backup/backup-file';
 import { restoreBackup } from '../backup/restore-backup';
@@ -48,19 +47,10 @@ export async function backUp(settings: Settings, file: string, mayReplace: boole
   await runErrand(settings, { action: 'backup', file: resolve(file) });
 }
 
-/** On PostgreSQL a running server shows by its job queue's connections. The embedded database has its lock. */
-async function requireStopped(db: Db): Promise<void> {
-  const { rows } = await db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and application_name = 'pgboss'`,
-  );
-  if (rows.length > 0) throw new StartupError('A server is using this database. Stop every one first.');
-}
-
 export async function restore(settings: Settings, file: string, mayReplace: boolean): Promise<void> {
   const backup = await openBackup(file);
   const { secret, createdAt } = backup.header;
   const rows = await withDatabase(settings, async (db) => {
-    if (settings.DATABASE_URL) await requireStopped(db);
     const held = await db.$count(accounts);
     if (held > 0 && !mayReplace) {
       throw new StartupError(

@@ -1,14 +1,17 @@
-import { Logger } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { log, withoutValues } from '../core/log';
 import { StartupError } from '../core/settings';
 import type { Database, Db } from './database';
 import { moduleMigrations } from './migrations';
 
 const RELISTEN_MS = 1000;
-const logger = new Logger('PostgreSQL');
-const logLostConnection = (error: Error): void => logger.warn(`Lost a connection: ${error.message}`);
+/** Each running server shares this advisory lock, and a restore needs it alone. */
+const SERVING_LOCK = "hashtext('multisport serving')";
+const logLostConnection = (error: Error): void =>
+  log.warn({ source: 'PostgreSQL' }, `Lost a connection: ${withoutValues(error.message)}`);
 
 async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   const client = new pg.Client(config);
@@ -34,6 +37,12 @@ function pooledDb(pool: pg.Pool): Db {
       .finally(() => client.release());
   };
   return db as unknown as Db;
+}
+
+/** Refuses while a server runs on this database, and holds back any that starts until the transaction ends. */
+export async function keepServersOut(tx: Db): Promise<void> {
+  const { rows } = await tx.execute(sql.raw(`select where pg_try_advisory_xact_lock(${SERVING_LOCK})`));
+  if (rows.length === 0) throw new StartupError('A server is using this database. Stop every one first.');
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
@@ -62,6 +71,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       setTimeout(() => listen(channel, onPayload, onGap).then(onGap, logLostConnection), RELISTEN_MS).unref();
     });
     await client.connect();
+    await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK})`);
     await client.query(`listen ${client.escapeIdentifier(channel)}`);
   };
 
