@@ -47,6 +47,7 @@ const ROUTES: Record<string, Visit> = {
   },
   '(tabs)/roster': { shows: 'Squad member', controls: sheets(/^Invite/) },
   'athlete/[id]': { shows: 'actual against plan' },
+  'athlete-replay': { shows: 'Heart rate' },
   assistant: { shows: 'Save to calendar' },
   builder: {
     shows: 'Thruster',
@@ -110,10 +111,12 @@ async function seed(server: TestServer, athlete: TestClient): Promise<Record<str
   await athlete.save('program', { id, ownerId, title: 'Base', days: [{ dayOffset: 0, workout }] });
   await askCoach(athlete, 'Give me a gym workout');
   const { body } = await athlete.request<ImportReply>('POST', '/imports', fitActivity(RUN));
+  const [recorded] = (await member.request<ImportReply>('POST', '/imports', fitActivity(RUN))).body.sessions;
   const lifted = demo.sessions.findLast(({ sport, plannedWorkoutId }) => sport === 'gym' && plannedWorkoutId);
   return {
     '(tabs)/index': '/',
     'athlete/[id]': `/athlete/${member.user.id}`,
+    'athlete-replay': `/athlete-replay?athleteId=${member.user.id}&sessionId=${recorded?.id}&date=${recorded?.startAt.slice(0, 10)}`,
     builder: `/builder?templateId=${id}`,
     'exercise/[id]': '/exercise/back-squat',
     'plan/[id]': `/plan/${demo.plans.at(-1)?.id}`,

@@ -6,7 +6,7 @@ import { test } from './support/player';
 import { centreOf } from './support/pointer';
 
 const TODAY = TEST_NOW.slice(0, 10);
-const DESKTOP = { width: 1280, height: 1100 };
+const DESKTOP = { width: 1280, height: 800 };
 const REPEATS = {
   sport: 'run',
   title: '6 × 800 m',
@@ -45,9 +45,21 @@ const assign = (coach, athlete, date, template = REPEATS) =>
     template,
   });
 
+/** A coach of this athlete, who has assigned the repeats on these days. */
+async function coachOf(server, athlete, ...dates) {
+  const coach = await newCoach(server);
+  await linkCoach(coach, athlete);
+  for (const date of dates) await assign(coach, athlete, date);
+  return coach;
+}
+const pick = (page, name) => button(page.getByRole('dialog'), name).first().click();
+
 /** The coach's own browser. */
 async function openCoach(browser, server, coach) {
-  const context = await browser.newContext({ viewport: DESKTOP });
+  const context = await browser.newContext({
+    viewport: DESKTOP,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await context.clock.install({ time: TEST_NOW });
   const page = await context.newPage();
   await openAppAs(page, server, coach, '/roster');
@@ -76,8 +88,15 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   await saveTemplate(coach);
   const desk = await openCoach(browser, server, coach);
   await button(desk, 'Invite your first athlete').click();
+  await desk.getByRole('textbox', { name: 'Email' }).fill(' Nobody@Example.com ');
+  await desk.keyboard.press('Enter');
+  await expect(desk.getByText('Invite sent to nobody@example.com')).toBeVisible();
+  await button(desk, /^Cancel the invite/).click();
+  await expect(desk.getByText('Pending invites')).toBeHidden();
   await button(desk, 'Make a code').click();
-  const code = await desk.getByText(/^[A-Z2-9]{8}$/).textContent();
+  await button(desk, /^Share the link/).click();
+  await expect(desk.getByText('Link copied')).toBeVisible();
+  const [, code] = /\/join\?code=(\w{8})/.exec(await desk.evaluate(() => navigator.clipboard.readText()));
   await button(desk, 'Close').click();
 
   await openApp(`/join?code=${code.toLowerCase()}`);
@@ -87,9 +106,7 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   await expect(heading(desk, 'Runner')).toBeVisible();
 
   await button(desk, 'Assign').click();
-  await button(desk.getByRole('dialog'), /^6 × 800 m/)
-    .first()
-    .click();
+  await pick(desk, /^6 × 800 m/);
   await button(desk, 'Assign to 1 athlete').click();
   await expect(page.getByText('From Head coach')).toBeVisible();
 
@@ -110,12 +127,14 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   await button(desk, /6 × 800 m · 5 of 6 repeats, faded \d%, RPE 9 against 7 · Partial/).click();
   const focus = desk.getByRole('region', { name: '6 × 800 m', exact: true });
   await expect(focus.getByRole('img')).toHaveAccessibleName(/3:20.*3:36.*Skipped/);
-  await expect(desk.getByText('Faded: hold at 5 repeats')).toBeVisible();
+  await button(desk, 'Apply: Faded: hold at 5 repeats').click();
+  await expect(button(nextWeek(desk), /6 × 800 m → 5 × 800 m/)).toBeVisible();
+  await button(desk, 'Undo the last edit').click();
   await focus.getByRole('textbox').fill('Easier next week');
   await desk.keyboard.press('Enter');
   await expect(page.getByText('Easier next week')).toBeVisible();
 
-  const saved = desk.waitForResponse((response) => response.request().method() === 'PUT');
+  const saved = desk.waitForResponse((response) => response.request().postDataJSON()?.preset === 'deload');
   await desk.getByRole('checkbox', { name: 'Deload' }).click();
   await saved;
   await desk.reload();
@@ -174,9 +193,17 @@ test('on the demo roster: 1 tap for an athlete on track, 3 for a small change, 4
   await expect(heading(page, onTrack[1].name)).toBeVisible();
   await expect(button(page, 'Approve and next')).toBeFocused();
   await expect(page.getByText('1 of 30 reviewed')).toBeVisible();
+  await expect(page.getByText(`Published for ${onTrack[0].name}`)).toBeVisible();
 
   await openAppAs(page, server, coach, `/roster?athleteId=${lifter.athleteId}`);
   const before = await plansOf(lifter, '2027-01-11');
+  await page.getByRole('checkbox', { name: 'Progress' }).click();
+  await expect(
+    button(nextWeek(page), /Back squat [\d.]+ (kg|lb) → [\d.]+ (kg|lb) and \d more/),
+  ).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Deload' })).toBeInViewport();
+  await expect(button(page, 'Approve and next')).toBeInViewport();
+  await button(page, 'Undo the last edit').click();
   const change = async () => {
     await button(nextWeek(page), /sets/).first().click();
     await button(page, /^Increase .* sets/)
@@ -192,9 +219,7 @@ test('on the demo roster: 1 tap for an athlete on track, 3 for a small change, 4
 
   const assignAll = async () => {
     await button(page, 'Assign').click();
-    await button(page.getByRole('dialog'), /^Squad ride/)
-      .first()
-      .click();
+    await pick(page, /^Squad ride/);
     await page.getByRole('radio', { name: 'Tomorrow' }).click();
     await button(page, 'Assign to 30 athletes').click();
   };
@@ -206,6 +231,19 @@ test('on the demo roster: 1 tap for an athlete on track, 3 for a small change, 4
     page.getByRole('dialog', { name: 'Assigned to 30 athletes' }).getByText('No FTP').first(),
   ).toBeVisible();
   expect(await counts()).toEqual(earlier.map((count) => count + 1));
+  await button(page, 'Done').click();
+
+  await button(page, 'Sport: All').click();
+  await pick(page, 'Bike');
+  await expect(button(page, /^Demo lifter 1/)).toBeHidden();
+  await expect(button(page, /^Demo cyclist 2.*Readiness \d+/)).toBeVisible();
+  await button(page, /^Demo cyclist 1.*Readiness —/).click();
+  await page.getByRole('radio', { name: 'Progress' }).click();
+  await button(page, /^Endurance ride.*km/)
+    .first()
+    .click();
+  await pick(page, /Replay/);
+  await expect(page.getByRole('group', { name: 'Speed' })).toContainText('km/h');
 });
 
 test('on a phone the coach answers a request, fixes a link, edits the draft, publishes and undoes it', async ({
@@ -213,10 +251,7 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   server,
   athlete,
 }) => {
-  const coach = await newCoach(server);
-  await linkCoach(coach, athlete);
-  await assign(coach, athlete, '2027-01-04');
-  await assign(coach, athlete, '2027-01-08');
+  const coach = await coachOf(server, athlete, '2027-01-04', '2027-01-08');
   const friday = (await athlete.records('plannedWorkout')).find(({ date }) => date === '2027-01-08');
   const { id: athleteId } = athlete.user;
   await athlete.save('comment', {
@@ -248,14 +283,20 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   await expect(page.getByRole('dialog').getByText('6 of 6 repeats')).toBeVisible();
   await button(page, 'Close').click();
 
+  await button(page, 'Scroll to the draft').click();
+  await expect(page.getByRole('checkbox', { name: 'Deload' })).toBeInViewport();
   await button(nextWeek(page), /6 × 800 m/)
     .first()
     .click();
   server.faults.add({ kind: 'fail', path: `/athletes/${athleteId}/draft`, times: 1 });
   await button(page, 'Decrease Run repeats').click();
-  await expect(page.getByRole('alert')).toContainText('The draft is not saved.');
+  await expect(page.getByRole('alert')).toContainText('The draft is kept on this device only.');
+  await page.reload();
+  await button(nextWeek(page), /6 × 800 m → 5 × 800 m/).click();
+  const draft = async () =>
+    (await coach.request('GET', `/athletes/${athleteId}/draft?weekStart=2027-01-11`)).body.draft;
+  await expect.poll(async () => (await draft())?.items[0].workout.title).toBe('5 × 800 m');
   await page.getByRole('radio', { name: 'Tue' }).click();
-  await expect(page.getByRole('alert')).toBeHidden();
   await button(page, 'Open in builder').click();
   await page.getByRole('textbox', { name: 'Workout name' }).fill('Short reps');
   await button(page, 'Done').click();
@@ -270,14 +311,12 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   await expect(page.getByRole('status', { name: 'Week totals' })).toContainText('2 changes');
 });
 
-test('on a desktop a workout is dragged, and the week is adjusted and published by keyboard', async ({
+test('on a desktop workouts are dragged, added and swapped, the week is published by keyboard, and the athlete removed', async ({
   page,
   server,
   athlete,
 }) => {
-  const coach = await newCoach(server);
-  await linkCoach(coach, athlete);
-  await assign(coach, athlete, '2027-01-12');
+  const coach = await coachOf(server, athlete, '2027-01-12');
   await page.setViewportSize(DESKTOP);
   await openAppAs(page, server, coach, '/roster');
   const [from, to] = [
@@ -290,17 +329,37 @@ test('on a desktop a workout is dragged, and the week is adjusted and published 
   await page.mouse.up();
   await expect(button(nextWeek(page), /From Tue/)).toBeVisible();
 
-  await page.getByRole('checkbox', { name: 'Repeat' }).focus();
-  for (const control of [page.getByRole('checkbox', { name: 'Progress' }), button(page, 'Approve')]) {
-    for (
-      let tabs = 0;
-      tabs < 30 && !(await control.evaluate((element) => element === document.activeElement));
-      tabs++
-    )
-      await page.keyboard.press('Tab');
-    await page.keyboard.press('Enter');
-  }
-  await expect.poll(() => calendarOf(athlete)).toEqual(['2027-01-15 7 × 800 m']);
+  await saveTemplate(coach, { title: 'Hills' });
+  await saveTemplate(coach, { title: 'Track' });
+  await button(page, 'Add a workout on Sunday').click();
+  await pick(page, /^Hills/);
+  await button(nextWeek(page), /^Hills/).click();
+  await expect(button(page, 'Swap')).toBeInViewport();
+  await button(page, 'Swap').click();
+  await pick(page, /^Track/);
+
+  await button(page, /^Runner/).press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('radio', { name: 'Review' })).toBeFocused();
+  await page.keyboard.press('p');
+  await expect(page.getByRole('checkbox', { name: 'Progress' })).toBeChecked();
+  await page.keyboard.press('a');
+  await page.keyboard.press('Enter');
+  await expect.poll(() => calendarOf(athlete)).toEqual(['2027-01-15 7 × 800 m', '2027-01-17 Track']);
+
+  await page.getByRole('radio', { name: 'Calendar' }).click();
+  await button(page, /17 January/).click();
+  await expect(button(page, /^Track.*To do/)).toBeVisible();
+  await button(page, 'More about this athlete').click();
+  await pick(page, 'Remove from roster');
+  await pick(page, 'Remove from roster');
+  await expect(page.getByText('No athletes yet')).toBeVisible();
+
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'Athlete' }).click();
+  await expect(page.getByRole('tab', { name: 'Roster' })).toBeHidden();
+  await page.getByRole('radio', { name: 'Coach' }).click();
+  await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
 });
 
 test('with notifications denied the athlete sees what changed, asks to move, and skips with a reason', async ({
@@ -309,9 +368,7 @@ test('with notifications denied the athlete sees what changed, asks to move, and
   athlete,
   openApp,
 }) => {
-  const coach = await newCoach(server);
-  await linkCoach(coach, athlete);
-  await assign(coach, athlete, '2027-01-08');
+  const coach = await coachOf(server, athlete, '2027-01-08');
   const [{ id, date, templateSnapshot: workout }] = await athlete.records('plannedWorkout');
   await openApp();
   expect(await page.evaluate(() => Notification.permission)).not.toBe('granted');

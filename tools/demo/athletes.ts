@@ -1,8 +1,8 @@
 import { addCoachedAthlete, type ServerProcess, type TestClient } from '@multisport/api/testing';
 import { reviewWeekStart } from '@multisport/shared/coaching';
-import { demoAthlete, demoSquad, type DemoAthlete } from '@multisport/shared/demo';
-import { SPORTS } from '@multisport/shared/records';
-import { shiftDate, type LocalDate } from '@multisport/shared/units';
+import { demoAthlete, demoRoute, demoSquad, type DemoAthlete } from '@multisport/shared/demo';
+import { SPORTS, type Route } from '@multisport/shared/records';
+import { daysBetween, shiftDate, weekStartOf, type LocalDate } from '@multisport/shared/units';
 
 const COACH_EMAIL = 'demo-coach@example.com';
 
@@ -20,6 +20,32 @@ function varied(athlete: DemoAthlete, index: number, draftWeek: LocalDate): Demo
   };
 }
 
+/** Gives the runs and rides since a date a generated GPS recording. */
+function recorded(athlete: DemoAthlete, since: LocalDate): DemoAthlete & { routes: Route[] } {
+  const routes: Route[] = [];
+  const sessions = athlete.sessions.map((session) => {
+    const route = (session.localDate ?? '') >= since && demoRoute(session, crypto.randomUUID());
+    if (!route) return session;
+    routes.push(route);
+    return { ...session, routeId: route.id, metrics: { ...session.metrics, hasPositions: true } };
+  });
+  return { ...athlete, sessions, routes };
+}
+
+/** Something for the coach to assign: an athlete's first four weeks. */
+async function saveProgram(coach: TestClient, { plans }: DemoAthlete): Promise<void> {
+  const first = weekStartOf(plans[0]?.date ?? '');
+  const days = plans
+    .map(({ date, templateSnapshot }) => ({ dayOffset: daysBetween(first, date), workout: templateSnapshot }))
+    .filter(({ dayOffset }) => dayOffset < 28);
+  await coach.save('program', {
+    id: crypto.randomUUID(),
+    ownerId: coach.user.id,
+    title: 'Running base',
+    days,
+  });
+}
+
 /** Signs a coach and the 30 demo athletes up, and stores their records as their phones would. Gives the coach. */
 export async function addDemoRoster(
   server: Pick<ServerProcess, 'signIn'>,
@@ -35,12 +61,15 @@ export async function addDemoRoster(
     // An interrupted first run has already stored some of them.
     if ((await client.records('coachLink')).length > 0) continue;
     const athlete = demoAthlete({ ...options, weeks, user: { ...options.user, id: client.user.id } });
-    await addCoachedAthlete(
-      coach,
-      client,
+    const lastWeek = shiftDate(reviewWeek, -7);
+    // The first athlete of each sport wears a GPS watch.
+    const { routes, ...stored } = recorded(
       varied(athlete, index, shiftDate(reviewWeek, 7)),
-      shiftDate(reviewWeek, -7),
+      index < SPORTS.length ? lastWeek : today,
     );
+    await addCoachedAthlete(coach, client, stored, lastWeek);
+    for (const route of routes) await client.request('PUT', `/routes/${route.id}`, route);
+    if (options.user.email === 'demo-run-1@example.com') await saveProgram(coach, athlete);
     // These are on Pro's trial, so that readiness and adaptation can be seen.
     if (isOnTrial(options.user.email))
       await client.request('POST', '/billing/purchase', { product: 'athlete_monthly' });

@@ -8,7 +8,6 @@ import { Inject, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../core/clock';
 import { ApiError } from '../http/api-error';
-import { applyAthleteEdit } from '../sync/plan-ownership';
 import { RecordStore } from '../sync/record-store';
 import { records } from '../sync/tables';
 import { type Coached, CoachLinks } from './links';
@@ -116,9 +115,7 @@ export class AthleteDesk {
       if (plan.assignedBy !== coachId)
         throw new ApiError(403, 'forbidden', "The athlete's own workouts are theirs to change.");
       if (!plan.proposal || plan.status === 'completed' || plan.date < coached.today) throw alreadyAnswered();
-      const answer = isAccepted ? { templateSnapshot: plan.proposal.workout } : { adaptationDeclined: true };
-      const data = applyAthleteEdit(plan, { ...plan, proposal: undefined, ...answer });
-      await this.store.save(athleteId, [{ collection: 'plannedWorkout', data }], { tx: coached.tx });
+      await this.writer.answerAdaptation(coached, plan, isAccepted);
     });
   }
 

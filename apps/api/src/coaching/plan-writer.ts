@@ -5,6 +5,7 @@ import { withExerciseCopies, workoutTotals } from '@multisport/shared/workout';
 import { Inject, Injectable } from '@nestjs/common';
 import { inArray, sql } from 'drizzle-orm';
 import { Clock } from '../core/clock';
+import { applyAthleteEdit } from '../sync/plan-ownership';
 import { RecordStore, type RecordWrite } from '../sync/record-store';
 import { records } from '../sync/tables';
 import type { Coached } from './links';
@@ -125,6 +126,16 @@ export class PlanWriter {
     }
     await this.save(coached, [...writes, { collection: 'planUpdate', id: updateId, deleted: true }]);
     return { changed: writes.length, kept };
+  }
+
+  /** As the athlete would have, so it leaves no PlanUpdate. A refusal is final for the workout. */
+  answerAdaptation({ athlete, tx }: Coached, plan: PlannedWorkout, isAccepted: boolean): Promise<void> {
+    const answer =
+      isAccepted && plan.proposal
+        ? { templateSnapshot: plan.proposal.workout }
+        : { adaptationDeclined: true };
+    const data = applyAthleteEdit(plan, { ...plan, proposal: undefined, ...answer });
+    return this.store.save(athlete.id, [{ collection: 'plannedWorkout', data }], { tx });
   }
 
   private async plansNamed(

@@ -9,6 +9,7 @@ import {
 } from '@multisport/shared/coaching';
 import type { PlannedWorkout, Workout } from '@multisport/shared/records';
 import { sessionAsPlanned } from '@multisport/shared/review';
+import { weekStartOf } from '@multisport/shared/units';
 import { scaleVolume } from '@multisport/shared/workout';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { RecordStore } from '../sync/record-store';
@@ -310,6 +311,20 @@ test.each([
   const answer = async () => (await call('POST', `/plans/${plan.id}/answer`, { isAccepted })).status;
   expect([await answer(), await answer()]).toEqual([204, 409]);
   expect(await calendar()).toEqual([`${TODAY} ${title}`]);
+});
+
+test.each([
+  ['a Deload of next week accepts a cut', NEXT_WEEK, 30, { status: 'adapted' }, '4 × 800 m'],
+  ['a Deload of next week declines a raise', NEXT_WEEK, 80, { adaptationDeclined: true }, '6 × 800 m'],
+  ['a Deload of the workout itself takes its place', TODAY, 30, { adaptationDeclined: true }, '4 × 800 m'],
+])('no proposal waits after publishing: %s', async (_, date, adaptedAtReadiness, fields, title) => {
+  const proposal = { workout: scaleVolume(REPEATS, 0.7), reason: 'Readiness' };
+  const data = { ...(await assigned()), proposal, adaptedAtReadiness };
+  await server.get(RecordStore).save(athlete.user.id, [{ collection: 'plannedWorkout', data }]);
+  await publish({ ...cut(await draftOf(weekStartOf(date))), preset: 'deload' });
+  const [today] = await plans();
+  expect(today).toMatchObject({ ...fields, templateSnapshot: { title } });
+  expect(today?.proposal).toBeUndefined();
 });
 
 test('workouts from the chat are added to a draft, or replace it', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type DatedWorkout, programFrom } from '@multisport/shared/calendar';
 import {
+  answerByPublishing,
   type Assignment,
   type AssignmentReply,
   currentDraft,
@@ -108,6 +109,11 @@ export class Planning {
       next: isRemoved ? undefined : { date, workout },
     }));
     return this.links.forAthlete(coachId, athleteId, async (coached) => {
+      const { tx, today } = coached;
+      for (const plan of await this.store.list(athleteId, 'plannedWorkout', { from: today, to: today, tx })) {
+        const isAccepted = answerByPublishing(draft, plan, today);
+        if (isAccepted !== undefined) await this.writer.answerAdaptation(coached, plan, isAccepted);
+      }
       const reply = await this.writer.apply(coached, id, edits);
       await writeWeek(coached, draft.weekStart, { draft: null, publicationId: id, publishedDraft: draft });
       return reply;

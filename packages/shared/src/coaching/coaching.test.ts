@@ -203,6 +203,32 @@ describe('the draft', () => {
     expect(draftTotals(repeated, planned).changeCount).toBe(4);
   });
 
+  const presetOf = (workout: Workout, preset: 'deload' | 'progress'): Step[] => {
+    const log = logOf([planOn('2030-03-12', workout)]);
+    return withPreset(draftOf(log), preset, contextOf(log)).items[0].workout.blocks[0].steps;
+  };
+
+  test('a Deload cuts 30% of a gym workout’s sets, to the nearest set', () => {
+    fc.assert(
+      fc.property(fc.array(fc.integer({ min: 2, max: 6 }), { minLength: 1, maxLength: 8 }), (counts) => {
+        const lifts = counts.map((sets): Step => ({ kind: 'exercise', exerciseId: 'dip', sets, reps: 5 }));
+        const cut = presetOf(workoutOf('gym', 'Lifts', ...lifts), 'deload').map(({ sets = 0 }) => sets);
+        const total = (sets: number[]): number => sets.reduce((sum, count) => sum + count);
+        expect(Math.abs(total(cut) - 0.7 * total(counts))).toBeLessThan(0.51);
+        expect(cut.every((sets, at) => sets >= 1 && sets <= counts[at])).toBe(true);
+      }),
+      { seed: 8 },
+    );
+  });
+
+  test('repeats that are too few to divide change their length', () => {
+    const ride = workoutOf('bike', '2 × 20 min', { kind: 'interval', sets: 2, durationSec: 1200, zone: 4 });
+    expect([...presetOf(ride, 'deload'), ...presetOf(ride, 'progress')]).toMatchObject([
+      { sets: 2, durationSec: 840 },
+      { sets: 2, durationSec: 1320 },
+    ]);
+  });
+
   test.each(PRESETS)('%s keeps what the coach added or edited by hand', (preset) => {
     const log = logOf(lastWeek);
     const started = draftOf(log);
@@ -283,6 +309,15 @@ describe('suggestions', () => {
     const log = logOf([plan], [ran(plan, repeatsSec, rpe)]);
     const draft = draftOf(log);
     expect(suggestionsFor(draft, factsOf(log)).map((one) => one.reason)).toEqual([reason]);
+    expect(suggestionsFor(withAllSuggestions(draft, factsOf(log)), factsOf(log))).toEqual([]);
+  });
+
+  test('a workout that was eased for its RPE is not then given more load', () => {
+    const plan = planOn('2030-03-05', LIFTS);
+    const hard = { ...ran(plan, [], 10), distanceM: undefined };
+    const log = logOf([plan], [sessionOn('2030-02-26', 'gym', { setsLogged: hard.setsLogged }), hard]);
+    const draft = draftOf(log);
+    expect(suggestionsFor(draft, factsOf(log)).map(({ reason }) => reason.kind)).toEqual(['ease']);
     expect(suggestionsFor(withAllSuggestions(draft, factsOf(log)), factsOf(log))).toEqual([]);
   });
 

@@ -10,3 +10,4 @@ export * from './draft-totals';
 export * from './presets';
 export * from './steppers';
 export * from './suggestions';
+export * from './proposals';

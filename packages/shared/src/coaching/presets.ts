@@ -1,17 +1,20 @@
 import type { Athlete, Workout } from '../records';
 import { daysBetween } from '../units';
-import { isTestOrRace, easeZones, mapWorkSteps, scaleVolume } from '../workout';
+import { isTestOrRace, easeZones, mapWorkSteps } from '../workout';
 import { lastWeekAgain, withOnly, type DraftContext } from './draft';
 import type { DraftItem, Preset, WeekDraft } from './requests';
+import { scaleEvenly } from './scale-evenly';
 import { withLoadStepped } from './steppers';
 
 const DELOAD_VOLUME = 0.7;
 const PROGRESS_VOLUME = 1.1;
 const ILL = { restDays: 3, volume: 0.5, hardestZone: 2 };
 
+export const isEasing = ({ preset }: WeekDraft): boolean => preset === 'deload' || preset === 'ill';
+
 /** Lifts gain a plate, and everything else a tenth. Race weights and scored loads are standards, so they stay. */
 function progressed(workout: Workout, athlete: Athlete): Workout {
-  if (workout.sport !== 'gym') return scaleVolume(workout, PROGRESS_VOLUME);
+  if (workout.sport !== 'gym') return scaleEvenly(workout, PROGRESS_VOLUME);
   return mapWorkSteps(workout, (step, block) =>
     block.score || step.loadKgBy ? step : withLoadStepped(step, 1, athlete),
   );
@@ -52,12 +55,12 @@ export function withPreset(
       if (isTestOrRace(workout) || daysBetween(restFrom, date) < ILL.restDays)
         return { ...item, isRemoved: true };
       const easy = easeZones(workout, (zone) => Math.min(zone, ILL.hardestZone), athlete);
-      return { ...item, workout: scaleVolume(easy, ILL.volume) };
+      return { ...item, workout: scaleEvenly(easy, ILL.volume) };
     }
     if (isTestOrRace(workout)) return item;
     return {
       ...item,
-      workout: preset === 'deload' ? scaleVolume(workout, DELOAD_VOLUME) : progressed(workout, athlete),
+      workout: preset === 'deload' ? scaleEvenly(workout, DELOAD_VOLUME) : progressed(workout, athlete),
     };
   };
   const items = withoutPreset(draft).items.map(adjusted);

@@ -94,9 +94,10 @@ export function steppersOf(workout: Workout, athlete: Athlete): WorkoutStepper[]
   });
 }
 
-/** The first step that differs between two versions of a workout, as it is in each. */
-export function firstChangedStep(before: Workout, after: Workout): [Step, Step] | undefined {
+/** The steps that differ between two versions of a workout, as they are in each. */
+export function changedSteps(before: Workout, after: Workout): [Step, Step][] {
   const [was = [], now = []] = [before, after].map(({ blocks }) => blocks.flatMap(({ steps }) => steps));
-  const at = now.findIndex((step, index) => JSON.stringify(step) !== JSON.stringify(was[index]));
-  return was[at] && now[at] && [was[at], now[at]];
+  return now.flatMap((step, at): [Step, Step][] =>
+    was[at] && JSON.stringify(step) !== JSON.stringify(was[at]) ? [[was[at], step]] : [],
+  );
 }

@@ -3,19 +3,13 @@ import { overloadFor, withOverload, type VisitsByExercise } from '../progression
 import type { Athlete, LoadUnit, Workout } from '../records';
 import type { PlanReview } from '../review';
 import { weekdayOf, type LocalDate } from '../units';
-import {
-  isTestOrRace,
-  athleteLoadKg,
-  mapWorkSteps,
-  scaleVolume,
-  volumeDials,
-  withDial,
-  workoutTotals,
-} from '../workout';
+import { isTestOrRace, athleteLoadKg, mapWorkSteps, volumeDials, withDial, workoutTotals } from '../workout';
 import { withItem } from './draft';
+import { isEasing } from './presets';
 import type { DraftItem, WeekDraft } from './requests';
 import type { ReviewEntry } from './review-week';
 import { isFarAbovePlan } from './roster-row';
+import { scaleEvenly } from './scale-evenly';
 
 const FADE_PERCENT = 3;
 const EASED_VOLUME = 0.8;
@@ -88,7 +82,7 @@ function ideaFromReview(
   const { rpe: actual = 0, plannedRpe: planned = 10 } = review;
   const byRepeats = repeatsIdea(workout, review);
   if (byRepeats || growthSec < 0 || !isFarAbovePlan(actual, planned)) return byRepeats;
-  return { reason: { kind: 'ease', actual, planned }, workout: scaleVolume(last, EASED_VOLUME) };
+  return { reason: { kind: 'ease', actual, planned }, workout: scaleEvenly(last, EASED_VOLUME) };
 }
 
 function overloadIdeas(workout: Workout, { athlete, visits }: SuggestionFacts): Idea[] {
@@ -115,16 +109,17 @@ function overloadIdeas(workout: Workout, { athlete, visits }: SuggestionFacts): 
 const asksForMore = ({ reason }: Idea): boolean => reason.kind.startsWith('add');
 
 /** What the reviewed week says of the draft. One that has been taken is no longer made. */
-export function suggestionsFor({ items, preset }: WeekDraft, facts: SuggestionFacts): Suggestion[] {
-  const isEasing = preset === 'deload' || preset === 'ill';
-  return items
+export function suggestionsFor(draft: WeekDraft, facts: SuggestionFacts): Suggestion[] {
+  return draft.items
     .filter(({ date, workout, isRemoved }) => !isRemoved && date >= facts.today && !isTestOrRace(workout))
     .flatMap((item) => {
       const entry = lastWeeksOf(item, facts.entries);
       const fromReview = entry && ideaFromReview(item.workout, entry, facts.athlete);
-      const ideas = fromReview ? [fromReview] : overloadIdeas(item.workout, facts);
+      const { rpe = 0, plannedRpe = 10 } = entry?.review ?? {};
+      const raises = isFarAbovePlan(rpe, plannedRpe) ? [] : overloadIdeas(item.workout, facts);
+      const ideas = fromReview ? [fromReview] : raises;
       return ideas
-        .filter((idea) => idea.workout !== item.workout && !(isEasing && asksForMore(idea)))
+        .filter((idea) => idea.workout !== item.workout && !(isEasing(draft) && asksForMore(idea)))
         .map((idea) => ({ item, ...idea }));
     })
     .sort((a, b) => Number(asksForMore(a)) - Number(asksForMore(b)));

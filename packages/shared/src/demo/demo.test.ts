@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findExercise } from '../exercises';
-import { COLLECTIONS, describeFault, SPORTS, type Collection } from '../records';
+import { COLLECTIONS, describeFault, routeSchema, SPORTS, type Collection } from '../records';
+import { hasPosition, metresBetween } from '../streams';
 import { shiftDate, weekStartOf } from '../units';
 import { indexTraining, sumOf, totalOf, VIEWS, weekOf, type View } from '../weeks';
-import { demoAthlete, demoChanges, demoHistory, demoSquad } from '.';
+import { demoAthlete, demoChanges, demoHistory, demoRoute, demoSquad } from '.';
 
 const TODAY = '2025-03-13';
 
@@ -15,6 +16,18 @@ describe('demo athletes', () => {
     expect(new Set(squad.map(({ user }) => user.email)).size).toBe(30);
     expect(squad.every(({ user }) => user.displayName.startsWith('Demo '))).toBe(true);
     expect(new Set(squad.map(({ user }) => user.sports[0]))).toEqual(new Set(SPORTS));
+  });
+
+  it('can be given a route, which is a loop as long as the Session’s laps', () => {
+    for (const session of [squad[1], squad[2]].flatMap(({ sessions }) => sessions.slice(-4))) {
+      const points = routeSchema.parse(demoRoute(session, session.id)).points.filter(hasPosition);
+      const lengthM = sumOf(
+        points.slice(1).map((point, at) => metresBetween(points[at], point)),
+        (metres) => metres,
+      );
+      expect(lengthM / sumOf(session.laps ?? [], (lap) => lap.distanceM)).toBeCloseTo(1, 1);
+      expect(metresBetween(points[0], points[points.length - 1])).toBeLessThan(5);
+    }
   });
 
   it('have only records that the server takes, naming real exercises', () => {

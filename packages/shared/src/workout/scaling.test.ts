@@ -42,6 +42,15 @@ test('without repeats it cuts time or distance, to round numbers and whole lengt
   expect(workoutTotals(scaleVolume(swim, 0.7)).lengths).toBe(28);
 });
 
+test.each([
+  ['Sweet spot 2×20', { durationSec: 1200 }, 'Sweet spot 2×14'],
+  ['2x20min', { durationSec: 1200 }, '2x14min'],
+  ['1 × 1000 m', { distanceM: 1000 }, '1 × 700 m'],
+  ['Week 20', { durationSec: 1200 }, 'Week 20'],
+])('the title %s follows a step’s length', (title, length, after) => {
+  expect(scaleVolume(run(title, [{ kind: 'interval', ...length }]), 0.7).title).toBe(after);
+});
+
 test('an AMRAP loses time, and a workout with nothing to cut is the same object', () => {
   const single = run('', [{ kind: 'exercise', exerciseId: 'burpee', reps: 10 }]);
   expect(scaleVolume(single, 0.7)).toBe(single);

@@ -68,12 +68,34 @@ function dialsOfBlock(block: Block, blockIndex: number, workout: Workout): Volum
 export const volumeDials = (workout: Workout): VolumeDial[] =>
   workout.blocks.flatMap((block, index) => dialsOfBlock(block, index, workout));
 
-/** A title such as "6 × 800 m" or "45 min easy" follows the number that it states. */
+type Wording = [perUnit: number, before: string, after: string];
+
+const NUMBER_START = '^|[^\\d.,]';
+const TIMES = '\\d\\s?[×x]\\s?';
+const NO_UNIT = '\\s*$';
+const COUNT_WORDINGS: Wording[] = [[1, '^|[^\\d.×x]', '\\s?[×x]\\s?\\d']];
+const TIME_WORDINGS: Wording[] = [
+  [60, NUMBER_START, '[\\s-]?min'],
+  [60, TIMES, NO_UNIT],
+];
+const DISTANCE_WORDINGS: Wording[] = [
+  [1000, NUMBER_START, '\\s?km?\\b'],
+  [1, NUMBER_START, '\\s?m\\b'],
+  [1, TIMES, NO_UNIT],
+];
+
+/** A title such as "6 × 800 m", "Sweet spot 2×20" or "45 min easy" follows the number that it states. */
 function retitled(title: string, { field, value: was }: VolumeDial, value: number): string {
-  const [perUnit, unit] =
-    field === 'distanceM' ? [1000, 'km?\\b'] : field.endsWith('Sec') ? [60, 'min'] : [1, '[×x]\\s?\\d'];
-  const stated = new RegExp(`(^|[^\\d.×x])${was / perUnit}(?=\\s?${unit})`);
-  return title.replace(stated, `$1${roundTo(value / perUnit, 1)}`).slice(0, LIMITS.nameChars);
+  const wordings =
+    field === 'distanceM' ? DISTANCE_WORDINGS : field.endsWith('Sec') ? TIME_WORDINGS : COUNT_WORDINGS;
+  for (const [perUnit, before, after] of wordings) {
+    const stated = new RegExp(`(${before})${was / perUnit}(?=${after})`);
+    if (stated.test(title))
+      return title
+        .replace(stated, (_, lead: string) => lead + roundTo(value / perUnit, 1))
+        .slice(0, LIMITS.nameChars);
+  }
+  return title;
 }
 
 /** A changed workout is no longer the benchmark that it was. */

@@ -10,23 +10,19 @@ import { useToday, useUser, useCall } from '@/store';
 interface CommentThreadProps {
   thread: readonly Comment[];
   nameOf: (authorId: string) => string;
-  isReply?: boolean;
+  /** The workout has a note, which a first comment answers. */
+  hasNote?: boolean;
   /** Absent where nobody would read it. The id stays the same for a second try. */
   onSend?: (comment: { id: string; text: string }) => Promise<unknown>;
 }
 
-export function CommentThread({
-  thread,
-  nameOf,
-  isReply = thread.length > 0,
-  onSend,
-}: CommentThreadProps): ReactNode {
+export function CommentThread({ thread, nameOf, hasNote, onSend }: CommentThreadProps): ReactNode {
   const user = useUser();
   const today = useToday();
   const [typed, setTyped] = useState(() => ({ id: newId(), text: '' }));
   const { isBusy, failure, run } = useCall();
   const text = typed.text.trim();
-  const label = t(isReply ? 'reply' : 'comment');
+  const label = t(hasNote || thread.length > 0 ? 'reply' : 'comment');
 
   const send = async (): Promise<void> => {
     if (!text || isBusy || !onSend) return;

@@ -1,4 +1,4 @@
-import { firstChangedStep, isSameWorkout, percentTargetOf } from '@multisport/shared/coaching';
+import { changedSteps, isSameWorkout, percentTargetOf } from '@multisport/shared/coaching';
 import type { Athlete, Step, Workout } from '@multisport/shared/records';
 import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
 import {
@@ -9,7 +9,7 @@ import {
   workoutTotals,
   zoneOfStep,
 } from '@multisport/shared/workout';
-import { amountText, joinParts, loadText } from '@/features/workout-view';
+import { amountText, exerciseName, joinParts, loadText } from '@/features/workout-view';
 import { coachingText as t } from '@/i18n/en/coaching';
 
 export const timeText = (durationSec: number): string => quantityText(durationQuantity(durationSec));
@@ -53,27 +53,45 @@ function stepFacts(step: Step, { sport, pool }: Workout, athlete: Athlete): (str
   ];
 }
 
+export interface Difference {
+  /** The exercise that `before` and `after` speak of. */
+  subject?: string;
+  before: string;
+  after: string;
+  /** How many other exercises changed too. */
+  others?: string;
+}
+
 /** The fewest words that tell two versions of a workout apart. Nothing where they are the same. */
-export function differenceOf(
-  before: Workout,
-  after: Workout,
-  athlete: Athlete,
-): { before: string; after: string } | undefined {
+export function differenceOf(before: Workout, after: Workout, athlete: Athlete): Difference | undefined {
   if (isSameWorkout(before, after)) return undefined;
   const amounts = { before: amountOf(before, athlete), after: amountOf(after, athlete) };
   const nameOf = ({ title }: Workout): string => title.replace(/[\d.,]+/g, '');
   if (before.sport !== after.sport || nameOf(before) !== nameOf(after))
     return { ...amounts, before: before.title || amounts.before };
 
-  const [was, now] = firstChangedStep(before, after) ?? [];
-  const [wasFacts, nowFacts] =
-    was && now ? [stepFacts(was, before, athlete), stepFacts(now, after, athlete)] : [[], []];
-  const at = nowFacts.findIndex((fact, index) => fact !== wasFacts[index]);
+  const [first, ...rest] = changedSteps(before, after).flatMap(([was, now]) => {
+    const [wasFacts, nowFacts] = [stepFacts(was, before, athlete), stepFacts(now, after, athlete)];
+    const at = nowFacts.findIndex((fact, index) => fact !== wasFacts[index]);
+    if (at < 0 || was.exerciseId !== now.exerciseId) return [];
+    return { step: now, was: wasFacts[at], now: nowFacts[at], isLength: at === nowFacts.length - 1 };
+  });
   const isAmount = amounts.before !== amounts.after;
-  if (isAmount && (at < 0 || at === nowFacts.length - 1)) return amounts;
-  if (at < 0) return { before: amounts.before, after: t('edited') };
+  if (isAmount && (!first || first.isLength)) return amounts;
+  if (!first) return { before: amounts.before, after: t('edited') };
+  const { kind, exerciseId } = first.step;
+  const subject = kind === 'exercise' && exerciseId ? exerciseName(exerciseId, after.exercises) : undefined;
+  const others = new Set(rest.map(({ step }) => step.exerciseId).filter((id) => id && id !== exerciseId));
+  const withAmount = (amount: string, fact = ''): string =>
+    joinParts(isAmount && amount, isAmount && subject ? `${subject} ${fact}` : fact) || amount;
   return {
-    before: joinParts(isAmount && amounts.before, wasFacts[at]) || amounts.before,
-    after: joinParts(isAmount && amounts.after, nowFacts[at]) || amounts.after,
+    subject: isAmount ? undefined : subject,
+    before: withAmount(amounts.before, first.was),
+    after: withAmount(amounts.after, first.now),
+    others: subject && others.size > 0 ? t('otherExercises', { count: others.size }) : undefined,
   };
 }
+
+/** `6 × 800 m → 4 × 800 m`, or `Back squat 90 kg → 92.5 kg and 3 more`. */
+export const differenceText = ({ subject, before, after, others }: Difference): string =>
+  [subject, t('changedTo', { before, after }), others].filter(Boolean).join(' ');

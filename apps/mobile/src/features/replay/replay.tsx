@@ -1,4 +1,4 @@
-import type { Session, Sport } from '@multisport/shared/records';
+import type { Session, Sport, User } from '@multisport/shared/records';
 import { heartRateBanding, paceBanding, replayFrameAt, type Track } from '@multisport/shared/streams';
 import { distanceQuantity, formatClock, paceQuantity, type Quantity } from '@multisport/shared/units';
 import { maxHrOf } from '@multisport/shared/workout';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Figure, IconButton, Row, Segments, Text } from '@/components/ui';
 import { Slider } from '@/components/ui/slider';
 import { replayText as t } from '@/i18n/en/replay';
-import { useUser } from '@/store';
 import { MAX_WIDTHS, space } from '@/theme';
 import { ColourScale } from './colour-scale';
 import { RouteMap } from './route-map';
@@ -31,15 +30,15 @@ function sportAt({ sport, legs = [] }: Session, atSec: number): Sport {
 
 interface ReplayProps {
   session: Session;
+  athlete: User;
   track: Track;
   styleUrl: string | undefined;
 }
 
-export function Replay({ session, track, styleUrl }: ReplayProps): ReactNode {
-  const user = useUser();
+export function Replay({ session, athlete, track, styleUrl }: ReplayProps): ReactNode {
   const hasHeartRate = track.some(({ hr }) => hr !== undefined);
   const [colourBy, setColourBy] = useState<'heartRate' | 'pace'>(hasHeartRate ? 'heartRate' : 'pace');
-  const maxHr = session.thresholds?.maxHr ?? maxHrOf(user, Number(session.startAt.slice(0, 4)));
+  const maxHr = session.thresholds?.maxHr ?? maxHrOf(athlete, Number(session.startAt.slice(0, 4)));
   const banding = useMemo(
     () => (colourBy === 'pace' ? paceBanding(track) : heartRateBanding(maxHr)),
     [colourBy, track, maxHr],
@@ -48,7 +47,7 @@ export function Replay({ session, track, styleUrl }: ReplayProps): ReactNode {
   const { atSec, isPlaying, rate, setRate, toggle, seek } = usePlayback(startSec, endSec);
 
   const { speed, hr, distanceM } = replayFrameAt(track, atSec, 0);
-  const context = { units: user.units, sport: sportAt(session, atSec) };
+  const context = { units: athlete.units, sport: sportAt(session, atSec) };
   const paceLabel = t(context.sport === 'bike' ? 'speed' : 'pace');
   const paceOf = (mPerSec: number): Quantity =>
     mPerSec < STANDING_M_PER_SEC ? UNKNOWN : paceQuantity(1 / mPerSec, context);

@@ -19,15 +19,18 @@ const fetchStyleUrl = (): Promise<string | undefined> =>
     .catch(() => undefined);
 
 /** The route and the map under it. `scenery` is `undefined` while they load. */
-export function useScenery(routeId: string | undefined): { scenery: Scenery | undefined; retry: () => void } {
+export function useScenery(
+  routeId: string | undefined,
+  athleteId: string,
+): { scenery: Scenery | undefined; retry: () => void } {
   const [loaded, setLoaded] = useState<Scenery & { routeId: string }>();
   const scenery = loaded?.routeId === routeId ? loaded : undefined;
   useEffect(() => {
     if (!routeId || scenery) return;
-    Promise.all([fetchRoute(routeId), fetchStyleUrl()]).then(
+    Promise.all([fetchRoute(routeId, athleteId), fetchStyleUrl()]).then(
       ([route, styleUrl]) => setLoaded({ routeId, track: trackOf(route.points), styleUrl }),
       (error: unknown) => setLoaded({ routeId, failure: describeApiError(error).message }),
     );
-  }, [routeId, scenery]);
+  }, [routeId, athleteId, scenery]);
   return { scenery, retry: () => setLoaded(undefined) };
 }

@@ -3,8 +3,7 @@ import { writtenWorkoutOf } from '@multisport/shared/calendar';
 import { joinParts } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachedText as t } from '@/i18n/en/coached';
-import { coachingText } from '@/i18n/en/coaching';
-import { differenceOf } from '../workout-wording';
+import { differenceOf, differenceText } from '../workout-wording';
 
 /** `New`, `Removed`, or `Moved from Tue 12 Jan · 6 × 800 m → 4 × 800 m`. */
 export function changeText(
@@ -17,6 +16,6 @@ export function changeText(
   const difference = differenceOf(before.workout, writtenWorkoutOf(plan), athlete);
   return joinParts(
     before.date !== plan.date && t('movedFrom', { day: dateText(before.date) }),
-    difference && coachingText('changedTo', difference),
+    difference && differenceText(difference),
   );
 }

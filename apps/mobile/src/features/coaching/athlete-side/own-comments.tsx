@@ -72,9 +72,9 @@ export interface OwnCommentsProps {
 }
 
 /** The athlete's side of one workout: what their coach changed, the comments, and asking to move it. */
-export function OwnComments({ plan, sessionId = plan?.sessionId }: OwnCommentsProps): ReactNode {
+export function OwnComments({ plan, sessionId }: OwnCommentsProps): ReactNode {
   const link = useOwnCoach();
-  const subject = { plannedWorkoutId: plan?.id, sessionId };
+  const subject = { plannedWorkoutId: plan?.id, sessionId: sessionId ?? plan?.sessionId };
   const thread = threadOf(useRecords('comment'), subject);
   const isOpen = plan && isCoachEditable(plan);
   if (!link && thread.length === 0) return null;

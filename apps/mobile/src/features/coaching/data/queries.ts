@@ -13,6 +13,7 @@ import { shiftDate, type LocalDate } from '@multisport/shared/units';
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { api, describeApiError, useRecords } from '@/store';
 import { athleteKey, cache, callAthlete, forgetAllBut, ROSTER_KEY } from './cache';
+import { dropUnsentOfOthers, withUnsent } from './unsent-drafts';
 
 export interface Fetched<Data> {
   /** Absent until it has first arrived. */
@@ -38,7 +39,9 @@ export function useRoster(weekOffset = 0): Fetched<RosterRow[]> {
     placeholderData: keepPreviousData,
     async queryFn({ signal }) {
       const { data } = await api.get<RosterRow[]>('/roster', { params: { weekOffset }, signal });
-      forgetAllBut(data.map(({ athleteId }) => athleteId));
+      const athleteIds = data.map(({ athleteId }) => athleteId);
+      forgetAllBut(athleteIds);
+      dropUnsentOfOthers(athleteIds);
       return data;
     },
   });
@@ -106,6 +109,9 @@ export function useAthleteLog(row: RosterRow, span: 'review' | 'whole'): Fetched
   return { ...state, data: data && { ...data, today, syncedOn } };
 }
 
+export const useAthleteDay = (athleteId: string, date: LocalDate): Fetched<AthleteRecords> =>
+  useFetched(recordsQuery(athleteId, { from: date, to: date }));
+
 export const draftWeekStart = ({ weekStart }: RosterRow): LocalDate => shiftDate(weekStart, 7);
 export const draftKey = (row: RosterRow): unknown[] =>
   athleteKey(row.athleteId, 'draft', draftWeekStart(row));
@@ -114,7 +120,10 @@ const draftQuery = (row: RosterRow): UseQueryOptions<DraftReply> => ({
   queryKey: draftKey(row),
   // Edits are written into the cache, and a fetch must not overtake their save.
   staleTime: Infinity,
-  queryFn: () => callAthlete('GET', row.athleteId, `/draft?weekStart=${draftWeekStart(row)}`),
+  async queryFn() {
+    const week = { athleteId: row.athleteId, weekStart: draftWeekStart(row) };
+    return withUnsent(week, await callAthlete('GET', week.athleteId, `/draft?weekStart=${week.weekStart}`));
+  },
 });
 
 export const useSavedDraft = (row: RosterRow): Fetched<DraftReply> => useFetched(draftQuery(row));

@@ -6,6 +6,7 @@ import { api } from '@/store';
 import { callAthlete } from './cache';
 import { refreshDrafts } from './publications';
 import { draftWeekStart } from './queries';
+import { sendAllUnsent } from './unsent-drafts';
 
 /** Puts workouts into an athlete's draft weeks, and opens the first of them. Throws as `api` does. */
 export async function sendToDraft(
@@ -13,6 +14,7 @@ export async function sendToDraft(
   workouts: readonly DatedWorkout[],
   replacesWeek = false,
 ): Promise<void> {
+  await sendAllUnsent(athleteId);
   const [{ weekStarts }, roster] = await Promise.all([
     callAthlete<{ weekStarts: [LocalDate] }>('POST', athleteId, '/draft/workouts', {
       workouts,

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui';
 import { joinParts, statusName, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
-import { CardFace, useWeekStyles } from '../week-grid';
-import { amountOf, differenceOf, timeText } from '../workout-wording';
+import { CardFace, useWeekStyles } from '../week-list';
+import { amountOf, differenceOf, differenceText, timeText, type Difference } from '../workout-wording';
 
 const own = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
 
@@ -28,9 +28,10 @@ export function DraftCard({ item, athlete, isSkipped, isOpen, onPress }: DraftCa
   const { id, date, workout, before, isRemoved } = item;
   const title = workoutTitle(workout);
   const amount = amountOf(workout, athlete);
-  const change = isRemoved
+  const change: Difference | undefined = isRemoved
     ? { before: amount, after: t('removedItem') }
     : before && differenceOf(before.workout, workout, athlete);
+  const plain = title.includes(amount) ? timeText(workoutTotals(workout, athlete).durationSec) : amount;
   const news = !before
     ? t('new')
     : before.date !== date && !isRemoved && t('movedFrom', { day: dateText(before.date, 'EEE') });
@@ -38,20 +39,23 @@ export function DraftCard({ item, athlete, isSkipped, isOpen, onPress }: DraftCa
     <Draggable
       itemId={id}
       isFixed={isRemoved}
-      aria-label={joinParts(title, change ? t('changedTo', change) : amount, news, isSkipped && t('skipped'))}
+      aria-label={joinParts(title, change ? differenceText(change) : plain, news, isSkipped && t('skipped'))}
       aria-expanded={isOpen}
       onPress={onPress}
       style={[styles.card, isRemoved && styles.quiet, isOpen && styles.chosen]}
     >
       <CardFace sport={workout.sport} title={title}>
-        <Text kind="caption" style={change && own.struck}>
-          {change?.before ??
-            (title.includes(amount) ? timeText(workoutTotals(workout, athlete).durationSec) : amount)}
-        </Text>
-        {change && (
-          <Text kind="captionStrong" tone="accent">
-            {change.after}
+        {change ? (
+          <Text kind="caption">
+            {change.subject && `${change.subject} `}
+            <Text kind="caption" style={own.struck}>
+              {change.before}
+            </Text>
+            <Text kind="captionStrong" tone="accent">{` → ${change.after}`}</Text>
+            {change.others && ` ${change.others}`}
           </Text>
+        ) : (
+          <Text kind="caption">{plain}</Text>
         )}
         {news && (
           <Text kind="caption" tone="accent">

@@ -1,13 +1,14 @@
 import { draftTotals, hasUnpublished, type Caution, type RosterRow } from '@multisport/shared/coaching';
 import { formatDecimal, shiftDate } from '@multisport/shared/units';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { createStore } from 'zustand';
-import { Button, Column, Icon, IconButton, Notice, Row, showUndo, Text } from '@/components/ui';
+import { Button, Column, Icon, IconButton, Notice, Row, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { newId } from '@/platform/ids';
+import { useShortcuts } from '@/platform/shortcuts';
 import { useCall } from '@/store';
 import { useSurroundings } from '@/theme';
 import { keptText, undoPublication } from '../data/publications';
@@ -16,8 +17,13 @@ import type { DraftEditor } from './use-draft';
 
 const styles = StyleSheet.create({ wide: { flexDirection: 'row', alignItems: 'center' } });
 
-/** Keeps the keyboard on Approve from one athlete to the next. */
-const handOver = createStore<{ toId?: string; arrivedAtMs: number }>(() => ({ arrivedAtMs: 0 }));
+interface HandOver {
+  toId: string;
+  published: Pick<RosterRow, 'athleteId' | 'name'> & { id: string };
+}
+
+/** Keeps the keyboard on Approve from one athlete to the next, and the last publish within reach of Undo. */
+const handOver = createStore<{ pending?: HandOver; arrivedAtMs: number }>(() => ({ arrivedAtMs: 0 }));
 
 const DOUBLE_TAP_MS = 400;
 
@@ -40,8 +46,10 @@ interface DraftFooterProps {
   next: RosterRow | undefined;
   editor: DraftEditor;
   onOpen: (athleteId: string) => void;
-  /** A long review pushes the draft out of view. */
-  onShowDraft: () => void;
+  frame: RefObject<View | null>;
+  isRosterReviewed: boolean;
+  /** Given where the draft stands under the review. */
+  onShowDraft: (() => void) | undefined;
 }
 
 /** The week's totals and cautions stay in view beside the button that publishes it. */
@@ -50,6 +58,8 @@ export function DraftFooter({
   next,
   editor,
   onOpen,
+  frame,
+  isRosterReviewed,
   onShowDraft,
 }: DraftFooterProps): ReactNode {
   const { isWide } = useSurroundings();
@@ -61,30 +71,45 @@ export function DraftFooter({
   const isCopy = changeCount === 0 && hasUnpublished(draft);
 
   const approveButton = useRef<View>(null);
+  const [last] = useState(() => {
+    const { pending } = handOver.getState();
+    return pending?.toId === athleteId ? pending.published : undefined;
+  });
   useEffect(() => {
-    if (handOver.getState().toId === athleteId) {
-      approveButton.current?.focus();
-      handOver.setState({ arrivedAtMs: Date.now() });
-    }
-    handOver.setState({ toId: undefined });
-  }, [athleteId]);
+    if (last) approveButton.current?.focus();
+    handOver.setState({ pending: undefined, arrivedAtMs: last ? Date.now() : 0 });
+  }, [last]);
+  useShortcuts(frame, {
+    r: () => editor.togglePreset('repeat'),
+    p: () => editor.togglePreset('progress'),
+    d: () => editor.togglePreset('deload'),
+    i: () => editor.togglePreset('ill'),
+    // Only Enter publishes, so that stray typing cannot.
+    a: () => approveButton.current?.focus(),
+  });
 
   const approve = async (): Promise<void> => {
     const id = newId();
     const left = keptText(await editor.publish(id));
     setKept(left);
-    showUndo(
-      t(next ? 'published' : 'allReviewed', { name }),
-      async () => (await undoPublication(id, athleteId)) && onOpen(athleteId),
-    );
     // What could not be published must be read before moving on.
     if (!next || left) return;
-    handOver.setState({ toId: next.athleteId });
+    handOver.setState({ pending: { toId: next.athleteId, published: { id, athleteId, name } } });
     onOpen(next.athleteId);
   };
 
   return (
     <>
+      {last && !undo && !isPublished && (
+        <Notice
+          icon="check"
+          text={t('published', last)}
+          action={{
+            label: t('undoPublish'),
+            onPress: async () => (await undoPublication(last.id, last.athleteId)) && onOpen(last.athleteId),
+          }}
+        />
+      )}
       {saveFailure && (
         <Notice
           tone="bad"
@@ -111,6 +136,7 @@ export function DraftFooter({
                 : isCopy
                   ? t('sameAsLastWeek')
                   : t('changes', { count: changeCount }),
+              isPublished && isRosterReviewed && t('allReviewed'),
               t('timeTotal', { value: changeOf(timeText(before.durationSec), timeText(after.durationSec)) }),
               t('loadTotal', { value: changeOf(formatDecimal(before.load), formatDecimal(after.load)) }),
             )}
@@ -135,13 +161,15 @@ export function DraftFooter({
           </Row>
         ) : (
           <Row>
-            <IconButton
-              icon="arrow-collapse-down"
-              tone="softInk"
-              label={t('showDraft')}
-              onPress={onShowDraft}
-            />
-            <Button tall label={commonText('undo')} disabled={!undo} onPress={undo} />
+            {onShowDraft && (
+              <IconButton
+                icon="arrow-collapse-down"
+                tone="softInk"
+                label={t('showDraft')}
+                onPress={onShowDraft}
+              />
+            )}
+            {undo && <Button tall label={commonText('undo')} aria-label={t('undoEdit')} onPress={undo} />}
             <Button
               kind="main"
               grow={!isWide}

@@ -1,46 +1,36 @@
 import {
   hasUnpublished,
   PRESETS,
+  reviewDays,
   standingPlans,
+  suggestionsFor,
   withAdded,
+  withAllSuggestions,
   withItem,
-  withoutPreset,
-  withPreset,
-  type Preset,
+  withSuggestion,
 } from '@multisport/shared/coaching';
-import type { Workout } from '@multisport/shared/records';
+import { visitsByExercise } from '@multisport/shared/progression';
+import type { Sport, Workout } from '@multisport/shared/records';
 import { datesFrom, shiftDate, type LocalDate } from '@multisport/shared/units';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useState, type ReactNode } from 'react';
 import { DragArea } from '@/components/drag';
 import { Button, Chip, ChipGroup, Column, IconButton, Row, Text } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
 import { TemplatePicker } from '@/features/workouts';
 import { dateRangeText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
-import { useSurroundings } from '@/theme';
-import { RestDay, WeekGrid } from '../week-grid';
+import { HAS_MOUSE } from '@/platform/pointer';
+import { RestDay, WeekList } from '../week-list';
 import { DraftCard, StandingCard } from './draft-card';
 import { ItemEditor } from './item-editor';
-import { SuggestionList } from './suggestion-list';
+import { SuggestionLine } from './suggestion-line';
 import type { DraftEditor } from './use-draft';
 
-const own = StyleSheet.create({
-  wideHeader: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  wideAdd: { width: '100%', marginTop: 'auto' },
-});
-
 /** Where a picked workout goes: on a day, or in another's place. */
-type Slot = { date: LocalDate; itemId?: string };
+type Slot = { date: LocalDate; itemId?: string; sport?: Sport };
 
 export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
-  const { isWide } = useSurroundings();
   const { draft, log, context, edit } = editor;
   const { athlete, today } = log;
   const [openId, setOpenId] = useState<string>();
@@ -52,9 +42,10 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
   const title = t(isLive ? 'liveTitle' : 'draftTitle', {
     dates: dateRangeText(draft.weekStart, shiftDate(draft.weekStart, 6)),
   });
+  const entries = reviewDays(shiftDate(draft.weekStart, -7), 7, log).flatMap((day) => day.entries);
+  const facts = { athlete, today, entries, visits: visitsByExercise(log.sessions) };
+  const suggestions = suggestionsFor(draft, facts);
 
-  const toggle = (preset: Preset): void =>
-    edit(draft.preset === preset ? withoutPreset(draft) : withPreset(draft, preset, { ...context, athlete }));
   const put = ({ date, itemId }: Slot, workout: Workout): void =>
     edit(
       itemId
@@ -63,7 +54,11 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
     );
   const build = async (target: Slot): Promise<void> => {
     setSlot(undefined);
-    const built = await editWorkout({ sport: athlete.sports[0] ?? 'run', title: '', blocks: [] });
+    const built = await editWorkout({
+      sport: target.sport ?? athlete.sports[0] ?? 'run',
+      title: '',
+      blocks: [],
+    });
     if (built) put(target, built);
   };
 
@@ -75,14 +70,25 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
       ...draft.items
         .filter((item) => item.date === date)
         .map((item) => (
-          <DraftCard
-            key={item.id}
-            item={item}
-            athlete={athlete}
-            isSkipped={log.plans.some(({ id, status }) => id === item.id && status === 'skipped')}
-            isOpen={item === open}
-            onPress={() => setOpenId(item === open ? undefined : item.id)}
-          />
+          <Fragment key={item.id}>
+            <DraftCard
+              item={item}
+              athlete={athlete}
+              isSkipped={log.plans.some(({ id, status }) => id === item.id && status === 'skipped')}
+              isOpen={item === open}
+              onPress={() => setOpenId(item === open ? undefined : item.id)}
+            />
+            {suggestions
+              .filter((suggestion) => suggestion.item.id === item.id)
+              .slice(0, item === open ? undefined : 1)
+              .map((suggestion, index) => (
+                <SuggestionLine
+                  key={index}
+                  suggestion={suggestion}
+                  onApply={() => edit(withSuggestion(draft, suggestion))}
+                />
+              ))}
+          </Fragment>
         )),
     ];
     const add = date >= today && (
@@ -91,20 +97,13 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
         size={18}
         tone="faintInk"
         label={t('addOn', { day: dateText(date, 'EEEE') })}
-        onPress={() => setSlot({ date })}
-        style={isWide && own.wideAdd}
+        onPress={() => setSlot({ date, sport: athlete.sports.length === 1 ? athlete.sports[0] : undefined })}
       />
     );
-    const content = cards.length > 0 ? cards : <RestDay />;
-    return isWide ? (
-      <>
-        {content}
-        {add}
-      </>
-    ) : (
-      <Row gap="none">
+    return (
+      <Row top gap="none">
         <Column gap="xs" grow>
-          {content}
+          {cards.length > 0 ? cards : <RestDay />}
         </Column>
         {add}
       </Row>
@@ -113,7 +112,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
 
   return (
     <Column gap="sm">
-      <Column gap="none" style={isWide && own.wideHeader}>
+      <Column gap="xs">
         <Text kind="label" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -124,36 +123,58 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
               role="checkbox"
               label={t(`preset.${preset}`)}
               selected={draft.preset === preset}
-              onPress={() => toggle(preset)}
+              onPress={() => editor.togglePreset(preset)}
             />
           ))}
-          <Chip label={t('askAi')} onPress={() => router.push(`/assistant?athleteId=${athlete.id}`)} />
         </ChipGroup>
       </Column>
       <DragArea onDrop={(itemId, date) => date >= today && edit(withItem(draft, itemId, { date }))}>
-        <WeekGrid
+        <WeekList
           label={t('draftWeek')}
           dates={dates}
           today={today}
           renderDay={renderDay}
           detail={
             open && {
+              id: open.id,
               date: open.date,
               content: (
                 <ItemEditor
                   item={open}
                   editor={editor}
                   dates={dates.filter((date) => date >= today)}
-                  onSwap={() => setSlot({ date: open.date, itemId: open.id })}
+                  onSwap={() => setSlot({ date: open.date, itemId: open.id, sport: open.workout.sport })}
                 />
               ),
             }
           }
         />
       </DragArea>
-      <SuggestionList editor={editor} />
+      <Row wrap>
+        {suggestions.length > 1 && (
+          <Button
+            icon="lightbulb-on-outline"
+            label={t('applyAll', { count: suggestions.length })}
+            onPress={() => edit(withAllSuggestions(draft, facts))}
+          />
+        )}
+        <Button
+          icon="creation"
+          label={t('askAi')}
+          onPress={() => router.push(`/assistant?athleteId=${athlete.id}`)}
+        />
+      </Row>
+      {HAS_MOUSE && (
+        <Text kind="caption" tone="faintInk">
+          {t('keys')}
+        </Text>
+      )}
       {slot && (
-        <TemplatePicker onPick={(workout) => put(slot, workout)} onClose={() => setSlot(undefined)}>
+        <TemplatePicker
+          sport={slot.sport}
+          onPick={(workout) => put(slot, workout)}
+          onClose={() => setSlot(undefined)}
+        >
           <Button icon="pencil-outline" label={t('buildNew')} onPress={() => build(slot)} />
         </TemplatePicker>
       )}

@@ -2,7 +2,7 @@ import { isChanged, withItem, type DraftItem } from '@multisport/shared/coaching
 import type { LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Chip, ChipGroup, Row } from '@/components/ui';
+import { Button, Card, Row, Segments } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
 import { workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
@@ -11,7 +11,7 @@ import { space } from '@/theme';
 import { Steppers } from './steppers';
 import type { DraftEditor } from './use-draft';
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ card: { padding: space.md } });
 
 interface ItemEditorProps {
   item: DraftItem;
@@ -43,7 +43,7 @@ export function ItemEditor({
 
   return (
     <Card
-      gap="xs"
+      gap="sm"
       role="region"
       aria-label={t('editing', { title: workoutTitle(workout) })}
       style={styles.card}
@@ -55,23 +55,19 @@ export function ItemEditor({
             athlete={log.athlete}
             onChange={(stepped) => set({ workout: stepped, isByHand: true })}
           />
-          <ChipGroup label={t('moveTo')}>
-            {dates.map((date) => (
-              <Chip
-                key={date}
-                label={dateText(date, 'EEE')}
-                selected={date === item.date}
-                onPress={() => set({ date })}
-              />
-            ))}
-          </ChipGroup>
+          <Segments
+            label={t('moveTo')}
+            options={dates.map((date) => ({ value: date, label: dateText(date, 'EEE') }))}
+            value={item.date}
+            onChange={(date) => set({ date })}
+          />
         </>
       )}
       <Row wrap>
         {!item.isRemoved && (
           <>
-            <Button icon="swap-horizontal" label={t('swap')} onPress={onSwap} />
-            <Button icon="pencil-outline" label={t('openBuilder')} onPress={build} />
+            <Button label={t('swap')} onPress={onSwap} />
+            <Button label={t('openBuilder')} onPress={build} />
             <Button kind="danger" label={t('remove')} onPress={() => set({ isRemoved: true })} />
           </>
         )}

@@ -13,8 +13,7 @@ import { stepLoadText } from '../workout-wording';
 const useStyles = themedStyles((palette) => ({
   line: { columnGap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  /** Room for two, so that they line up from one line to the next. */
-  steppers: { flexBasis: 312, flexShrink: 1 },
+  steppers: { flexShrink: 1 },
   stepper: { backgroundColor: palette.field, borderRadius: radii.sm },
   value: { minWidth: 64 },
 }));

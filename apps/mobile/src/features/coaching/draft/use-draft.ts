@@ -1,20 +1,24 @@
 import {
   currentDraft,
   DRAFT_WORKOUTS,
+  withoutPreset,
+  withPreset,
   type DraftContext,
   type DraftReply,
+  type Preset,
   type PublishReply,
   type RosterRow,
   type WeekDraft,
 } from '@multisport/shared/coaching';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { showToast } from '@/components/ui';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { newId } from '@/platform/ids';
 import { describeApiError } from '@/store';
 import { cache, callAthlete, refresh } from '../data/cache';
 import { draftKey, draftWeekStart, useSavedDraft, type AthleteLog, type Fetched } from '../data/queries';
+import { dropUnsent, keepUnsent, sendUnsent } from '../data/unsent-drafts';
 
 export interface DraftEditor {
   log: AthleteLog;
@@ -24,6 +28,8 @@ export interface DraftEditor {
   /** Why the last edit has not reached the server. */
   saveFailure: string | undefined;
   edit: (next: WeekDraft) => void;
+  /** Applies it, or turns it off where it is on. */
+  togglePreset: (preset: Preset) => void;
   saveAgain: () => void;
   /** Absent with no edit to take back. */
   undo: (() => void) | undefined;
@@ -38,7 +44,7 @@ function idsInTurn(ids: readonly string[]): () => string {
   return () => left.pop() ?? newId();
 }
 
-/** Each edit shows at once and is saved behind it. Saves and the publish go out in order. */
+/** Each edit shows at once and is kept on the device until the server has it. Saves and the publish go out in order. */
 export function useDraft(
   row: RosterRow,
   log: AthleteLog | undefined,
@@ -49,10 +55,12 @@ export function useDraft(
   const [own, setOwn] = useState(() => ({ weekStart, ids: newIds(), earlier: [] as WeekDraft[] }));
   if (own.weekStart !== weekStart) setOwn({ weekStart, ids: newIds(), earlier: [] });
   const scope = { id: athleteId };
-  const saving = useMutation(
-    { scope, mutationFn: (draft: WeekDraft) => callAthlete('PUT', athleteId, '/draft', draft) },
-    cache,
-  );
+  const saving = useMutation({ scope, mutationFn: sendUnsent }, cache);
+  const { mutate: send } = saving;
+  const isLoaded = saved.data !== undefined;
+  useEffect(() => {
+    if (isLoaded) send({ athleteId, weekStart });
+  }, [isLoaded, send, athleteId, weekStart]);
   const publishing = useMutation(
     {
       scope,
@@ -73,22 +81,31 @@ export function useDraft(
   const save = (next: WeekDraft, earlier: WeekDraft[]): void => {
     cache.setQueryData<DraftReply>(draftKey(row), { draft: next, publicationId });
     setOwn({ ...own, earlier });
-    saving.mutate(next);
+    keepUnsent(athleteId, next, publicationId);
+    send({ athleteId, weekStart });
   };
+  const edit = (next: WeekDraft): void =>
+    next.items.length > DRAFT_WORKOUTS
+      ? showToast(t('weekFull', { count: DRAFT_WORKOUTS }))
+      : save(next, [...own.earlier, draft]);
   const editor: DraftEditor = {
     log,
     draft,
     context,
     publicationId,
     saveFailure: saving.error ? describeApiError(saving.error).message : undefined,
-    edit: (next) =>
-      next.items.length > DRAFT_WORKOUTS
-        ? showToast(t('weekFull', { count: DRAFT_WORKOUTS }))
-        : save(next, [...own.earlier, draft]),
-    saveAgain: () => saving.mutate(draft),
+    edit,
+    togglePreset: (preset) =>
+      edit(
+        draft.preset === preset
+          ? withoutPreset(draft)
+          : withPreset(draft, preset, { ...context, athlete: log.athlete }),
+      ),
+    saveAgain: () => send({ athleteId, weekStart }),
     undo: previous && (() => save(previous, own.earlier.slice(0, -1))),
     async publish(id) {
       const reply = await publishing.mutateAsync({ id, draft });
+      dropUnsent({ athleteId, weekStart });
       cache.setQueryData<DraftReply>(draftKey(row), { draft: null, publicationId: id });
       setOwn({ ...own, earlier: [] });
       saving.reset();

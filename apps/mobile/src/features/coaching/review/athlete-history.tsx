@@ -43,7 +43,6 @@ function AthleteCalendar({ log }: { log: AthleteLog }): ReactNode {
         {entries.map((entry) => (
           <Fragment key={entry.id}>
             <EntryCard
-              isListed
               entry={entry}
               athlete={athlete}
               isOpen={entry.id === openId}

@@ -1,25 +1,34 @@
+import { SPORTS } from '@multisport/shared/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, Screen } from '@/components/ui';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { useRoster } from '../data/queries';
 import { FetchState } from '../fetch-state';
 import { AthletePane } from './athlete-pane';
 
+const styles = StyleSheet.create({ frame: { flex: 1 } });
+
 export function AthleteScreen(): ReactNode {
-  const { id, week } = useLocalSearchParams<{ id: string; week?: string }>();
+  const { id, week, sport } = useLocalSearchParams<{ id: string; week?: string; sport?: string }>();
   const roster = useRoster(Number(week) || 0);
+  const frame = useRef<View>(null);
   const rows = roster.data ?? [];
   const row = rows.find(({ athleteId }) => athleteId === id);
   if (row)
     return (
-      <AthletePane
-        key={id}
-        place="pushed"
-        row={row}
-        rows={rows}
-        onOpen={(next) => router.setParams({ id: next })}
-      />
+      <View ref={frame} style={styles.frame}>
+        <AthletePane
+          key={id}
+          place="pushed"
+          row={row}
+          rows={rows}
+          sport={SPORTS.find((one) => one === sport)}
+          frame={frame}
+          onOpen={(next) => router.setParams({ id: next })}
+        />
+      </View>
     );
   return (
     <Screen title={t('athlete')}>

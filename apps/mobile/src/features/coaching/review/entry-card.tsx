@@ -7,7 +7,7 @@ import { sessionLine, sessionTitle, verdictText } from '@/features/log';
 import { joinParts, workoutTitle } from '@/features/workout-view';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { markName, MARKS } from '../marks';
-import { CardFace, useWeekStyles } from '../week-grid';
+import { CardFace, useWeekStyles } from '../week-list';
 import { amountOf } from '../workout-wording';
 
 export function entryTitle({ plan, session, review, sport }: ReviewEntry): string {
@@ -26,11 +26,10 @@ interface EntryCardProps {
   entry: ReviewEntry;
   athlete: Athlete;
   isOpen: boolean;
-  isListed?: boolean;
   onPress: () => void;
 }
 
-export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, athlete, isOpen, onPress }: EntryCardProps): ReactNode {
   const styles = useWeekStyles();
   const { plan, review, outcome, openNote, thread } = entry;
   const { icon, tone } = MARKS[outcome];
@@ -61,10 +60,12 @@ export function EntryCard({ entry, athlete, isOpen, isListed, onPress }: EntryCa
       onPress={onPress}
       style={[styles.card, isOpen && styles.chosen]}
     >
-      <CardFace sport={entry.sport} title={title} marks={marks} isListed={isListed}>
-        {!isAmountSaid && <Text kind="caption">{amount}</Text>}
-        <Text kind="caption" tone={verdictTone}>
-          {verdict}
+      <CardFace sport={entry.sport} title={title} marks={marks}>
+        <Text kind="caption">
+          {!isAmountSaid && `${amount} · `}
+          <Text kind="caption" tone={verdictTone}>
+            {verdict}
+          </Text>
         </Text>
       </CardFace>
     </Tappable>

@@ -5,20 +5,19 @@ import { Button, Card, Column, MenuSheet, Notice, Row, Text } from '@/components
 import { RepeatBars, sessionLine } from '@/features/log';
 import { StepList } from '@/features/workout-view';
 import { coachingText as t } from '@/i18n/en/coaching';
-import { space, useSurroundings } from '@/theme';
+import { space } from '@/theme';
 import { CommentThread } from '../comment-thread';
 import { changeAthlete } from '../data/cache';
 import type { AthleteLog } from '../data/queries';
+import { openReplay } from './athlete-replay';
 import { entryTitle, entryVerdict } from './entry-card';
 import { EntrySheet } from './entry-sheet';
 import { linkEntries } from './link-entries';
 import { StepStrips } from './step-strips';
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row' },
-  work: { flex: 3, minWidth: 0 },
-  words: { flex: 2, minWidth: 0 },
-  links: { marginLeft: -space.sm, marginTop: 'auto', marginBottom: -space.md },
+  card: { padding: space.md },
+  links: { marginLeft: -space.sm },
 });
 
 function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNode {
@@ -28,6 +27,7 @@ function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNod
   if (!review || review.basis === 'totals') return <Text kind="lead">{entryVerdict(entry, athlete)}</Text>;
   return review.repeats.length > review.workPlanned / 2 ? (
     <RepeatBars
+      listsReadings
       repeats={review.repeats}
       context={{ sport, pool: review.workout.pool, units: athlete.units }}
     />
@@ -41,7 +41,6 @@ function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNod
 
 /** One workout opened: each repeat or set against its target, beside what the two of them said of it. */
 export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNode {
-  const { isWide } = useSurroundings();
   const [sheet, setSheet] = useState<'details' | 'link'>();
   const close = (): void => setSheet(undefined);
   const { plan, session, review, thread } = entry;
@@ -53,34 +52,33 @@ export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog
   const linkLabel = t(plan && session ? 'fixLink' : session ? 'linkToPlan' : 'linkSession');
 
   return (
-    <Card role="region" aria-label={title}>
+    <Card gap="xs" role="region" aria-label={title} style={styles.card}>
       {entry.crossedEdit && <Notice tone="caution" text={t('crossedEdit', { title })} />}
-      <Column gap="lg" style={isWide && styles.sides}>
-        <Column gap="xs" style={isWide && styles.work}>
-          <Work entry={entry} log={log} />
-          <Row wrap gap="none" style={styles.links}>
-            {session && <Button kind="link" label={t('details')} onPress={() => setSheet('details')} />}
-            {links.length > 0 && <Button kind="link" label={linkLabel} onPress={() => setSheet('link')} />}
-          </Row>
-        </Column>
-        <Column gap="sm" style={isWide && styles.words}>
-          <Text kind="label">
-            {actual ? t(planned ? 'rpeAgainst' : 'rpe', { actual, planned }) : t('comments')}
-          </Text>
-          {note ? <Text selectable>{t('need.note', { text: note })}</Text> : null}
-          <CommentThread
-            thread={thread}
-            isReply={Boolean(note) || thread.length > 0}
-            nameOf={() => nameOf(athlete)}
-            onSend={(comment) =>
-              changeAthlete('POST', athlete.id, '/comments', {
-                ...comment,
-                plannedWorkoutId: plan?.id,
-                sessionId: session?.id,
-              })
-            }
-          />
-        </Column>
+      <Work entry={entry} log={log} />
+      <Row wrap gap="none" style={styles.links}>
+        {session && <Button kind="link" label={t('details')} onPress={() => setSheet('details')} />}
+        {session?.metrics?.hasPositions && (
+          <Button kind="link" label={t('replay')} onPress={() => openReplay(session, athlete)} />
+        )}
+        {links.length > 0 && <Button kind="link" label={linkLabel} onPress={() => setSheet('link')} />}
+      </Row>
+      <Column gap="sm">
+        <Text kind="label">
+          {actual ? t(planned ? 'rpeAgainst' : 'rpe', { actual, planned }) : t('comments')}
+        </Text>
+        {note ? <Text selectable>{t('need.note', { text: note })}</Text> : null}
+        <CommentThread
+          thread={thread}
+          hasNote={Boolean(note)}
+          nameOf={() => nameOf(athlete)}
+          onSend={(comment) =>
+            changeAthlete('POST', athlete.id, '/comments', {
+              ...comment,
+              plannedWorkoutId: plan?.id,
+              sessionId: session?.id,
+            })
+          }
+        />
       </Column>
       {sheet === 'details' && <EntrySheet entry={entry} log={log} onClose={close} />}
       {sheet === 'link' && <MenuSheet title={linkLabel} entries={links} onClose={close} />}

@@ -6,6 +6,7 @@ import { SessionBody } from '@/features/log';
 import { joinParts, WorkoutOverview } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import type { AthleteLog } from '../data/queries';
+import { openReplay } from './athlete-replay';
 import { entryTitle } from './entry-card';
 
 /** Every repeat, set and split of what was done, or the steps of what is planned. */
@@ -33,6 +34,10 @@ export function EntrySheet({
           legSessions={legs}
           exercises={exercises}
           measurements={measurements}
+          onReplay={() => {
+            onClose();
+            openReplay(session, athlete);
+          }}
         />
       ) : (
         plan && <WorkoutOverview workout={plan.templateSnapshot} athlete={athlete} />

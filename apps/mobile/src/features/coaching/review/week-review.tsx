@@ -12,10 +12,9 @@ import { useState, type ReactNode } from 'react';
 import { Column, Figure, Row, Section, Text, type FigureProps } from '@/components/ui';
 import { dateRangeText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
-import { useSurroundings } from '@/theme';
 import type { AthleteLog } from '../data/queries';
 import { needsText, needsTone } from '../roster/roster-row';
-import { RestDay, WeekGrid } from '../week-grid';
+import { RestDay, WeekList } from '../week-list';
 import { EntryCard } from './entry-card';
 import { EntryFocus } from './entry-focus';
 
@@ -38,7 +37,6 @@ function againstPlan(
 }
 
 function WeekFigures({ row, log }: { row: RosterRow; log: AthleteLog }): ReactNode {
-  const { isWide } = useSurroundings();
   const { athlete } = log;
   const { done, planned } = agendaTotals(agendaDays(row.weekStart, 7, log), athlete);
   const figures = [
@@ -54,8 +52,8 @@ function WeekFigures({ row, log }: { row: RosterRow; log: AthleteLog }): ReactNo
       : []),
   ];
   return (
-    <Column>
-      {(isWide ? [figures] : [figures.slice(0, 2), figures.slice(2)]).map((line, index) => (
+    <Column gap="sm">
+      {[figures.slice(0, 2), figures.slice(2)].map((line, index) => (
         <Row key={index} top>
           {line.map((figure) => (
             <Figure key={figure.label} {...figure} />
@@ -80,16 +78,20 @@ export function WeekReview({ row, log }: { row: RosterRow; log: AthleteLog }): R
   const [openId, setOpenId] = useState(() => mostTelling([...entries, ...later])?.id);
   const title = t('reviewTitle', { dates: dateRangeText(weekStart, shiftDate(weekStart, 6)) });
 
-  const grid = (label: string, shown: typeof entries, dates: string[]): ReactNode => {
+  const list = (label: string, shown: typeof entries, dates: string[]): ReactNode => {
     const opened = shown.find(({ id }) => id === openId);
     return (
       <Section title={label}>
-        <WeekGrid
+        <WeekList
           label={label}
           dates={dates}
           today={log.today}
           detail={
-            opened && { date: opened.date, content: <EntryFocus key={opened.id} entry={opened} log={log} /> }
+            opened && {
+              id: opened.id,
+              date: opened.date,
+              content: <EntryFocus key={opened.id} entry={opened} log={log} />,
+            }
           }
           renderDay={(date) => {
             const own = shown.filter((entry) => entry.date === date);
@@ -117,12 +119,12 @@ export function WeekReview({ row, log }: { row: RosterRow; log: AthleteLog }): R
         </Text>
       )}
       <WeekFigures row={row} log={log} />
-      {grid(
+      {list(
         title,
         entries,
         days.map(({ date }) => date),
       )}
-      {later.length > 0 && grid(t('since'), later, [...new Set(later.map(({ date }) => date))])}
+      {later.length > 0 && list(t('since'), later, [...new Set(later.map(({ date }) => date))])}
     </>
   );
 }

@@ -36,6 +36,8 @@ interface RosterListProps {
   currentId?: string;
   weekOffset: number;
   onWeekOffset: (weekOffset: number) => void;
+  sport: Sport | undefined;
+  onSport: (sport: Sport | undefined) => void;
   onOpen: (athleteId: string) => void;
 }
 
@@ -44,10 +46,11 @@ export function RosterList({
   currentId,
   weekOffset,
   onWeekOffset,
+  sport,
+  onSport,
   onOpen,
 }: RosterListProps): ReactNode {
   const [query, setQuery] = useState('');
-  const [sport, setSport] = useState<Sport>();
   const [checked, setChecked] = useState<string[]>();
   const [sheet, setSheet] = useState<'invite' | 'assign' | 'sport'>();
   const close = (): void => setSheet(undefined);
@@ -166,12 +169,12 @@ export function RosterList({
           title={t('sport')}
           onClose={close}
           entries={[
-            { icon: 'account-group-outline', title: commonText('all'), onPress: () => setSport(undefined) },
+            { icon: 'account-group-outline', title: commonText('all'), onPress: () => onSport(undefined) },
             ...SPORTS.filter((one) => filterRoster(rows, '', one).length > 0).map((one) => ({
               icon: SPORT_ICONS[one],
               iconTone: one,
               title: sportName(one),
-              onPress: () => setSport(one),
+              onPress: () => onSport(one),
             })),
           ]}
         />

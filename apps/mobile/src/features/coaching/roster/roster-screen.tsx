@@ -1,5 +1,6 @@
+import type { Sport } from '@multisport/shared/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles, useSurroundings } from '@/theme';
 import { useRoster } from '../data/queries';
@@ -8,7 +9,7 @@ import { RosterList } from './roster-list';
 
 const useStyles = themedStyles((palette) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: 312, borderRightWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+  list: { width: 296, borderRightWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
   whole: { flex: 1, minWidth: 0 },
 }));
 
@@ -20,6 +21,8 @@ export function RosterScreen(): ReactNode {
   const week = Number(params.week) || 0;
   const roster = useRoster(week);
   const rows = roster.data ?? [];
+  const [sport, setSport] = useState<Sport>();
+  const pane = useRef<View>(null);
 
   // The order follows live changes, which must not swap the athlete under the coach's hands.
   const [openingId, setOpeningId] = useState<string>();
@@ -29,7 +32,7 @@ export function RosterScreen(): ReactNode {
 
   const open = (athleteId: string): void => {
     if (hasTwoPanes) router.setParams({ athleteId });
-    else router.push({ pathname: '/athlete/[id]', params: { id: athleteId, week } });
+    else router.push({ pathname: '/athlete/[id]', params: { id: athleteId, week, sport } });
   };
 
   return (
@@ -40,12 +43,26 @@ export function RosterScreen(): ReactNode {
           currentId={current?.athleteId}
           weekOffset={week}
           onWeekOffset={(next) => router.setParams({ week: String(next) })}
-          onOpen={open}
+          sport={sport}
+          onSport={setSport}
+          onOpen={(athleteId) => {
+            open(athleteId);
+            // Or the keyboard would have to pass every athlete further down the list.
+            pane.current?.focus();
+          }}
         />
       </View>
       {current && (
-        <View style={styles.whole}>
-          <AthletePane key={current.athleteId} place="tab" row={current} rows={rows} onOpen={open} />
+        <View ref={pane} tabIndex={-1} style={styles.whole}>
+          <AthletePane
+            key={current.athleteId}
+            place="tab"
+            row={current}
+            rows={rows}
+            sport={sport}
+            frame={pane}
+            onOpen={open}
+          />
         </View>
       )}
     </View>

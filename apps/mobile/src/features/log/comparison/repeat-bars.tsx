@@ -59,9 +59,12 @@ function targetText({ planned: { step }, target }: StepReview, context: Distance
 export function RepeatBars({
   repeats,
   context,
+  listsReadings,
 }: {
   repeats: readonly StepReview[];
   context: DistanceContext;
+  /** Under bars too narrow for labels, where no table follows. */
+  listsReadings?: boolean;
 }): ReactNode {
   const palette = usePalette();
   const { isWide } = useSurroundings();
@@ -70,7 +73,7 @@ export function RepeatBars({
   if (!first || repeats.length > MOST_BARS) return null;
   const own = { ...context, sport: first.planned.sport };
   const strongest = Math.max(0, ...repeats.map((repeat) => strengthOf(repeat) ?? 0));
-  const hasLabels = repeats.length <= (isWide ? 1.5 : 1) * MOST_LABELS;
+  const hasLabels = repeats.length <= (isWide ? 1.25 : 1) * MOST_LABELS;
   // A tenth off the best halves a bar, since repeats differ by a few percent.
   const heightOf = (strength: number | undefined): number =>
     HEIGHT * (strongest ? Math.max(0.3, 1 - 5 * (1 - (strength ?? strongest * 0.95) / strongest)) : 0.5);
@@ -115,6 +118,9 @@ export function RepeatBars({
           );
         })}
       </Row>
+      {listsReadings && !hasLabels && (
+        <Text kind="caption">{joinParts(...repeats.map((repeat) => readingText(repeat, own)))}</Text>
+      )}
     </Column>
   );
 }

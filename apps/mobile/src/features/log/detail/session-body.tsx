@@ -12,7 +12,6 @@ import { joinParts, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
 import { sourceCredit } from '@/i18n/sources';
-import { useUser } from '@/store';
 import { PlanComparison } from '../comparison/plan-comparison';
 import { HeadlineFigures, OtherFigures } from './figure-grid';
 import { RecordsSection, ScoreCards } from './score-section';
@@ -35,6 +34,8 @@ export interface SessionBodyProps {
   measurements?: readonly Measurement[];
   /** The athlete's whole history. Without it no record is claimed. */
   history?: readonly Session[];
+  /** Opens the route's replay, which is otherwise that of the account's own Session. */
+  onReplay?: () => void;
   /** Questions for the reader, shown under the headline. */
   children?: ReactNode;
 }
@@ -50,11 +51,10 @@ export function SessionBody({
   exercises: own = NONE,
   measurements = NONE,
   history,
+  onReplay,
   children,
 }: SessionBodyProps): ReactNode {
   const { points, failure, retry } = useRecording(session);
-  // The replay reads the account's own records.
-  const isOwn = useUser().id === session.athleteId;
   const exercises = [...own, ...(session.performed?.exercises ?? [])];
   const figures = sessionFigures(session, athlete.units, exercises);
   const [firstLeg, ...laterLegs] = legSessions;
@@ -85,11 +85,11 @@ export function SessionBody({
           </Card>
         </Section>
       ) : null}
-      {isOwn && (session.metrics?.hasPositions || points.some(hasPosition)) && (
+      {(session.metrics?.hasPositions || points.some(hasPosition)) && (
         <Button
           icon="map-marker-path"
           label={t('replay')}
-          onPress={() => router.push(`/replay/${session.id}`)}
+          onPress={onReplay ?? (() => router.push(`/replay/${session.id}`))}
         />
       )}
       <RecordsSection

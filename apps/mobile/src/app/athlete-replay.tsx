@@ -1,0 +1,1 @@
+export { AthleteReplayScreen as default } from '@/features/coaching';
