@@ -22,6 +22,8 @@ import { coachLinks } from './tables';
 const REMEMBERED_ATHLETES = 5000;
 /** Only the day of the last sync is shown, so it is stored this seldom. */
 const SYNC_NOTE_MS = 5 * 60_000;
+/** Several queries at once, so that the database reads one part while this process sums up another. */
+const ATHLETES_PER_QUERY = 25;
 const RECENT_UPDATES_DAYS = 21;
 
 type Member = {
@@ -107,17 +109,23 @@ export class Roster {
         key: [linkId, lastSeq, today, syncedOn, weekStart].join(),
       };
     });
+    const parts = Array.from({ length: Math.ceil(wanted.length / ATHLETES_PER_QUERY) }, (_, part) =>
+      this.rowsOf(coachId, wanted.slice(part * ATHLETES_PER_QUERY, (part + 1) * ATHLETES_PER_QUERY)),
+    );
+    return sortedByNeed((await Promise.all(parts)).flat());
+  }
+
+  private async rowsOf(coachId: string, wanted: readonly Wanted[]): Promise<RosterRow[]> {
     const known = wanted.map(({ key }) => this.summaries.get(key));
     const logs = await this.logs(
       coachId,
       wanted.filter((_, at) => !known[at]),
     );
-    const rows = wanted.map((member, at) => {
+    return wanted.map((member, at) => {
       const summary = known[at] ?? summaryOf(member, logs.get(member.athlete.id) as Log);
       this.summaries.set(member.key, summary);
       return { ...summary, isReviewed: member.reviewedWeeks.includes(shiftDate(member.weekStart, 7)) };
     });
-    return sortedByNeed(rows);
   }
 
   private async noteSync(athleteId: string): Promise<void> {
