@@ -93,8 +93,8 @@ async function call(client, method, path, body?, type = 'application/json') {
   });
   const isEndless = method === 'GET' && response.headers.get('content-type')?.includes('event-stream');
   const text = isEndless ? String(await response.body.cancel()) : await response.text();
-  // A stream reports its failure after a 200.
-  return { status: text.includes('"code":"internal"') ? 500 : response.status, text };
+  // A stream reports its failure after a 200, and what only the database refuses comes as a 400.
+  return { status: /"code":"internal"|cannot be stored/.test(text) ? 500 : response.status, text };
 }
 
 /** One schema for all that a request carries, so that one walk damages parameters, query and body alike. */

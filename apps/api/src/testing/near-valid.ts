@@ -17,7 +17,7 @@ const WRONG_TYPES = [undefined, null, true, 7, 'text', [], {}, '<deep>'];
 const BAD_TEXTS = ['', ' ', 'a\u0000b', '\ud83c', '__proto__', 'constructor', "'; --%_\\", 'x'.repeat(3000)];
 const BAD_NUMBERS = [0, -1, 0.5, 1e-320, 2 ** 31, 2 ** 53 - 1, 1e308, -1e308, '<endless>'];
 const BAD_BY_FORMAT: Record<string, string[]> = {
-  date: ['1900-01-01', '9999-12-31', '0000-01-01', '2030-02-30', '2030-03-04\u0000'],
+  date: ['1900-01-01', '9998-12-31', '9999-12-31', '0000-01-01', '2030-02-30', '2030-03-04\u0000'],
   'date-time': [
     '1900-01-01T00:00:00+23:59',
     '9998-12-31T23:59:59-23:59',

@@ -41,7 +41,9 @@ export const nameField = textField(LIMITS.nameChars);
 export const noteField = textField(LIMITS.noteChars);
 export const dateField = z.iso
   .date('Write the date as YYYY-MM-DD.')
-  .refine((date) => date >= '1900', 'Choose a date after 1900.');
+  .refine((date) => date >= '1900', 'Choose a date after 1900.')
+  // Leaves room to count a year on, which past 9999 gives no date.
+  .refine((date) => date < '9999', 'Choose an earlier date.');
 export const instantField = z.iso
   .datetime({ offset: true, error: 'Write the time as ISO 8601.' })
   .refine((instant) => instant >= '1900' && instant < '9999', 'Choose a time after 1900.');
