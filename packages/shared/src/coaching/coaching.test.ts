@@ -221,6 +221,29 @@ describe('the draft', () => {
     );
   });
 
+  test('a circuit that is too short to gain a round gains a plate', () => {
+    const circuit = {
+      ...LIFTS,
+      sport: 'functional',
+      blocks: [
+        {
+          name: '',
+          repeats: 3,
+          steps: [{ kind: 'exercise', exerciseId: 'goblet-squat', reps: 10, loadKg: 20 }],
+        },
+      ],
+    };
+    expect(presetOf(circuit, 'progress')).toMatchObject([{ loadKg: 22.5 }]);
+  });
+
+  test('a long run in miles is cut and stepped in half miles', () => {
+    const long = workoutOf('run', '10 miles easy', { kind: 'interval', distanceM: 16_093.44, zone: 2 });
+    const log = { ...logOf([planOn('2030-03-12', long)]), athlete: { units: 'imperial' } };
+    const { workout } = withPreset(draftOf(log), 'deload', contextOf(log)).items[0];
+    const stepped = steppersOf(workout, log.athlete)[0].stepped(1);
+    expect([workout.title, stepped.title]).toEqual(['7 miles easy', '7.5 miles easy']);
+  });
+
   test('repeats that are too few to divide change their length', () => {
     const ride = workoutOf('bike', '2 × 20 min', { kind: 'interval', sets: 2, durationSec: 1200, zone: 4 });
     expect([...presetOf(ride, 'deload'), ...presetOf(ride, 'progress')]).toMatchObject([

@@ -12,9 +12,13 @@ const ILL = { restDays: 3, volume: 0.5, hardestZone: 2 };
 
 export const isEasing = ({ preset }: WeekDraft): boolean => preset === 'deload' || preset === 'ill';
 
-/** Lifts gain a plate, and everything else a tenth. Race weights and scored loads are standards, so they stay. */
+/**
+ * Lifts gain a plate, as does a circuit too short to gain a round, and everything else a tenth. Race weights and
+ * scored loads are standards, so they stay.
+ */
 function progressed(workout: Workout, athlete: Athlete): Workout {
-  if (workout.sport !== 'gym') return scaleEvenly(workout, PROGRESS_VOLUME);
+  const longer = workout.sport === 'gym' ? workout : scaleEvenly(workout, PROGRESS_VOLUME, athlete);
+  if (longer !== workout || workout.sport === 'hyrox') return longer;
   return mapWorkSteps(workout, (step, block) =>
     block.score || step.loadKgBy ? step : withLoadStepped(step, 1, athlete),
   );
@@ -55,12 +59,13 @@ export function withPreset(
       if (isTestOrRace(workout) || daysBetween(restFrom, date) < ILL.restDays)
         return { ...item, isRemoved: true };
       const easy = easeZones(workout, (zone) => Math.min(zone, ILL.hardestZone), athlete);
-      return { ...item, workout: scaleEvenly(easy, ILL.volume) };
+      return { ...item, workout: scaleEvenly(easy, ILL.volume, athlete) };
     }
     if (isTestOrRace(workout)) return item;
     return {
       ...item,
-      workout: preset === 'deload' ? scaleEvenly(workout, DELOAD_VOLUME) : progressed(workout, athlete),
+      workout:
+        preset === 'deload' ? scaleEvenly(workout, DELOAD_VOLUME, athlete) : progressed(workout, athlete),
     };
   };
   const items = withoutPreset(draft).items.map(adjusted);

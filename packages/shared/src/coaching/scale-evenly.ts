@@ -1,13 +1,7 @@
-import type { Workout } from '../records';
+import type { Athlete, Workout } from '../records';
 import { roundTo } from '../units';
-import {
-  amountDials,
-  isEnduranceSport,
-  scaleVolume,
-  volumeDials,
-  withDial,
-  type VolumeDial,
-} from '../workout';
+import { amountDials, isEnduranceSport, volumeDials, withDial, type VolumeDial } from '../workout';
+import { inOwnUnits } from './own-units';
 
 /** How far whole repeats may stray from the share that was asked for. */
 const TOLERANCE = 0.1;
@@ -20,11 +14,10 @@ const scaledValue = ({ value, grain }: VolumeDial, factor: number): number =>
  * Scales a workout as a whole. Rounding each lift alone would halve every pair of sets, so what one lift's
  * rounding takes too much, the next gives back. Too few repeats to divide, as in 2 × 20 min, change their length.
  */
-export function scaleEvenly(workout: Workout, factor: number): Workout {
-  const dials = volumeDials(workout);
+export function scaleEvenly(workout: Workout, factor: number, athlete: Athlete): Workout {
+  const own = (dial: VolumeDial): VolumeDial => inOwnUnits(dial, workout, athlete);
+  const dials = volumeDials(workout).map(own);
   const counts = dials.filter(isCount);
-  if (counts.length === 0) return scaleVolume(workout, factor);
-
   const values = new Map(dials.map((dial) => [dial, scaledValue(dial, factor)]));
   let [written, given] = [0, 0];
   for (const dial of counts) {
@@ -35,8 +28,8 @@ export function scaleEvenly(workout: Workout, factor: number): Workout {
   }
 
   const isCoarse = given === written || roundTo(Math.abs(given / written - factor), 2) > TOLERANCE;
-  const lengths = workout.blocks.flatMap((_, blockIndex) => amountDials(workout, blockIndex));
-  if (isCoarse && isEnduranceSport(workout.sport) && lengths.length > 0)
+  const lengths = workout.blocks.flatMap((_, blockIndex) => amountDials(workout, blockIndex).map(own));
+  if (written > 0 && isCoarse && isEnduranceSport(workout.sport) && lengths.length > 0)
     return lengths.reduce((scaled, dial) => withDial(scaled, dial, scaledValue(dial, factor)), workout);
   return [...values].reduce((scaled, [dial, value]) => withDial(scaled, dial, value), workout);
 }

@@ -9,6 +9,7 @@ import {
   withDial,
   type VolumeDial,
 } from '../workout';
+import { inOwnUnits } from './own-units';
 
 const PERCENT_STEP = 2.5;
 const MOST_PERCENT = 150;
@@ -72,7 +73,7 @@ export function steppersOf(workout: Workout, athlete: Athlete): WorkoutStepper[]
           block,
           step,
           stepped(direction) {
-            const stride = strideOf(dial);
+            const stride = strideOf(inOwnUnits(dial, workout, athlete));
             return withDial(workout, dial, (roundTo(dial.value / stride, 0) + direction) * stride);
           },
         }));

@@ -82,7 +82,7 @@ function ideaFromReview(
   const { rpe: actual = 0, plannedRpe: planned = 10 } = review;
   const byRepeats = repeatsIdea(workout, review);
   if (byRepeats || growthSec < 0 || !isFarAbovePlan(actual, planned)) return byRepeats;
-  return { reason: { kind: 'ease', actual, planned }, workout: scaleEvenly(last, EASED_VOLUME) };
+  return { reason: { kind: 'ease', actual, planned }, workout: scaleEvenly(last, EASED_VOLUME, athlete) };
 }
 
 function overloadIdeas(workout: Workout, { athlete, visits }: SuggestionFacts): Idea[] {

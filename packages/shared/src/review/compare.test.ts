@@ -320,3 +320,16 @@ describe('history is never rewritten', () => {
     );
   });
 });
+
+test.each([
+  ['breaststroke', 4],
+  ['catch-up-drill', 4],
+  ['freestyle', 0],
+])('of 4 × 50 m of %s far slower than CSS, %i count as done', (exerciseId, done) => {
+  const steps = [{ kind: 'interval', exerciseId, sets: 4, distanceM: 50, zone: 3 }];
+  const workout = { sport: 'swim', title: 'Strokes', blocks: [{ name: 'Main', repeats: 1, steps }] };
+  const swimmer = { cssSecPer100m: 100 };
+  const session = sessionAsPlanned(workout, swimmer, OCCASION);
+  const laps = session.laps.map((swum) => ({ ...swum, durationSec: 66, estimated: undefined }));
+  expect(compareToPlan(workout, { ...session, laps }, swimmer).workDone).toBe(done);
+});

@@ -10,6 +10,8 @@ const LOAD_SLACK_KG = 0.5;
 /** A target of one number is met this near to it. */
 const POINT_SLACK = 0.025;
 const FAR_TOO_EASY = 0.2;
+/** Zones in the water come from CSS, which says nothing of other strokes, kick or drills. */
+const PACED_BY_CSS = ['freestyle', 'swim-pull'];
 
 type Outcome = StepReview['outcome'];
 
@@ -39,7 +41,9 @@ function effortHeld(
 ): Pick<StepReview, 'target' | 'held'> {
   const { step, sport } = planned;
   if (step.kind !== 'interval') return {};
-  const target = stepEffort(step, sport, thresholds);
+  const isUnpaced =
+    sport === 'swim' && !step.targets?.length && !PACED_BY_CSS.includes(step.exerciseId ?? 'freestyle');
+  const target = isUnpaced ? undefined : stepEffort(step, sport, thresholds);
   const held = target && heldOn(target.kind, actual);
   const zone = zoneOfStep(step, thresholds);
   const bpm = heldOn('bpm', actual);

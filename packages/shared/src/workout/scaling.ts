@@ -7,7 +7,7 @@ import {
   type TargetMetric,
   type Workout,
 } from '../records';
-import { poolLengthM, roundTo } from '../units';
+import { M_PER_MILE, poolLengthM, roundTo } from '../units';
 import { isWorkStep, sportOfStep } from './sports';
 import { typicalOn, zoneOfStep } from './zones';
 
@@ -80,6 +80,7 @@ const TIME_WORDINGS: Wording[] = [
 ];
 const DISTANCE_WORDINGS: Wording[] = [
   [1000, NUMBER_START, '\\s?km?\\b'],
+  [M_PER_MILE, NUMBER_START, '[\\s-]?mi(?:les?)?\\b'],
   [1, NUMBER_START, '\\s?m\\b'],
   [1, TIMES, NO_UNIT],
 ];
@@ -89,7 +90,7 @@ function retitled(title: string, { field, value: was }: VolumeDial, value: numbe
   const wordings =
     field === 'distanceM' ? DISTANCE_WORDINGS : field.endsWith('Sec') ? TIME_WORDINGS : COUNT_WORDINGS;
   for (const [perUnit, before, after] of wordings) {
-    const stated = new RegExp(`(${before})${was / perUnit}(?=${after})`);
+    const stated = new RegExp(`(${before})${roundTo(was / perUnit, 3)}(?=${after})`);
     if (stated.test(title))
       return title
         .replace(stated, (_, lead: string) => lead + roundTo(value / perUnit, 1))
