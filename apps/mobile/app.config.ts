@@ -40,6 +40,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Without it Android may hold the end of a rest back by minutes.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...HEALTH_PERMISSIONS],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',
       monochromeImage: './assets/icons/monochrome.png',
@@ -52,7 +53,7 @@ const config: ExpoConfig = {
     'expo-router',
     '@maplibre/maplibre-react-native',
     'expo-sqlite',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-apple-authentication',
     'expo-web-browser',
@@ -88,6 +89,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Multisport records your route while the screen is locked, until you finish the workout.',
         locationAlwaysPermission: false,
+        // The library links Core Motion, for which Apple wants a text.
+        motionUsagePermission: 'Multisport does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

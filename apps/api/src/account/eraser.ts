@@ -1,6 +1,6 @@
 import { type Change, type Collection, COLLECTIONS } from '@multisport/shared/records';
 import { Inject, Injectable } from '@nestjs/common';
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import { accounts, rateLimits, signInCodes } from '../auth/tables';
 import { Tokens } from '../auth/tokens';
@@ -27,13 +27,13 @@ export class Eraser {
   ) {}
 
   async erase(userId: string): Promise<void> {
+    await this.links.revokeAllOf(userId);
     do {
-      await this.links.revokeAllOf(userId);
       await this.connections.disconnectAll(userId);
     } while (!(await this.links.change((tx) => this.eraseRows(userId, tx))));
   }
 
-  /** False when another of the user's devices has made a link or a connection meanwhile. */
+  /** False when another of the user's devices has connected a provider meanwhile, which must be told first. */
   private async eraseRows(userId: string, tx: Db): Promise<boolean> {
     const [account] = await tx.select().from(accounts).where(eq(accounts.id, userId));
     if (!account) return true;
@@ -51,9 +51,17 @@ export class Eraser {
     const isParty = (link: LinkRow): boolean => link.coachId === userId || link.athleteId === userId;
     const everyone = named.flatMap(({ coachId, athleteId }) => [coachId, athleteId ?? userId]);
     await this.links.lock([userId, ...everyone], tx);
-    if (named.some((link) => isParty(link) && link.status !== 'revoked')) return false;
-    if ((await tx.$count(connections, eq(connections.userId, userId))) > 0) return false;
+    if (
+      (await tx.$count(
+        connections,
+        and(eq(connections.userId, userId), isNotNull(connections.sealedGrant)),
+      )) > 0
+    )
+      return false;
 
+    // Made by another of the user's devices since the rest were revoked.
+    for (const late of named.filter((link) => isParty(link) && link.status !== 'revoked'))
+      await this.links.end(late, tx);
     for (const invite of named.filter((link) => !isParty(link))) {
       await tx.update(coachLinks).set({ inviteEmail: null }).where(eq(coachLinks.id, invite.id));
       await this.links.share({ ...invite, inviteEmail: null }, tx);

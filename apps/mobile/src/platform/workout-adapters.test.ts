@@ -45,6 +45,9 @@ test('a notification is set for its instant, replaced by its id and cancelled', 
   expect([...phone.notifications.values()]).toMatchObject([{ trigger: { type: 'date', date: 150_000 } }]);
   await notifier.cancel('rest');
   expect(phone.notifications.size).toBe(0);
+  await notifier.schedule({ id: 'step', title: 'Next step', atMs: 150_000 });
+  await notifier.cancelAll();
+  expect(phone.notifications.size).toBe(0);
   phone.grants = false;
   expect(await notifier.requestPermission()).toBe(false);
 });
