@@ -15,7 +15,7 @@ function intervalTitle(step: Step, block: Block, workout: Workout, { units }: At
   return times > 1 ? `${times} × ${amount}` : amount;
 }
 
-/** A name from the main work, for a workout that was given none: `6 × 800 m`, `Back squat +2`. */
+/** A name from the main work, for a workout that was given none: `6 × 800 m`, `Back squat +2`, `Bike, run`. */
 export function titleFromContent(workout: Workout, athlete: Athlete): string | undefined {
   const work = workout.blocks.flatMap((block) =>
     block.steps.filter(isWorkStep).map((step) => ({ step, block })),
@@ -34,9 +34,10 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
   const main =
     measured.find(({ step, block }) => block.repeats > 1 || (block.sets ?? step.sets)) ?? measured[0];
   const isOneSport = new Set(measured.map(({ step }) => step.sport)).size === 1;
-  return main && isOneSport
-    ? intervalTitle(resolveStep(main.step, workout, athlete), main.block, workout, athlete)
-    : undefined;
+  if (!main) return undefined;
+  if (isOneSport) return intervalTitle(resolveStep(main.step, workout, athlete), main.block, workout, athlete);
+  const legs = [...new Set(measured.map(({ step }) => sportOfStep(step, workout.sport)))].join(', ');
+  return legs.charAt(0).toUpperCase() + legs.slice(1);
 }
 
 /** What a score measures. Loads are left out, since a result says whether it was scaled. */

@@ -54,6 +54,8 @@ describe('the form’s rules', () => {
     [{ durationSec: 43_200, rpe: 10 }, []],
     [{ durationSec: null }, ['durationSec']],
     [{ durationSec: 43_201 }, ['durationSec']],
+    [{ sport: 'bike', durationSec: 125, distanceM: 58_000 }, ['durationSec']],
+    [{ sport: 'run', durationSec: 52, distanceM: 400 }, []],
     [{ date: '2026-03-11' }, ['date']],
     [{ elapsedSec: 1799 }, ['elapsedSec']],
     [{ avgHr: 150, maxHr: 140 }, ['maxHr']],

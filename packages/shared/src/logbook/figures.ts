@@ -53,6 +53,8 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
   const isFullyTimed =
     runs.length > 1 && runs.length === stations.length && stations.every((station) => station.durationSec);
   const cssPerM = thresholds.cssSecPer100m && thresholds.cssSecPer100m / 100;
+  // With untimed repeats the pace is that of the whole visit, rests at the wall and all.
+  const includesRests = laps.length > 1 && laps.some((lap) => lap.estimated);
   const pace = secPerM ? paceQuantity(secPerM, context) : undefined;
   const per100M = pace?.unit.endsWith('yd') ? 100 * M_PER_YARD : 100;
 
@@ -85,7 +87,7 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
     stress: amount(power?.stress),
     work: amount(metrics.workKj, 'kJ'),
     lengths: amount(metrics.lengths),
-    againstCss: signed(secPerM && cssPerM ? (secPerM - cssPerM) * per100M : undefined, 's'),
+    againstCss: signed(secPerM && cssPerM && !includesRests ? (secPerM - cssPerM) * per100M : undefined, 's'),
     strokesPerLength: amount(
       pool && stroked.length > 0
         ? (sumOf(stroked, (lap) => lap.strokes) * poolLengthM(pool)) / sumOf(stroked, (lap) => lap.distanceM)
@@ -97,7 +99,7 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
     runPace: runSecPerM ? paceQuantity(runSecPerM, { units }) : undefined,
     runTime: clock(runSec),
     stationTime: clock(stationSec),
-    roxzone: clock(metrics.roxzoneSec ?? (isFullyTimed ? Math.max(0, durationSec - runSec - stationSec) : 0)),
+    roxzone: clock(metrics.roxzoneSec ?? (isFullyTimed ? Math.max(0, Math.floor(durationSec - runSec - stationSec)) : 0)),
     runFade: signed(driftPercent(runs.map((lap) => lapsSecPerM([lap]) ?? 0)), '%'),
   };
 }

@@ -135,7 +135,8 @@ export function resultOfClock(progress: Progress, clockId: string): BlockResult 
     score: clock.score,
     ...score,
     roundSplitsSec: splitsSec.length > 1 ? splitsSec : undefined,
-    rx: clock.rx ?? !leftOut,
+    // A swim or a run has nothing to scale.
+    rx: clock.rx ?? (leftOut ? false : slots.some(({ step }) => step.kind === 'exercise') || undefined),
     note: clock.note || undefined,
   });
 }

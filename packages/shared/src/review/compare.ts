@@ -170,6 +170,7 @@ export function compareToPlan(workout: Workout, session: Session, athlete: Athle
     sendOffs: sendOffsOf(steps),
     results,
     rpe: session.rpe,
-    plannedRpe: impliedRpe(timeline, then),
+    // Going on until failure plans no effort but all of it.
+    plannedRpe: workout.blocks.some(({ open }) => open) ? undefined : impliedRpe(timeline, then),
   };
 }

@@ -122,7 +122,7 @@ export const SWIM: StarterText[] = [
   [
     'Pyramid',
     'Hold one pace on the way up and down.',
-    between('200 z1', '50-100-150-200-150-100-50m free z3 rest 20s', '200 z1'),
+    between('200 z1', '50-100-150-200-150-100-50 free z3 rest 20s', '200 z1'),
   ],
   [
     'Sprint fifties',

@@ -1,1 +1,1 @@
-export { STARTER_WORKOUTS, type StarterWorkout } from './workouts';
+export { STARTER_WORKOUTS, startersFor, type StarterWorkout } from './workouts';

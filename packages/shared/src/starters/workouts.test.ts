@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { KNOWN_WORKOUTS } from '../fixtures';
 import { SPORTS, workoutSchema } from '../records';
 import { workoutTotals } from '../workout';
-import { readStarter, STARTER_TEXTS, STARTER_WORKOUTS } from './workouts';
+import { readStarter, STARTER_TEXTS, STARTER_WORKOUTS, startersFor } from './workouts';
 
 describe('starter workouts', () => {
   it.each(SPORTS)('has at least eight for %s, all read whole, with a benchmark among them', (sport) => {
@@ -11,6 +11,13 @@ describe('starter workouts', () => {
     expect(own.some(({ benchmarkId }) => benchmarkId)).toBe(true);
     expect(STARTER_TEXTS[sport].flatMap((text) => readStarter(text, sport).problems)).toEqual([]);
     for (const workout of own) expect(workoutSchema.safeParse(workout).error).toBeUndefined();
+  });
+
+  it('swims the same lengths in a yard pool for someone in imperial units', () => {
+    const swims = (units: 'metric' | 'imperial') => startersFor(units).filter(({ sport }) => sport === 'swim');
+    expect(swims('imperial').map((swim) => [swim.pool?.unit, workoutTotals(swim).lengths])).toEqual(
+      swims('metric').map((swim) => ['yd', workoutTotals(swim).lengths]),
+    );
   });
 
   it('gives each its own id', () => {

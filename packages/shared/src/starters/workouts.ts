@@ -1,5 +1,5 @@
 import { parseWorkout, type ParsedWorkout } from '../notation';
-import { SPORTS, type Sport, type Workout } from '../records';
+import { SPORTS, type Pool, type Sport, type Units, type Workout } from '../records';
 import { workoutTotals } from '../workout';
 import { BIKE, RUN, SWIM, TRIATHLON } from './endurance';
 import type { StarterText } from './starter-text';
@@ -19,14 +19,14 @@ export const STARTER_TEXTS: Record<Sport, readonly StarterText[]> = {
 /** `id` is `starter:` and a slug, so it is never taken for a stored template's. */
 export type StarterWorkout = Workout & { id: string; estDurationSec: number };
 
-export function readStarter([, , blocks]: StarterText, sport: Sport): ParsedWorkout {
-  const pool = sport === 'swim' ? ({ length: 25, unit: 'm' } as const) : undefined;
+export function readStarter([, , blocks]: StarterText, sport: Sport, unit: Pool['unit'] = 'm'): ParsedWorkout {
+  const pool = sport === 'swim' ? { length: 25, unit } : undefined;
   return parseWorkout(blocks.replace(/^ +/gm, ''), { sport, pool });
 }
 
-function starterOf(text: StarterText, sport: Sport): StarterWorkout {
+function starterOf(text: StarterText, sport: Sport, unit?: Pool['unit']): StarterWorkout {
   const [title, note, , benchmarkId] = text;
-  const { template } = readStarter(text, sport);
+  const { template } = readStarter(text, sport, unit);
   const id = `starter:${sport}-${title.toLowerCase().replace(/[^a-z0-9]+/g, '-')}`;
   return {
     ...template,
@@ -41,3 +41,12 @@ function starterOf(text: StarterText, sport: Sport): StarterWorkout {
 export const STARTER_WORKOUTS: readonly StarterWorkout[] = SPORTS.flatMap((sport) =>
   STARTER_TEXTS[sport].map((text) => starterOf(text, sport)),
 );
+
+const WITH_YARD_POOL: readonly StarterWorkout[] = [
+  ...STARTER_WORKOUTS.filter(({ sport }) => sport !== 'swim'),
+  ...SWIM.map((text) => starterOf(text, 'swim', 'yd')),
+];
+
+/** Someone who counts in miles swims the same sets in a yard pool. */
+export const startersFor = (units: Units | undefined): readonly StarterWorkout[] =>
+  units === 'imperial' ? WITH_YARD_POOL : STARTER_WORKOUTS;

@@ -1,4 +1,5 @@
 export * from './geo';
+export * from './outline';
 export * from './replay';
 export * from './series';
 export * from './splits';

@@ -105,6 +105,12 @@ describe('legs recorded apart', () => {
     done(id, sport, minutes, { source: 'device', startAt: `${DAY}T${time}:00Z` });
   const race = [planOf('p', 'triathlon', 90)];
 
+  test('may be logged by hand, with their start times', () => {
+    const legs = [leg('b', 'bike', '07:00', 60), leg('r', 'run', '08:03', 25)].map((one) => ({ ...one, source: 'manual' }));
+    expect(linksOf(race, legs)).toEqual([['b', 'r']]);
+    expect(linksOf(race, legs.map((one) => ({ ...one, startTimeUnknown: true })))).toEqual([undefined]);
+  });
+
   test('complete one triathlon when in order and under 30 min apart', () => {
     const [swim, bike] = [leg('s', 'swim', '07:00', 15), leg('b', 'bike', '07:20', 45)];
     expect(linksOf(race, [leg('r', 'run', '08:34', 25), swim, bike])).toEqual([['s', 'b', 'r']]);

@@ -32,10 +32,10 @@ function legOrderOf(workout: Workout): readonly Sport[] {
   return order.length > 1 ? order : RACE_ORDER;
 }
 
-/** Runs of device Sessions that follow each other in this order, which may be one triathlon. */
+/** Runs of Sessions that follow each other in this order, which may be one triathlon. */
 function legChains(sessions: readonly SessionSummary[], order: readonly Sport[]): SessionSummary[][] {
   const legs = sessions
-    .filter((session) => session.source === 'device' && order.includes(session.sport))
+    .filter((session) => !session.startTimeUnknown && order.includes(session.sport))
     .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const chains: SessionSummary[][] = [];
   let place = -1;

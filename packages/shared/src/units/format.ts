@@ -66,10 +66,11 @@ export function distanceQuantity(distanceM: number, context: DistanceContext = {
 export const formatDistance = (distanceM: number, context: DistanceContext = {}): string =>
   quantityText(distanceQuantity(distanceM, context));
 
-export const loadQuantity = (loadKg: number, unit: LoadUnit): Quantity => ({
-  value: formatDecimal(loadFromKg(loadKg, unit), 2),
-  unit,
-});
+/** Plates come in quarters. Any other fraction comes from the other unit, and its hundredths are noise. */
+export function loadQuantity(loadKg: number, unit: LoadUnit): Quantity {
+  const load = loadFromKg(loadKg, unit);
+  return { value: formatDecimal(load, load % 0.25 === 0 ? 2 : 1), unit };
+}
 
 export const formatLoad = (loadKg: number, unit: LoadUnit): string =>
   quantityText(loadQuantity(loadKg, unit));

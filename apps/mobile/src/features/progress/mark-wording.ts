@@ -35,8 +35,10 @@ export function scoreQuantity(result: BlockResult, athlete: Athlete): Quantity {
 }
 
 /** `102.5 kg × 5`, in the unit that it was entered in. */
-export const setText = (set: MarkedSet, athlete: Athlete, exercise?: ExerciseFacts): string =>
-  t('set', { load: loadText(set, athlete, exercise) ?? t('bodyweight'), reps: set.reps });
+export function setText(set: MarkedSet, athlete: Athlete, exercise?: ExerciseFacts): string {
+  const unloaded = t(exercise?.measure === 'loadReps' ? 'noLoad' : 'bodyweight');
+  return t('set', { load: loadText(set, athlete, exercise) ?? unloaded, reps: set.reps });
+}
 
 /** What a mark is of: `Back squat`, `Fran`, `5 km`, `20 min`. */
 export function markName(

@@ -153,7 +153,8 @@ export function describeBlock(block: Block): string {
   const { repScheme: scheme, capSec, score, sets = 1 } = block;
   const schemeText =
     scheme && (scheme.length > 8 ? `${scheme.slice(0, 3).join('-')}…${scheme.at(-1)}` : scheme.join('-'));
-  const rounds = schemeText || (block.repeats > 1 && t('repeats', { repeats: block.repeats }));
+  const counted = block.steps.some(({ kind }) => kind === 'exercise') ? 'rounds' : 'repeats';
+  const rounds = schemeText || (block.repeats > 1 && t(counted, { repeats: block.repeats }));
   const isAmrap = score === 'roundsReps' && capSec;
   return joinParts(
     sets > 1 ? (rounds ? `${t('blockSets', { sets })} ${rounds}` : t('repeats', { repeats: sets })) : rounds,

@@ -1,5 +1,5 @@
 import type { Athlete, Sport, Workout } from '@multisport/shared/records';
-import { STARTER_WORKOUTS } from '@multisport/shared/starters';
+import { startersFor } from '@multisport/shared/starters';
 import { searchWorkouts, workoutTimeline } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -79,7 +79,7 @@ export function TemplateList({
     ),
     ...section(
       t('starters'),
-      sports.flatMap((each) => STARTER_WORKOUTS.filter((workout) => workout.sport === each)),
+      sports.flatMap((each) => startersFor(user.units).filter((workout) => workout.sport === each)),
     ),
   ];
 

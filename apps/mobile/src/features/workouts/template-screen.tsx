@@ -1,6 +1,6 @@
 import { formatWorkout } from '@multisport/shared/notation';
 import { LIMITS, type Workout } from '@multisport/shared/records';
-import { STARTER_WORKOUTS } from '@multisport/shared/starters';
+import { startersFor } from '@multisport/shared/starters';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -57,7 +57,7 @@ export function TemplateScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
   const own = useRecord('workoutTemplate', id);
-  const workout = own ?? STARTER_WORKOUTS.find((starter) => starter.id === id);
+  const workout = own ?? startersFor(user.units).find((starter) => starter.id === id);
   const [sheet, setSheet] = useState<'menu' | 'schedule' | 'export'>();
   const close = (): void => setSheet(undefined);
 

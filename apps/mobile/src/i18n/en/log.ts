@@ -166,6 +166,7 @@ export const logText = defineText('log', {
   clearStartTime: 'Clear the start time',
   duration: 'Duration',
   durationExample: '45 or 1:05:30',
+  hoursHint: 'This is {{time}}. For hours, write {{clock}}:00.',
   elapsedField: 'Time with stops',
   avgHrField: 'Average heart rate',
   avgWattsField: 'Average power',

@@ -18,6 +18,7 @@ export const markText = defineText('marks', {
   mile: '1 mile',
   halfMarathon: 'Half marathon',
   marathon: 'Marathon',
+  noLoad: 'No load',
   bodyweight: 'Bodyweight',
   capped: 'Cap',
   repsUnit: 'reps',

@@ -130,7 +130,7 @@ export const playerText = defineText('player', {
   noSignal: 'no signal',
   gpsOn: 'GPS on',
   gpsSearching: 'Looking for GPS',
-  gpsOff: 'GPS off · use Lap',
+  gpsOff: 'GPS off',
   useGps: 'Record the route with GPS',
   useGpsHint: 'Turn off on a track, treadmill or trainer.',
   locationDenied: 'Location is off, so no route is recorded.',

@@ -43,6 +43,7 @@ export const workoutText = defineText('workout', {
   bpm: 'bpm',
   block: 'Block {{number}}',
   repeats: '{{repeats}} ×',
+  rounds: '{{repeats}} rounds',
   blockSets: '{{sets}} sets of',
   betweenSets: 'Between sets',
   time: 'For time',

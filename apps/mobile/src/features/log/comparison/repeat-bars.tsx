@@ -43,8 +43,8 @@ function readingText({ planned, actual, target, held }: StepReview, context: Dis
 }
 
 /** For a distance at a pace, the time to hit; else the range to hold. */
-function targetText({ planned: { step }, target }: StepReview, context: DistanceContext): string | undefined {
-  if (!target || target.kind === 'rpe') return undefined;
+function targetText({ planned: { step }, target, held }: StepReview, context: DistanceContext): string | undefined {
+  if (!target || target.kind === 'rpe' || (target.kind === 'bpm' && held === undefined)) return undefined;
   const { distanceM } = step;
   const times = new Set([target.low, target.high].map((secPerM) => formatClock(secPerM * (distanceM ?? 0))));
   return t('target', {
@@ -73,6 +73,8 @@ export function RepeatBars({
   if (!first || repeats.length > MOST_BARS) return null;
   const own = { ...context, sport: first.planned.sport };
   const strongest = Math.max(0, ...repeats.map((repeat) => strengthOf(repeat) ?? 0));
+  // Bars of one height and colour would say nothing that the verdict has not.
+  if (strongest === 0 && repeats.every(({ outcome }) => outcome === 'met')) return null;
   const hasLabels = repeats.length <= (isWide ? 1.25 : 1) * MOST_LABELS;
   // A tenth off the best halves a bar, since repeats differ by a few percent.
   const heightOf = (strength: number | undefined): number =>

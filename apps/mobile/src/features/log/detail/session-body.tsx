@@ -5,9 +5,8 @@ import type { Athlete, Measurement, PlannedWorkout, Session } from '@multisport/
 import { compareToPlan, workoutToCompare } from '@multisport/shared/review';
 import { hasPosition } from '@multisport/shared/streams';
 import { isTimedLap, joinLegSessions, sessionDate } from '@multisport/shared/training';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, Notice, Section, Text } from '@/components/ui';
+import { Card, Column, Notice, Section, Text } from '@/components/ui';
 import { joinParts, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
@@ -86,11 +85,7 @@ export function SessionBody({
         </Section>
       ) : null}
       {(session.metrics?.hasPositions || points.some(hasPosition)) && (
-        <Button
-          icon="map-marker-path"
-          label={t('replay')}
-          onPress={onReplay ?? (() => router.push(`/replay/${session.id}`))}
-        />
+        <RouteCard session={session} points={points} onReplay={onReplay} />
       )}
       <RecordsSection
         session={session}

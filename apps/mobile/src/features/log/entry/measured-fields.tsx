@@ -1,6 +1,7 @@
-import { impliedDurationSec, type EntryPart } from '@multisport/shared/logbook';
+import { impliedDurationSec, type Entry, type EntryPart } from '@multisport/shared/logbook';
 import {
   formatClock,
+  formatDuration,
   lengthUnitFor,
   M_PER_FOOT,
   paceQuantity,
@@ -35,6 +36,15 @@ const styles = StyleSheet.create({
 interface FieldsProps {
   form: EntryForm;
   parts: ReadonlySet<EntryPart>;
+}
+
+const SHORTEST_LIKELY_SEC = 6 * 60;
+
+/** `1:15` is minutes and seconds, which for a whole Session is seldom what was meant. */
+function hoursHint({ durationSec, distanceM, results }: Entry): string | undefined {
+  if (!durationSec || distanceM || results.length > 0) return undefined;
+  const mayBeHours = durationSec > 60 && durationSec < SHORTEST_LIKELY_SEC && durationSec % 60 !== 0;
+  return mayBeHours ? t('hoursHint', { time: formatDuration(durationSec), clock: formatClock(durationSec) }) : undefined;
 }
 
 /** When, how long and how far: all that a quick entry needs. */
@@ -88,6 +98,7 @@ export function MainFields({ form, parts }: FieldsProps): ReactNode {
           grow
           label={t('duration')}
           placeholder={impliedSec ? formatClock(impliedSec) : t('durationExample')}
+          hint={hoursHint(entry)}
           {...numberAt('durationSec')}
         />
         {parts.has('distance') && (

@@ -67,12 +67,13 @@ function AmountField({ amount, ...props }: NumberFieldProps & { amount: Amount }
 }
 
 function lastTimeText(last: SetLog | undefined, amount: Amount, columnUnit: LoadUnit): string {
-  if (!last) return NO_VALUE;
+  // Last time may have been counted in something else, such as calories for metres.
+  if (!last?.[amount]) return NO_VALUE;
   const unit = last.loadUnit ?? columnUnit;
   const load =
     last.loadKg !== 0 &&
     formatDecimal(loadFromKg(last.loadKg, unit), 2) + (unit === columnUnit ? '' : ` ${unit}`);
-  const value = last[amount] ?? 0;
+  const value = last[amount];
   const count = amount === 'durationSec' ? formatClock(value) : formatDecimal(value, 1);
   return load ? `${load} × ${count}` : count;
 }
