@@ -13,6 +13,7 @@ import { logText as t } from '@/i18n/en/log';
 import { sourceCredit } from '@/i18n/sources';
 import { PlanComparison } from '../comparison/plan-comparison';
 import { HeadlineFigures, OtherFigures } from './figure-grid';
+import { RouteCard } from './route-card';
 import { RecordsSection, ScoreCards } from './score-section';
 import { SetsSection } from './sets-section';
 import { HyroxSplitsSection, LegsSection, SplitsSection } from './splits-section';
