@@ -10,7 +10,7 @@ import { aMeasurement, aSession } from '../testing/sample-records';
 import { openTestDatabase } from '../testing/test-database';
 import { openBackup } from './backup-file';
 import { listTables } from './catalog';
-import { restoreBackup } from './restore-backup';
+import { loadBackup } from './load-backup';
 import { writeBackup } from './write-backup';
 
 const folder = mkdtempSync(join(tmpdir(), 'multisport-backup-'));
@@ -29,7 +29,7 @@ async function contentsOf(db: Db): Promise<Record<string, unknown>> {
 
 async function restoreFrom(bytes: Uint8Array | string): Promise<number> {
   writeFileSync(join(folder, 'given'), bytes);
-  return restoreBackup(target.db, await openBackup(join(folder, 'given')));
+  return loadBackup(target.db, await openBackup(join(folder, 'given')));
 }
 const edited = (edit: (text: string) => string) => gzipSync(edit(gunzipSync(readFileSync(FILE)).toString()));
 

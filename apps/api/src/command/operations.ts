@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { accounts } from '../auth/tables';
 import { openBackup } from '../backup/backup-file';
-import { restoreBackup } from '../backup/restore-backup';
+import { loadBackup } from '../backup/load-backup';
 import { orderSchema } from '../billing/orders';
 import { secretFileOf, writeSecret } from '../core/secret';
 import { type Settings, StartupError } from '../core/settings';
@@ -57,7 +57,7 @@ export async function restore(settings: Settings, file: string, mayReplace: bool
         `The database is not empty (accounts: ${held}). Add --force to replace all of it.`,
       );
     }
-    return restoreBackup(db, backup);
+    return loadBackup(db, backup);
   });
   if (settings.SECRET !== secret) writeSecret(settings, secret);
   console.log(`Restored ${rows} rows from the backup of ${createdAt}. ${RESEND_NOTE}`);

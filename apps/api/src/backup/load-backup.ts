@@ -63,7 +63,7 @@ async function replaceTables(tx: Db, backup: Backup, known: Map<string, Migratio
 }
 
 /** All in one transaction, so that any failure leaves the old data whole. Gives the number of rows. */
-export async function restoreBackup(db: Db, backup: Backup): Promise<number> {
+export async function loadBackup(db: Db, backup: Backup): Promise<number> {
   const known = knownMigrations();
   const { multisportBackup, migrations } = backup.header;
   const isAhead = Object.entries(migrations).some(
