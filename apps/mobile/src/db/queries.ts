@@ -3,7 +3,7 @@ import type { DiskQueue } from './disk-queue';
 import type { SqlValue } from './driver';
 import type { OutboxEntry } from './statements';
 
-const PAGE_ROWS = 500;
+const PAGE_ROWS = 200;
 const SUMMARY = `json_remove(data, ${SESSION_DETAIL_FIELDS.map((field) => `'$.${field}'`).join(', ')})`;
 
 /** Rows leave SQLite as one JSON text, which crosses to JavaScript far faster than a row at a time. */

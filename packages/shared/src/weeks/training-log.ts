@@ -37,6 +37,8 @@ interface SessionIndex {
   sessionsOn(date: LocalDate): readonly Session[];
   /** Reads the whole history, once, when first asked. */
   ledger(): Ledger;
+  /** Reads a few more Sessions into the ledger, so that a screen can spread the work. True once all are read. */
+  readAhead(): boolean;
 }
 
 /** Records indexed by date, so that a week costs the same in any length of history. */
@@ -48,22 +50,36 @@ export interface TrainingLog extends Required<TrainingRecords>, SessionIndex {
 const NONE: readonly never[] = [];
 const EMPTY_LEDGER: Ledger = { marksByKey: new Map(), recordsBySessionId: new Map() };
 
-function ledgerOf(inOrder: readonly Session[], context: BestsContext): Ledger {
+const SESSIONS_PER_READ = 20;
+
+function ledgerReader(inOrder: readonly Session[], context: BestsContext): Pick<SessionIndex, 'ledger' | 'readAhead'> {
   const marksByKey = new Map<string, DatedMark[]>();
   const recordsBySessionId = new Map<string, NewBest[]>();
   const bests = new Map<string, DatedMark>();
-  for (const session of inOrder) {
-    const marks = marksOfSession(session, context);
-    const records = recordsAmong(marks, bests);
-    if (records.length > 0) recordsBySessionId.set(session.id, records);
-    for (const mark of marks) {
-      keepBetter(bests, mark);
-      const earlier = marksByKey.get(mark.key);
-      if (earlier) earlier.push(mark);
-      else marksByKey.set(mark.key, [mark]);
+  let readCount = 0;
+
+  function read(count: number): boolean {
+    for (const session of inOrder.slice(readCount, readCount + count)) {
+      const marks = marksOfSession(session, context);
+      const records = recordsAmong(marks, bests);
+      if (records.length > 0) recordsBySessionId.set(session.id, records);
+      for (const mark of marks) {
+        keepBetter(bests, mark);
+        const earlier = marksByKey.get(mark.key);
+        if (earlier) earlier.push(mark);
+        else marksByKey.set(mark.key, [mark]);
+      }
     }
+    readCount += count;
+    return readCount >= inOrder.length;
   }
-  return { marksByKey, recordsBySessionId };
+  return {
+    readAhead: () => read(SESSIONS_PER_READ),
+    ledger() {
+      read(Infinity);
+      return { marksByKey, recordsBySessionId };
+    },
+  };
 }
 
 const indexes = new WeakMap<readonly Session[], SessionIndex>();
@@ -78,18 +94,12 @@ function indexSessions(sessions: readonly Session[], bestsContext: BestsContext)
   for (const day of byDate.values()) day.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const dates = [...byDate.keys()].sort();
   const sessionsOn = (date: LocalDate): readonly Session[] => byDate.get(date) ?? NONE;
-  let ledger: Ledger | undefined;
-  const index = {
-    dates,
-    bestsContext,
-    sessionsOn,
-    ledger: () => (ledger ??= ledgerOf(dates.flatMap(sessionsOn), bestsContext)),
-  };
+  const index = { dates, bestsContext, sessionsOn, ...ledgerReader(dates.flatMap(sessionsOn), bestsContext) };
   indexes.set(sessions, index);
   return index;
 }
 
-export const bestsContextOf = (
+const bestsContextOf = (
   { timeZone, division }: Athlete,
   measurements: readonly Measurement[],
 ): BestsContext => ({

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { Words } from '@/platform/elements';
 import type { Tone } from '@/theme';
 import { useTones } from './text';
@@ -34,14 +34,16 @@ export function Icon({
   name,
   size = 20,
   tone = 'ink',
+  style,
 }: {
   name: IconName;
   size?: number;
   tone?: Tone;
+  style?: StyleProp<TextStyle>;
 }): ReactNode {
   const tones = useTones();
   return (
-    <Words aria-hidden allowFontScaling={false} style={[glyphStyle(size), tones[tone]]}>
+    <Words aria-hidden allowFontScaling={false} style={[glyphStyle(size), tones[tone], style]}>
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Words>
   );

@@ -1,14 +1,14 @@
 import { agendaTotals, type AgendaDay } from '@multisport/shared/calendar';
-import type { Athlete } from '@multisport/shared/records';
+import { SPORTS, type Athlete, type PlannedWorkout, type Sport } from '@multisport/shared/records';
 import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { DropZone } from '@/components/drag';
-import { Box, Tappable, Text } from '@/components/ui';
-import { SportIcon } from '@/features/workout-view';
+import { Box, Icon, Tappable, Text } from '@/components/ui';
+import { SPORT_ICONS } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
-import { radii, space, themedStyles, tint, usePalette, useSurroundings } from '@/theme';
+import { radii, space, themedStyles, tint, useSurroundings } from '@/theme';
 
 const MARKS_SHOWN = 4;
 
@@ -26,9 +26,19 @@ const useStyles = themedStyles((palette) => ({
   wideCell: { minHeight: 88, gap: space.xs },
   chosen: { backgroundColor: palette.field },
   marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
-  mark: { padding: 2, borderRadius: radii.xs, borderWidth: 1 },
+  mark: { boxSizing: 'content-box', padding: 2, borderRadius: radii.xs, borderWidth: 1, borderColor: 'transparent' },
+  dropped: { opacity: 0.4 },
   total: { minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
 }));
+
+const useMarks = themedStyles((palette): Record<string, TextStyle> =>
+  Object.fromEntries(
+    SPORTS.flatMap((sport) => [
+      [`${sport}Done`, { backgroundColor: tint(palette[sport], 0.28) }],
+      [`${sport}Open`, { borderColor: palette[sport] }],
+    ]),
+  ),
+);
 
 interface MonthTableProps {
   days: readonly AgendaDay[];
@@ -46,10 +56,14 @@ function DayCell({
   onChoose,
 }: Omit<MonthTableProps, 'days' | 'athlete'> & { day: AgendaDay }): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
+  const marks = useMarks();
   const { isWide } = useSurroundings();
   const shown = entries.length > MARKS_SHOWN ? entries.slice(0, MARKS_SHOWN - 1) : entries;
   const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
+  const markOf = (sport: Sport, plan: PlannedWorkout | undefined): TextStyle | undefined => {
+    if (!plan || plan.status === 'completed') return marks[`${sport}Done`];
+    return plan.status === 'planned' || plan.status === 'adapted' ? marks[`${sport}Open`] : styles.dropped;
+  };
   return (
     <DropZone zoneId={date} style={styles.slot}>
       <Tappable
@@ -61,25 +75,15 @@ function DayCell({
           {Number(date.slice(8))}
         </Text>
         <Box style={styles.marks}>
-          {shown.map(({ sport, plan }, index) => {
-            const isDone = !plan || plan.status === 'completed';
-            const isOpen = plan?.status === 'planned' || plan?.status === 'adapted';
-            return (
-              <Box
-                key={index}
-                style={[
-                  styles.mark,
-                  {
-                    backgroundColor: isDone ? tint(palette[sport], 0.28) : undefined,
-                    borderColor: isOpen ? palette[sport] : 'transparent',
-                    opacity: isDone || isOpen ? 1 : 0.4,
-                  },
-                ]}
-              >
-                <SportIcon sport={sport} size={isWide ? 18 : 13} />
-              </Box>
-            );
-          })}
+          {shown.map(({ sport, plan }, index) => (
+            <Icon
+              key={index}
+              name={SPORT_ICONS[sport]}
+              tone={sport}
+              size={isWide ? 18 : 13}
+              style={[styles.mark, markOf(sport, plan)]}
+            />
+          ))}
           {shown.length < entries.length && (
             <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
           )}

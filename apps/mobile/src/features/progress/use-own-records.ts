@@ -1,38 +1,34 @@
-import { marksOfSession } from '@multisport/shared/bests';
 import type { Session } from '@multisport/shared/records';
 import type { LocalDate } from '@multisport/shared/units';
-import { bestsContextOf, type TrainingRecords } from '@multisport/shared/weeks';
-import { useEffect, useState } from 'react';
+import { indexTraining, type TrainingRecords } from '@multisport/shared/weeks';
+import { startTransition, useEffect, useState } from 'react';
 import { useRecords, useSessionsBetween, useUser, useWholeHistory } from '@/store';
 
 const SLICE_MS = 8;
 const NO_SESSIONS: readonly Session[] = [];
 
-/** The whole history once its marks are known. They are read in slices, so that years of it never hold up a tap. */
-function useReadHistory(): readonly Session[] | undefined {
-  const user = useUser();
+type ReadHistory = Pick<TrainingRecords, 'sessions' | 'measurements'>;
+
+/** The last whole history whose records are known. It is read in slices, so that years of it never hold up a tap. */
+function useReadHistory(): ReadHistory | undefined {
+  const athlete = useUser();
   const measurements = useRecords('measurement');
-  const history = useWholeHistory();
-  const [isRead, setRead] = useState(false);
+  const sessions = useWholeHistory();
+  const [read, setRead] = useState<ReadHistory>();
   useEffect(() => {
-    if (isRead || !history) return;
-    const context = bestsContextOf(user, measurements);
-    const unread = [...history];
+    if (!sessions) return;
     const readSlice = (): void => {
       const endMs = performance.now() + SLICE_MS;
-      for (
-        let session = unread.pop();
-        session;
-        session = performance.now() < endMs ? unread.pop() : undefined
-      )
-        marksOfSession(session, context);
-      if (unread.length > 0) timer = setTimeout(readSlice);
-      else setRead(true);
+      const log = indexTraining({ athlete, sessions, measurements });
+      while (!log.readAhead()) {
+        if (performance.now() > endMs) return void (timer = setTimeout(readSlice));
+      }
+      startTransition(() => setRead({ sessions, measurements }));
     };
     let timer = setTimeout(readSlice);
     return () => clearTimeout(timer);
-  }, [history, isRead, measurements, user]);
-  return isRead ? history : undefined;
+  }, [athlete, sessions, measurements]);
+  return read;
 }
 
 /** The account's own records. The Sessions between these dates stand in while the rest of the history is read. */
@@ -41,10 +37,11 @@ export function useOwnRecords(from: LocalDate, to: LocalDate): TrainingRecords {
   const recent = useSessionsBetween(from, to);
   return {
     athlete: useUser(),
-    sessions: history ?? recent ?? NO_SESSIONS,
+    sessions: recent ?? NO_SESSIONS,
     isPartial: !history,
     goals: useRecords('goal'),
     measurements: useRecords('measurement'),
     exercises: useRecords('exercise'),
+    ...history,
   };
 }

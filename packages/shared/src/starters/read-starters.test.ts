@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { KNOWN_WORKOUTS } from '../fixtures';
 import { SPORTS, workoutSchema } from '../records';
 import { workoutTotals } from '../workout';
-import { readStarter, STARTER_TEXTS, STARTER_WORKOUTS, startersFor } from './workouts';
+import { STARTER_WORKOUTS, startersFor } from '.';
+import { readStarter, readStarters, STARTER_TEXTS } from './read-starters';
 
 describe('starter workouts', () => {
   it.each(SPORTS)('has at least eight for %s, all read whole, with a benchmark among them', (sport) => {
@@ -18,6 +19,11 @@ describe('starter workouts', () => {
     expect(swims('imperial').map((swim) => [swim.pool?.unit, workoutTotals(swim).lengths])).toEqual(
       swims('metric').map((swim) => ['yd', workoutTotals(swim).lengths]),
     );
+  });
+
+  it('ships what the texts say (vitest’s `--update` writes the file again)', async () => {
+    const lines = readStarters().map((workout) => JSON.stringify(workout));
+    await expect(`[\n${lines.join(',\n')}\n]\n`).toMatchFileSnapshot('starters.generated.json');
   });
 
   it('gives each its own id', () => {

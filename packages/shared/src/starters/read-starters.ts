@@ -1,5 +1,5 @@
 import { parseWorkout, type ParsedWorkout } from '../notation';
-import { SPORTS, type Pool, type Sport, type Units, type Workout } from '../records';
+import { SPORTS, type Pool, type Sport, type Workout } from '../records';
 import { workoutTotals } from '../workout';
 import { BIKE, RUN, SWIM, TRIATHLON } from './endurance';
 import type { StarterText } from './starter-text';
@@ -38,15 +38,8 @@ function starterOf(text: StarterText, sport: Sport, unit?: Pool['unit']): Starte
   };
 }
 
-export const STARTER_WORKOUTS: readonly StarterWorkout[] = SPORTS.flatMap((sport) =>
-  STARTER_TEXTS[sport].map((text) => starterOf(text, sport)),
-);
-
-const WITH_YARD_POOL: readonly StarterWorkout[] = [
-  ...STARTER_WORKOUTS.filter(({ sport }) => sport !== 'swim'),
+/** The swims come twice, for a pool in metres and one in yards. */
+export const readStarters = (): StarterWorkout[] => [
+  ...SPORTS.flatMap((sport) => STARTER_TEXTS[sport].map((text) => starterOf(text, sport))),
   ...SWIM.map((text) => starterOf(text, 'swim', 'yd')),
 ];
-
-/** Someone who counts in miles swims the same sets in a yard pool. */
-export const startersFor = (units: Units | undefined): readonly StarterWorkout[] =>
-  units === 'imperial' ? WITH_YARD_POOL : STARTER_WORKOUTS;
