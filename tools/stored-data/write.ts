@@ -8,7 +8,7 @@ import {
   startTestServer,
   type TestClient,
 } from '@multisport/api/testing';
-import { COLLECTIONS, RECORD_FORMAT } from '@multisport/shared/records';
+import { COLLECTION_NAMES, RECORD_FORMAT } from '@multisport/shared/records';
 import { deviceOn } from '@/testing/device';
 import { startThrowawayPostgres } from '../postgres';
 import { type Facts, NOW, SETS_DIR, type Shown } from './data-set';
@@ -57,7 +57,7 @@ const shown: Shown[] = [
   ...(await coach.pull()).changes.map((change): Shown => ({ by: 'coach', change })),
   ...[...device.replica.state.outbox.values()].map(({ change }): Shown => ({ by: 'outbox', change })),
 ];
-const missing = Object.keys(COLLECTIONS).filter(
+const missing = COLLECTION_NAMES.filter(
   (collection) => !shown.some(({ change }) => change.collection === collection),
 );
 if (missing.length > 0) throw new Error(`No record of ${missing.join(', ')}. Add one in fill-server.ts.`);

@@ -1,4 +1,4 @@
-import { type Change, type Collection, COLLECTIONS } from '@multisport/shared/records';
+import { type Change, type Collection, COLLECTION_NAMES } from '@multisport/shared/records';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { NIL } from 'uuid';
@@ -82,7 +82,7 @@ export class Eraser {
 
   /** An athlete keeps a deleted coach's workouts and comments, but nothing in them says whose they were. */
   private async forgetIn(ownerId: string, userId: string, tx: Db): Promise<void> {
-    const mentions = await this.store.changes(ownerId, Object.keys(COLLECTIONS) as Collection[], {
+    const mentions = await this.store.changes(ownerId, COLLECTION_NAMES, {
       where: sql`strpos(data::text, ${userId}) > 0`,
       tx,
     });

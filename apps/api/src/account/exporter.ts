@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { type Collection, COLLECTIONS, RECORD_FORMAT, type Session } from '@multisport/shared/records';
+import { type Collection, COLLECTION_NAMES, RECORD_FORMAT, type Session } from '@multisport/shared/records';
 import { sessionDate } from '@multisport/shared/training';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
@@ -40,7 +40,7 @@ export class Exporter {
     const { userId } = manifest;
     const { db } = this.database;
     yield { name: MANIFEST_FILE, content: readable(manifest) };
-    for (const collection of Object.keys(COLLECTIONS) as Collection[]) {
+    for (const collection of COLLECTION_NAMES) {
       let partIndex = 0;
       for await (const texts of this.parts(userId, collection)) {
         yield { name: recordsFile(collection, partIndex++), content: `[\n${texts.join(',\n')}\n]\n` };

@@ -1,5 +1,8 @@
-/** Pictures wait until launch and the first sync have had the connection to themselves. */
-const PICTURES_AFTER_MS = 5000;
+// The app's files wait for the first screen, and its pictures for the first sync.
+const REGISTER_AFTER_MS = 1000;
+const PICTURES_AFTER_MS = 4000;
+
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Brings the cache that the service worker reads pictures from in line with this release. */
 async function keepPictures(): Promise<void> {
@@ -13,13 +16,15 @@ async function keepPictures(): Promise<void> {
 }
 
 async function install(): Promise<void> {
-  const { waiting } = await navigator.serviceWorker.register('/sw.js');
+  const waiting = (await navigator.serviceWorker.getRegistration())?.waiting;
   if (waiting) {
     // A release that was fetched earlier takes over at launch, when there is nothing on screen to lose.
     navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
     return waiting.postMessage({ type: 'SKIP_WAITING' });
   }
-  await new Promise((resolve) => setTimeout(resolve, PICTURES_AFTER_MS));
+  await pause(REGISTER_AFTER_MS);
+  await navigator.serviceWorker.register('/sw.js');
+  await pause(PICTURES_AFTER_MS);
   await keepPictures();
 }
 

@@ -1,5 +1,5 @@
 import {
-  COLLECTIONS,
+  COLLECTION_NAMES,
   isCollection,
   type Change,
   type Collection,
@@ -31,7 +31,7 @@ export const keyOf = ({ collection, id }: Pick<Change, 'collection' | 'id'>): st
 export function emptyReplicaState(): ReplicaState {
   return {
     records: Object.fromEntries(
-      Object.keys(COLLECTIONS).map((name) => [name, new Map()]),
+      COLLECTION_NAMES.map((name) => [name, new Map()]),
     ) as unknown as ReplicaState['records'],
     loadedFrom: { session: BEGINNING, plannedWorkout: BEGINNING },
     olderSummaries: undefined,

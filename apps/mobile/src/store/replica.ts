@@ -1,5 +1,5 @@
 import {
-  COLLECTIONS,
+  COLLECTION_NAMES,
   isCollection,
   type Change,
   type Refusal,
@@ -69,7 +69,7 @@ export class Replica {
     await migrateSchema(driver);
     const replica = new Replica(driver, store, deviceNowMs);
     const since = shiftDate(new Date(deviceNowMs()).toISOString().slice(0, 10), -LAUNCH_DAYS);
-    const undated = Object.keys(COLLECTIONS).filter(
+    const undated = COLLECTION_NAMES.filter(
       (name) => !DATED_COLLECTIONS.includes(name as DatedCollection),
     );
     const among = 'collection IN (SELECT value FROM json_each(?))';

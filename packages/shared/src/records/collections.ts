@@ -9,9 +9,7 @@ import { sessionSchema } from './session';
 import { subscriptionSchema } from './subscription';
 import { userSchema } from './user';
 import { workoutTemplateSchema } from './workout';
-
-/** Raised, with a migration, whenever a stored record's shape changes in a way that older data does not meet. */
-export const RECORD_FORMAT = 1;
+import { type Collection } from './vocabulary';
 
 /**
  * Every synced collection. `ownerField` is stamped by the server; a collection without one is written by the
@@ -34,12 +32,9 @@ export const COLLECTIONS = {
   planUpdate: { schema: planUpdateSchema, ownerField: undefined },
   deviceConnection: { schema: deviceConnectionSchema, ownerField: undefined },
   subscription: { schema: subscriptionSchema, ownerField: undefined },
-} as const;
+} as const satisfies Record<Collection, unknown>;
 
-export type Collection = keyof typeof COLLECTIONS;
 export type RecordOf<C extends Collection> = z.infer<(typeof COLLECTIONS)[C]['schema']>;
-
-export const isCollection = (name: string): name is Collection => Object.hasOwn(COLLECTIONS, name);
 
 /** The first fault as "field: message", or nothing when the value is sound. */
 export function describeFault(schema: z.ZodType, value: unknown): string | undefined {

@@ -1,40 +1,6 @@
 import { z } from 'zod';
 import { exerciseIdField, idField, nameField, noteField, sportField, textField, wholeField } from './fields';
-
-export const MUSCLES = [
-  'chest',
-  'back',
-  'shoulders',
-  'biceps',
-  'triceps',
-  'forearms',
-  'core',
-  'glutes',
-  'quads',
-  'hamstrings',
-  'calves',
-  'hips',
-] as const;
-export type Muscle = (typeof MUSCLES)[number];
-
-export const PATTERNS = [
-  'squat',
-  'hinge',
-  'push',
-  'pull',
-  'lunge',
-  'carry',
-  'trunk',
-  'jump',
-  'engine',
-  'isolation',
-  'mobility',
-] as const;
-export type Pattern = (typeof PATTERNS)[number];
-
-/** What one set of the exercise is usually counted in. */
-export const MEASURES = ['loadReps', 'reps', 'time', 'distance', 'loadDistance'] as const;
-export type Measure = (typeof MEASURES)[number];
+import { PATTERNS, MEASURES } from './vocabulary';
 
 const tags = z.array(textField(40)).max(20);
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { SPORTS } from './vocabulary';
 
-export const SPORTS = ['gym', 'run', 'bike', 'swim', 'crossfit', 'hyrox', 'functional', 'triathlon'] as const;
-export type Sport = (typeof SPORTS)[number];
 export const sportField = z.enum(SPORTS);
 
 /** With the `u` flag a surrogate matches only when it is unpaired. */
@@ -58,6 +57,3 @@ export const zoneField = wholeField(1, 5, 'Choose a zone from 1 to 5.');
 
 export const loadUnitField = z.enum(['kg', 'lb']);
 export type LoadUnit = z.infer<typeof loadUnitField>;
-
-export const DIVISIONS = ['women', 'men', 'womenPro', 'menPro'] as const;
-export type Division = (typeof DIVISIONS)[number];

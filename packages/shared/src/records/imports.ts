@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { exerciseSchema } from './exercise';
-import { loadUnitField, sportField, textField, type LoadUnit, type Sport } from './fields';
+import { loadUnitField, sportField, textField, type LoadUnit } from './fields';
 import { sessionSchema } from './session';
 import { userSchema } from './user';
+import { type Sport } from './vocabulary';
 
 const MB = 1024 * 1024;
 

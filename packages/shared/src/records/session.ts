@@ -19,7 +19,8 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { thresholdsSchema } from './user';
-import { poolSchema, SCORE_KINDS, STEP_ROLES, workoutSchema } from './workout';
+import { poolSchema, workoutSchema } from './workout';
+import { SESSION_DETAIL_FIELDS, STEP_ROLES, SCORE_KINDS } from './vocabulary';
 
 const seconds = numberField(0, 31 * 86_400, 'Enter a time of at most 31 days.');
 const metres = numberField(0, 10_000_000, 'Enter a distance of at most 10,000 km.');
@@ -182,6 +183,5 @@ export const sessionSchema = z
   });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const SESSION_DETAIL_FIELDS = ['setsLogged', 'laps', 'performed'] as const;
 /** Enough to list, total and match a Session. */
 export type SessionSummary = Omit<Session, (typeof SESSION_DETAIL_FIELDS)[number]>;

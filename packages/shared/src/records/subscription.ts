@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idField, instantField } from './fields';
-
-export const PRODUCTS = ['athlete_monthly', 'athlete_yearly', 'coach_monthly', 'coach_yearly'] as const;
+import { PRODUCTS } from './vocabulary';
 
 export const subscriptionSchema = z.object({
   /** The user's id, since an account has one Subscription. */

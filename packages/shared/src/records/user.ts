@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  DIVISIONS,
   exerciseIdField,
   idField,
   instantField,
@@ -10,12 +9,7 @@ import {
   textField,
   wholeField,
 } from './fields';
-
-export const EXPERIENCE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
-export type Experience = (typeof EXPERIENCE_LEVELS)[number];
-
-export const AIMS = ['strength', 'muscle', 'endurance', 'race', 'weightLoss', 'health'] as const;
-export type Aim = (typeof AIMS)[number];
+import { DIVISIONS, EXPERIENCE_LEVELS, AIMS } from './vocabulary';
 
 const knownTimeZones = new Set<string>();
 

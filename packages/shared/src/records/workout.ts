@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { exerciseSchema } from './exercise';
 import {
-  DIVISIONS,
   distanceField,
   durationField,
   exerciseIdField,
@@ -18,6 +17,8 @@ import {
   zoneField,
 } from './fields';
 import { LIMITS } from './limits';
+import { countUnrolledSteps } from './unrolled-count';
+import { DIVISIONS, STEP_ROLES, SCORE_KINDS } from './vocabulary';
 
 /** The values that each target metric may take. */
 const TARGET_RANGES = {
@@ -51,9 +52,6 @@ export const targetSchema = z
   });
 export type Target = z.infer<typeof targetSchema>;
 
-export const STEP_ROLES = ['warmup', 'recovery', 'cooldown', 'transition', 'drop'] as const;
-export type StepRole = (typeof STEP_ROLES)[number];
-
 const repeatsField = wholeField(1, LIMITS.repeats, `Enter 1 to ${LIMITS.repeats} repeats.`);
 
 export const stepSchema = z.object({
@@ -85,9 +83,6 @@ export const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-export const SCORE_KINDS = ['time', 'roundsReps', 'reps', 'lowestReps', 'load'] as const;
-export type ScoreKind = (typeof SCORE_KINDS)[number];
-
 export const blockSchema = z.object({
   name: nameField,
   repeats: repeatsField,
@@ -115,26 +110,6 @@ export type Block = z.infer<typeof blockSchema>;
 
 export const poolSchema = z.object({ length: numberField(5, 200), unit: z.enum(['m', 'yd']) });
 export type Pool = z.infer<typeof poolSchema>;
-
-/** Where `setRest` stands between sets, it replaces the recovery that would close each of them. */
-export function dropsClosingRecovery(block: Block): boolean {
-  const last = block.steps.at(-1);
-  return (
-    block.setRest !== undefined &&
-    block.steps.length > 1 &&
-    (last?.kind === 'rest' || last?.role === 'recovery')
-  );
-}
-
-/** Counted without unrolling, so that a huge workout is refused at once. */
-export function countUnrolledSteps(blocks: readonly Block[]): number {
-  return blocks.reduce((count, block) => {
-    const blockSets = block.sets ?? 1;
-    const perRepeat = block.steps.reduce((sum, step) => sum + (step.sets ?? 1), 0);
-    const perSet = perRepeat * block.repeats - Number(dropsClosingRecovery(block));
-    return count + perSet * blockSets + (block.setRest ? blockSets - 1 : 0);
-  }, 0);
-}
 
 const blocksField = z
   .array(blockSchema)

@@ -1,2 +1,4 @@
 export * from './allowances';
-export * from './products';
+// Named one by one, so that asking what a tier allows does not build these schemas.
+export type * from './products';
+export { offerSchema, purchaseSchema, productsAt } from './products';

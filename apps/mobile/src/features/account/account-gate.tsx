@@ -2,9 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { commonText } from '@/i18n';
 import { accountText as t } from '@/i18n/en/account';
-import { finishIdentityPopup } from '@/platform/identity-popup';
 import {
-  launchAccount,
   launchInThisTab,
   retryLaunch,
   signOut,
@@ -43,9 +41,6 @@ function OnboardedOnly({ children }: { children: ReactNode }): ReactNode {
 /** Stands in front of every route, so a link that is opened while signed out still arrives afterwards. */
 export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const phase = useAccountPhase();
-  useEffect(() => {
-    if (!finishIdentityPopup()) void launchAccount();
-  }, []);
 
   const isDeleted = phase.name === 'signedOut' && phase.cause === 'deleted';
   useEffect(() => {
