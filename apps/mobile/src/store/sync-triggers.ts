@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { afterPaint } from '@/platform/after-paint';
 import { watchConnectivity } from '@/platform/connectivity';
 import { backoffMs } from './backoff';
 import { readEventStream } from './event-stream';
@@ -48,7 +49,8 @@ export function startSyncTriggers(userId: string, requestSync: () => void): () =
     readEventStream('/events', { signal, onOpen, onEvent }).then(onEnd, onEnd);
   }
 
-  connect();
+  // The first screen is drawn from the device's own records, and does not wait behind the network code.
+  afterPaint(() => !stream.signal.aborted && connect());
   const stopWatchingNetwork = watchConnectivity(connect);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && connect());
   return () => {

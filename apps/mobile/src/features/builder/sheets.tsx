@@ -18,7 +18,7 @@ import { schedule, type Purpose } from './saving';
 import { StartingBlocks } from './starting-blocks';
 import { StepSheet } from './step-sheet';
 
-// It lists the benchmarks among the starter workouts, which are read when they are first needed.
+// It lists the benchmarks among the starter workouts, which the builder does not otherwise load.
 const DetailsSheet = onDemand(async () => (await import('./details-sheet')).DetailsSheet);
 
 function BlockMenu({ index }: { index: number }): ReactNode {

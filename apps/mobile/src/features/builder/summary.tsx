@@ -1,6 +1,11 @@
 import type { User, Workout } from '@multisport/shared/records';
 import { durationQuantity, quantityText } from '@multisport/shared/units';
-import { totalsOfTimeline, workoutTimeline, type TimedStep } from '@multisport/shared/workout';
+import {
+  totalsOfTimeline,
+  workoutTimeline,
+  type TimedStep,
+  type WorkoutTotals,
+} from '@multisport/shared/workout';
 import type { ReactNode } from 'react';
 import { Box, Column, Text } from '@/components/ui';
 import { WorkoutFigures, ZoneProfile } from '@/features/workout-view';
@@ -19,20 +24,22 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-const timelines = new WeakMap<Workout, { user: User; steps: TimedStep[] }>();
+const measures = new WeakMap<Workout, { user: User; steps: TimedStep[]; totals: WorkoutTotals }>();
 
 /** Worked out once for both of the views below. */
-function timelineOf(workout: Workout, user: User): TimedStep[] {
-  const known = timelines.get(workout);
-  const steps = known?.user === user ? known.steps : workoutTimeline(workout, user);
-  timelines.set(workout, { user, steps });
-  return steps;
+function measure(workout: Workout, user: User): { steps: TimedStep[]; totals: WorkoutTotals } {
+  const known = measures.get(workout);
+  if (known?.user === user) return known;
+  const steps = workoutTimeline(workout, user);
+  const measured = { user, steps, totals: totalsOfTimeline(steps, workout) };
+  measures.set(workout, measured);
+  return measured;
 }
 
 /** The duration in a line, for a sheet that covers the totals. */
 export function SizeLine(): ReactNode {
   const workout = useEditorState((state) => state.workout);
-  const { durationSec } = totalsOfTimeline(timelineOf(workout, useUser()), workout);
+  const { durationSec } = measure(workout, useUser()).totals;
   const size = quantityText(durationQuantity(durationSec));
   return <Text kind="caption">{t('wholeWorkout', { size })}</Text>;
 }
@@ -43,10 +50,10 @@ export function Summary(): ReactNode {
   const workout = useEditorState((state) => state.workout);
   const styles = useStyles();
   const height = useSurroundings().hasTwoPanes ? 120 : 48;
-  const steps = timelineOf(workout, user);
+  const { steps, totals } = measure(workout, user);
   return (
     <Column gap="sm">
-      <WorkoutFigures workout={workout} steps={steps} athlete={user} />
+      <WorkoutFigures workout={workout} steps={steps} totals={totals} athlete={user} />
       {steps.length > 0 ? (
         <ZoneProfile steps={steps} athlete={user} height={height} />
       ) : (

@@ -55,13 +55,15 @@ export function workoutSizeText(workout: Workout, athlete: Athlete): string {
 export function WorkoutFigures({
   workout,
   steps,
+  totals: knownTotals,
   athlete,
 }: {
   workout: Setting;
   steps: readonly TimedStep[];
+  totals?: WorkoutTotals;
   athlete: Athlete;
 }): ReactNode {
-  const totals = totalsOfTimeline(steps, workout);
+  const totals = knownTotals ?? totalsOfTimeline(steps, workout);
   const size = sizeFigure(steps, totals, workout, athlete);
   return (
     <Row top>

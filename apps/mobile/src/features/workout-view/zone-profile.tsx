@@ -24,24 +24,23 @@ function barsOf(steps: readonly TimedStep[], athlete: Athlete): Bar[] {
   for (const { step } of steps)
     heaviestKg.set(step.exerciseId, Math.max(heaviestKg.get(step.exerciseId) ?? 0, step.loadKg ?? 0));
 
-  return steps.flatMap(({ step, sport, workSec, waitSec }, stepIndex): Bar[] => {
+  const bars: Bar[] = [];
+  steps.forEach(({ step, sport, workSec, waitSec }, stepIndex) => {
+    const add = (tone: Tone, level: number, sec: number): number =>
+      bars.push({ tone, level, sec, stepIndex });
+    if (step.kind === 'rest' || step.role === 'transition')
+      return add('zone1', REST_LEVEL, workSec + waitSec);
     const zone = zoneOfStep(step, athlete);
-    const isEasy = step.kind === 'rest' || step.role === 'transition';
-    const rest = { tone: 'zone1' as const, level: REST_LEVEL, stepIndex };
-    if (isEasy) return [{ ...rest, sec: workSec + waitSec }];
-    const share =
-      step.loadKg && step.loadKg > 0
-        ? step.loadKg / (heaviestKg.get(step.exerciseId) ?? step.loadKg)
-        : step.role
-          ? 0.3
-          : 0.7;
+    if (zone) {
+      add(zoneTone(zone), levelOfZone(zone), workSec);
+      return waitSec > 0 && add('zone1', REST_LEVEL, waitSec);
+    }
+    const { loadKg = 0, exerciseId, role } = step;
+    const share = loadKg > 0 ? loadKg / (heaviestKg.get(exerciseId) ?? loadKg) : role ? 0.3 : 0.7;
     // A set is brief beside its rest, so its bar takes in both.
-    if (!zone) return [{ tone: sport, level: 0.25 + 0.6 * share, sec: workSec + waitSec, stepIndex }];
-    return [
-      { tone: zoneTone(zone), level: levelOfZone(zone), sec: workSec, stepIndex },
-      ...(waitSec > 0 ? [{ ...rest, sec: waitSec }] : []),
-    ];
+    return add(sport, 0.25 + 0.6 * share, workSec + waitSec);
   });
+  return bars;
 }
 
 /** Where gaps would be finer than a pixel, like neighbours are one bar. */
