@@ -20,7 +20,8 @@ import {
 import { LIMITS } from './limits';
 import { thresholdsSchema } from './user';
 import { poolSchema, workoutSchema } from './workout';
-import { SESSION_DETAIL_FIELDS, STEP_ROLES, SCORE_KINDS } from './vocabulary';
+import type { SESSION_DETAIL_FIELDS } from './vocabulary';
+import { STEP_ROLES, SCORE_KINDS } from './vocabulary';
 
 const seconds = numberField(0, 31 * 86_400, 'Enter a time of at most 31 days.');
 const metres = numberField(0, 10_000_000, 'Enter a distance of at most 10,000 km.');

@@ -12,7 +12,7 @@ export * from './on-demand';
 export * from './pager';
 export * from './screen';
 export * from './sheet';
-export { Text, type TextKind, type TextProps } from './text';
+export { Text, type TextProps } from './text';
 export * from './text-field';
 export * from './toast';
 export * from './navigation';
