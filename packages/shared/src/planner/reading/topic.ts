@@ -22,10 +22,19 @@ const NOT_A_COMPLAINT =
   /\b(?:no|not|without|never|any|zero|free of|avoid|prevent|preventing|dont (?:want to )?get)(?: (?:in|any|more|getting|feeling|an?))* (?:pain|injur\w+|hurt\w*|sick|ill)\b(?: or \w+)?|\b(?:pain|injury) (?:free|prevention|cave)|\bsick (?:and tired )?of\b|\b(?:doesnt|nothing) hurts?\b/g;
 const JOINT = String.raw`(?:knees?|ankles?|hips?|back|neck|shoulders?|elbows?|wrists?|foot|feet|heels?|shins?|achilles|groin|calf|hamstring|joints?)`;
 
-const TRAINING = '(?:workout|working out|train|training|exercise|exercising|session|anything)';
-/** "I don't want to train legs" and "I can't train on Fridays" go on to ask for something. */
+const TRAINING =
+  '(?:an? |my |any |todays |the )?(?:workout|working out|train|training|exercise|exercising|session|anything)';
+const UNWILLING =
+  '(?:dont|didnt|not) (?:really |even )?(?:want(?: to)?|wanna|feel(?:ing)? (?:like|up to)|going to|gonna|in the mood (?:to|for))';
+const DAY_OFF = [
+  String.raw`\b(?:${UNWILLING}|cant(?: be bothered to| face)?|(?:too \w+|no (?:time|energy|motivation)) (?:to|for)|rather not) (?:do |doing )?${TRAINING}`,
+  String.raw`\b(?:skip|cancel|hate) ${TRAINING}|^(?:no|not) ${TRAINING}|^(?:not|skip) today|^rest day`,
+  String.raw`\b(?:take|taking|need|want|have|having) (?:an? |the |to )?(?:rest(?: day)?|day off|today off|break)`,
+  String.raw`\b(?:unmotivated|not motivated|no motivation|lost (?:my |all )?motivation|cant be bothered|dont feel like it)`,
+];
+/** "I don't want to train legs" and "I can't train on Fridays" go on to ask for something. A reason does not. */
 const NOTHING_ELSE =
-  '(?: (?:today|tonight|now|right now|at all|any ?more|please|tomorrow|this (?:morning|evening)))*[ .!?]*$';
+  '(?: (?:today|tonight|now|right now|at all|any ?more|please|tomorrow|this (?:morning|evening)))*(?:[,.]? (?:because |cos )?(?:im|i am|i feel) [a-z ]{1,24})?[ .!?]*$';
 
 /** The first that matches wins, so health comes before everything. */
 const TOPICS: readonly [Topic, RegExp][] = [
@@ -75,14 +84,7 @@ const TOPICS: readonly [Topic, RegExp][] = [
     'technique',
     /\bhow (?:do (?:i|you)|to) (?:do|perform|squat|deadlift|bench)\b|\b(?:form|technique|cues?|tips) (?:for|on) |\b(?:proper|correct|good) form\b|\bform (?:tips|cues|check)\b/,
   ],
-  [
-    'dayOff',
-    new RegExp(
-      String.raw`\b(?:(?:dont|didnt|not) (?:really |even )?(?:want(?: to)?|wanna|feel(?:ing)? (?:like|up to)|going to|gonna|in the mood (?:to|for))|cant(?: be (?:bothered|arsed) to| face)?|(?:too \w+|no (?:time|energy|motivation)) (?:to|for)|would rather not|id rather not) (?:do |doing )?(?:an? |my |any |todays )?${TRAINING}${NOTHING_ELSE}` +
-        String.raw`|^(?:no|not) ${TRAINING}${NOTHING_ELSE}|\b(?:take|taking|need|want|have|having) (?:an? |the )?(?:rest day|day off|today off|break)${NOTHING_ELSE}` +
-        String.raw`|^rest day${NOTHING_ELSE}|\b(?:unmotivated|not motivated|no motivation|lost (?:my |all )?motivation|cant be bothered)${NOTHING_ELSE}`,
-    ),
-  ],
+  ['dayOff', new RegExp(`(?:${DAY_OFF.join('|')})${NOTHING_ELSE}`)],
   ['missed', /\bi (?:missed|skipped)\b(?!.*\b(?:plan|give me)\b)/],
   [
     'method',
