@@ -2,7 +2,7 @@ import { isChanged, withItem, type DraftItem } from '@multisport/shared/coaching
 import type { LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Row, Segments } from '@/components/ui';
+import { Button, Card, Chip, ChipGroup, Row } from '@/components/ui';
 import { editWorkout } from '@/features/builder';
 import { workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
@@ -55,12 +55,16 @@ export function ItemEditor({
             athlete={log.athlete}
             onChange={(stepped) => set({ workout: stepped, isByHand: true })}
           />
-          <Segments
-            label={t('moveTo')}
-            options={dates.map((date) => ({ value: date, label: dateText(date, 'EEE') }))}
-            value={item.date}
-            onChange={(date) => set({ date })}
-          />
+          <ChipGroup label={t('moveTo')}>
+            {dates.map((date) => (
+              <Chip
+                key={date}
+                label={dateText(date, 'EEE')}
+                selected={date === item.date}
+                onPress={() => set({ date })}
+              />
+            ))}
+          </ChipGroup>
         </>
       )}
       <Row wrap>
