@@ -104,11 +104,16 @@ test('deleting an account clears this device and another, and the address then s
   await expect(page.getByText('Nothing planned — build a workout or ask the AI.')).toBeVisible();
 });
 
-test('the notification switches are kept, and timers are the same switch as in the cues', async ({
+test('the time zone and the notification switches are kept, and timers are the same switch as in the cues', async ({
   page,
+  athlete,
   openApp,
 }) => {
+  await athlete.save('user', { ...athlete.user, timeZone: 'America/New_York' });
   await openApp('/settings');
+  await expect(page.getByText('America / New York')).toBeVisible();
+  await button(page, /Use this device’s time zone/).click();
+  await expect.poll(() => athlete.records('user')).toMatchObject([{ timeZone: 'UTC' }]);
   await button(page, /Notifications/).click();
   await page.getByRole('switch', { name: 'Workout timers' }).click();
   await page.getByRole('switch', { name: 'News from your coach' }).click();

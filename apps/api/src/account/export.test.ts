@@ -1,4 +1,4 @@
-import { COLLECTIONS, RESTORED_COLLECTIONS, type Route } from '@multisport/shared/records';
+import { COLLECTIONS, RESTORED_COLLECTIONS, type Route, type User } from '@multisport/shared/records';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
@@ -7,6 +7,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { uploadFile } from '../imports/testing/upload-file';
 import { downloadExport, startTestServer, Subscriptions, type TestClient, type TestServer } from '../testing';
 import { aSession } from '../testing/sample-records';
+import { restoredProfile } from './restore-rules';
 import { SESSIONS_SHEET } from './spreadsheets';
 import { fullAccount, ODD_TEXT, readNight, RECORDED_RUN } from './testing/full-account';
 
@@ -163,6 +164,27 @@ describe('importing an export', () => {
     expect(await recordedRunOf(used)).toMatchObject([{ notes: 'Windy' }]);
   });
 
+  it('fills in the maxes of the lifts that an account with training has none for', () => {
+    const withMaxes = (liftMaxes: User['liftMaxes']): User => ({ ...athlete.user, liftMaxes });
+    const present = withMaxes({ deadlift: { oneRepMaxKg: 200 } });
+    const exported = withMaxes({ deadlift: { oneRepMaxKg: 180 }, 'back-squat': { oneRepMaxKg: 150 } });
+    expect(restoredProfile(present, exported, true).liftMaxes).toEqual({
+      deadlift: { oneRepMaxKg: 200 },
+      'back-squat': { oneRepMaxKg: 150 },
+    });
+  });
+
+  it.each(['records/user.json', 'records/session.json'])(
+    'refuses %s when damage has changed a digit in it',
+    async (name) => {
+      const stored = Buffer.from(zipSync(files, { level: 0 }));
+      const digitAt = stored.indexOf('"maxHr":1', stored.indexOf(name)) + '"maxHr":1'.length;
+      stored.writeUInt8(stored.readUInt8(digitAt) ^ 1, digitAt);
+      const { body } = await uploadFile(await server.signIn(), stored, 'preview=true');
+      expect(body.files).toMatchObject([{ name, problem: { message: expect.stringMatching(/is damaged/) } }]);
+    },
+  );
+
   it('takes one that was unpacked, saved again by an editor and zipped in a folder', async () => {
     const resaved = (name: string): string =>
       `\ufeff${JSON.stringify(JSON.parse(textOf(name)), undefined, 4)}\r\n`;
@@ -196,7 +218,7 @@ describe('importing an export', () => {
     expect(await refusalOf(edited('multisport-export.json', (text) => text.replace('1', '99')))).toMatch(
       /newer/,
     );
-    expect(await refusalOf(textOf('sets.csv'))).toMatch(/Import the whole ZIP/);
-    expect(await refusalOf(textOf('multisport-export.json'))).toMatch(/Import the whole ZIP/);
+    for (const name of ['sets.csv', 'multisport-export.json', 'records/session.json'])
+      expect(await refusalOf(textOf(name))).toMatch(/Import the whole ZIP/);
   });
 });

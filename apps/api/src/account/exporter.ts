@@ -11,17 +11,17 @@ import { routes } from '../routes/tables';
 import { RecordStore } from '../sync/record-store';
 import { records } from '../sync/tables';
 import { ARRIVALS_FILE, type Manifest, MANIFEST_FILE, recordsFile, routeFile } from './archive-layout';
-import { gpxTrack, type TrackFacts } from './gpx-track';
+import { gpxTrack, type TrackFacts, trackFactsOf } from './gpx-track';
 import { readServerHeld } from './server-held';
-import { SESSIONS_SHEET, setsSheet, type Sheet } from './spreadsheets';
+import { SESSIONS_SHEET, setsSheet } from './spreadsheets';
 import { type ZipEntry, zipStream } from './zip-stream';
 
 /** Keeps each read and each write short, since the embedded database runs on the request thread. */
-const PART_BYTES = 2 ** 20;
+const PART_BYTES = 2 ** 19;
 
 const readable = (value: unknown): string => `${JSON.stringify(value, undefined, 2)}\n`;
 
-/** Reads a part at a time and in no transaction, so a slow download holds neither memory nor the database. */
+/** Reads a part at a time and in no transaction, so a slow download holds neither the records nor the database. */
 @Injectable()
 export class Exporter {
   constructor(
@@ -40,23 +40,28 @@ export class Exporter {
     const { userId } = manifest;
     const { db } = this.database;
     yield { name: MANIFEST_FILE, content: readable(manifest) };
+    // Made while the Sessions pass, since reading them is most of the work. They take about 1 kB a Session.
+    const tables = [SESSIONS_SHEET, setsSheet(await this.store.list(userId, 'exercise'))].map((sheet) => ({
+      ...sheet,
+      chunks: [sheet.header],
+    }));
+    const tracks = new Map<string, TrackFacts>();
+    const tabulate = (sessions: Session[]): void => {
+      for (const { chunks, rowsOf } of tables) chunks.push(rowsOf(sessions));
+      for (const session of sessions) if (session.routeId) tracks.set(session.routeId, trackFactsOf(session));
+    };
+
     for (const collection of COLLECTION_NAMES) {
       let partIndex = 0;
       for await (const texts of this.parts(userId, collection)) {
         yield { name: recordsFile(collection, partIndex++), content: `[\n${texts.join(',\n')}\n]\n` };
+        if (collection === 'session') tabulate(texts.map((text) => JSON.parse(text) as Session));
       }
     }
     yield { name: 'server/account.json', content: readable(await readServerHeld(db, userId)) };
     const arrived = await db.select().from(arrivals).where(eq(arrivals.ownerId, userId));
     yield { name: ARRIVALS_FILE, content: readable(arrived) };
-
-    const tracks = new Map<string, TrackFacts>();
-    yield { name: 'sessions.csv', content: this.csv(userId, SESSIONS_SHEET, tracks) };
-    // Once this entry has been taken up, the one before is whole, and with it `tracks`.
-    yield {
-      name: 'sets.csv',
-      content: this.csv(userId, setsSheet(await this.store.list(userId, 'exercise'))),
-    };
+    for (const { name, chunks } of tables) yield { name, content: chunks };
     yield* this.routeEntries(userId, tracks);
   }
 
@@ -72,17 +77,6 @@ export class Exporter {
       const facts = tracks.get(id);
       const gpx = facts && gpxTrack(route, facts);
       if (gpx) yield { name: `gpx/${sessionDate(facts)}-${facts.sport}-${id}.gpx`, content: gpx };
-    }
-  }
-
-  private async *csv(userId: string, sheet: Sheet, tracks?: Map<string, TrackFacts>): AsyncGenerator<string> {
-    yield sheet.header;
-    for await (const texts of this.parts(userId, 'session')) {
-      const sessions = texts.map((text) => JSON.parse(text) as Session);
-      for (const { routeId, title, sport, startAt, localDate } of sessions) {
-        if (routeId) tracks?.set(routeId, { title, sport, startAt, localDate });
-      }
-      yield sheet.rowsOf(sessions);
     }
   }
 

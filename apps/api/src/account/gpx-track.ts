@@ -4,6 +4,13 @@ import { cadenceFactor } from '../imports/formats/points';
 
 export type TrackFacts = Pick<Session, 'title' | 'sport' | 'startAt' | 'localDate'>;
 
+export const trackFactsOf = ({ title, performed, sport, startAt, localDate }: Session): TrackFacts => ({
+  title: title ?? performed?.title,
+  sport,
+  startAt,
+  localDate,
+});
+
 /** The words that other services read. */
 const TRACK_TYPES: Partial<Record<Sport, string>> = { run: 'running', bike: 'cycling', swim: 'swimming' };
 /** The last instant with a four-digit year. */

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { mergeDeviceCopies } from '@multisport/shared/merging';
 import {
@@ -153,6 +154,8 @@ export class Restoration {
 
     const refusedIds = new Set<string>();
     for (const batch of this.isPreview ? [] : batchesOf([...fresh, ...merged])) {
+      // The embedded database answers without one, and other users' requests would wait.
+      await nextTurn();
       const edits = batch.map((data) => ({ collection, id: data.id, data }));
       for (const { id, message } of (await this.stores.records.write(this.user.id, edits)).rejected) {
         refusedIds.add(id);

@@ -23,7 +23,12 @@ export function restoredProfile(present: User, exported: User, hasTraining: bool
   const carried = Object.fromEntries(
     Object.entries(exported).filter(([field]) => !ACCOUNT_BOUND.includes(field)),
   );
-  return hasTraining ? { ...carried, ...present } : { ...present, ...carried };
+  const [weaker, stronger]: Partial<User>[] = hasTraining ? [carried, present] : [present, carried];
+  const profile = { ...present, ...weaker, ...stronger };
+  // Each lift is an answer of its own.
+  return profile.liftMaxes
+    ? { ...profile, liftMaxes: { ...weaker?.liftMaxes, ...stronger?.liftMaxes } }
+    : profile;
 }
 
 type Rule<C extends RestoredCollection> = (record: RecordOf<C>, parties: Parties) => RecordOf<C> | undefined;

@@ -7,8 +7,9 @@ type Cell = string | number | undefined;
 type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 export interface Sheet {
+  name: string;
   header: string;
-  rowsOf(sessions: readonly Session[]): string;
+  rowsOf: (sessions: readonly Session[]) => string;
 }
 
 const CSV_OPTIONS = { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ } as const;
@@ -19,9 +20,10 @@ const FORMULA_START = /^([\t\r]|\s*[=+\-@＝＋－＠])/;
 const asText = (cell: Cell): Cell =>
   typeof cell === 'string' && FORMULA_START.test(cell) ? `'${cell}` : cell;
 
-function sheetOf<Row>(columns: Columns<Row>, rowsOf: (session: Session) => Row[]): Sheet {
+function sheetOf<Row>(name: string, columns: Columns<Row>, rowsOf: (session: Session) => Row[]): Sheet {
   const readers = Object.values(columns);
   return {
+    name,
     // Without the byte order mark, Excel does not read UTF-8.
     header: stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true }),
     rowsOf: (sessions) =>
@@ -33,6 +35,7 @@ function sheetOf<Row>(columns: Columns<Row>, rowsOf: (session: Session) => Row[]
 }
 
 export const SESSIONS_SHEET = sheetOf<Session>(
+  'sessions.csv',
   {
     session_id: (session) => session.id,
     date: (session) => sessionDate(session),
@@ -59,6 +62,7 @@ export function setsSheet(ownExercises: readonly Exercise[]): Sheet {
   const nameOf = (id: string, { performed }: Session): string =>
     (findExercise(id, ownExercises) ?? findExercise(id, performed?.exercises))?.name ?? id;
   return sheetOf<{ session: Session; date: string; set: SetLog }>(
+    'sets.csv',
     {
       session_id: ({ session }) => session.id,
       date: ({ date }) => date,

@@ -3,7 +3,7 @@ import { ZipFile } from 'yazl';
 
 export interface ZipEntry {
   name: string;
-  content: string | AsyncIterable<string>;
+  content: string | readonly string[];
 }
 
 /** Nearly as small as the default level, in a third of the time. */

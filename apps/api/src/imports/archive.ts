@@ -55,6 +55,7 @@ async function trainingFilesIn(zip: ZipFile, path: string): Promise<FileSource[]
       offset: fileDataStart,
       storedBytes: entry.compressedSize,
       isDeflated: entry.compressionMethod === DEFLATED,
+      checksum: entry.crc32,
     });
   }
   return files;

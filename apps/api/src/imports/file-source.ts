@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { pipeline, type Readable } from 'node:stream';
-import { createGunzip, createInflateRaw } from 'node:zlib';
+import { pipeline, type Readable, Transform } from 'node:stream';
+import { crc32, createGunzip, createInflateRaw } from 'node:zlib';
 import { ImportProblem, tooLarge, truncated } from './import-problem';
 
 /** Where one file's bytes lie: the whole upload, or an entry of a ZIP. */
@@ -10,6 +10,8 @@ export interface FileSource {
   offset: number;
   storedBytes: number;
   isDeflated: boolean;
+  /** The CRC-32 that a ZIP notes for its entry. */
+  checksum?: number;
 }
 
 export interface OpenedFile {
@@ -28,11 +30,27 @@ const ALWAYS_ALLOWED_BYTES = 1024 * 1024;
 const through = (from: Readable, filter: NodeJS.ReadWriteStream & Readable): Readable =>
   pipeline(from, filter, () => undefined);
 
+const damaged = (): ImportProblem =>
+  new ImportProblem('damaged_file', 'This compressed file is damaged. Export it again.');
+
+/** A damaged entry often still unpacks and parses, with other numbers in it. */
+function checking(expected: number): Transform {
+  let checksum = 0;
+  return new Transform({
+    transform(chunk: Buffer, _encoding, pass) {
+      checksum = crc32(chunk, checksum);
+      pass(null, chunk);
+    },
+    flush: (finish) => finish(checksum === expected ? null : damaged()),
+  });
+}
+
 async function* bytesOf(source: FileSource, isGzipped: boolean): AsyncGenerator<Buffer> {
   const { path, offset, storedBytes } = source;
   if (storedBytes === 0) return;
   let stream: Readable = createReadStream(path, { start: offset, end: offset + storedBytes - 1 });
   if (source.isDeflated) stream = through(stream, createInflateRaw());
+  if (source.checksum !== undefined) stream = through(stream, checking(source.checksum));
   if (isGzipped) stream = through(stream, createGunzip({ chunkSize: 64 * 1024 }));
   try {
     yield* stream;
@@ -40,7 +58,7 @@ async function* bytesOf(source: FileSource, isGzipped: boolean): AsyncGenerator<
     const { code = '' } = error as NodeJS.ErrnoException;
     if (!code.startsWith('Z_')) throw error;
     if (code === 'Z_BUF_ERROR') throw truncated('compressed');
-    throw new ImportProblem('damaged_file', 'This compressed file is damaged. Export it again.');
+    throw damaged();
   }
 }
 

@@ -37,8 +37,9 @@ export interface ReadResult {
 }
 
 const FORMATS = 'a FIT, GPX or TCX file, a ZIP of them, or a Strong or Hevy CSV export in UTF-8';
-/** An export's two tables, and its manifest. */
-const PART_OF_EXPORT = /^"?session_id\W+date\b|^\{\s*"format": \d+,\s*"userId"/;
+/** An export's two tables, its manifest and its lists of records. */
+const PART_OF_EXPORT =
+  /^"?session_id\W+date\b|^\{\s*"format": \d+,\s*"userId"|^\[\n\{.*"(athlete|owner|user)Id":/;
 /** A device that has had no GPS fix counts from 1989. */
 const EARLIEST_START_MS = Date.UTC(1991, 0);
 

@@ -1,7 +1,7 @@
 import { clearFileCopies } from '@/platform/file-sharing';
 import { notifier } from '@/platform/notifier';
 
-/** What a deleted account leaves outside its own file, which the store removes. */
+/** What an account leaves outside its own file, which the store removes. */
 export async function clearDevice(): Promise<void> {
   await notifier.cancelAll();
   clearFileCopies();

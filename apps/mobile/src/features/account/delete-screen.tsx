@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, Card, Item, Notice, Screen, Section, Text, TextField } from '@/components/ui';
 import { useIsCoach } from '@/features/coaching';
+import { usePlaying } from '@/features/player';
 import { accountDataText as t } from '@/i18n/en/account-data';
 import { deleteAccount, useAccountPhase, useCall, useUser } from '@/store';
 import { ExportItem } from './export-item';
@@ -9,6 +10,7 @@ import { ExportItem } from './export-item';
 export function DeleteScreen(): ReactNode {
   const { email, tier } = useUser();
   const isCoach = useIsCoach();
+  const playing = usePlaying();
   const { isBusy, failure, run } = useCall();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
@@ -25,6 +27,7 @@ export function DeleteScreen(): ReactNode {
   return (
     <Screen width="form" title={t('delete')} subtitle={email}>
       <Text>{t('deleteIntro')}</Text>
+      {playing && <Notice tone="caution" text={t('deletePlaying')} />}
       <Card flush>
         <ExportItem title={t('exportFirst')} />
       </Card>

@@ -3,36 +3,35 @@ import type { ReactNode } from 'react';
 import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
 import { SubscriptionItem } from '@/features/billing';
 import { CoachItem } from '@/features/coaching';
+import { usePlaying } from '@/features/player';
 import { joinParts, sportName } from '@/features/workout-view';
 import { accountText as t } from '@/i18n/en/account';
 import { accountDataText as dataText } from '@/i18n/en/account-data';
 import { thresholdsText } from '@/i18n/en/thresholds';
 import { signOut, updateUser, useReplicaState, useUser } from '@/store';
 import { useAppearance } from '@/theme';
+import { clearDevice } from './clear-device';
 import { ExportItem } from './export-item';
 import { deviceTimeZone, optionsOf } from './profile-fields';
+
+const zoneName = (timeZone: string): string => timeZone.replaceAll('_', ' ').replaceAll('/', ' / ');
 
 export function SettingsScreen(): ReactNode {
   const user = useUser();
   const { appearance } = useAppearance();
   const unsentCount = useReplicaState((state) => state.outbox.size);
+  const playing = usePlaying();
   const zoneHere = deviceTimeZone();
   const weekStarts = [
     { value: 1, label: t('monday') },
     { value: 6, label: t('saturday') },
     { value: 0, label: t('sunday') },
   ];
-  const switchZone = user.timeZone !== zoneHere && (
-    <Button
-      kind="link"
-      label={t('useDeviceZone', { zone: zoneHere })}
-      onPress={() => updateUser({ timeZone: zoneHere })}
-    />
-  );
 
   const leave = (): void => {
     router.dismissTo('/');
     signOut();
+    clearDevice().catch(console.warn);
   };
 
   return (
@@ -116,7 +115,17 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('account')}>
         <Card flush>
           <SubscriptionItem />
-          <Item icon="earth" title={t('timeZone')} detail={user.timeZone} trailing={switchZone} />
+          <Item icon="earth" title={t('timeZone')} detail={zoneName(user.timeZone ?? 'UTC')} />
+          {user.timeZone !== zoneHere && (
+            <Item
+              icon="map-marker-outline"
+              tone="accent"
+              title={dataText('useDeviceZone')}
+              detail={zoneName(zoneHere)}
+              trailing={null}
+              onPress={() => updateUser({ timeZone: zoneHere })}
+            />
+          )}
           <Item
             icon="delete-outline"
             tone="bad"
@@ -126,6 +135,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Card>
         <Button label={t('signOut')} onPress={leave} />
+        {playing && <Text kind="caption">{dataText('signOutPlaying')}</Text>}
         {unsentCount > 0 && <Text kind="caption">{t('signOutUnsent', { count: unsentCount })}</Text>}
       </Section>
     </Screen>

@@ -74,7 +74,6 @@ export const accountText = defineText('account', {
   connectionsDetail: 'Watches, straps and health apps',
   cuesDetail: 'Beeps, voice, vibration, heart-rate strap',
   timeZone: 'Time zone',
-  useDeviceZone: 'Use {{zone}}',
   crashed: 'Something went wrong',
   trainingSafe: 'Your training is safe',
   trainingSafeDetail: 'This screen could not be shown. Nothing that you saved is lost.',
