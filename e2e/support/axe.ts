@@ -6,8 +6,6 @@ type Results = Awaited<ReturnType<AxeBuilder['analyze']>>;
 
 /** The only rules whose verdict can change with the theme. */
 const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
-/** A control looks pressed for a moment after its tap. */
-const IS_PRESSED = `[...document.querySelectorAll('[tabindex]')].some((control) => getComputedStyle(control).opacity === '0.6')`;
 const OPTIONS = { resultTypes: ['violations' as const], preload: false };
 
 const graveFindings = ({ violations }: Results): string[] =>
@@ -28,7 +26,6 @@ export class Auditor {
 
   /** A finding fails the test at its end, so that one run lists them all. */
   async check(view: string, selector = 'html'): Promise<void> {
-    await expect.poll(() => this.page.evaluate(IS_PRESSED), { intervals: [20] }).toBe(false);
     await this.scan(view, (axe) => axe.include(selector));
     await this.switchTheme();
     await this.scan(view, (axe) => axe.include(selector).withRules(COLOUR_RULES));

@@ -56,7 +56,7 @@
         max-width: 100%;
         overflow: hidden;
         text-overflow: ellipsis;
-        white-space: nowrap;
+        white-space: pre;
       }
       .selectable {
         user-select: text;

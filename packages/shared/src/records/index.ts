@@ -9,17 +9,11 @@ export {
   ACCOUNT_DELETED,
 } from './auth';
 export type * from './body';
-export { goalSchema, measurementSchema } from './body';
+export { goalSchema } from './body';
 export type * from './chat';
-export {
-  CHAT_MESSAGE_CHARS,
-  chatCardSchema,
-  chatMessageSchema,
-  chatRequestSchema,
-  assistantStatusSchema,
-} from './chat';
+export { CHAT_MESSAGE_CHARS, chatCardSchema, chatRequestSchema, assistantStatusSchema } from './chat';
 export type * from './coaching';
-export { coachLinkSchema, datedWorkoutSchema, planUpdateSchema } from './coaching';
+export { coachLinkSchema, datedWorkoutSchema } from './coaching';
 export type * from './collections';
 export { COLLECTIONS, describeFault } from './collections';
 export type * from './exercise';
@@ -32,7 +26,6 @@ export {
   numberField,
   wholeField,
   idField,
-  exerciseIdField,
   nameField,
   noteField,
   dateField,
@@ -43,8 +36,6 @@ export {
   repsField,
   heartRateField,
   rpeField,
-  zoneField,
-  loadUnitField,
 } from './fields';
 export type * from './imports';
 export {
@@ -58,7 +49,7 @@ export {
 } from './imports';
 export { LIMITS } from './limits';
 export type * from './plan';
-export { plannedWorkoutSchema, programSchema, commentSchema } from './plan';
+export { programSchema, commentSchema } from './plan';
 export type * from './recovery';
 export { dailyMetricSchema, deviceConnectionSchema } from './recovery';
 export type * from './route';
@@ -90,11 +81,4 @@ export {
   isCollection,
 } from './vocabulary';
 export type * from './workout';
-export {
-  targetSchema,
-  stepSchema,
-  blockSchema,
-  poolSchema,
-  workoutSchema,
-  workoutTemplateSchema,
-} from './workout';
+export { stepSchema, blockSchema, poolSchema, workoutSchema, workoutTemplateSchema } from './workout';

@@ -37,7 +37,7 @@ export function AgendaFigures({
     />
   );
   return (
-    <Row top gap="xs">
+    <Row top>
       {figure(t('time'), 'durationSec', durationQuantity)}
       {figure(t('distance'), 'distanceM', (distanceM) =>
         distanceQuantity(distanceM, { sport, units: athlete.units }),
