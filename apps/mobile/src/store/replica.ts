@@ -69,9 +69,7 @@ export class Replica {
     await migrateSchema(driver);
     const replica = new Replica(driver, store, deviceNowMs);
     const since = shiftDate(new Date(deviceNowMs()).toISOString().slice(0, 10), -LAUNCH_DAYS);
-    const undated = COLLECTION_NAMES.filter(
-      (name) => !DATED_COLLECTIONS.includes(name as DatedCollection),
-    );
+    const undated = COLLECTION_NAMES.filter((name) => !DATED_COLLECTIONS.includes(name as DatedCollection));
     const among = 'collection IN (SELECT value FROM json_each(?))';
     const [changes, entries, deviceValues] = await Promise.all([
       readRecords(replica.disk, `${among} OR (${among} AND date >= ?)`, [

@@ -134,4 +134,3 @@ describe('saving', () => {
     expect(titleFromContent(knownWorkout(id), {})).toBe(title);
   });
 });
-

@@ -35,7 +35,8 @@ export function titleFromContent(workout: Workout, athlete: Athlete): string | u
     measured.find(({ step, block }) => block.repeats > 1 || (block.sets ?? step.sets)) ?? measured[0];
   const isOneSport = new Set(measured.map(({ step }) => step.sport)).size === 1;
   if (!main) return undefined;
-  if (isOneSport) return intervalTitle(resolveStep(main.step, workout, athlete), main.block, workout, athlete);
+  if (isOneSport)
+    return intervalTitle(resolveStep(main.step, workout, athlete), main.block, workout, athlete);
   const legs = [...new Set(measured.map(({ step }) => sportOfStep(step, workout.sport)))].join(', ');
   return legs.charAt(0).toUpperCase() + legs.slice(1);
 }

@@ -23,7 +23,13 @@ import { formatDuration, type LocalDate } from '../units';
 
 const wattsField = numberField(1, 3000, 'Enter a power from 1 to 3,000 W.');
 /** Beyond any world record, and so most likely `2:05` meant as hours. */
-const TOP_M_PER_SEC: Partial<Record<Sport, number>> = { run: 12.5, bike: 35, swim: 3.5, hyrox: 12.5, triathlon: 35 };
+const TOP_M_PER_SEC: Partial<Record<Sport, number>> = {
+  run: 12.5,
+  bike: 35,
+  swim: 3.5,
+  hyrox: 12.5,
+  triathlon: 35,
+};
 const recordedTime = sessionSchema.shape.durationSec;
 
 /** Amounts are in stored units, so a value that nobody touched is saved exactly as it was. Null is blank. */
@@ -76,7 +82,10 @@ export function entrySchema(today: LocalDate, { isRecorded = false } = {}): z.Zo
       const [issue] = durationField.safeParse(Math.round(durationSec)).error?.issues ?? [];
       if (issue) refuse('durationSec', issue.message);
       else if ((entry.distanceM ?? 0) / durationSec > (TOP_M_PER_SEC[entry.sport] ?? Infinity))
-        refuse('durationSec', `Too fast for this distance. It reads as ${formatDuration(durationSec)}; write hours like 2:05:00.`);
+        refuse(
+          'durationSec',
+          `Too fast for this distance. It reads as ${formatDuration(durationSec)}; write hours like 2:05:00.`,
+        );
     }
     if (entry.elapsedSec !== null && durationSec && entry.elapsedSec < durationSec)
       refuse('elapsedSec', 'The time with stops cannot be less than the duration.');

@@ -99,7 +99,9 @@ function readings(session: Session, units: Units | undefined, custom: readonly E
     runPace: runSecPerM ? paceQuantity(runSecPerM, { units }) : undefined,
     runTime: clock(runSec),
     stationTime: clock(stationSec),
-    roxzone: clock(metrics.roxzoneSec ?? (isFullyTimed ? Math.max(0, Math.floor(durationSec - runSec - stationSec)) : 0)),
+    roxzone: clock(
+      metrics.roxzoneSec ?? (isFullyTimed ? Math.max(0, Math.floor(durationSec - runSec - stationSec)) : 0),
+    ),
     runFade: signed(driftPercent(runs.map((lap) => lapsSecPerM([lap]) ?? 0)), '%'),
   };
 }

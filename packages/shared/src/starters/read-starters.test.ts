@@ -15,7 +15,8 @@ describe('starter workouts', () => {
   });
 
   it('swims the same lengths in a yard pool for someone in imperial units', () => {
-    const swims = (units: 'metric' | 'imperial') => startersFor(units).filter(({ sport }) => sport === 'swim');
+    const swims = (units: 'metric' | 'imperial') =>
+      startersFor(units).filter(({ sport }) => sport === 'swim');
     expect(swims('imperial').map((swim) => [swim.pool?.unit, workoutTotals(swim).lengths])).toEqual(
       swims('metric').map((swim) => ['yd', workoutTotals(swim).lengths]),
     );

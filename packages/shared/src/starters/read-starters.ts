@@ -19,7 +19,11 @@ export const STARTER_TEXTS: Record<Sport, readonly StarterText[]> = {
 /** `id` is `starter:` and a slug, so it is never taken for a stored template's. */
 export type StarterWorkout = Workout & { id: string; estDurationSec: number };
 
-export function readStarter([, , blocks]: StarterText, sport: Sport, unit: Pool['unit'] = 'm'): ParsedWorkout {
+export function readStarter(
+  [, , blocks]: StarterText,
+  sport: Sport,
+  unit: Pool['unit'] = 'm',
+): ParsedWorkout {
   const pool = sport === 'swim' ? { length: 25, unit } : undefined;
   return parseWorkout(blocks.replace(/^ +/gm, ''), { sport, pool });
 }

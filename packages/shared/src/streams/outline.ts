@@ -18,7 +18,9 @@ export function outlineOf(recording: readonly RoutePoint[]): Outline | undefined
   const stride = Math.ceil(located.length / MAX_POINTS);
   const kept = located.filter((_, index) => index % stride === 0 || index === located.length - 1);
   // Degrees east of the start, the short way across the date line, and as long as a degree north.
-  const xs = kept.map(({ lng }) => (((lng - start.lng + 540) % 360) - 180) * Math.cos(start.lat * RADIANS_PER_DEGREE));
+  const xs = kept.map(
+    ({ lng }) => (((lng - start.lng + 540) % 360) - 180) * Math.cos(start.lat * RADIANS_PER_DEGREE),
+  );
   const ys = kept.map(({ lat }) => -lat);
   const [left, top] = [Math.min(...xs), Math.min(...ys)];
   const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];

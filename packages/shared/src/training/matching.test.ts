@@ -106,9 +106,17 @@ describe('legs recorded apart', () => {
   const race = [planOf('p', 'triathlon', 90)];
 
   test('may be logged by hand, with their start times', () => {
-    const legs = [leg('b', 'bike', '07:00', 60), leg('r', 'run', '08:03', 25)].map((one) => ({ ...one, source: 'manual' }));
+    const legs = [leg('b', 'bike', '07:00', 60), leg('r', 'run', '08:03', 25)].map((one) => ({
+      ...one,
+      source: 'manual',
+    }));
     expect(linksOf(race, legs)).toEqual([['b', 'r']]);
-    expect(linksOf(race, legs.map((one) => ({ ...one, startTimeUnknown: true })))).toEqual([undefined]);
+    expect(
+      linksOf(
+        race,
+        legs.map((one) => ({ ...one, startTimeUnknown: true })),
+      ),
+    ).toEqual([undefined]);
   });
 
   test('complete one triathlon when in order and under 30 min apart', () => {

@@ -157,7 +157,11 @@ describe('loads', () => {
   });
 
   test('a load from the other unit is shown to a tenth, and a quarter stays', () => {
-    expect([formatLoad(103, 'lb'), formatLoad(43.091, 'kg'), formatLoad(61.25, 'kg')]).toEqual(['227.1 lb', '43.1 kg', '61.25 kg']);
+    expect([formatLoad(103, 'lb'), formatLoad(43.091, 'kg'), formatLoad(61.25, 'kg')]).toEqual([
+      '227.1 lb',
+      '43.1 kg',
+      '61.25 kg',
+    ]);
   });
 
   test('percent loads round to 2.5 kg or 5 lb', () => {

@@ -52,7 +52,10 @@ const EMPTY_LEDGER: Ledger = { marksByKey: new Map(), recordsBySessionId: new Ma
 
 const SESSIONS_PER_READ = 20;
 
-function ledgerReader(inOrder: readonly Session[], context: BestsContext): Pick<SessionIndex, 'ledger' | 'readAhead'> {
+function ledgerReader(
+  inOrder: readonly Session[],
+  context: BestsContext,
+): Pick<SessionIndex, 'ledger' | 'readAhead'> {
   const marksByKey = new Map<string, DatedMark[]>();
   const recordsBySessionId = new Map<string, NewBest[]>();
   const bests = new Map<string, DatedMark>();

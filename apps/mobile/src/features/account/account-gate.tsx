@@ -2,14 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { commonText } from '@/i18n';
 import { accountText as t } from '@/i18n/en/account';
-import {
-  launchInThisTab,
-  retryLaunch,
-  signOut,
-  useAccountPhase,
-  useIsOffline,
-  useRecords,
-} from '@/store';
+import { launchInThisTab, retryLaunch, signOut, useAccountPhase, useIsOffline, useRecords } from '@/store';
 import { OnboardingScreen } from './onboarding-screen';
 import { WelcomeScreen } from './welcome-screen';
 

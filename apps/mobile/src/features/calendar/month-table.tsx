@@ -26,7 +26,13 @@ const useStyles = themedStyles((palette) => ({
   wideCell: { minHeight: 88, gap: space.xs },
   chosen: { backgroundColor: palette.field },
   marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
-  mark: { boxSizing: 'content-box', padding: 2, borderRadius: radii.xs, borderWidth: 1, borderColor: 'transparent' },
+  mark: {
+    boxSizing: 'content-box',
+    padding: 2,
+    borderRadius: radii.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   dropped: { opacity: 0.4 },
   total: { minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
 }));

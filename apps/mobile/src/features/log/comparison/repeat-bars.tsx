@@ -43,7 +43,10 @@ function readingText({ planned, actual, target, held }: StepReview, context: Dis
 }
 
 /** For a distance at a pace, the time to hit; else the range to hold. */
-function targetText({ planned: { step }, target, held }: StepReview, context: DistanceContext): string | undefined {
+function targetText(
+  { planned: { step }, target, held }: StepReview,
+  context: DistanceContext,
+): string | undefined {
   if (!target || target.kind === 'rpe' || (target.kind === 'bpm' && held === undefined)) return undefined;
   const { distanceM } = step;
   const times = new Set([target.low, target.high].map((secPerM) => formatClock(secPerM * (distanceM ?? 0))));

@@ -46,7 +46,11 @@ export function RouteCard({ session, points, onReplay }: RouteCardProps): ReactN
           </Svg>
         )}
       </Box>
-      <Button icon="map-marker-path" label={t('replay')} onPress={onReplay ?? (() => router.push(`/replay/${session.id}`))} />
+      <Button
+        icon="map-marker-path"
+        label={t('replay')}
+        onPress={onReplay ?? (() => router.push(`/replay/${session.id}`))}
+      />
     </Card>
   );
 }

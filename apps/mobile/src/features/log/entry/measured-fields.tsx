@@ -44,7 +44,9 @@ const SHORTEST_LIKELY_SEC = 6 * 60;
 function hoursHint({ durationSec, distanceM, results }: Entry): string | undefined {
   if (!durationSec || distanceM || results.length > 0) return undefined;
   const mayBeHours = durationSec > 60 && durationSec < SHORTEST_LIKELY_SEC && durationSec % 60 !== 0;
-  return mayBeHours ? t('hoursHint', { time: formatDuration(durationSec), clock: formatClock(durationSec) }) : undefined;
+  return mayBeHours
+    ? t('hoursHint', { time: formatDuration(durationSec), clock: formatClock(durationSec) })
+    : undefined;
 }
 
 /** When, how long and how far: all that a quick entry needs. */
