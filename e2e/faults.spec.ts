@@ -24,6 +24,30 @@ test('a full disk is reported, the set stays on screen, and it is written once t
   await expect(player.figure('Volume')).toContainText('800 kg');
 });
 
+test('a workout that was finished on a full disk does not come back', async ({
+  page,
+  context,
+  server,
+  player,
+}) => {
+  await player.start(knownWorkout('G2'));
+  // It survives a reload, so its start is on disk.
+  await page.waitForTimeout(500);
+  await page.reload();
+  await player.button('Finish').waitFor();
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+  await player.set(1).click();
+  await player.tap('Finish');
+  await player.tap('RPE 7');
+  expect((await player.storedSession()).rpe).toBe(7);
+
+  await page.goto('/api/health');
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await page.goto('/player');
+  await expect(page.getByText('No workout in progress')).toBeVisible();
+});
+
 test('an account that a restore lost comes back from the device at its next sign-in', async ({
   page,
   server,

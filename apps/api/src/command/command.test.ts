@@ -67,7 +67,8 @@ test('its log is JSON, and holds no token, code, address, query or health data',
   await athlete.request('POST', '/imports?name=hidden.gpx', Buffer.from('<gpx>hidden'));
   await athlete.request('GET', '/routes/hidden?code=hidden');
   await fetch(`${server.url}/join/hidden`);
-  await vi.waitFor(() => expect(server.log()).toContain('"route":"/*"'));
+  await athlete.request('GET', '/roster');
+  await vi.waitFor(() => expect(server.log()).toContain('"route":"/api/roster"'));
 
   const lines = server
     .log()

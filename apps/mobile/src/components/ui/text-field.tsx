@@ -2,6 +2,7 @@ import { createElement, use, useState, type ReactNode, type Ref } from 'react';
 import { type TextInput, type TextInputProps } from 'react-native';
 import { commonText } from '@/i18n';
 import { Box } from '@/platform/elements';
+import { SELECT_ON_FOCUS } from '@/platform/select-on-focus';
 import { usePalette } from '@/theme';
 import { IconButton } from './button';
 import { FieldFrame, useFieldStyles, type FieldProps } from './field-frame';
@@ -35,6 +36,7 @@ export function TextField({
   onChange,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   style,
   ...props
 }: TextFieldProps): ReactNode {
@@ -42,6 +44,7 @@ export function TextField({
   const palette = usePalette();
   const input = use(InputComponentContext);
   const [isFocused, setFocused] = useState(false);
+  const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : undefined;
   return (
     <FieldFrame
       label={label}
@@ -61,10 +64,12 @@ export function TextField({
         'aria-label': label,
         placeholderTextColor: palette.faintInk,
         ...props,
+        ...selecting,
         value: value ?? '',
         onChangeText: onChange,
         onFocus: (event) => {
           setFocused(true);
+          selecting?.onFocus?.(event);
           onFocus?.(event);
         },
         onBlur: (event) => {

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { onDemand } from '@/components/ui';
-import { useConflict, usePlaying } from './entry';
+import { useSession } from '@/store';
+import { storePlay, useConflict, usePlaying } from './entry';
 
 const PlayerRuntime = onDemand(async () => (await import('./screens')).PlayerRuntime);
 const ConflictSheet = onDemand(async () => (await import('./screens')).ConflictSheet);
@@ -10,6 +11,11 @@ const DockBar = onDemand(async () => (await import('./screens')).DockBar);
 export function PlayerHost(): ReactNode {
   const playing = usePlaying();
   const { wanted } = useConflict();
+  // On a full disk only the server took the Finish. Finishing the stale journal again would replace the whole Session.
+  const isFinished = Boolean(useSession(playing?.sessionId));
+  useEffect(() => {
+    if (isFinished) storePlay(undefined);
+  }, [isFinished]);
   return (
     <>
       {playing && <PlayerRuntime key={playing.sessionId} />}
