@@ -30,17 +30,17 @@ export class NotationMemory {
 
   recall<Result>(kind: string, text: string, read: () => Result): Result {
     const known = this.readings.get(kind) ?? new Map<string, unknown>();
-    if (!known.has(text)) {
+    let result = known.get(text);
+    if (result === undefined && !known.has(text)) {
       try {
-        known.set(text, read());
+        result = read();
       } catch (error) {
         if (!(error instanceof Unreadable)) throw error;
-        known.set(text, error);
+        result = error;
       }
-      this.readings.set(kind, known);
+      this.readings.set(kind, known.set(text, result));
       this.size++;
     }
-    const result = known.get(text);
     if (result instanceof Unreadable) throw result;
     return result as Result;
   }

@@ -11,7 +11,7 @@ const MAX_LISTED_PROBLEMS = 5;
 /** Long enough for the view to be painted first. */
 const PREPARE_AFTER_MS = 100;
 /** A keystroke lays out only its own run again. */
-const LINES_PER_RUN = 24;
+const LINES_PER_RUN = 12;
 /** One past what the notation reads, so that a longer paste is refused by name and never laid out. */
 const MAX_KEPT_CHARS = MAX_TEXT_CHARS + 1;
 const type = { fontFamily: FACES.regular, fontSize: 17, lineHeight: 26 };
@@ -19,11 +19,14 @@ const type = { fontFamily: FACES.regular, fontSize: 17, lineHeight: 26 };
 const useStyles = themedStyles((palette) => ({
   page: { minHeight: 180, padding: space.md, borderRadius: radii.md, backgroundColor: palette.card },
   mirror: { ...type, color: 'transparent' },
+  unseen: { opacity: 0 },
   marked: { backgroundColor: tint(palette.bad, 0.22), borderRadius: radii.xs },
   input: {
     ...type,
     position: 'absolute',
     inset: 0,
+    // It is as tall as its text, and a box that could scroll is laid out twice.
+    overflow: 'hidden',
     padding: space.md,
     paddingTop: space.md,
     color: palette.ink,
@@ -56,7 +59,7 @@ const MirroredRun = memo(function MirroredRun({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <Text aria-hidden style={[styles.mirror, isMarked && styles.marked]}>
+    <Text aria-hidden style={[styles.mirror, isMarked ? styles.marked : styles.unseen]}>
       {text}
     </Text>
   );
