@@ -19,7 +19,9 @@ export interface WordsProps
 }
 
 export interface TappableProps
-  extends Semantics, Pick<ViewProps, 'style' | 'accessibilityHint' | 'accessibilityValue'> {
+  extends
+    Semantics,
+    Pick<ViewProps, 'style' | 'accessibilityHint' | 'accessibilityValue' | 'onPointerDown' | 'onTouchStart'> {
   disabled?: boolean;
   onPress?: () => void;
   children?: ReactNode;

@@ -5,7 +5,9 @@ import type { Bounds, BoxProps, TappableProps, WordsProps } from './elements-con
 /** A `View` that is cheap in a browser. To hold an absolute child, or to be drawn over one, it needs `position: 'relative'`. */
 export const Box: ComponentType<BoxProps> = View;
 
-export const Words = Text as ComponentType<WordsProps>;
+// Functions, so that the app's own primitives add no component beneath themselves in a browser.
+export const drawBox = (props: BoxProps): ReactNode => <View {...props} />;
+export const drawWords = (props: WordsProps): ReactNode => <Text {...props} />;
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
 

@@ -1,5 +1,6 @@
 // react-native-web gives every view a dozen hooks and a paint layer of its own, which was most of a change of screen.
 // These are bare elements that take the same styles. Their classes are in `public/index.html`.
+'use no memo';
 import { createElement, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Bounds, BoxProps, TappableProps, WordsProps } from './elements-contract';
@@ -32,11 +33,13 @@ function drawn(tag: string, kind: string, style: unknown, attributes: Record<str
   return createElement(tag, attributes);
 }
 
-export function Box({ style, accessible: _, collapsable: __, ...attributes }: BoxProps): ReactNode {
+export function drawBox({ style, accessible: _, collapsable: __, ...attributes }: BoxProps): ReactNode {
   return drawn('div', 'box', style, attributes);
 }
 
-export function Words({
+export const Box = drawBox;
+
+export function drawWords({
   style,
   numberOfLines,
   selectable,

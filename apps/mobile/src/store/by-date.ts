@@ -1,15 +1,12 @@
 import type { PlannedWorkout, Session } from '@multisport/shared/records';
 import { groupBy, sessionDate } from '@multisport/shared/training';
-import type { LocalDate } from '@multisport/shared/units';
+import { datesFrom, daysBetween, type LocalDate } from '@multisport/shared/units';
 import { listOf } from './hooks';
 
 type Days<T> = ReadonlyMap<LocalDate, readonly T[]>;
 
-function between<T>(days: Days<T>, from: LocalDate, to: LocalDate): T[] {
-  const found: T[] = [];
-  days.forEach((records, date) => date >= from && date <= to && found.push(...records));
-  return found;
-}
+const between = <T>(days: Days<T>, from: LocalDate, to: LocalDate): T[] =>
+  datesFrom(from, daysBetween(from, to) + 1).flatMap((date) => days.get(date) ?? []);
 
 // Each index lasts while its collection is unchanged, so stepping through weeks does not read years of records again.
 const planIndexes = new WeakMap<object, Days<PlannedWorkout>>();

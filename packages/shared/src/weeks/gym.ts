@@ -37,10 +37,24 @@ const TOP_SET_KINDS: readonly MarkKind[] = ['estimatedMax', 'mostReps', 'heavies
 
 export const isGym = (session: Session): boolean => session.sport === 'gym';
 const isHardSet = (set: SetLog): boolean => set.role === undefined;
+
+/** A week asks for each Session's figures several times, and the next week asks again for its mean. */
+function remembered<T>(work: (session: Session, log: TrainingLog) => T): typeof work {
+  const known = new WeakMap<Session, { exercises: TrainingLog['exercises']; result: T }>();
+  return (session, log) => {
+    const held = known.get(session);
+    if (held?.exercises === log.exercises) return held.result;
+    const result = work(session, log);
+    known.set(session, { exercises: log.exercises, result });
+    return result;
+  };
+}
+
+const totalsOf = remembered((session, log) => sessionTotals(session, log.exercises));
 const setTotal =
   (name: 'hardSets' | 'tonnageKg'): Gauge['of'] =>
   (session, log) =>
-    session.setsLogged.length > 0 ? sessionTotals(session, log.exercises)[name] : undefined;
+    session.setsLogged.length > 0 ? totalsOf(session, log)[name] : undefined;
 
 export const HARD_SETS: Gauge = { id: 'hardSets', of: setTotal('hardSets') };
 export const TONNAGE: Gauge = { id: 'tonnage', of: setTotal('tonnageKg') };
@@ -51,7 +65,7 @@ const LIFT_RECORDS: Gauge = {
   isUnplanned: true,
 };
 
-function setsByMuscle(session: Session, log: TrainingLog): Amounts<string> {
+const setsByMuscle = remembered((session, log): Amounts<string> => {
   const sets: Amounts<string> = {};
   for (const set of session.setsLogged.filter(isHardSet)) {
     const exercise = log.exerciseOf(set.exerciseId, session);
@@ -62,7 +76,7 @@ function setsByMuscle(session: Session, log: TrainingLog): Amounts<string> {
     }
   }
   return sets;
-}
+});
 
 function topSetsOf({ log, dates, weekStart }: WeekSpan): TopSet[] {
   const tops = new Map<string, DatedMark>();
@@ -82,9 +96,11 @@ function topSetsOf({ log, dates, weekStart }: WeekSpan): TopSet[] {
   return [...tops.values()]
     .sort((a, b) => precedence(a) - precedence(b) || b.value - a.value)
     .map((mark) => {
-      const before = marksUnder(mark.key, log).filter(({ date }) => date < weekStart);
-      const lastDate = before.at(-1)?.date;
-      const previous = largestOf(before, ({ date, value }) => (date === lastDate ? value : undefined));
+      // Oldest first, so only the end of a long history is read.
+      const marks = marksUnder(mark.key, log);
+      const last = marks.findLastIndex(({ date }) => date < weekStart);
+      const first = marks.findLastIndex(({ date }, index) => index < last && date !== marks[last]?.date) + 1;
+      const previous = largestOf(marks.slice(first, last + 1), ({ value }) => value);
       return { mark, isRecord: recordLifts.has(mark.subject), previous };
     });
 }

@@ -7,6 +7,7 @@ const useStyles = themedStyles((palette) => ({
   outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.faintInk },
   meter: { position: 'relative', height: 12, borderRadius: radii.pill },
   band: { position: 'absolute', top: -7, bottom: -7, backgroundColor: palette.field },
+  grow: { flex: 1 },
   track: { backgroundColor: palette.field },
   bar: { position: 'absolute', left: 0, top: 0, bottom: 0, minWidth: 6, borderRadius: radii.pill },
   mark: {
@@ -41,6 +42,8 @@ export interface MeterProps {
   band?: readonly [low: number, high: number];
   tone: Tone;
   hasTrack?: boolean;
+  /** Takes the rest of a `Row`. */
+  grow?: boolean;
 }
 
 /** A horizontal bar. It is decoration: put its numbers in text beside it. */
@@ -53,11 +56,12 @@ export function Meter({
   band,
   tone,
   hasTrack,
+  grow,
 }: MeterProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Box aria-hidden style={[styles.meter, hasTrack && styles.track]}>
+    <Box aria-hidden style={[styles.meter, hasTrack && styles.track, grow && styles.grow]}>
       {band && (
         <Box
           style={[styles.band, { left: percentOf(band[0], max), width: percentOf(band[1] - band[0], max) }]}

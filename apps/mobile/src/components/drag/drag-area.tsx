@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
+import { createContext, use, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Animated, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { HAS_MOUSE, holdScrollWhile } from '@/platform/pointer';
@@ -74,18 +74,17 @@ export function DragArea({
   );
 }
 
-export function DropZone({ zoneId, style, ...props }: BoxProps & { zoneId: string }): ReactNode {
+/** The props that make a `Box` or a `Tappable` a place to drop on. */
+export function useDropZone(zoneId: string): { ref: Ref<View>; style: ViewStyle | undefined } {
   const styles = useStyles();
   const controller = use(ControllerContext);
   const isOver = useStore(controller.shown, (shown) => shown.overZoneId === zoneId);
-  return (
-    <Box
-      ref={(view) => controller.addZone(zoneId, view)}
-      collapsable={false}
-      {...props}
-      style={[style, isOver && styles.over]}
-    />
-  );
+  return { ref: (view) => controller.addZone(zoneId, view), style: isOver ? styles.over : undefined };
+}
+
+export function DropZone({ zoneId, style, ...props }: BoxProps & { zoneId: string }): ReactNode {
+  const { ref, style: overStyle } = useDropZone(zoneId);
+  return <Box ref={ref} collapsable={false} {...props} style={[style, overStyle]} />;
 }
 
 /** A button that can also be dragged, unless `isFixed`. */
@@ -108,14 +107,13 @@ export function Draggable({
   };
   return (
     // A phone sends touches, and a browser pointer events.
-    <Box
+    <Tappable
+      {...props}
       ref={view}
-      collapsable={false}
       onTouchStart={hold}
       onPointerDown={hold}
-      style={isLifted && plain.lifted}
-    >
-      <Tappable {...props} onPress={() => controller.takeTap() && onPress()} />
-    </Box>
+      onPress={() => controller.takeTap() && onPress()}
+      style={[props.style, isLifted && plain.lifted]}
+    />
   );
 }

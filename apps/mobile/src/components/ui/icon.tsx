@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
-import { Words } from '@/platform/elements';
+import { drawWords } from '@/platform/elements';
 import type { Tone } from '@/theme';
 import { useTones } from './text';
 
@@ -42,9 +42,10 @@ export function Icon({
   style?: StyleProp<TextStyle>;
 }): ReactNode {
   const tones = useTones();
-  return (
-    <Words aria-hidden allowFontScaling={false} style={[glyphStyle(size), tones[tone], style]}>
-      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
-    </Words>
-  );
+  return drawWords({
+    'aria-hidden': true,
+    allowFontScaling: false,
+    style: [glyphStyle(size), tones[tone], style],
+    children: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name])),
+  });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from '@/platform/elements';
+import { Box, drawBox } from '@/platform/elements';
 import type { BoxProps } from '@/platform/elements-contract';
 import { radii, space, themedStyles } from '@/theme';
 import { Text } from './text';
@@ -28,7 +28,7 @@ const flow = StyleSheet.create({
 });
 
 export function Column({ gap = 'md', grow, style, ...props }: StackProps): ReactNode {
-  return <Box {...props} style={[gaps[gap], grow && flow.grow, style]} />;
+  return drawBox({ ...props, style: [gaps[gap], grow && flow.grow, style] });
 }
 
 export function Row({
@@ -40,20 +40,18 @@ export function Row({
   style,
   ...props
 }: StackProps & { wrap?: boolean; spread?: boolean; top?: boolean }): ReactNode {
-  return (
-    <Box
-      {...props}
-      style={[
-        flow.row,
-        gaps[gap],
-        grow && flow.grow,
-        wrap && flow.wrap,
-        spread && flow.spread,
-        top && flow.top,
-        style,
-      ]}
-    />
-  );
+  return drawBox({
+    ...props,
+    style: [
+      flow.row,
+      gaps[gap],
+      grow && flow.grow,
+      wrap && flow.wrap,
+      spread && flow.spread,
+      top && flow.top,
+      style,
+    ],
+  });
 }
 
 const useStyles = themedStyles((palette) => ({

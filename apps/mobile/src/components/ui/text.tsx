@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import { Words } from '@/platform/elements';
+import { drawWords } from '@/platform/elements';
 import type { WordsProps } from '@/platform/elements-contract';
 import { FACES, themedStyles, type Tone } from '@/theme';
 
@@ -45,14 +45,14 @@ export interface TextProps extends WordsProps {
 }
 
 export function Text({ kind = 'body', tone, centred, grow, style, ...props }: TextProps): ReactNode {
+  // Its props are new at every draw, so there is nothing to remember.
+  'use no memo';
   const tones = useTones();
   const color = tones[tone ?? (kind === 'label' || kind === 'caption' ? 'softInk' : 'ink')];
-  return (
-    <Words
-      // The largest sizes are already legible, and would only overflow.
-      maxFontSizeMultiplier={kind === 'clock' || kind === 'display' ? 1 : 2}
-      {...props}
-      style={[kinds[kind], color, centred && layout.centred, grow && layout.grow, style]}
-    />
-  );
+  return drawWords({
+    // The largest sizes are already legible, and would only overflow.
+    maxFontSizeMultiplier: kind === 'clock' || kind === 'display' ? 1 : 2,
+    ...props,
+    style: [kinds[kind], color, centred && layout.centred, grow && layout.grow, style],
+  });
 }

@@ -31,8 +31,8 @@ function openEntry({ plan, sessions }: DayEntry): void {
 }
 
 /** The day in view: the one that a link names, until the user steps away from it. */
-function useChosenDate(today: LocalDate): [LocalDate, (date: LocalDate) => void] {
-  const linked = dateField.safeParse(useLocalSearchParams().date).data;
+function useChosenDate(link: unknown, today: LocalDate): [LocalDate, (date: LocalDate) => void] {
+  const linked = link === undefined ? undefined : dateField.safeParse(link).data;
   const [stepped, setStepped] = useState<{ date: LocalDate; from: LocalDate | undefined }>();
   return [
     stepped && stepped.from === linked ? stepped.date : (linked ?? today),
@@ -40,11 +40,16 @@ function useChosenDate(today: LocalDate): [LocalDate, (date: LocalDate) => void]
   ];
 }
 
+/** Apart from the calendar, since the route's parameters are new at every change of tab. */
 export function CalendarScreen(): ReactNode {
+  return <Calendar link={useLocalSearchParams().date} />;
+}
+
+function Calendar({ link }: { link: unknown }): ReactNode {
   const user = useUser();
   const today = useToday();
   const { hasTwoPanes } = useSurroundings();
-  const [chosen, setChosen] = useChosenDate(today);
+  const [chosen, setChosen] = useChosenDate(link, today);
   const [span, setSpan] = useState<'week' | 'month'>('week');
   const [sport, setSport] = useState<Sport>();
   const [addingTo, setAddingTo] = useState<LocalDate>();

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     borderWidth: 1,
   },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   narrow: { paddingHorizontal: space.sm, paddingVertical: space.sm, gap: 2 },
 });
 
@@ -73,6 +74,7 @@ export function EntryCard({
     backgroundColor: isDone ? tint(color, 0.14) : undefined,
     borderColor: isDone ? 'transparent' : tint(color, mark && status !== 'adapted' ? 0.25 : 0.7),
   };
+  const markIcon = mark && <Icon name={mark.icon} tone={mark.tone} size={18} />;
   const words = (
     <Column gap="none" grow={!isNarrow}>
       <Text kind={isNarrow ? 'captionStrong' : 'strong'}>{title}</Text>
@@ -91,14 +93,18 @@ export function EntryCard({
         isDone && (plan ? statusName(status) : t('logged')),
       )}
       onPress={() => onOpen(entry)}
-      style={[styles.card, isNarrow && styles.narrow, look]}
+      style={[styles.card, isNarrow ? styles.narrow : styles.wide, look]}
     >
-      <Row spread gap={isNarrow ? 'none' : 'md'}>
-        <SportIcon sport={sport} size={isNarrow ? 18 : 22} />
-        {!isNarrow && words}
-        {mark && <Icon name={mark.icon} tone={mark.tone} size={18} />}
-      </Row>
-      {isNarrow && words}
+      {isNarrow ? (
+        <Row spread>
+          <SportIcon sport={sport} size={18} />
+          {markIcon}
+        </Row>
+      ) : (
+        <SportIcon sport={sport} size={22} />
+      )}
+      {words}
+      {!isNarrow && markIcon}
     </Draggable>
   );
 }

@@ -3,7 +3,7 @@ import { SPORTS, type Athlete, type PlannedWorkout, type Sport } from '@multispo
 import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import { DropZone } from '@/components/drag';
+import { useDropZone } from '@/components/drag';
 import { Box, Icon, Tappable, Text } from '@/components/ui';
 import { SPORT_ICONS } from '@/features/workout-view';
 import { dateText } from '@/i18n';
@@ -14,18 +14,20 @@ const MARKS_SHOWN = 4;
 
 const useStyles = themedStyles((palette) => ({
   week: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
-  slot: { flex: 1, minWidth: 0, borderRadius: radii.sm },
   cell: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 56,
-    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
     gap: 2,
     paddingVertical: space.xs,
     borderRadius: radii.sm,
   },
-  wideCell: { minHeight: 88, gap: space.xs },
+  wideCell: { minHeight: 88, rowGap: space.xs },
+  day: { width: '100%' },
   chosen: { backgroundColor: palette.field },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
   mark: {
     boxSizing: 'content-box',
     padding: 2,
@@ -63,6 +65,7 @@ function DayCell({
 }: Omit<MonthTableProps, 'days' | 'athlete'> & { day: AgendaDay }): ReactNode {
   const styles = useStyles();
   const marks = useMarks();
+  const { ref, style: overStyle } = useDropZone(date);
   const { isWide } = useSurroundings();
   const shown = entries.length > MARKS_SHOWN ? entries.slice(0, MARKS_SHOWN - 1) : entries;
   const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
@@ -71,31 +74,28 @@ function DayCell({
     return plan.status === 'planned' || plan.status === 'adapted' ? marks[`${sport}Open`] : styles.dropped;
   };
   return (
-    <DropZone zoneId={date} style={styles.slot}>
-      <Tappable
-        aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })}
-        onPress={() => onChoose(date)}
-        style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen]}
-      >
-        <Text kind="captionStrong" tone={tone}>
-          {Number(date.slice(8))}
-        </Text>
-        <Box style={styles.marks}>
-          {shown.map(({ sport, plan }, index) => (
-            <Icon
-              key={index}
-              name={SPORT_ICONS[sport]}
-              tone={sport}
-              size={isWide ? 18 : 13}
-              style={[styles.mark, markOf(sport, plan)]}
-            />
-          ))}
-          {shown.length < entries.length && (
-            <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
-          )}
-        </Box>
-      </Tappable>
-    </DropZone>
+    <Tappable
+      ref={ref}
+      aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })}
+      onPress={() => onChoose(date)}
+      style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen, overStyle]}
+    >
+      <Text kind="captionStrong" tone={tone} centred style={styles.day}>
+        {Number(date.slice(8))}
+      </Text>
+      {shown.map(({ sport, plan }, index) => (
+        <Icon
+          key={index}
+          name={SPORT_ICONS[sport]}
+          tone={sport}
+          size={isWide ? 18 : 13}
+          style={[styles.mark, markOf(sport, plan)]}
+        />
+      ))}
+      {shown.length < entries.length && (
+        <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
+      )}
+    </Tappable>
   );
 }
 

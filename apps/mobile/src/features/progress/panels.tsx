@@ -11,7 +11,6 @@ import { useViewer, ViewerContext } from './viewer';
 const styles = StyleSheet.create({
   meterRow: { minHeight: 26 },
   name: { width: '31%', maxWidth: 140 },
-  meter: { flex: 1 },
   amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   hintIcon: { marginTop: 1 },
   action: {
@@ -114,8 +113,8 @@ export function MeterRows({ rows }: { rows: readonly MeterRowProps[] }): ReactNo
   const amountWidth = DIGIT_WIDTH * Math.max(0, ...rows.map(({ amount }) => amount.length));
   return (
     <Box>
-      {rows.map((row) => (
-        <MeterRow key={row.name} {...row} amountWidth={amountWidth} />
+      {rows.map((row, index) => (
+        <MeterRow key={index} {...row} amountWidth={amountWidth} />
       ))}
     </Box>
   );
@@ -131,9 +130,7 @@ function MeterRow({
   return (
     <Row accessible role="group" aria-label={joinParts(name, amount, aside)} style={styles.meterRow}>
       <Text style={styles.name}>{name}</Text>
-      <Box style={styles.meter}>
-        <Meter {...meter} />
-      </Box>
+      <Meter grow {...meter} />
       <Text kind="caption" style={[styles.amount, { minWidth: amountWidth }]}>
         {amount}
       </Text>

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { openTab, type IconName } from '@/components/ui';
+import type { IconName } from '@/components/ui';
 import { useIsCoach } from '@/features/coaching';
 import { shellText } from '@/i18n/en/shell';
 
@@ -8,7 +8,6 @@ export interface Destination {
   label: string;
   icon: IconName;
   isCurrent: boolean;
-  open: () => void;
 }
 
 const TABS = [
@@ -27,6 +26,5 @@ export function useDestinations(): Destination[] {
     icon,
     label: shellText(name),
     isCurrent: pathname === href,
-    open: () => openTab(href),
   }));
 }

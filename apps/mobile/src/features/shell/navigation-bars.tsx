@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box, Icon, Tappable, Text } from '@/components/ui';
+import { Box, Icon, openTab, Tappable, Text } from '@/components/ui';
 import { shellText } from '@/i18n/en/shell';
 import { radii, space, TARGET_SIZE, themedStyles } from '@/theme';
 import { useDestinations } from './destinations';
@@ -34,8 +34,14 @@ const useStyles = themedStyles((palette) => ({
   railCurrent: { backgroundColor: palette.card },
 }));
 
+interface NavigationBarProps {
+  shape: 'tabs' | 'rail';
+  /** The tab navigator's own way to a route, which spares the router reading an address. */
+  jumpTo?: (route: string) => void;
+}
+
 /** Bottom tabs, or on a wide window a rail down the side. */
-export function NavigationBar({ shape }: { shape: 'tabs' | 'rail' }): ReactNode {
+export function NavigationBar({ shape, jumpTo }: NavigationBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isRail = shape === 'rail';
@@ -50,14 +56,14 @@ export function NavigationBar({ shape }: { shape: 'tabs' | 'rail' }): ReactNode 
             : [styles.bar, { paddingBottom: insets.bottom }]
         }
       >
-        {useDestinations().map(({ href, label, icon, isCurrent, open }) => {
+        {useDestinations().map(({ href, label, icon, isCurrent }) => {
           const tone = isCurrent ? 'accent' : 'faintInk';
           return (
             <Tappable
               key={href}
               role="tab"
               aria-selected={isCurrent}
-              onPress={open}
+              onPress={() => (jumpTo ? jumpTo(href.slice(1) || 'index') : openTab(href))}
               style={isRail ? [styles.railItem, isCurrent && styles.railCurrent] : styles.tab}
             >
               <Icon name={icon} size={24} tone={tone} />

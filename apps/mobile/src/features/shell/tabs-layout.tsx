@@ -9,12 +9,12 @@ import { NavigationBar } from './navigation-bars';
 
 const styles = StyleSheet.create({ tab: { flex: 1 } });
 
-function BelowTabs(): ReactNode {
+function BelowTabs({ jumpTo }: { jumpTo: (route: string) => void }): ReactNode {
   const { isWide } = useSurroundings();
   return (
     <Box>
       <PlayerDock />
-      {!isWide && <NavigationBar shape="tabs" />}
+      {!isWide && <NavigationBar shape="tabs" jumpTo={jumpTo} />}
     </Box>
   );
 }
@@ -31,7 +31,7 @@ export function TabsLayout(): ReactNode {
           <Box style={[styles.tab, routes[index]?.key !== route.key && OUT_OF_VIEW.hidden]}>{children}</Box>
         );
       }}
-      tabBar={() => <BelowTabs />}
+      tabBar={({ navigation }) => <BelowTabs jumpTo={navigation.navigate} />}
     />
   );
 }
