@@ -275,7 +275,7 @@ test('reorders by drag, duplicates, deletes and undoes', async ({ page, openApp 
     await page.mouse.down();
     const { x = 0, y = 0, height = 0 } = (await to.boundingBox()) ?? {};
     await page.mouse.move(x + 60, y + height / 2, { steps: 8 });
-    await expect(from.locator('..')).toHaveCSS('opacity', '0.3');
+    await expect(from).toHaveCSS('opacity', '0.3');
     await page.mouse.move(x + 62, y + height / 2);
     await page.mouse.up();
   };

@@ -71,7 +71,7 @@
           filter: brightness(0.92);
         }
       }
-      .tappable:active {
+      :where(.tappable:active) {
         opacity: 0.6;
       }
       .tappable:disabled {

@@ -201,6 +201,15 @@ test('a write is on disk before it is sent', async () => {
   expect(calls.slice(0, 3)).toEqual(['BEGIN', 'COMMIT', 'post /sync/push']);
 });
 
+test('a record stays the same object when a pull returns it unchanged', async () => {
+  const account = await signUp();
+  const phone = await syncedDevice(account);
+  phone.put('session', sessionOn(MONDAY, 'gym', { athleteId: account.user.id }));
+  const written = phone.replica.state.records.session;
+  await phone.sync();
+  expect(phone.replica.state.records.session).toBe(written);
+});
+
 describe('after the server is restored from an older backup', () => {
   test('devices bring back new, edited and deleted records, and upload only the routes that it lacks', async () => {
     const account = await signUp();

@@ -126,7 +126,7 @@ export class Replica {
     for (const change of changes) {
       const pending = this.state.outbox.get(keyOf(change));
       if (pending) queued.push({ ...pending, serverCopy: change });
-      else adopted.push(change);
+      else if (!this.holds(change)) adopted.push(change);
     }
     this.commit({ changes: adopted, queued });
     this.setDeviceValue(SYNC_POSITION, position);
@@ -217,6 +217,12 @@ export class Replica {
 
   private notInMemory(changes: readonly Change[]): Change[] {
     return changes.filter((change) => !this.stamps.has(keyOf(change)));
+  }
+
+  /** A pull returns this device's own writes too. Taking them again would redraw every screen that shows them. */
+  private holds(change: Change): boolean {
+    const held = this.versionInMemory(change);
+    return held?.updatedAt === change.updatedAt && JSON.stringify(held.data) === JSON.stringify(change.data);
   }
 
   private versionInMemory({ collection, id }: Edit): Change | undefined {

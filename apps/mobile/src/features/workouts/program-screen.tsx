@@ -26,7 +26,8 @@ import { programSizeText } from './program-list';
 import { ProgramWeek, type ProgramDay } from './program-week';
 import { TemplatePicker } from './template-picker';
 
-type OpenSheet = { addTo: number } | { day: ProgramDay } | { week: number } | { isScheduling: true };
+type OpenSheet =
+  { addTo: number } | { day: ProgramDay; index: number } | { week: number } | { isScheduling: true };
 
 /** Every edit is saved as it is made. */
 function ProgramEditor({ program }: { program: Program }): ReactNode {
@@ -55,8 +56,8 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
     setLeastWeeks(Math.max(1, weekCount - 1));
     setDays(withWeekCopies(days, week, 0), t('weekRemoved'));
   };
-  const editDay = (day: ProgramDay): void =>
-    router.push({ pathname: '/builder', params: { programId: program.id, day: days.indexOf(day) } });
+  const editDay = (index: number): void =>
+    router.push({ pathname: '/builder', params: { programId: program.id, day: index } });
   const schedule = (start: LocalDate): void => {
     const programId = newId();
     addToCalendar(
@@ -103,7 +104,7 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
           week={week}
           days={days}
           onAdd={(addTo) => setSheet({ addTo })}
-          onOpenDay={(day) => setSheet({ day })}
+          onOpenDay={(day) => setSheet({ day, index: days.indexOf(day) })}
           onOpenWeek={() => setSheet({ week })}
         />
       ))}
@@ -122,14 +123,14 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
           title={workoutTitle(sheet.day.workout)}
           onClose={close}
           entries={[
-            { icon: 'pencil-outline', title: t('editWorkout'), onPress: () => editDay(sheet.day) },
+            { icon: 'pencil-outline', title: t('editWorkout'), onPress: () => editDay(sheet.index) },
             {
               icon: 'trash-can-outline',
               tone: 'bad',
               title: t('removeWorkout'),
               onPress: () =>
                 setDays(
-                  days.filter((day) => day !== sheet.day),
+                  days.filter((_, index) => index !== sheet.index),
                   t('workoutRemoved'),
                 ),
             },
