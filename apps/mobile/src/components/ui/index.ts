@@ -5,6 +5,7 @@ export * from './date-fields';
 export * from './figure';
 export * from './icon';
 export * from './item';
+export * from './later';
 export * from './layout';
 export * from './notice';
 export * from './number-fields';

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DragArea } from '@/components/drag';
-import { Button, Column, Pager, Screen, Segments } from '@/components/ui';
+import { Button, Column, Later, Pager, Screen, Segments } from '@/components/ui';
 import { SportChips } from '@/features/workout-view';
 import { commonText, dateRangeText, dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
@@ -117,11 +117,13 @@ function Calendar({ link }: { link: unknown }): ReactNode {
               <MonthTable days={days} chosen={chosen} today={today} athlete={user} onChoose={setChosen} />
             </Column>
             <Column style={hasTwoPanes && styles.sidePane}>
-              {hasTwoPanes && <AgendaFigures days={weekDays} athlete={user} sport={sport} />}
-              <WeekAgenda
-                days={hasTwoPanes ? weekDays : days.filter(({ date }) => date === chosen)}
-                {...agenda}
-              />
+              <Later>
+                {hasTwoPanes && <AgendaFigures days={weekDays} athlete={user} sport={sport} />}
+                <WeekAgenda
+                  days={hasTwoPanes ? weekDays : days.filter(({ date }) => date === chosen)}
+                  {...agenda}
+                />
+              </Later>
             </Column>
           </>
         )}

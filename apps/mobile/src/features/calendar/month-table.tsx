@@ -13,7 +13,13 @@ import { radii, space, themedStyles, tint, useSurroundings } from '@/theme';
 const MARKS_SHOWN = 4;
 
 const useStyles = themedStyles((palette) => ({
-  week: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+  // Stretching the cells would lay each out twice.
+  week: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
   cell: {
     flex: 1,
     minHeight: 56,
@@ -36,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: 'transparent',
   },
   dropped: { opacity: 0.4 },
-  total: { minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  total: { minWidth: 44, alignSelf: 'center', alignItems: 'flex-end', justifyContent: 'center' },
 }));
 
 const useMarks = themedStyles((palette): Record<string, TextStyle> =>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
-import { Box, Button, Card, Column, Icon, Row, Text } from '@/components/ui';
+import { Box, Button, Card, Column, Icon, Later, Row, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { progressText } from '@/i18n/en/progress';
 import { space, TARGET_SIZE, useSurroundings } from '@/theme';
@@ -45,10 +45,13 @@ export function Panel({
   );
 }
 
-/** Drawn just after what comes before it, so that a tap's answer does not wait for what a phone shows further down. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  const viewer = useDeferredValue(useViewer());
-  return <ViewerContext value={viewer}>{useDeferredValue(children, null)}</ViewerContext>;
+/** `Later`, with the records that it was drawn from. */
+export function LaterPanels({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ViewerContext value={useDeferredValue(useViewer())}>
+      <Later>{children}</Later>
+    </ViewerContext>
+  );
 }
 
 /** Two children side by side on a wide window, and one under the other on a phone. */
@@ -58,7 +61,7 @@ export function Panes({ children: [first, second] }: { children: [ReactNode, Rea
     return (
       <>
         {first}
-        <Later>{second}</Later>
+        <LaterPanels>{second}</LaterPanels>
       </>
     );
   }

@@ -28,7 +28,7 @@ import { progressText as t } from '@/i18n/en/progress';
 import { paceScale, swimPaceScale, type Scale } from './figure-wording';
 import { MarkChart, MarkSheet, markTitle } from './mark-sheet';
 import { markKindName, markName, markQuantity } from './mark-wording';
-import { Gap, Later, Panel, Panes } from './panels';
+import { Gap, LaterPanels, Panel, Panes } from './panels';
 import { useViewer } from './viewer';
 import { useUsualPoolUnit, VolumeTrendPanel } from './volume-trend';
 
@@ -139,7 +139,7 @@ function SportTrends({ sport, range }: { sport: Sport; range: Range }): ReactNod
     <Panes>
       <>
         <VolumeTrendPanel view={sport} range={range} />
-        <Later>
+        <LaterPanels>
           {THRESHOLDS_OF_VIEW[sport]?.map((name) => (
             <ThresholdPanel key={name} name={name} since={since} tone={sport} />
           ))}
@@ -148,7 +148,7 @@ function SportTrends({ sport, range }: { sport: Sport; range: Range }): ReactNod
               <MarkChart series={lead} tone={sport} />
             </Panel>
           )}
-        </Later>
+        </LaterPanels>
       </>
       <>
         {kinds.map((kind) => (

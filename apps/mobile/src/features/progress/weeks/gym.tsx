@@ -12,7 +12,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { updateUser } from '@/store';
 import { COUNT_SCALE } from '../figure-wording';
 import { markKindName, markName, markQuantity, setText } from '../mark-wording';
-import { Gap, Later, MeterRows, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, MeterRows, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, oneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -160,7 +160,7 @@ export function GymBody({ week }: { week: GymWeek }): ReactNode {
     <Panes>
       <>
         {(week.muscles.length > 0 || week.sessionsWithoutSets > 0) && <Muscles week={week} />}
-        <Later>{week.topSets.length > 0 && <TopSets topSets={week.topSets} />}</Later>
+        <LaterPanels>{week.topSets.length > 0 && <TopSets topSets={week.topSets} />}</LaterPanels>
       </>
       <>
         {hasSets && (

@@ -14,7 +14,7 @@ import { joinParts } from '@/features/workout-view';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { space } from '@/theme';
 import { roadScale } from '../figure-wording';
-import { Gap, Later, MeterRows, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, MeterRows, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -141,7 +141,7 @@ export function HyroxBody({ week }: { week: HyroxWeek }): ReactNode {
             <Gap text={t('lacksDivision')} offersZones />
           )}
         </Column>
-        <Later>{!log.isPartial && <Projection projection={week.projection} />}</Later>
+        <LaterPanels>{!log.isPartial && <Projection projection={week.projection} />}</LaterPanels>
       </>
       <>
         {hasRunning && (

@@ -9,7 +9,7 @@ import { dateText } from '@/i18n';
 import { figureText } from '@/i18n/en/progress-figures';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { scaleOf } from '../figure-wording';
-import { Gap, Later, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, Panel, Panes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -82,7 +82,7 @@ export function OverviewBody({ week }: { week: OverviewWeek }): ReactNode {
             {week.estimatedLoads > 0 && <Gap text={t('estimatedLoads', { count: week.estimatedLoads })} />}
           </DaysPanel>
         )}
-        <Later>{!log.isPartial && <Balance balance={week.balance} />}</Later>
+        <LaterPanels>{!log.isPartial && <Balance balance={week.balance} />}</LaterPanels>
       </>
       <WeekSessions week={week} />
     </Panes>
