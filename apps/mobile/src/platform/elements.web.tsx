@@ -37,7 +37,7 @@ export function drawBox({ style, accessible: _, collapsable: __, ...attributes }
   return drawn('div', 'box', style, attributes);
 }
 
-export const Box = drawBox;
+export const Box = (props: BoxProps): ReactNode => drawBox(props);
 
 export function drawWords({
   style,
