@@ -67,8 +67,6 @@ const sendableRecords = (replica: Replica): Change[] =>
 async function pushRecords({ replica, http, deviceId }: SyncParts): Promise<void> {
   for (let waiting = sendableRecords(replica); waiting.length > 0; waiting = sendableRecords(replica)) {
     const changes = nextBatch(waiting);
-    // The disk comes first, so that an app killed in between never wakes up behind what it sent. A full one does not hold sync up.
-    await replica.disk.flush();
     await holdIfRefused(replica, changes, async () => {
       const reply = pushReplySchema.parse((await http.post('/sync/push', { deviceId, changes })).data);
       replica.settle(changes, reply.rejected);

@@ -11,7 +11,7 @@ const DockBar = onDemand(async () => (await import('./screens')).DockBar);
 export function PlayerHost(): ReactNode {
   const playing = usePlaying();
   const { wanted } = useConflict();
-  // On a full disk only the server took the Finish. Finishing the stale journal again would replace the whole Session.
+  // After a kill or on a full disk, only the server may have the Finish. Finishing the stale journal again would replace the whole Session.
   const isFinished = Boolean(useSession(playing?.sessionId));
   useEffect(() => {
     if (isFinished) storePlay(undefined);

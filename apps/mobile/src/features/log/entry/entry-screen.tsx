@@ -28,7 +28,7 @@ import {
 } from '@/components/ui';
 import { SportChips, useSportsInOrder } from '@/features/workout-view';
 import { logText as t } from '@/i18n/en/log';
-import { fetchRoute, saveRecord, useRecords, useUser } from '@/store';
+import { fetchRoute, flushToDisk, saveRecord, useRecords, useUser } from '@/store';
 import { RpePicker } from '../rpe-picker';
 import { sessionTitle } from '../wording';
 import { useEntryForm, type EntryForm } from './entry-form';
@@ -116,6 +116,8 @@ export function EntryScreen({ title, base, isStored, draftKey }: EntryScreenProp
       if (hasSaved.current) return;
       hasSaved.current = true;
       saveRecord('session', await sessionOf(valid, base, user));
+      // "Saved" must hold if the app is closed at once.
+      await flushToDisk();
       if (!isStored) {
         router.replace(`/session/${base.id}`);
         showToast(t('saved'));
