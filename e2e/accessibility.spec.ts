@@ -4,6 +4,8 @@ import {
   askCoach,
   fitActivity,
   linkCoach,
+  saveProgram,
+  saveTemplate,
   Subscriptions,
   type TestClient,
   type TestServer,
@@ -105,10 +107,9 @@ async function seed(server: TestServer, athlete: TestClient): Promise<Record<str
   await member.push(demoChanges(training, Date.parse(TEST_NOW) + 60_000));
   await linkCoach(athlete, member);
 
-  const id = crypto.randomUUID();
   const workout = knownWorkout('C1');
-  await athlete.save('workoutTemplate', { ...workout, id, ownerId, estDurationSec: 300, source: 'manual' });
-  await athlete.save('program', { id, ownerId, title: 'Base', days: [{ dayOffset: 0, workout }] });
+  const { id } = await saveTemplate(athlete, workout);
+  const programId = await saveProgram(athlete, workout);
   await askCoach(athlete, 'Give me a gym workout');
   const { body } = await athlete.request<ImportReply>('POST', '/imports', fitActivity(RUN));
   const [recorded] = (await member.request<ImportReply>('POST', '/imports', fitActivity(RUN))).body.sessions;
@@ -120,7 +121,7 @@ async function seed(server: TestServer, athlete: TestClient): Promise<Record<str
     builder: `/builder?templateId=${id}`,
     'exercise/[id]': '/exercise/back-squat',
     'plan/[id]': `/plan/${demo.plans.at(-1)?.id}`,
-    'program/[id]': `/program/${id}`,
+    'program/[id]': `/program/${programId}`,
     'replay/[sessionId]': `/replay/${body.sessions[0]?.id}`,
     'session/[id]': `/session/${body.sessions[0]?.id}`,
     'summary/[id]': `/summary/${lifted?.id}`,
@@ -195,14 +196,9 @@ const FACES = {
 
 test('axe finds nothing serious on any face of the player', async ({ page, player, athlete, openApp }) => {
   const auditor = new Auditor(page);
-  const templates = Object.keys(FACES).map((known) => ({
-    ...knownWorkout(known),
-    id: crypto.randomUUID(),
-    ownerId: athlete.user.id,
-    estDurationSec: 0,
-    source: 'manual' as const,
-  }));
-  await athlete.save('workoutTemplate', ...templates);
+  const templates = await Promise.all(
+    Object.keys(FACES).map((known) => saveTemplate(athlete, knownWorkout(known))),
+  );
   await openApp();
   for (const [index, [known, shows]] of Object.entries(FACES).entries()) {
     await player.at(index * 100);

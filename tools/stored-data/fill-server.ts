@@ -3,6 +3,8 @@ import {
   gpxActivity,
   linkCoach,
   type ProviderStandIn,
+  saveProgram,
+  saveTemplate,
   type TestClient,
   type TestServer,
 } from '@multisport/api/testing';
@@ -29,19 +31,8 @@ async function addOwnRecords(athlete: TestClient): Promise<void> {
   await athlete.save('goal', ...demo.goals.slice(0, 2));
   await athlete.save('measurement', ...demo.measurements.slice(0, 3));
   await athlete.push([athlete.change('measurement', demo.measurements[0]?.id ?? '')]);
-  await athlete.save('workoutTemplate', {
-    ...workout,
-    id: newId(),
-    ownerId: id,
-    estDurationSec: 1800,
-    source: 'manual',
-  });
-  await athlete.save('program', {
-    id: newId(),
-    ownerId: id,
-    title: 'Base',
-    days: [{ dayOffset: 0, workout }],
-  });
+  await saveTemplate(athlete, workout);
+  await saveProgram(athlete, workout);
   await athlete.save('exercise', {
     id: newId(),
     ownerId: id,

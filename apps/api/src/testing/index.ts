@@ -12,3 +12,4 @@ export { addCoachedAthlete, linkCoach } from './coaching';
 export { intervalsRun, whoopRecovery, whoopSleep } from '../connections/testing/samples';
 export { downloadExport } from '../account/testing/exports';
 export { openPostgres } from '../db/postgres';
+export { saveProgram, saveTemplate } from './templates';

@@ -6,6 +6,7 @@ import { uploadFile } from '../../imports/testing/upload-file';
 import { askCoach } from '../../testing/chat';
 import { addCoachedAthlete } from '../../testing/coaching';
 import { aPlan, aSession } from '../../testing/sample-records';
+import { saveProgram, saveTemplate } from '../../testing/templates';
 import { bodyOf, type TestClient } from '../../testing/test-client';
 import type { TestServer } from '../../testing/test-server';
 
@@ -49,19 +50,8 @@ export async function fullAccount(server: TestServer): Promise<{ athlete: TestCl
   });
   await athlete.save('exercise', exercise);
   await athlete.save('session', session);
-  await athlete.save('workoutTemplate', {
-    ...workout,
-    id: newId(),
-    ownerId: id,
-    estDurationSec: 1800,
-    source: 'manual',
-  });
-  await athlete.save('program', {
-    id: newId(),
-    ownerId: id,
-    title: 'Base',
-    days: [{ dayOffset: 0, workout }],
-  });
+  await saveTemplate(athlete, workout);
+  await saveProgram(athlete, workout);
   const comment = { athleteId: id, authorId: id, sessionId: session.id, createdAt: `${TODAY}T08:00:00Z` };
   await athlete.save('comment', { ...comment, id: newId(), text: 'Heavy' });
   bodyOf(
