@@ -1,6 +1,4 @@
-import type { TestClient, TestServer } from '@multisport/api/testing';
 import { knownWorkout, sessionOn } from '@multisport/shared/fixtures';
-import type { Page } from '@playwright/test';
 import { expect, newAthlete, openAppAs, signInByMail } from './support';
 import { test } from './support/player';
 
@@ -50,27 +48,18 @@ test('a workout that was finished on a full disk does not come back', async ({
   await expect(page.getByText('No workout in progress')).toBeVisible();
 });
 
-/** Opens a new account that has one ride, then takes the server back to before it. */
-async function loseAccount(
-  page: Page,
-  server: TestServer,
-  restore: { isMarked: boolean },
-): Promise<TestClient> {
-  const backup = await server.backUp();
-  const athlete = await newAthlete(server);
-  await athlete.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
-  await openAppAs(page, server, athlete);
-  await expect(page.getByText('Commute')).toBeVisible();
-  await backup.restore(restore);
-  await page.evaluate(() => dispatchEvent(new Event('online')));
-  return athlete;
-}
-
 test('an account that a restore lost comes back from the device at its next sign-in', async ({
   page,
   server,
 }) => {
-  const lost = await loseAccount(page, server, { isMarked: true });
+  const backup = await server.backUp();
+  const lost = await newAthlete(server);
+  await lost.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
+  await openAppAs(page, server, lost);
+  await expect(page.getByText('Commute')).toBeVisible();
+
+  await backup.restore();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
   await signInByMail(page, server, lost.user.email);
   await expect(page.getByText('Commute')).toBeVisible();
@@ -84,7 +73,14 @@ test('an account that is gone with no restore leaves nothing to the next one of 
   page,
   server,
 }) => {
-  const gone = await loseAccount(page, server, { isMarked: false });
+  const backup = await server.backUp();
+  const gone = await newAthlete(server);
+  await gone.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
+  await openAppAs(page, server, gone);
+  await expect(page.getByText('Commute')).toBeVisible();
+
+  await backup.restore({ isMarked: false });
+  await page.evaluate(() => dispatchEvent(new Event('online')));
   await signInByMail(page, server, gone.user.email);
   await expect(page.getByRole('heading', { name: 'Set up your training' })).toBeVisible();
   expect(await (await server.signIn(gone.user.email)).records('session')).toEqual([]);
