@@ -48,39 +48,45 @@ test('a workout that was finished on a full disk does not come back', async ({
   await expect(page.getByText('No workout in progress')).toBeVisible();
 });
 
-test('an account that a restore lost comes back from the device at its next sign-in', async ({
+async function openWithCommute(page, server) {
+  const athlete = await newAthlete(server);
+  await athlete.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
+  await openAppAs(page, server, athlete);
+  await expect(page.getByText('Commute')).toBeVisible();
+  return athlete;
+}
+
+async function seeSignInEnd(page) {
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+}
+
+test('an account lost in a restore, even an unmarked one, comes back from the device at its next sign-in', async ({
   page,
   server,
 }) => {
   const backup = await server.backUp();
-  const lost = await newAthlete(server);
-  await lost.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
-  await openAppAs(page, server, lost);
-  await expect(page.getByText('Commute')).toBeVisible();
+  const { user } = await openWithCommute(page, server);
+  await backup.restore({ isMarked: false });
+  await seeSignInEnd(page);
 
-  await backup.restore();
-  await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
-  await signInByMail(page, server, lost.user.email);
+  await signInByMail(page, server, user.email);
   await expect(page.getByText('Commute')).toBeVisible();
-  const heir = await server.signIn(lost.user.email);
+  const heir = await server.signIn(user.email);
   await expect
     .poll(() => heir.records('session'))
     .toMatchObject([{ title: 'Commute', athleteId: heir.user.id }]);
 });
 
-test('an account that is gone with no restore leaves nothing to the next one of its address', async ({
+test('an account deleted while a device was signed out leaves nothing to the next one of its address', async ({
   page,
   server,
 }) => {
-  const backup = await server.backUp();
-  const gone = await newAthlete(server);
-  await gone.save('session', sessionOn('2027-01-06', 'bike', { title: 'Commute' }));
-  await openAppAs(page, server, gone);
-  await expect(page.getByText('Commute')).toBeVisible();
+  const gone = await openWithCommute(page, server);
+  await gone.request('POST', '/auth/signout');
+  await seeSignInEnd(page);
+  await (await server.signIn(gone.user.email)).request('DELETE', '/account');
 
-  await backup.restore({ isMarked: false });
-  await page.evaluate(() => dispatchEvent(new Event('online')));
   await signInByMail(page, server, gone.user.email);
   await expect(page.getByRole('heading', { name: 'Set up your training' })).toBeVisible();
   expect(await (await server.signIn(gone.user.email)).records('session')).toEqual([]);

@@ -1,5 +1,6 @@
 import {
   emailField,
+  LIMITS,
   signInCodeField,
   type SignInOptions,
   signInOptionsSchema,
@@ -16,14 +17,23 @@ import { RateLimiter } from './rate-limiter';
 import { SignIn } from './sign-in';
 import { Tokens } from './tokens';
 
+/** The accounts of which a signed-out device still holds a copy. */
+const heldAccountIds = z.array(z.uuid()).max(LIMITS.heldAccounts).default([]);
+
 const signInRequestSchema = z.discriminatedUnion(
   'provider',
   [
-    z.object({ provider: z.undefined().optional(), email: emailField, code: signInCodeField.optional() }),
+    z.object({
+      provider: z.undefined().optional(),
+      email: emailField,
+      code: signInCodeField.optional(),
+      heldAccountIds,
+    }),
     z.object({
       provider: z.enum(ID_PROVIDERS),
       idToken: z.string().min(1).max(10_000),
       nonce: z.string().min(1).max(500),
+      heldAccountIds,
     }),
   ],
   'Send an email address, or an id token from apple or google.',
@@ -58,8 +68,13 @@ export class AuthController {
   ): Promise<SignInReply | { sent: true }> {
     const max = this.settings.SIGNIN_CALLS_PER_CALLER;
     await this.limiter.spend(`signin:${request.ip}`, { max, windowMin: 10 });
-    if (body.provider) return this.signIn.withIdToken(body.provider, body.idToken, body.nonce);
-    if (body.code) return this.signIn.withCode(body.email, body.code);
+    const withDeletions = async (signedIn: SignInReply): Promise<SignInReply> => ({
+      ...signedIn,
+      deletedAccountIds: await this.tokens.deletedAmong(body.heldAccountIds),
+    });
+    if (body.provider)
+      return this.signIn.withIdToken(body.provider, body.idToken, body.nonce).then(withDeletions);
+    if (body.code) return this.signIn.withCode(body.email, body.code).then(withDeletions);
     await this.signIn.mailCode(body.email);
     reply.status(202);
     return { sent: true };

@@ -8,7 +8,6 @@ import { SECRET } from '../core/secret';
 import { SETTINGS, type Settings } from '../core/settings';
 import { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
-import { readEpoch } from '../sync/epoch';
 import { RecordStore } from '../sync/record-store';
 import { type Authenticator, CODE_LIFE_MIN, createAuthenticator, type SignedIn } from './better-auth';
 import { badIdToken, createVerifiers, type IdProvider } from './id-tokens';
@@ -91,8 +90,7 @@ export class SignIn {
   private welcome({ token, user: { id, email, name } }: SignedIn): Promise<SignInReply> {
     return this.records.transact(id, async (tx) => {
       const known = await this.records.get(id, 'user', id, tx);
-      const epoch = await readEpoch(tx);
-      if (known) return { token, user: known, epoch };
+      if (known) return { token, user: known };
       const user: User = {
         id,
         email,
@@ -106,7 +104,7 @@ export class SignIn {
       };
       const author = { kind: 'derived', by: 'sign-in' } as const;
       await this.records.save(id, [{ collection: 'user', data: user }], { author, tx });
-      return { token, user, epoch };
+      return { token, user };
     });
   }
 }

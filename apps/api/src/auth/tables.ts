@@ -71,7 +71,7 @@ export const rateLimits = pgTable('rate_limits', {
   userId: uuid('user_id').references(() => accounts.id, { onDelete: 'cascade' }),
 });
 
-/** Lets a deleted account's devices be told so. A digest of a random token says nothing of whose it was. */
+/** Lets a deleted account's devices be told so. A digest of a random token or id says nothing of whose it was. */
 export const deletedSignIns = pgTable('deleted_sign_ins', {
   tokenDigest: text('token_digest').primaryKey(),
   expiresAt: instant('expires_at').notNull(),

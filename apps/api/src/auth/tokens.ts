@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { ACCOUNT_DELETED } from '@multisport/shared/records';
 import { Inject, Injectable } from '@nestjs/common';
-import { eq, lt, sql } from 'drizzle-orm';
+import { eq, inArray, lt, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Database, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
@@ -80,15 +80,27 @@ export class Tokens {
   async markDeleted(userId: string, tx: Db): Promise<void> {
     const ended = await tx.delete(signIns).where(eq(signIns.userId, userId)).returning();
     const expiresAt = new Date(Date.now() + DELETION_NOTICE_MS);
-    for (const { token } of ended)
-      await tx.insert(deletedSignIns).values({ tokenDigest: digestOf(token), expiresAt });
+    // A device whose sign-in had already ended has only the account's id to ask by.
+    for (const token of [userId, ...ended.map((signIn) => signIn.token)])
+      await tx
+        .insert(deletedSignIns)
+        .values({ tokenDigest: digestOf(token), expiresAt })
+        .onConflictDoNothing();
+  }
+
+  /** Those that were noted as deleted, of some tokens or account ids. */
+  async deletedAmong(keys: readonly string[]): Promise<string[]> {
+    const notes = await this.database.db
+      .select()
+      .from(deletedSignIns)
+      .where(inArray(deletedSignIns.tokenDigest, keys.map(digestOf)));
+    return keys.filter((key) => notes.some(({ tokenDigest }) => tokenDigest === digestOf(key)));
   }
 
   /** A device clears its copy only when told of a deletion: after any other refusal that copy may be the only one. */
   private async refusalOf(request: FastifyRequest): Promise<ApiError> {
-    const isNoted = eq(deletedSignIns.tokenDigest, digestOf(tokenOf(request)));
     const headers = { 'www-authenticate': 'Bearer' };
-    return (await this.database.db.$count(deletedSignIns, isNoted)) > 0
+    return (await this.deletedAmong([tokenOf(request)])).length > 0
       ? new ApiError(401, ACCOUNT_DELETED, 'This account has been deleted.', headers)
       : new ApiError(401, 'unauthorized', 'Sign in again.', headers);
   }

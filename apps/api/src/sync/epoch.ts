@@ -6,11 +6,6 @@ export async function ensureEpoch(db: Db): Promise<void> {
   await db.insert(syncEpoch).values({}).onConflictDoNothing();
 }
 
-export async function readEpoch(db: Db): Promise<string | undefined> {
-  const [row] = await db.select().from(syncEpoch);
-  return row?.epoch;
-}
-
 /** Call after restoring a backup. Every device then pulls from the start and resends what it holds. */
 export async function renewEpoch(db: Db): Promise<void> {
   await db.update(syncEpoch).set({ epoch: sql`gen_random_uuid()` });

@@ -60,7 +60,7 @@ function readChange(sent: unknown): Edit | Refusal {
 
 @Injectable()
 export class SyncService implements OnModuleInit {
-  private readonly epochQuery;
+  private readonly positionQuery;
   private readonly pageQuery;
   private readonly pullListeners: ((ownerId: string) => Promise<void>)[] = [];
 
@@ -69,12 +69,16 @@ export class SyncService implements OnModuleInit {
     @Inject(RecordStore) private readonly store: RecordStore,
     @Inject(Clock) private readonly clock: Clock,
   ) {
-    this.epochQuery = database.db.select().from(syncEpoch).prepare('epoch');
+    const lastSeq = sql`coalesce((select last_seq from sync_owners where id = ${owner}), 0)`.mapWith(Number);
+    this.positionQuery = database.db
+      .select({ epoch: syncEpoch.epoch, lastSeq })
+      .from(syncEpoch)
+      .prepare('position');
     this.pageQuery = database.db
       .select({
         changes: sql<string | null>`changes`,
         pageSeq: sql<string | number | null>`page_seq`,
-        lastSeq: sql`coalesce((select last_seq from sync_owners where id = ${owner}), 0)`.mapWith(Number),
+        lastSeq,
         epoch: sql<string>`(select epoch from sync_epoch)`,
       })
       .from(PAGE)
@@ -93,15 +97,16 @@ export class SyncService implements OnModuleInit {
   async push(ownerId: string, deviceId: string, changes: readonly unknown[]): Promise<PushReply> {
     const read = changes.map(readChange);
     const edits = read.filter((change) => 'collection' in change);
+    const [before] = await this.positionQuery.execute({ ownerId });
     const { accepted, rejected } = await this.store.write(ownerId, edits, {
       author: { kind: 'device', deviceId },
     });
-    const [row] = await this.epochQuery.execute();
     return {
       accepted,
       rejected: [...read.filter((change) => 'code' in change), ...rejected],
       serverTime: this.clock.nowMs(),
-      epoch: row?.epoch ?? '',
+      epoch: before?.epoch ?? '',
+      cursorBefore: before?.lastSeq,
     };
   }
 

@@ -90,7 +90,7 @@ async function close(account: OpenAccount, cause: Refusal | undefined): Promise<
   if (cause === 'deleted') return deleteAccountFile(userId).finally(credentialVault.clear);
   if (isDisposable) return deleteAccountFile(userId);
   const email = replica.state.records.user.get(userId)?.email ?? '';
-  await rememberLapsed({ serverUrl: account.serverUrl, email, userId, epoch: replica.position.epoch });
+  await rememberLapsed({ serverUrl: account.serverUrl, email, userId });
 }
 
 /** Without a cause, the user has signed out. */

@@ -222,17 +222,21 @@ describe('after the server is restored from an older backup', () => {
     for (const device of [phone, tablet]) await expectInStep(device, account);
   });
 
-  test('a device notices by its cursor when the restore was not marked', async () => {
-    const account = await signUp();
-    const phone = await syncedDevice(account);
-    const backup = await server.backUp();
-    const route = recordRun(phone, account, MONDAY);
-    await phone.sync();
-    await backup.restore({ isMarked: false });
-    await phone.sync();
-    await expectInStep(phone, account);
-    await expectRoutes(account, [route]);
-  });
+  test.each([0, 1, 20])(
+    'a device with %i unsent runs notices by its cursor a restore that was not marked',
+    async (unsent) => {
+      const account = await signUp();
+      const phone = await syncedDevice(account);
+      const backup = await server.backUp();
+      const routes = [recordRun(phone, account, MONDAY)];
+      await phone.sync();
+      await backup.restore({ isMarked: false });
+      routes.push(...Array.from({ length: unsent }, () => recordRun(phone, account, MONDAY)));
+      await phone.sync();
+      await expectInStep(phone, account);
+      await expectRoutes(account, routes);
+    },
+  );
 
   test("a lost coach link goes, its workouts become the athlete's, and the coach's words do not", async () => {
     const [coach, athlete] = [await signUp({ role: 'coach' }), await signUp()];

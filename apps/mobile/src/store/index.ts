@@ -14,6 +14,7 @@ export * from './api-error';
 export * from './event-stream';
 export * from './history';
 export * from './hooks';
+export { heldAccountIds } from './lapsed-accounts';
 export { onOwnerChange } from './sync-triggers';
 export * from './today';
 export * from './writes';

@@ -1,4 +1,4 @@
-import type { SignInReply } from '@multisport/shared/records';
+import { LIMITS, type SignInReply } from '@multisport/shared/records';
 import { deleteAccountFile, openAccountFile } from '@/db/account-file';
 import { inheritFile } from '@/db/inherit-file';
 import { createPreferences } from '@/platform/preferences';
@@ -8,8 +8,6 @@ interface LapsedAccount {
   serverUrl: string;
   email: string;
   userId: string;
-  /** The server's, when this device last reached it. */
-  epoch: string | undefined;
 }
 
 /** The accounts whose files stay on this device while they are signed out. */
@@ -31,18 +29,28 @@ async function passOn(oldId: string, heirId: string): Promise<void> {
   await inheritFile(old, heir).finally(() => Promise.all([old.file.closeAsync(), heir.file.closeAsync()]));
 }
 
-/**
- * The same address signs in under a new id when its account is gone. Under a new epoch a restore lost it, and this
- * device holds the only copy, which the new account inherits. Under the same epoch it was deleted.
- */
-export async function reclaimLapsed(serverUrl: string, { user, epoch }: SignInReply): Promise<void> {
+async function lapsedOn(serverUrl: string): Promise<LapsedAccount[]> {
   await lapsed.persist.rehydrate();
-  const old = lapsed
-    .getState()
-    .accounts.find((account) => account.serverUrl === serverUrl && account.email === user.email);
-  if (!old) return;
-  const isGone = old.userId !== user.id;
-  if (isGone && old.epoch !== epoch) await passOn(old.userId, user.id);
-  forget(old.userId);
-  if (isGone) await whenFilesAreFree(() => deleteAccountFile(old.userId));
+  return lapsed.getState().accounts.filter((account) => account.serverUrl === serverUrl);
+}
+
+/** For a sign-in to ask which of them were deleted. */
+export const heldAccountIds = async (serverUrl: string): Promise<string[]> =>
+  (await lapsedOn(serverUrl)).map(({ userId }) => userId).slice(-LIMITS.heldAccounts);
+
+/**
+ * A copy is erased only on the server's word that its account was deleted. Otherwise an address that signs in under
+ * a new id was lost in a restore, and the new account inherits what may be the only copy.
+ */
+export async function reclaimLapsed(
+  serverUrl: string,
+  { user, deletedAccountIds = [] }: SignInReply,
+): Promise<void> {
+  for (const { userId, email } of await lapsedOn(serverUrl)) {
+    const wasDeleted = deletedAccountIds.includes(userId);
+    if (!wasDeleted && email !== user.email) continue;
+    if (!wasDeleted && userId !== user.id) await passOn(userId, user.id);
+    forget(userId);
+    if (userId !== user.id) await whenFilesAreFree(() => deleteAccountFile(userId));
+  }
 }

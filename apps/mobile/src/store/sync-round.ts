@@ -70,7 +70,7 @@ async function pushRecords({ replica, http, deviceId }: SyncParts): Promise<void
     await holdIfRefused(replica, changes, async () => {
       const reply = pushReplySchema.parse((await http.post('/sync/push', { deviceId, changes })).data);
       replica.settle(changes, reply.rejected);
-      await noteServer(replica, reply);
+      await noteServer(replica, { ...reply, cursor: reply.cursorBefore });
     });
   }
 }

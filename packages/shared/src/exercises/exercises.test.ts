@@ -13,6 +13,7 @@ import {
   orderLibrary,
   matchExerciseName,
   modalityOf,
+  prepareSearch,
   searchExercises,
   type ExerciseFacts,
 } from '.';
@@ -96,6 +97,13 @@ describe('matchExerciseName', () => {
 });
 
 describe('searchExercises', () => {
+  it('finds the same however much of its work was done ahead', () => {
+    const list = [...BUILT_IN_EXERCISES];
+    expect(prepareSearch(list)).toBe(true);
+    expect(searchExercises(list, 'press')).toEqual(searchExercises(BUILT_IN_EXERCISES, 'press'));
+    expect(prepareSearch(list)).toBe(false);
+  });
+
   it.each([
     ['squats', 'back-squat'],
     ['press bench', 'bench-press'],

@@ -13,10 +13,11 @@ const SAME_WORD = new Map([
 /** Written open, hyphenated or closed, these are one word. */
 const COMPOUNDS = /\b(?:(pull|push|chin|sit|step|get|muscle|press) (ups?|downs?)|(skull) (crushers?))\b/g;
 
+/** Singular, with shorthand written out. */
 function baseForm(word: string): string {
-  const singular = word
-    .replace(/(ss|ch|sh|x)es$/, '$1')
-    .replace(/([^s])s$/, (plural, last: string) => (word.length > 2 ? last : plural));
+  const singular = word.endsWith('s')
+    ? word.replace(/(ss|ch|sh|x)es$/, '$1').replace(/([^s])s$/, word.length > 2 ? '$1' : '$&')
+    : word;
   return SAME_WORD.get(singular) ?? singular;
 }
 
@@ -31,7 +32,13 @@ export function plainWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** The words of a name in the form that is compared: singular, with shorthand written out. */
-export function nameWords(text: string): string[] {
-  return plainWords(text).join(' ').replace(COMPOUNDS, '$1$2$3$4').split(' ').filter(Boolean).map(baseForm);
+function closeCompounds(words: string[]): string[] {
+  const open = words.join(' ');
+  const closed = open.replace(COMPOUNDS, '$1$2$3$4');
+  return closed === open ? words : closed.split(' ');
 }
+
+/** Plain words in the form that is compared. */
+export const comparedWords = (plain: string[]): string[] => closeCompounds(plain).map(baseForm);
+
+export const nameWords = (text: string): string[] => comparedWords(plainWords(text));

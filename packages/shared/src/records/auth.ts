@@ -16,8 +16,8 @@ export const signInCodeField = z
 export const signInReplySchema = z.object({
   token: z.string(),
   user: userSchema,
-  /** As in a pull. By it a device tells an account that a restore lost from one that was deleted. */
-  epoch: z.string().optional(),
+  /** Those of the request's `heldAccountIds` that were deleted, as against lost in a restore. */
+  deletedAccountIds: z.array(z.string()).optional(),
 });
 export type SignInReply = z.infer<typeof signInReplySchema>;
 

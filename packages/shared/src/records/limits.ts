@@ -17,6 +17,8 @@ export const LIMITS = {
   inviteDays: 14,
   /** 24 hours at 1 Hz, with room to spare. */
   routePoints: 200_000,
+  /** Signed-out accounts that one sign-in can ask after. */
+  heldAccounts: 100,
   pushChanges: 500,
   pullChanges: 5000,
 } as const;

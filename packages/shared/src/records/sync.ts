@@ -34,6 +34,8 @@ export type Refusal = z.infer<typeof refusalSchema>;
 export const pushReplySchema = z.object({
   accepted: z.array(z.string()),
   rejected: z.array(refusalSchema),
+  /** Where a pull would have ended before this push. A device that is past it has outlived a restore. */
+  cursorBefore: z.number().optional(),
   /** Epoch milliseconds. */
   serverTime: z.number(),
   epoch: z.string(),

@@ -1,6 +1,6 @@
 import { signInOptionsSchema, signInReplySchema, type SignInOptions } from '@multisport/shared/records';
 import { useEffect, useState } from 'react';
-import { api, completeSignIn, describeApiError, useConnection } from '@/store';
+import { api, completeSignIn, describeApiError, heldAccountIds, useConnection } from '@/store';
 
 interface SignIn {
   options: SignInOptions | undefined;
@@ -30,7 +30,7 @@ export function useSignIn(): SignIn {
     setBusy(true);
     setFailure(undefined);
     const message = await api
-      .post('/auth/signin', body)
+      .post('/auth/signin', { ...body, heldAccountIds: await heldAccountIds(serverUrl) })
       .then(({ status, data }) =>
         status === 202 ? undefined : completeSignIn(signInReplySchema.parse(data)),
       )

@@ -33,8 +33,10 @@ export function useLibrary(sport: Sport | undefined): Library {
   }, [custom, recent, sport]);
 
   useEffect(() => {
-    const afterPaint = setTimeout(() => prepareSearch(library.active));
-    return () => clearTimeout(afterPaint);
+    let next = setTimeout(function prepareSlice() {
+      if (prepareSearch(library.active)) next = setTimeout(prepareSlice);
+    });
+    return () => clearTimeout(next);
   }, [library]);
   return library;
 }
