@@ -24,6 +24,12 @@ test('a card shows overload from the log, and is edited, saved and started', asy
 
   await card.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('textbox', { name: 'Workout name' }).fill('Squat day');
+  // With the draft on disk the app starts again, first on the chat, as a phone would, and then on the builder itself.
+  await page.waitForTimeout(500);
+  await page.goto('/assistant');
+  await card.getByRole('button', { name: 'Edit' }).click();
+  await expect(page.getByText('This is your unsaved draft.')).toBeVisible();
+  await page.reload();
   await page.getByRole('button', { name: 'Done' }).click();
   const edited = page.getByRole('article', { name: 'Squat day' });
   await edited.getByRole('button', { name: 'Save to calendar' }).click();
@@ -31,6 +37,8 @@ test('a card shows overload from the log, and is edited, saved and started', asy
   await expect
     .poll(() => athlete.records('plannedWorkout'))
     .toMatchObject([{ date: '2027-01-06', templateSnapshot: { title: 'Squat day', source: 'ai' } }]);
+
+  expect(await athlete.records('workoutTemplate')).toEqual([]);
 
   await page.reload();
   await edited.getByRole('button', { name: 'Start' }).click();

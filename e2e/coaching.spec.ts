@@ -299,6 +299,11 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   await page.getByRole('radio', { name: 'Tue' }).click();
   await button(page, 'Open in builder').click();
   await page.getByRole('textbox', { name: 'Workout name' }).fill('Short reps');
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect(page.getByText('For Runner')).toBeVisible();
+  // Zone 4 by the athlete's threshold pace. The coach has none.
+  await expect(button(page, /800 m.*4:\d\d.*km/)).toBeVisible();
   await button(page, 'Done').click();
   await button(nextWeek(page), /^6 × 800 m/).click();
   await button(page, 'Remove').click();

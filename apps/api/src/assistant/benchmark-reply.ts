@@ -1,5 +1,5 @@
 import type { Reply, Trainee } from '@multisport/shared/planner';
-import { STARTER_WORKOUTS } from '@multisport/shared/starters';
+import { startersFor } from '@multisport/shared/starters';
 
 const FILLER =
   /\b(?:give|me|i|want|to|do|lets|can|the|a|please|today|workout|wod|benchmark|crossfit)\b|[^\p{L}\p{N}]/gu;
@@ -7,9 +7,9 @@ const FILLER =
 const gistOf = (text: string): string => text.toLowerCase().replace(/['’]/g, '').replace(FILLER, '');
 
 /** "Give me Murph". It lives on the server so that the app's planner need not load the starters. */
-export function benchmarkReply(content: string, { today }: Trainee): Reply | undefined {
+export function benchmarkReply(content: string, { athlete, today }: Trainee): Reply | undefined {
   const gist = gistOf(content);
-  const workout = STARTER_WORKOUTS.find(
+  const workout = startersFor(athlete.units).find(
     ({ title, sport, benchmarkId }) => sport === 'crossfit' && benchmarkId && gistOf(title) === gist,
   );
   if (!workout) return undefined;

@@ -31,6 +31,7 @@ import {
   withAllSuggestions,
   withItem,
   withoutPreset,
+  withPlaced,
   withPreset,
   type CoachedLog,
   type RosterRow,
@@ -163,6 +164,17 @@ describe('the roster', () => {
 });
 
 describe('the draft', () => {
+  test('a built workout finds its place after a restart, and is added when that has gone', () => {
+    const opened = (): WeekDraft =>
+      currentDraft(null, { weekStart: TODAY, today: TODAY, plans: [planOn(LAST_WEEK, REPEATS)], newId });
+    const slot = { date: TODAY, replaced: opened().items[0] };
+    const built = { date: TODAY, workout: EASY, isByHand: true };
+    expect(withPlaced(opened(), slot, EASY, newId).items).toMatchObject([
+      { ...built, before: { workout: REPEATS } },
+    ]);
+    expect(withPlaced({ weekStart: TODAY, items: [] }, slot, EASY, newId).items).toMatchObject([built]);
+  });
+
   const lastWeek = [
     planOn('2030-03-04', LIFTS),
     planOn('2030-03-05', REPEATS),

@@ -1,5 +1,5 @@
 import { weeklyCopies, writtenWorkoutOf, type DatedWorkout } from '../calendar';
-import type { PlannedWorkout } from '../records';
+import type { PlannedWorkout, Workout } from '../records';
 import { shiftDate, type LocalDate } from '../units';
 import type { DraftItem, WeekDraft } from './requests';
 import { isSameDated } from './same-workout';
@@ -93,6 +93,28 @@ export const withAdded = (
     ...workouts.map(({ date, workout }) => ({ id: newId(), date, workout, isByHand: true })),
   ],
 });
+
+/** Where a picked or built workout goes: on a day, or in another's place. */
+export interface DraftSlot {
+  date: LocalDate;
+  replaced?: DraftItem;
+}
+
+/** A week that was never saved has new ids after a restart. A workout whose place has gone is added. */
+export function withPlaced(
+  draft: WeekDraft,
+  { date, replaced }: DraftSlot,
+  workout: Workout,
+  newId: () => string,
+): WeekDraft {
+  const item =
+    replaced &&
+    (draft.items.find(({ id }) => id === replaced.id) ??
+      draft.items.find((one) => isSameDated(one, replaced)));
+  return item
+    ? withItem(draft, item.id, { workout, isByHand: true })
+    : withAdded(draft, [{ date, workout }], newId);
+}
 
 /** The week holds only these from today on. Each takes the place of one on its day, so it shows as a change. */
 export function withOnly(

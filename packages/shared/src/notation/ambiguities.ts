@@ -59,13 +59,18 @@ export function refuseMinutesAsMetres(step: Step, draft: StepDraft, sport: Sport
     );
 }
 
-/** `Bench 135x10` is a load and its reps in a training diary. */
-export function refuseLoadAsSets({ sets = 1, reps = 0, loadKg }: Step, units?: Units): void {
-  if (loadKg !== undefined || !reps || sets <= (reps > 2 ? MAX_LIKELY_SETS : LIMITS.repeats)) return;
+/** `Curl 45x10` may be a load and its reps, as in a training diary. */
+export function refuseLoadAsSets(
+  { sets = 1, reps = 0, loadKg }: Step,
+  { flags }: StepDraft,
+  units?: Units,
+): void {
+  const isLikely = !flags.amongLoads && sets <= (reps > 2 ? MAX_LIKELY_SETS : LIMITS.repeats);
+  if (loadKg !== undefined || !reps || isLikely) return;
   const load = `${sets}${loadUnitOf(units)} `;
   throw new Unreadable(
     sets > LIMITS.repeats ? `Enter 1 to ${LIMITS.repeats} repeats.` : `“${sets}” could be sets or a load.`,
-    `If it is a load, write ${load}x ${reps}.`,
+    `If it is a load, write ${load}x ${reps}${sets > LIMITS.repeats ? '' : `, or else ${sets} sets of ${reps}`}.`,
     { wrong: String(sets), right: load },
   );
 }

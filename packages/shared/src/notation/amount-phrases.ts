@@ -1,5 +1,6 @@
 import { type Step } from '../records';
 import { poolLengthM } from '../units';
+import { isEnduranceSport } from '../workout';
 import {
   hasLength,
   isSwimming,
@@ -45,6 +46,7 @@ function stateRest(draft: StepDraft, time: string, upTo = ''): void {
   if (/^[1-9]$/.test(time + unit))
     throw new Unreadable(`A rest of “${time}” has no unit.`, `Write ${time}min or ${time}s.`);
   state(draft, 'restSec', secondsOf(time + unit));
+  if (/^\d+$/.test(time + unit)) draft.bareRest = Number(time);
   if (upTo) draft.notes.push(`Rest up to ${upTo}`);
 }
 
@@ -109,6 +111,13 @@ export const AMOUNT_PHRASES: readonly Phrase<StepReading>[] = [
     state(draft, 'sets', Number(sets)),
   ),
   phrase(r`(${N}(?: ?[-/] ?${N}){2,})(?: ?(${TIME_UNIT}|${LENGTH_UNIT})| ?reps${END})?`, stateLadder),
+  phrase(r`([1-9][05]) ?/ ?([1-9][05])(?!\d)`, ({ draft, context }, work, rest) => {
+    if (!isEnduranceSport(draft.sportWord ?? context.sport)) return false;
+    throw new Unreadable(
+      `“${work}/${rest}” does not say how many times.`,
+      `Write 10x${work}/${rest} for ten of ${work} s work and ${rest} s recovery.`,
+    );
+  }),
   phrase(r`(?:up to |max )(\d+) ?reps?${END}`, ({ draft }, reps) => state(draft, 'repsMax', Number(reps))),
   phrase(r`(?:x ?)?(\d+)(?:${TO}(\d+))?(\+)? ?rep(?:s|etitions)?${END}`, ({ draft }, low, high, plus) => {
     state(draft, 'reps', Number(low));

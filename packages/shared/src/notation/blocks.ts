@@ -1,4 +1,5 @@
 import { blockSchema, LIMITS, stepSchema, type Block, type Step, type StepRole } from '../records';
+import { asDiarySets } from './diary-sets';
 import { isRecovery } from './draft';
 import { isGroup, takeHead, type Group, type WrittenStep } from './groups';
 import type { ReadingContext } from './lexicon';
@@ -86,31 +87,46 @@ export class SectionReader {
       ...this.around,
       previous,
       isRepeated: isRepeating(head),
+      rounds: head.counts.reduce((product, count) => product * count, 1),
       hasOwnAmounts: givesAmounts(head),
       isExact: head.isExact,
     };
     const settle = (): Step[] =>
       settleSteps(draft, this.context, around).map((step) => checked(stepSchema, step));
     // All that settling looks at. A step that has become rounds has lost its sets.
-    const { role, subject, isRepeated, hasOwnAmounts, isExact } = around;
-    const before = previous && `${previous.kind} ${previous.exerciseId} ${previous.zone}`;
+    const { role, subject, isRepeated, rounds, hasOwnAmounts, isExact } = around;
+    const before =
+      previous && `${previous.kind} ${previous.exerciseId} ${previous.zone} ${previous.durationSec}`;
     const key = [
       draft.text,
       draft.step.sets,
       draft.ladder && JSON.stringify(draft.ladder),
+      draft.step.loadKg,
+      draft.step.loadUnit,
+      draft.flags.amongLoads,
       draft.flags.between,
       role,
       subject?.text,
       before,
       isRepeated,
+      rounds,
       hasOwnAmounts,
       isExact,
     ].join('|');
     return this.attempt(line, () => this.context.memory.recall('settled', key, settle)) ?? [];
   }
 
+  private childrenOf({ head, children }: Group): Group['children'] {
+    const drafts = children.flatMap((child) => (isGroup(child) ? [] : child.draft));
+    if (head.isExact || !drafts.some(({ flags }) => flags.loadByReps)) return children;
+    const read = asDiarySets(drafts, this.context);
+    let at = 0;
+    return children.map((child) => (isGroup(child) ? child : { ...child, draft: read[at++] ?? child.draft }));
+  }
+
   private blocksOf(group: Group): PlacedBlock[] {
-    const { head, children, line } = group;
+    const { head, line } = group;
+    const children = this.childrenOf(group);
     if (children.length === 0 && !head.isExact) {
       this.attempt(line, () => {
         throw new Unreadable(
@@ -154,7 +170,8 @@ export class SectionReader {
   }
 
   private partsOf(group: Group): BlockParts {
-    const { head, children } = group;
+    const { head } = group;
+    const children = this.childrenOf(group);
     const [inner, second, ...others] = children;
     const closing = second && !isGroup(second) && isPause(second) && !group.between ? second : undefined;
     const isSetsOfRepeats =

@@ -27,6 +27,10 @@ export interface StepDraft {
   finishSec?: number;
   /** The 85 of `@85`, which on a lift is its load. */
   bareNumber?: number;
+  /** The 20 of a rider's `2x20 SST`. */
+  bareMinutes?: number;
+  /** The 10 of `rest 10`. */
+  bareRest?: number;
   /** The seconds of `@3:30`, with neither a unit nor the word `pace`. */
   bareClock?: Range;
   /** From a word such as `tempo` or `jog`. What is stated outright wins. */
@@ -43,6 +47,9 @@ export interface StepDraft {
       | 'raceLoad'
       | 'assisted'
       | 'mayBeRpe'
+      | 'loadByReps'
+      | 'bareLoad'
+      | 'amongLoads'
       | 'wayBack'
       | 'calories',
       true

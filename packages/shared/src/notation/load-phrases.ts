@@ -1,8 +1,8 @@
-import { DIVISIONS, type LoadUnit } from '../records';
+import { DIVISIONS, LIMITS, type LoadUnit } from '../records';
 import { loadToKg, loadUnitOf } from '../units';
 import { isEnduranceSport } from '../workout';
-import { CALORIES, stateCount } from './amount-phrases';
-import { addTarget, state, type StepReading } from './draft';
+import { CALORIES, NEXT_STEP, stateCount } from './amount-phrases';
+import { addTarget, hasAmount, state, type StepReading } from './draft';
 import {
   END,
   LENGTH_UNIT,
@@ -17,6 +17,9 @@ import {
 const r = String.raw;
 const KG_PER_POOD = 16;
 const MIN_UNMARKED_LOAD = 20;
+const REPS = r`amrap|max|\d+(?![\d.:]| ?(?:%|sets|${LOAD_UNIT}|${LENGTH_UNIT}|${TIME_UNIT}))`;
+/** `30/15` may be seconds of work and of rest. */
+const LIKE_SECONDS = /^[1-9][05]\/[1-9][05]$/;
 /** Whiteboards leave the unit off these. */
 const RX_POUNDS = /^(?:20\/14|30\/20|45\/35|50\/35|53\/35|70\/5[03]|(?:75|95|1[1-8]5|2\d5|3[0-6]5)\/\d*5)$/;
 
@@ -31,6 +34,7 @@ function kilograms({ draft, context }: StepReading, amount: string, unitText: st
 function statePair(reading: StepReading, pro: string, first: string, second: string, unit: string): void {
   const [men, women] = Number(first) >= Number(second) ? [first, second] : [second, first];
   const pairUnit = unit || (RX_POUNDS.test(`${men}/${women}`) ? 'lb' : '');
+  if (!pairUnit && LIKE_SECONDS.test(`${men}/${women}`)) reading.draft.flags.bareLoad = true;
   reading.draft.step.loadKgBy = {
     ...reading.draft.step.loadKgBy,
     [pro ? 'menPro' : 'men']: kilograms(reading, men, pairUnit),
@@ -72,6 +76,20 @@ export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
         reps: Number(reps),
         loadKg: kilograms(reading, load, ''),
       });
+    },
+  ),
+  // `135x5`, `100kg x 5`, `+25x5`: a load, then its reps. A small whole number is sets.
+  phrase(
+    r`(?<!\d)(\+ ?)?(${N})(?:[ -]?(${LOAD_UNIT}))?(?:(?= ?x ?\d+ ?x)|(?: ?x ?| for )(?=${REPS}))`,
+    (reading, plus, amount, unit) => {
+      const { draft, context } = reading;
+      const isLoad = plus || unit || amount.includes('.') || Number(amount) > LIMITS.repeats;
+      if (!isLoad || isEnduranceSport(draft.sportWord ?? context.sport)) return false;
+      if (hasAmount(draft) && unit && !draft.flags.loadByReps) return false;
+      if (hasAmount(draft)) throw NEXT_STEP;
+      draft.flags.loadByReps = true;
+      if (!plus && !unit) draft.flags.bareLoad = true;
+      return state(draft, 'loadKg', kilograms(reading, amount, unit));
     },
   ),
   phrase(r`shown in (${LOAD_UNIT})`, ({ draft }, unit) => (draft.step.loadUnit = loadUnitNamed(unit))),

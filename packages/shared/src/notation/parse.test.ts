@@ -81,6 +81,27 @@ describe('the notation', () => {
     ).toEqual([[{ metric: 'paceSecPerKm', low: 298.26 }], [{ metric: 'pctMaxHr', low: 70, high: 75 }]]);
   });
 
+  it.each([
+    ['bike', '2x20 SST', '2x20min @88-94% ftp'],
+    ['bike', '3x15 sweet spot, 5 easy between', '3x15min @88-94% ftp, 5min easy between'],
+    ['bike', '2x20 @ 95%, 20 easy', '2x20min @95%, 20min easy'],
+    ['bike', '10 warm up, 5x3 vo2, 3 recovery', '10min warm up, 5x(3min z5, 3min recovery)'],
+    ['bike', '10min of 30/30 @120%', '10x(30s @120%, 30s recovery)'],
+    ['triathlon', 'Bike: 90 endurance', 'Bike: 90min z2'],
+    ['triathlon', 'run 5x1k @ I', 'run 5x1km interval pace'],
+    ['run', '5x1k @ I w/ 3min jog', '5x(1km interval pace, 3min jog)'],
+    ['run', '8mi at M pace', '8mi marathon pace'],
+    ['run', '6x3min z4 (1:1)', '6x(3min z4, 3min rest)'],
+    ['gym', 'Bench 135x5', 'Bench 5 @135kg'],
+    ['gym', 'Bench 135lb x 5 x 3', 'Bench 3x5 @135lb'],
+    ['gym', 'Bench 225 x 5, 245 x 3 @8', 'Bench 5 @225kg, Bench 3 @245kg rpe 8'],
+    ['gym', 'Squat\n20x10\n62.5x5 80x3', 'Squat 10 @20kg, Squat 5 @62.5kg, Squat 3 @80kg'],
+    ['gym', 'Bench 135lb x 5, 5, 95x8', 'Bench 5 @135lb, Bench 5 @135lb, Bench 8 @95lb'],
+    ['gym', 'Pull-up +25x5, Dip 3x8', 'Pull-up 5 @25kg, Dip 3x8'],
+  ] as const)('reads a %s “%s” as “%s”', (sport, typed, plain) => {
+    expect(blocksOf(typed, sport)).toEqual(blocksOf(plain, sport));
+  });
+
   it('case 8: 1,500m is 1,500 m', () => {
     expect(blocksOf('1,500m z3', 'run')[0]?.steps[0]?.distanceM).toBe(1500);
   });
@@ -138,6 +159,24 @@ describe('what cannot be read', () => {
   });
 
   it.each([
+    ['bike', '10x30 vo2', /minutes, seconds/],
+    ['bike', '6x8 sprints', /minutes, seconds/],
+    ['bike', '8x(20 hard, 10 easy)', /minutes, seconds/],
+    ['bike', '8x30s hard, 30 easy', /minutes, seconds/],
+    ['bike', '200 endurance', /or a distance/],
+    ['bike', '2x20', /no unit/],
+    ['bike', '2x20 SST rest 10', /rest of “10” has no unit/],
+    ['bike', '2x(20 SST, 10 rest)', /rest of “10” has no unit/],
+    ['gym', '100kg x 5', /names no exercise/],
+    ['gym', 'Push-ups 100x5', /a load, or reps/],
+    ['gym', 'Bench 5x135 rest 2min', /a load, or reps/],
+    ['gym', 'Curl 10x12, 12.5x10', /sets or a load/],
+    ['crossfit', 'Burpees 30/15 x 8', /reps or seconds/],
+  ] as const)('does not guess at a %s “%s”', (sport, text, message) => {
+    expect(problemsOf(text, sport)[0]?.message).toMatch(message);
+  });
+
+  it.each([
     ['51x(400m z4)', /1 to 50 repeats/],
     ['51x400m', /1 to 50 repeats/],
     ['13h z2', /1 s to 12 h/],
@@ -156,6 +195,7 @@ describe('what cannot be read', () => {
     ['6x3min z4, rest 2:1', /work or the rest first/],
     ['rest 1:1', /follows no work/],
     ['Curl 45x10', /sets or a load/],
+    ['30/15', /how many times/],
     ['Bench 3x8 90s', /both reps and a time/],
     ['6x(800m z4', /never closed/],
     ['20min tempo but chat away', /Could not read/],

@@ -7,6 +7,7 @@ import {
 } from '../exercises';
 import { isEnduranceSport } from '../workout';
 import { AMOUNT_PHRASES, NEXT_STEP, PAUSE_PHRASES } from './amount-phrases';
+import { withBareMinutes } from './bare-minutes';
 import {
   emptyDraft,
   hasAmount,
@@ -127,7 +128,8 @@ function unknownWords({ draft, context }: StepReading): Unreadable {
     searchExercises<ExerciseFacts>(list, name),
   );
   const nearest = found.find(
-    (exercise) => !draft.exercise && (!isEnduranceSport(context.sport) || isWayToMove(exercise)),
+    (exercise) =>
+      !draft.exercise && name.length > 1 && (!isEnduranceSport(context.sport) || isWayToMove(exercise)),
   );
   if (nearest)
     return new Unreadable(`No exercise is called “${name}”.`, `Did you mean ${nearest.name}?`, {
@@ -154,7 +156,7 @@ function nameExercise(reading: StepReading): StepDraft {
   // `3min between sets` is a rest.
   if (draft.flags.between && durationSec && saysOnlyTime && !draft.percent && draft.words.length === 0)
     draft.step = { restSec: durationSec };
-  if (draft.words.length === 0) return draft;
+  if (draft.words.length === 0) return withBareMinutes(draft, draft.sportWord ?? context.sport);
   const exercise = matchExerciseName(usualMeaning(draft.words.join(' '), reading), context.exercises);
   if (!exercise) throw unknownWords(reading);
   // The second of two names describes the first: `100 free kick`, `4x50 back pull`.

@@ -3,12 +3,14 @@ import { Unreadable } from './problems';
 
 const r = String.raw;
 const RATIO = r`(?<![\d:])[1-9] ?[:∶] ?[1-9](?![\d:])`;
+/** It reads the same both ways, so it needs no word. */
+const EVEN_RATIO = r`(?<=^|[a-z\d%,] \(?)1[:∶]1(?= ?(?:$|[,;)]))`;
 const WORK_TO_REST = r`work(?: ?[:∶/-] ?|[ -]to[ -])rest(?: ratio)?`;
 const PAUSE = 'rest|recovery|rec|jog';
 /** A rest that is stated against the work before it: `rest 1:1`, `1:2 work to rest`, `equal jog`. */
 export const RELATIVE_REST =
   r`(?:\b(?:${WORK_TO_REST}|${PAUSE}) ${RATIO}|${RATIO} (?:${WORK_TO_REST}|${PAUSE})\b` +
-  r`|\bequal(?:[ -]time)? (?:${PAUSE})(?: recovery| jog)?\b)(?: between(?: (?:reps|repeats|rounds|sets|efforts))?)?`;
+  r`|\bequal(?:[ -]time)? (?:${PAUSE})(?: recovery| jog)?\b|${EVEN_RATIO})(?: between(?: (?:reps|repeats|rounds|sets|efforts))?)?`;
 const WHOLE_CLAUSE = new RegExp(`^${RELATIVE_REST}$`, 'i');
 
 export const isRelativeRest = (text: string): boolean => WHOLE_CLAUSE.test(text);

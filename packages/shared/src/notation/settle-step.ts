@@ -10,6 +10,8 @@ import {
   settleBareClock,
   settleBareNumber,
 } from './ambiguities';
+import { refuseRestAsSeconds, refuseSecondsAsMinutes, withBareMinutes } from './bare-minutes';
+import { refuseLoadOrReps } from './diary-sets';
 import { hasAmount, type Range, type StepDraft } from './draft';
 import { metresOf, type ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
@@ -22,6 +24,8 @@ export interface Surroundings {
   subject?: StepDraft;
   previous?: Step;
   isRepeated?: boolean;
+  /** How many times the block goes through its steps. */
+  rounds?: number;
   /** The block supplies the amount: a rep scheme, a Tabata. */
   hasOwnAmounts?: boolean;
   /** Nothing is inferred or asked for. */
@@ -54,6 +58,7 @@ function countAsAmount(
     if (isFree && exercise?.pattern === 'engine' && low >= MIN_BARE_ERG_M) return { distanceM: low };
     return high === undefined ? { reps: low } : { reps: low, repsMax: high };
   }
+  if (isFree && step.loadKg !== undefined && !isEnduranceSport(sport)) return { reps: low };
   if (isFree && sport === 'swim' && low >= 10)
     return { distanceM: metresOf(String(low), context.pool?.unit ?? 'm', true) };
   if (isFree && sport !== 'bike' && sport !== 'gym' && low >= MIN_BARE_RUN_M) return { distanceM: low };
@@ -92,7 +97,7 @@ function settleLoad(step: Step, draft: StepDraft, isExact: boolean, units?: Unit
       `“${draft.text}” could state a load or an RPE.`,
       'Add kg or lb, or write rpe before the number.',
     );
-  if (!/\bsets\b/i.test(draft.text)) refuseLoadAsSets(step, units);
+  if (!/\bsets\b/i.test(draft.text)) refuseLoadAsSets(step, draft, units);
   if (step.loadKg === undefined && step.loadKgBy) step.loadKg = Object.values(step.loadKgBy)[0];
   if (draft.step.loadKg === undefined && step.loadKgBy?.men !== undefined) step.loadKg = step.loadKgBy.men;
   if (step.loadKg && (draft.flags.assisted || step.exerciseId?.startsWith('assisted-')))
@@ -135,7 +140,8 @@ function subjectOf(
   return exerciseId ? { exerciseId } : {};
 }
 
-function settleOne(draft: StepDraft, context: ReadingContext, around: Surroundings): Step {
+function settleOne(written: StepDraft, context: ReadingContext, around: Surroundings): Step {
+  const draft = withBareMinutes(written, written.sportWord ?? around.subject?.sportWord ?? context.sport);
   const stated = { ...subjectOf(draft, around, context.sport), ...draft.step };
   const exercise = findExercise(stated.exerciseId, context.exercises);
   const step: Step = { ...stated, kind: kindOf(stated, draft, exercise) };
@@ -160,6 +166,9 @@ function settleOne(draft: StepDraft, context: ReadingContext, around: Surroundin
   if (around.isExact) return step;
   if (!around.isRepeated && !around.previous) refuseHoursAsMinutes(step, draft, sport);
   refuseRestAsLength(step, draft);
+  refuseLoadOrReps(step, draft, exercise);
+  refuseSecondsAsMinutes(step, draft, around, context.athlete);
+  if (sport === 'bike') refuseRestAsSeconds(step, draft, around.previous);
   refuseMinutesAsMetres(step, draft, sport, around.isRepeated === true);
 
   const isSwimStroke = exercise?.equipment.includes('pool') === true;

@@ -19,11 +19,12 @@ const PACES: Record<string, string> = {
 const MAX_MILES = 30;
 const MIN_METRES = 100;
 const PACED = everywhere(
-  r`(?<![\d.:]|z|zone )(${N})(?: ?(min(?:ute)?s?|km?|mi(?:les?)?|m) | ?)([elmtihr])(?![\w'/-]| ?:?\d)(?: pace)?`,
+  r`(?<![\d.:]|z|zone )(${N})(?: ?(min(?:ute)?s?|km?|mi(?:les?)?|m)(?=[ @]))? ?(@ ?|at )?([elmtihr])(?![\w'/-]| ?:?\d)(?: pace)?`,
 );
 const WORK_AND_REST = r`([1-9][05]|[1-9]\d?00)s? ?/ ?([1-9][05]|[1-9]\d?00)(?:'?s${END})?(?![\d.]|:\d| ?(?:[/%]|w${END}|m${END}|min|[rb]pm|watt))`;
 const REPEATED_PAIR = everywhere(r`(?<![\d.])(\d+) ?x ?${WORK_AND_REST}(?<!s ?/ ?\d+'?s?)([^,;()+]*)`);
 const PAIR_TIMES = everywhere(r`(?<![\d./x])(\d\d ?/ ?\d\d(?:'?s)?) ?x ?(\d+)`);
+const TIMED_PAIR = everywhere(r`(?<![\d.]|x ?)(\d+) ?min(?:ute)?s? (?:of )?(\d\d) ?/ ?(\d\d)(?![\d.%w])`);
 const CIRCUIT_PAIR = everywhere(
   r`(?:(?<![\d.])(\d+) ?x ?|^|(?<=rounds?,? (?:of )?))${WORK_AND_REST}(?: ?x ?(\d+))?(?= ?:|(?<=rounds?,? [\w/ ]{5,12})$)`,
 );
@@ -36,21 +37,24 @@ const FAST_FINISH = everywhere(
 const SWIM_MAKE_UP = /\bas (\d+ ?[a-z ]+(?:\/ ?\d+ ?[a-z ]*[a-z])+)/gi;
 const UNPUNCTUATED_REST = everywhere(r`(?:, ?|\bwith |\bw/ ?)?(?:\((${RELATIVE_REST})\)|(${RELATIVE_REST}))`);
 
-/** `2E` and `1T` count miles. `8M`, `2H` and `90s R` are also metres, hours and a rest, so they need more to go on. */
+/** `2E` and `1T` count miles. `8M`, `2H` and `90s R` are also metres, hours and a rest, so they need an `@` or more to go on. */
 function spellOutPaces(text: string): string {
-  const isDaniels = [...text.matchAll(PACED)].some(({ 3: letter = '' }) => /[eti]/i.test(letter));
-  const spelled = text.replace(PACED, (whole, amount: string, unit = '', letter: string, at: number) => {
-    const isMiles = !unit && Number(amount) <= MAX_MILES;
-    const isRepeat = /x ?\(?$/i.test(text.slice(0, at));
-    const isDistance = unit ? !/^min/i.test(unit) : Number(amount) >= MIN_METRES;
-    const isPace = {
-      m: unit !== '' || (isDaniels && isMiles),
-      h: unit !== '',
-      r: isRepeat && (isDistance || isDaniels),
-    }[letter.toLowerCase()];
-    if (isPace === false || !(unit || isMiles || isDistance)) return whole;
-    return `${amount}${unit || (isMiles ? 'mi' : 'm')} ${PACES[letter.toLowerCase()]}`;
-  });
+  const isDaniels = [...text.matchAll(PACED)].some(({ 4: letter = '' }) => /[eti]/i.test(letter));
+  const spelled = text.replace(
+    PACED,
+    (whole, amount: string, unit = '', mark = '', letter: string, at: number) => {
+      const isMiles = !unit && Number(amount) <= MAX_MILES;
+      const isRepeat = /x ?\(?$/i.test(text.slice(0, at));
+      const isDistance = unit ? !/^min/i.test(unit) : Number(amount) >= MIN_METRES;
+      const isPace = {
+        m: unit !== '' || (isDaniels && isMiles),
+        h: unit !== '',
+        r: isRepeat && (isDistance || isDaniels),
+      }[letter.toLowerCase()];
+      if ((isPace === false && !mark) || !(unit || isMiles || isDistance)) return whole;
+      return `${amount}${unit || (isMiles ? 'mi' : 'm')} ${PACES[letter.toLowerCase()]}`;
+    },
+  );
   return spelled === text ? text : spelled.replace(/ ?\+ ?/g, ' + ').replace(/(?<=\d ?)st\b/gi, ' strides');
 }
 
@@ -62,6 +66,12 @@ function spellOutRepeatedPair(text: string, sport: Sport): string {
       return whole;
     return `${times}x(${work}${unit} ${effort.trim()}, ${rest}${unit} recovery) `;
   });
+}
+
+/** `10min of 30/30` is ten of each. */
+function spellOutTimedPair(whole: string, minutes: string, work: string, rest: string): string {
+  const times = (Number(minutes) * 60) / (Number(work) + Number(rest));
+  return Number.isInteger(times) ? `${times}x${work}/${rest}` : whole;
 }
 
 /** `5/3/1 @75/85/95%` pairs each set with its load. */
@@ -92,9 +102,13 @@ const asOwnClause = (_: string, inBrackets = '', bare = ''): string =>
 
 function spellOutForSport(text: string, sport: Sport): string {
   if (sport === 'swim') return text.replace(SWIM_MAKE_UP, '($1)');
+  if (sport === 'triathlon' && /^run\b(?!.*\b(?:bike|ride|swim))/i.test(text))
+    return spellOutForSport(text, 'run');
   if (!isEnduranceSport(sport))
     return text.replace(CIRCUIT_PAIR, spellOutCircuit).replace(REPS_AT_LOADS, spellOutLoads);
-  const paced = (sport === 'run' ? spellOutPaces(text) : text).replace(PAIR_TIMES, '$2x$1');
+  const paced = (sport === 'run' ? spellOutPaces(text) : text)
+    .replace(PAIR_TIMES, '$2x$1')
+    .replace(TIMED_PAIR, spellOutTimedPair);
   return spellOutRepeatedPair(paced, sport).replace(FAST_FINISH, spellOutFastFinish);
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { trainingReply, type Brief, type Reply, type Trainee } from '.';
 import { canDoWith, findExercise, type Equipment } from '../exercises';
-import { sessionOn, setOf } from '../fixtures';
+import { knownWorkout, sessionOn, setOf } from '../fixtures';
 import {
   chatCardSchema,
   describeFault,
@@ -12,7 +12,7 @@ import {
   type ChatCard,
   type Session,
 } from '../records';
-import { daysBetween, shiftDate, weekdayOf } from '../units';
+import { datesFrom, daysBetween, shiftDate, weekdayOf } from '../units';
 import { isEnduranceSport, isWorkStep, workoutTimeline, workoutTotals, zoneOfStep } from '../workout';
 import { FOCUSES } from './brief';
 import { sumOf } from './numbers';
@@ -38,6 +38,23 @@ const weeksOf = ({ plan, cards }: Reply) =>
       (card) => !isRace(card) && (card.date ?? '') >= start && daysBetween(start, card.date ?? '') < 7,
     ),
   }));
+
+it('plans from the next free day when the week is full', () => {
+  const templateSnapshot = knownWorkout('R1');
+  const planned = datesFrom(MONDAY, 16).map((date) => ({
+    id: date,
+    athleteId: 'a',
+    date,
+    status: 'planned' as const,
+    templateSnapshot,
+  }));
+  const trainee = traineeOf({ sports: ['run'] }, { planned });
+  const { cards, plan, text } = trainingReply({ scope: 'week', daysPerWeek: 3 }, trainee);
+  expect(plan?.weeks[0]?.start).toBe('2026-03-18');
+  expect(cards).toHaveLength(3);
+  expect(text).toMatch(/already planned.*next free day/);
+  expect(trainingReply({ scope: 'week', restDays: [0, 1, 2, 3, 4, 5, 6] }, trainee).cards).toEqual([]);
+});
 
 function isHard(card: ChatCard): boolean {
   const work = stepsOf(card).filter(isWorkStep);

@@ -134,7 +134,7 @@ export const CROSSFIT: StarterText[] = [
   [
     'Murph',
     'Halve it if you have not done this much volume lately.',
-    `Run: for time "20/14 lb vest": run 1mi z4
+    `Run: for time "9/6 kg (20/14 lb) vest": run 1mi z4
     Rounds: 20 rounds, same clock: 5 pull-ups, 10 push-ups, 15 air squats
     Run: same clock: run 1mi z4`,
     'murph',

@@ -1,5 +1,6 @@
 import type { Athlete, PlannedWorkout, Session, SessionSummary } from '../records';
 import { daysBetween } from '../units';
+import { gapSecBetween } from './leg-chains';
 import { plannedDurationSec, sportCanComplete } from './matching';
 import { sessionDate } from './session-date';
 
@@ -72,13 +73,14 @@ export function joinLegSessions([first, ...rest]: readonly [Session, ...Session[
   const all = [first, ...rest];
   const total = (name: 'durationSec' | 'distanceM' | 'loadScore'): number =>
     all.reduce((sum, session) => sum + (session[name] ?? 0), 0);
-  const legs = all.flatMap(({ sport, startAt, durationSec, distanceM, avgHr, metrics }, at) => {
+  const legs = all.flatMap((session, at) => {
+    const { sport, durationSec, distanceM, avgHr, metrics } = session;
     const leg = { sport, durationSec, distanceM, avgHr, metrics };
     const before = all[at - 1];
-    if (!before) return leg;
-    const gapSec =
-      (Date.parse(startAt) - Date.parse(before.startAt)) / 1000 - (before.elapsedSec ?? before.durationSec);
-    return [{ sport: 'transition' as const, durationSec: Math.max(0, gapSec) }, leg];
+    const gapSec = before && gapSecBetween(before, session);
+    return gapSec === undefined
+      ? leg
+      : [{ sport: 'transition' as const, durationSec: Math.max(0, gapSec) }, leg];
   });
   return {
     ...first,

@@ -111,12 +111,24 @@ describe('legs recorded apart', () => {
       source: 'manual',
     }));
     expect(linksOf(race, legs)).toEqual([['b', 'r']]);
-    expect(
-      linksOf(
-        race,
-        legs.map((one) => ({ ...one, startTimeUnknown: true })),
-      ),
-    ).toEqual([undefined]);
+  });
+
+  const untimed = (id, sport, minutes) => ({ ...leg(id, sport, '12:00', minutes), startTimeUnknown: true });
+
+  test('need no start times, and then take the plan’s order and leave no transitions', () => {
+    const legs = [untimed('c', 'swim', 15), untimed('b', 'bike', 45), untimed('a', 'run', 25)];
+    expect(linksOf(race, legs)).toEqual([['c', 'b', 'a']]);
+    expect(joinLegSessions(legs).legs.map(({ sport }) => sport)).toEqual(['swim', 'bike', 'run']);
+    expect(linksOf(race, [leg('b', 'bike', '17:00', 60), untimed('a', 'run', 25)])).toEqual([['b', 'a']]);
+    expect(linksOf(race, [untimed('b', 'bike', 20), untimed('a', 'run', 10)])).toEqual([undefined]);
+    const backwards = [leg('s', 'swim', '18:00', 15), untimed('b', 'bike', 45), leg('r', 'run', '07:00', 25)];
+    expect(linksOf(race, backwards)).toEqual([['s', 'b']]);
+  });
+
+  test('without start times leave another run of that day to its own plan', () => {
+    const brick = { ...race[0], templateSnapshot: knownWorkout('T1') };
+    const day = [untimed('a', 'run', 45), untimed('b', 'bike', 88), untimed('c', 'run', 21)];
+    expect(linksOf([brick, planOf('q', 'run', 40)], day)).toEqual([['b', 'c'], 'a']);
   });
 
   test('complete one triathlon when in order and under 30 min apart', () => {

@@ -1,11 +1,10 @@
-import type { Athlete, PlannedWorkout, PlanStatus, SessionSummary, Sport, Workout } from '../records';
+import type { Athlete, PlannedWorkout, PlanStatus, SessionSummary, Sport } from '../records';
 import type { LocalDate } from '../units';
-import { isEnduranceSport, unrollWorkout, workoutTotals } from '../workout';
+import { isEnduranceSport, workoutTotals } from '../workout';
+import { legChains } from './leg-chains';
 import { sessionDate } from './session-date';
 
 const DURATION_TOLERANCE = 0.5;
-const LEG_GAP_MS = 30 * 60_000;
-const RACE_ORDER: readonly Sport[] = ['swim', 'bike', 'run'];
 /** A watch has no CrossFit or HYROX mode, so what it calls strength or HIIT may be any of these. */
 const GENERIC_ACTIVITY = /strength|weight|hiit|interval|cardio|functional|crossfit|training|workout/i;
 
@@ -23,38 +22,6 @@ export function sportCanComplete(session: SessionSummary, planSport: Sport): boo
   return isGeneric && isIndoorSport(planSport);
 }
 
-/** The workout's own order, so that a duathlon or a double brick matches too. */
-function legOrderOf(workout: Workout): readonly Sport[] {
-  const order = unrollWorkout(workout)
-    .map(({ sport }) => sport)
-    .filter(isEnduranceSport)
-    .filter((sport, at, sports) => sport !== sports[at - 1]);
-  return order.length > 1 ? order : RACE_ORDER;
-}
-
-/** Runs of Sessions that follow each other in this order, which may be one triathlon. */
-function legChains(sessions: readonly SessionSummary[], order: readonly Sport[]): SessionSummary[][] {
-  const legs = sessions
-    .filter((session) => !session.startTimeUnknown && order.includes(session.sport))
-    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
-  const chains: SessionSummary[][] = [];
-  let place = -1;
-  for (const leg of legs) {
-    const chain = chains.at(-1);
-    const last = chain?.at(-1);
-    const gapMs = last
-      ? Date.parse(leg.startAt) - Date.parse(last.startAt) - (last.elapsedSec ?? last.durationSec) * 1000
-      : Infinity;
-    place = gapMs < LEG_GAP_MS ? order.indexOf(leg.sport, place + 1) : -1;
-    if (chain && place >= 0) chain.push(leg);
-    else {
-      chains.push([leg]);
-      place = order.indexOf(leg.sport);
-    }
-  }
-  return chains.filter((chain) => chain.length > 1);
-}
-
 const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
 
 /** Links one day's plans and Sessions one to one, closest duration first, whatever order they arrived in. */
@@ -70,10 +37,7 @@ function matchDay(
     const singles = sessions
       .filter((session) => sportCanComplete(session, sport))
       .map((session) => [session]);
-    return [
-      ...singles,
-      ...(sport === 'triathlon' ? legChains(sessions, legOrderOf(plan.templateSnapshot)) : []),
-    ]
+    return [...singles, ...(sport === 'triathlon' ? legChains(sessions, plan.templateSnapshot, athlete) : [])]
       .map((group) => ({
         plan,
         ids: group.map((session) => session.id),

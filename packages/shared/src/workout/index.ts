@@ -1,6 +1,7 @@
 export * from './estimate';
 export * from './hyrox';
 export * from './resolve-load';
+export * from './rx-loads';
 export * from './sports';
 export * from './timeline';
 export * from './totals';

@@ -12,6 +12,7 @@ import {
 } from '../records';
 import { poolLengthM, roundTo } from '../units';
 import { athleteLoadKg } from './resolve-load';
+import { withRxIn } from './rx-loads';
 import { sportOfStep } from './sports';
 
 /** One set or one interval, as it is played. */
@@ -41,7 +42,16 @@ function snapToLengthsM(distanceM: number, pool: Pool): number {
 }
 
 /** A step as this athlete meets it. */
-export function resolveStep(step: Step, workout: Pick<Workout, 'sport' | 'pool'>, athlete: Athlete): Step {
+export function resolveStep(
+  written: Step,
+  workout: Pick<Workout, 'sport' | 'pool' | 'benchmarkId'>,
+  athlete: Athlete,
+): Step {
+  // A benchmark belongs to no writer, so its loads keep no writer's unit.
+  const step =
+    written.loadKgBy && (workout.benchmarkId ?? !written.loadUnit)
+      ? withRxIn(written, athlete.units)
+      : written;
   const resolved = { ...step };
   const loadKg = athleteLoadKg(step, athlete);
   if (loadKg !== undefined) resolved.loadKg = loadKg;

@@ -11,13 +11,13 @@ import type {
 import { daysBetween, shiftDate, type LocalDate } from '@multisport/shared/units';
 import { router } from 'expo-router';
 import { showToast, showUndo } from '@/components/ui';
-import { scheduleWorkouts } from '@/features/workout-view';
+import { saveAsNewTemplate, scheduleWorkouts } from '@/features/workout-view';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { newId } from '@/platform/ids';
 import { currentUser, removeRecords, saveRecord, saveRecords, usePlans, useToday } from '@/store';
 
 const RECENT_DAYS = 28;
-const AHEAD_DAYS = 400;
+export const AHEAD_DAYS = 400;
 
 export const workoutOf = ({ date: _date, overloadNotes: _notes, ...workout }: ChatCard): Workout => workout;
 
@@ -62,6 +62,11 @@ export function saveToCalendar(
     );
     saveRecords('plannedWorkout', replaced);
   });
+}
+
+export function keepAsTemplate(workout: Workout): void {
+  const { id } = saveAsNewTemplate(workout);
+  showToast(t('templateSaved'), { label: t('open'), onPress: () => router.push(`/template/${id}`) });
 }
 
 export function programOf(plan: PlanOutline, cards: readonly ChatCard[]): Pick<Program, 'title' | 'days'> {

@@ -18,6 +18,7 @@ import { assistantText as t } from '@/i18n/en/assistant';
 import { newId } from '@/platform/ids';
 import { removeRecords, saveRecords, useRecords, useToday, useUser } from '@/store';
 import { space } from '@/theme';
+import { useEditedCards } from './card-editing';
 import { Composer } from './composer';
 import { Answer, Question, UnfinishedAnswer } from './exchange';
 import { exchangesOf } from './exchanges';
@@ -42,6 +43,7 @@ export function ChatScreen(): ReactNode {
   useEffect(refreshStatus, [user.tier, today]);
 
   const exchanges = exchangesOf(messages, turn);
+  useEditedCards(exchanges);
   const latest = exchanges.at(-1);
   const model = status?.model;
   const subject = useSubject(exchanges);

@@ -1,10 +1,9 @@
-import type { ChatCard, ChatMessage } from '@multisport/shared/records';
+import type { ChatMessage } from '@multisport/shared/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Icon, Notice, Row, Text } from '@/components/ui';
 import { commonText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
-import { saveRecord } from '@/store';
 import { radii, space, themedStyles } from '@/theme';
 import { PlanCard } from './plan-card';
 import { Prose } from './prose';
@@ -44,21 +43,14 @@ function ReplyText({ text, writtenBy }: { text: string; writtenBy: ChatMessage['
 }
 
 export function Answer({ message }: { message: ChatMessage }): ReactNode {
-  const changeCard = (changed: ChatCard): void =>
-    saveRecord('chatMessage', {
-      ...message,
-      cards: message.cards.map((card) => (card.id === changed.id ? changed : card)),
-    });
   return (
     <>
       <ReplyText text={message.content} writtenBy={message.writtenBy} />
       {message.isPartial && <Text kind="caption">{t('unfinished')}</Text>}
       {message.plan ? (
-        <PlanCard message={message} plan={message.plan} onChangeCard={changeCard} />
+        <PlanCard message={message} plan={message.plan} />
       ) : (
-        message.cards.map((card, index) => (
-          <ProposalCard key={index} card={card} message={message} onChange={changeCard} />
-        ))
+        message.cards.map((card, index) => <ProposalCard key={index} card={card} message={message} />)
       )}
     </>
   );

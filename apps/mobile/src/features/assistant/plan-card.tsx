@@ -1,5 +1,5 @@
 import { replacedBy } from '@multisport/shared/planner';
-import type { ChatCard, ChatMessage, PlanOutline } from '@multisport/shared/records';
+import type { ChatMessage, PlanOutline } from '@multisport/shared/records';
 import { shiftDate } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,7 +48,12 @@ function WeekBars({ minutes, shown }: { minutes: number[]; shown: number }): Rea
   );
 }
 
-function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutline }): ReactNode {
+interface PlanCardProps {
+  message: ChatMessage;
+  plan: PlanOutline;
+}
+
+function PlanButtons({ message, plan }: PlanCardProps): ReactNode {
   const today = useToday();
   const calendar = useCalendar();
   const [replaces, setReplaces] = useState(true);
@@ -90,13 +95,7 @@ function PlanButtons({ message, plan }: { message: ChatMessage; plan: PlanOutlin
   );
 }
 
-interface PlanCardProps {
-  message: ChatMessage;
-  plan: PlanOutline;
-  onChangeCard: (card: ChatCard) => void;
-}
-
-export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactNode {
+export function PlanCard({ message, plan }: PlanCardProps): ReactNode {
   const styles = useStyles();
   const user = useUser();
   const [shown, setShown] = useState(0);
@@ -147,7 +146,7 @@ export function PlanCard({ message, plan, onChangeCard }: PlanCardProps): ReactN
         renderButtons={
           message.athleteId
             ? undefined
-            : (card, close) => <CardButtons card={card} onChange={onChangeCard} onAct={close} />
+            : (card, close) => <CardButtons card={card} message={message} onAct={close} />
         }
       />
       <Column gap="sm" style={styles.padded}>

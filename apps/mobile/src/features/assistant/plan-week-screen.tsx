@@ -8,6 +8,7 @@ import {
   Chip,
   ChipGroup,
   Column,
+  Notice,
   openTab,
   Row,
   Screen,
@@ -15,9 +16,10 @@ import {
   Stepper,
   Text,
 } from '@/components/ui';
+import { dateRangeText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { usePlans, useRecords, useSessionsBetween, useToday, useUser } from '@/store';
-import { saveToCalendar } from './card-actions';
+import { AHEAD_DAYS, saveToCalendar } from './card-actions';
 import { CardRows } from './card-rows';
 import { Prose } from './prose';
 
@@ -29,20 +31,21 @@ export function PlanWeekScreen(): ReactNode {
   const athlete = useUser();
   const today = useToday();
   const sessions = useSessionsBetween(shiftDate(today, -HISTORY_DAYS), today);
-  const calendar = usePlans(today, shiftDate(today, 6));
+  const calendar = usePlans(today, shiftDate(today, AHEAD_DAYS));
   const goals = useRecords('goal');
   const [wishes, setWishes] = useState<Pick<Brief, 'daysPerWeek' | 'minutes' | 'equipment'>>({});
   if (!sessions || !calendar)
     return <Screen width="form" title={t('planWeek')} subtitle={t('planWeekDetail')} />;
 
-  const { cards, text } = trainingReply(
+  const { cards, text, plan } = trainingReply(
     { scope: 'week', ...wishes },
     { athlete, today, sessions, planned: calendar, goals },
   );
+  const firstDay = plan?.weeks[0]?.start ?? today;
   const needsEquipment =
     wishes.equipment ?? cards.some(({ sport }) => !isEnduranceSport(sport) && sport !== 'triathlon');
   const accept = (): void => {
-    openTab('/');
+    openTab(firstDay === today ? '/' : `/calendar?date=${firstDay}`);
     saveToCalendar(cards, today);
   };
 
@@ -57,6 +60,12 @@ export function PlanWeekScreen(): ReactNode {
     >
       {cards.length > 0 && (
         <>
+          {firstDay > today && (
+            <Notice
+              icon="calendar-star"
+              text={t('weekIsFull', { dates: dateRangeText(firstDay, shiftDate(firstDay, 6)) })}
+            />
+          )}
           <Card flush role="group" aria-label={t('workouts')}>
             <CardRows cards={cards} athlete={athlete} />
           </Card>

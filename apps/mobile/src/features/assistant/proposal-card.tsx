@@ -1,51 +1,41 @@
 import type { ChatCard, ChatMessage } from '@multisport/shared/records';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Column, IconButton, Row, showToast, Text } from '@/components/ui';
-import { editWorkout } from '@/features/builder';
+import { Button, Card, Column, IconButton, Row, Text } from '@/components/ui';
 import { AssignButton, useIsCoach } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
-import {
-  DateSheet,
-  dayName,
-  joinParts,
-  saveAsNewTemplate,
-  SportIcon,
-  sportName,
-  withEstimate,
-  workoutTitle,
-} from '@/features/workout-view';
+import { DateSheet, dayName, joinParts, SportIcon, sportName, workoutTitle } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { assistantText as t } from '@/i18n/en/assistant';
 import { useToday, useUser } from '@/store';
-import { dayOf, readerOf, savedAs, saveToCalendar, useCalendar, workoutOf } from './card-actions';
+import {
+  dayOf,
+  keepAsTemplate,
+  readerOf,
+  savedAs,
+  saveToCalendar,
+  useCalendar,
+  workoutOf,
+} from './card-actions';
 import { CardDetails } from './card-details';
+import { editCard } from './card-editing';
 import { DraftButton } from './draft-button';
 
 interface CardProps {
   card: ChatCard;
-  onChange: (card: ChatCard) => void;
+  message: ChatMessage;
   /** Called before any action, so that a sheet around the card can close. */
   onAct?: () => void;
 }
 
-export function CardButtons({ card, onChange, onAct }: CardProps): ReactNode {
-  const user = useUser();
+export function CardButtons({ card, message, onAct }: CardProps): ReactNode {
   const today = useToday();
   const plan = savedAs(card, useCalendar());
   const act = (action: () => unknown) => (): void => {
     onAct?.();
     action();
   };
-  const edit = async (): Promise<void> => {
-    if (plan) return router.push(`/builder?planId=${plan.id}`);
-    const edited = await editWorkout(workoutOf(card));
-    if (edited) onChange({ ...withEstimate(edited, user), id: card.id, date: card.date });
-  };
-  const keepAsTemplate = (): void => {
-    const { id } = saveAsNewTemplate(workoutOf(card));
-    showToast(t('templateSaved'), { label: t('open'), onPress: () => router.push(`/template/${id}`) });
-  };
+  const edit = (): void => (plan ? router.push(`/builder?planId=${plan.id}`) : editCard(message.id, card));
   return (
     <Column gap="sm">
       {plan ? (
@@ -78,14 +68,14 @@ export function CardButtons({ card, onChange, onAct }: CardProps): ReactNode {
           fill="field"
           size={20}
           label={t('saveTemplate')}
-          onPress={act(keepAsTemplate)}
+          onPress={act(() => keepAsTemplate(workoutOf(card)))}
         />
       </Row>
     </Column>
   );
 }
 
-export function ProposalCard({ card, onChange, message }: CardProps & { message: ChatMessage }): ReactNode {
+export function ProposalCard({ card, message }: CardProps): ReactNode {
   const user = useUser();
   const today = useToday();
   const plan = savedAs(card, useCalendar());
@@ -114,7 +104,7 @@ export function ProposalCard({ card, onChange, message }: CardProps & { message:
       {message.athleteId ? (
         <DraftButton message={message} athleteId={message.athleteId} />
       ) : (
-        <CardButtons card={card} onChange={onChange} />
+        <CardButtons card={card} message={message} />
       )}
       {isCoach && !message.athleteId && (
         <Row>

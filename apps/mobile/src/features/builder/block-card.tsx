@@ -18,9 +18,8 @@ import { Box, Card, Chip, Column, Icon, IconButton, Row, Stepper, Text } from '@
 import { blockName, describeBlock, joinParts, sportName, StepLine } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { workoutText } from '@/i18n/en/workout-view';
-import { useUser } from '@/store';
 import { space, TARGET_SIZE } from '@/theme';
-import { useEditor } from './editor';
+import { useAthlete, useEditor } from './editor';
 
 type Setting = Pick<Workout, 'sport' | 'pool' | 'exercises'>;
 
@@ -55,7 +54,7 @@ interface StepRowProps {
 
 const StepRow = memo(function StepRow({ step, block, index, setting }: StepRowProps): ReactNode {
   const editor = useEditor();
-  const user = useUser();
+  const athlete = useAthlete();
   const id = `${block}.${index}`;
   const row = (
     <Draggable
@@ -68,7 +67,7 @@ const StepRow = memo(function StepRow({ step, block, index, setting }: StepRowPr
         <StepLine
           step={step}
           workout={setting}
-          athlete={user}
+          athlete={athlete}
           lead={index === SET_REST ? t('betweenSets') : undefined}
         />
       </Box>

@@ -7,10 +7,9 @@ import { Box, Notice, Section } from '@/components/ui';
 import { StepList } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
 import { OUT_OF_VIEW } from '@/platform/out-of-view';
-import { useUser } from '@/store';
 import { space } from '@/theme';
 import { BlockCard } from './block-card';
-import { useEditor, useEditorState } from './editor';
+import { useAthlete, useEditor, useEditorState } from './editor';
 import { StartingBlocks } from './starting-blocks';
 
 const styles = StyleSheet.create({ cards: { gap: space.md } });
@@ -22,7 +21,7 @@ function UnreadSteps({ count }: { count: number }): ReactNode {
   return (
     <>
       <Notice tone="caution" text={t('unread', { count })} action={leaveOut} />
-      <StepList workout={useEditorState((state) => state.workout)} athlete={useUser()} />
+      <StepList workout={useEditorState((state) => state.workout)} athlete={useAthlete()} />
     </>
   );
 }

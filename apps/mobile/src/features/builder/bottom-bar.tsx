@@ -8,7 +8,7 @@ import { readyWorkout, type Purpose } from './saving';
 /** Each action takes its workout from `readyWorkout`, which says what is missing when there is none. */
 export function BottomBar({ purpose }: { purpose: Purpose }): ReactNode {
   const editor = useEditor();
-  const isOwnToPlace = !purpose.plan && !purpose.inProgram && !purpose.isLent;
+  const isOwnToPlace = !purpose.plan && !purpose.inProgram && !purpose.loan;
   return (
     <Row>
       <Button

@@ -1,13 +1,14 @@
 import { blankWorkout } from '@multisport/shared/editing';
 import { dateField, sportField, type PlannedWorkout } from '@multisport/shared/records';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
 import { useHasCaughtUp, usePlan, useRecord, useUser } from '@/store';
 import { Builder } from './builder';
 import { readDraft, type DraftKey } from './drafts';
-import { lender, openBuilderOn } from './open-builder';
+import { endLoan, readLoan } from './loans';
+import { openBuilderOn } from './open-builder';
 
 type BuilderParams = Partial<
   Record<'templateId' | 'planId' | 'programId' | 'day' | 'sport' | 'date' | 'exerciseId' | 'draft', string>
@@ -53,28 +54,34 @@ function ProgramBuilder({ id, index }: { id: string; index: number }): ReactNode
   return <Builder draftKey={draftKey} original={day.workout} purpose={{ inProgram: { program, index } }} />;
 }
 
+function LentBuilder(): ReactNode {
+  const [loan] = useState(readLoan);
+  useEffect(() => loan && (() => endLoan(loan)), [loan]);
+  if (!loan) return <Unavailable />;
+  return <Builder draftKey={`lent:${loan.lender}:${loan.name}`} original={loan.workout} purpose={{ loan }} />;
+}
+
 /** A copy that was left unsaved has no other way back, so a new workout opens on it. */
 function keyOfNew(draft: string | undefined): DraftKey {
-  if (draft === 'lent' || draft === 'copy') return draft;
+  if (draft === 'copy') return draft;
   return !readDraft('new') && readDraft('copy') ? 'copy' : 'new';
 }
 
 function NewBuilder({ draft, sport, date, exerciseId }: BuilderParams): ReactNode {
   const { sports, units } = useUser();
-  const [{ key, original, isLent }] = useState(() => {
+  const [{ key, original }] = useState(() => {
     const blank = blankWorkout(sportField.safeParse(sport).data ?? sports[0] ?? 'gym', units);
     const ownKey = keyOfNew(draft);
     return {
       key: ownKey,
       original: (draft && readDraft(ownKey)?.workout) || blank,
-      isLent: ownKey === 'lent' && lender.giveBack !== undefined,
     };
   });
   return (
     <Builder
       draftKey={key}
       original={original}
-      purpose={{ isLent, date: dateField.safeParse(date).data }}
+      purpose={{ date: dateField.safeParse(date).data }}
       exerciseId={exerciseId}
     />
   );
@@ -92,5 +99,6 @@ export function BuilderScreen(): ReactNode {
       />
     );
   if (params.templateId) return <TemplateBuilder key={params.templateId} id={params.templateId} />;
+  if (params.draft === 'lent') return <LentBuilder />;
   return <NewBuilder {...params} />;
 }

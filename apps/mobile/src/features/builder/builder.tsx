@@ -9,13 +9,12 @@ import { ThresholdPrompt } from '@/features/thresholds';
 import { dayName } from '@/features/workout-view';
 import { commonText } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
-import { useToday, useUser } from '@/store';
+import { useToday } from '@/store';
 import { space, useSurroundings } from '@/theme';
 import { BlockList } from './block-list';
 import { BottomBar } from './bottom-bar';
 import { readDraft, type DraftKey } from './drafts';
-import { Editor, EditorContext, ownExercises, useEditor, useEditorState } from './editor';
-import { lender } from './open-builder';
+import { Editor, EditorContext, ownExercises, useAthlete, useEditor, useEditorState } from './editor';
 import { save, titleFor, type Purpose } from './saving';
 import { Setting } from './setting';
 import { Sheets } from './sheets';
@@ -48,7 +47,7 @@ function Reminders(): ReactNode {
   const unmark = (): void => editor.editSetting((marked) => patched(marked, { benchmarkId: undefined }));
   return (
     <>
-      <ThresholdPrompt workout={workout} />
+      <ThresholdPrompt workout={workout} coached={editor.coached} />
       {workout.benchmarkId ? (
         <Notice
           icon="trophy-outline"
@@ -122,18 +121,20 @@ function Panes({ purpose, isRestored }: { purpose: Purpose; isRestored: boolean 
 
 function Frame({ purpose, children }: { purpose: Purpose; children: ReactNode }): ReactNode {
   const editor = useEditor();
-  const user = useUser();
+  const athlete = useAthlete();
   const today = useToday();
   const { hasTwoPanes } = useSurroundings();
   const title = useEditorState(({ workout }) =>
-    workout.title || workout.blocks.length > 0 ? titleFor(workout, user) : t('newWorkout'),
+    workout.title || workout.blocks.length > 0 ? titleFor(workout, athlete) : t('newWorkout'),
   );
   const canUndo = useEditorState((state) => state.past.length > 0);
   const date = purpose.date ?? purpose.plan?.date;
   return (
     <Screen
       title={title}
-      subtitle={date && dayName(date, today)}
+      subtitle={
+        editor.coached ? t('forAthlete', { name: athlete.displayName }) : date && dayName(date, today)
+      }
       width={hasTwoPanes ? 'full' : 'list'}
       scroll={false}
       actions={
@@ -147,7 +148,7 @@ function Frame({ purpose, children }: { purpose: Purpose; children: ReactNode })
           <Button
             kind="main"
             pill
-            label={commonText(purpose.isLent ? 'done' : 'save')}
+            label={commonText(purpose.loan ? 'done' : 'save')}
             onPress={() => save(editor, purpose, today)}
           />
         </>
@@ -163,11 +164,10 @@ export function Builder({ draftKey, original, purpose, exerciseId }: BuilderProp
   const [{ editor, isRestored }] = useState(() => {
     const draft = readDraft(draftKey);
     return {
-      editor: new Editor(draftKey, original, draft),
+      editor: new Editor(draftKey, original, draft, purpose.loan?.coached),
       isRestored: draft !== undefined && draft.workout !== original,
     };
   });
-  const { isLent } = purpose;
 
   useEffect(
     () => () => {
@@ -175,7 +175,6 @@ export function Builder({ draftKey, original, purpose, exerciseId }: BuilderProp
     },
     [editor, isRestored],
   );
-  useEffect(() => (isLent ? () => lender.giveBack?.(undefined) : undefined), [isLent]);
   useEffect(() => {
     const exercise = findExercise(exerciseId, ownExercises());
     if (!exercise) return;

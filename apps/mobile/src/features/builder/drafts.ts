@@ -10,11 +10,14 @@ export interface Draft {
 
 /** Each thing that can be edited has a draft of its own, so that one never overwrites another. */
 export type DraftKey =
-  'new' | 'copy' | 'lent' | `template:${string}` | `plan:${string}` | `program:${string}`;
+  'new' | 'copy' | `lent:${string}` | `template:${string}` | `plan:${string}` | `program:${string}`;
 
 export const readDraft = (key: DraftKey): Draft | undefined => readDeviceValue<Draft>(`builderDraft:${key}`);
 
 /** The builder also tidies up as it closes, which an expired sign-in may have caused. */
-export function keepDraft(key: DraftKey, draft: Draft | undefined): void {
-  if (useAccountPhase.getState().name === 'signedIn') setDeviceValue(`builderDraft:${key}`, draft);
+export function keepWhileSignedIn(name: string, value: unknown): void {
+  if (useAccountPhase.getState().name === 'signedIn') setDeviceValue(name, value);
 }
+
+export const keepDraft = (key: DraftKey, draft: Draft | undefined): void =>
+  keepWhileSignedIn(`builderDraft:${key}`, draft);

@@ -13,13 +13,13 @@ import {
   parseWorkout,
   type NotationProblem,
 } from '@multisport/shared/notation';
-import type { Exercise, Workout } from '@multisport/shared/records';
+import type { Athlete, Exercise, Workout } from '@multisport/shared/records';
 import { passedLimit, withExerciseCopies } from '@multisport/shared/workout';
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { showToast, showUndo } from '@/components/ui';
 import { translateMessage } from '@/i18n';
-import { currentUser, listOf, useReplicaState } from '@/store';
+import { currentUser, listOf, useReplicaState, useUser } from '@/store';
 import { keepDraft, type Draft, type DraftKey } from './drafts';
 
 const MAX_UNDO_STEPS = 100;
@@ -49,6 +49,8 @@ interface EditorState extends Version {
 /** One workout being edited: its form, its text, their undo, and the draft that outlasts the app. */
 export class Editor {
   readonly store: StoreApi<EditorState>;
+  /** The athlete whom a coach writes for, in the coach's units. */
+  readonly coached: Athlete | undefined;
   private readonly memory = new NotationMemory();
   private keepTimer: ReturnType<typeof setTimeout> | undefined;
   private lastGroup: string | undefined;
@@ -58,13 +60,20 @@ export class Editor {
     readonly key: DraftKey,
     readonly original: Workout,
     draft: Draft = { workout: original },
+    coached?: Athlete,
   ) {
+    this.coached = coached && { ...coached, units: currentUser().units };
     this.store = createStore<EditorState>(() => ({
       problems: [],
       past: [],
       ...draft,
       ...(draft.text !== undefined && this.read(draft.text, draft.workout)),
     }));
+  }
+
+  /** Whose thresholds, maxes and division the workout is read with. */
+  get athlete(): Athlete {
+    return this.coached ?? currentUser();
   }
 
   get workout(): Workout {
@@ -99,7 +108,7 @@ export class Editor {
     const { text = '', problems, workout } = this.store.getState();
     if (problems.length === 0) return void this.edit(add);
     const added = withExerciseCopies(add({ ...workout, blocks: [] }), ownExercises());
-    this.type(`${text.trimEnd()}\n\n${formatBlocks(added, currentUser())}`);
+    this.type(`${text.trimEnd()}\n\n${formatBlocks(added, this.athlete)}`);
   }
 
   remove(message: string, change: (workout: Workout) => Workout): void {
@@ -126,12 +135,12 @@ export class Editor {
 
   /** Reads the text once ahead of typing, so that the first keystroke has only its own line to read. */
   prepareToType(): void {
-    this.read(Editor.textOf(this.store.getState()), this.workout);
+    this.read(this.textOf(this.store.getState()), this.workout);
   }
 
   /** The text as typed, or else the form's workout written out. */
-  static textOf({ text, workout }: Draft): string {
-    return text ?? formatBlocks(workout, currentUser());
+  textOf({ text, workout }: Draft): string {
+    return text ?? formatBlocks(workout, this.athlete);
   }
 
   showText(isTextShown: boolean): void {
@@ -170,7 +179,7 @@ export class Editor {
     const { template, problems } = parseWorkout(text, {
       sport,
       pool,
-      athlete: currentUser(),
+      athlete: this.athlete,
       memory: this.memory,
       exercises: this.nameable.all,
     });
@@ -203,7 +212,7 @@ export class Editor {
   private keep(): void {
     const { workout, text, isTextShown } = this.store.getState();
     const isBlank = workout.blocks.length === 0 && !workout.title && !workout.note;
-    const isUnchanged = workout === this.original && this.key !== 'copy' && this.key !== 'lent';
+    const isUnchanged = workout === this.original && this.key !== 'copy';
     this.write(!text && (isBlank || isUnchanged) ? undefined : { workout, text, isTextShown });
   }
 }
@@ -212,6 +221,12 @@ export const EditorContext = createContext<Editor | undefined>(undefined);
 
 /** Only inside the builder. */
 export const useEditor = (): Editor => use(EditorContext) as Editor;
+
+/** `Editor.athlete`, for a component, which follows a change of the user's own thresholds. */
+export function useAthlete(): Athlete {
+  const user = useUser();
+  return useEditor().coached ?? user;
+}
 
 export const useEditorState = <Part>(select: (state: EditorState) => Part): Part =>
   useStore(useEditor().store, select);

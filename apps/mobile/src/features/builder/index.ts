@@ -1,4 +1,5 @@
 import { onDemand } from '@/components/ui';
 
-export { editWorkout, openBuilderOn } from './open-builder';
+export { lendToBuilder, useGivenBack } from './loans';
+export { openBuilderOn } from './open-builder';
 export const BuilderScreen = onDemand(async () => (await import('./builder-screen')).BuilderScreen);

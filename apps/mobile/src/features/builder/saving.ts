@@ -9,7 +9,7 @@ import { builderText as t } from '@/i18n/en/builder';
 import { newId } from '@/platform/ids';
 import { currentUser, saveRecord } from '@/store';
 import { ownExercises, type Editor } from './editor';
-import { lender } from './open-builder';
+import { giveBack, type Loan } from './loans';
 
 /** What Save is for. With none of these it makes a new template. */
 export interface Purpose {
@@ -17,7 +17,7 @@ export interface Purpose {
   plan?: PlannedWorkout;
   inProgram?: { program: Program; index: number };
   date?: LocalDate;
-  isLent?: boolean;
+  loan?: Loan;
 }
 
 export const titleFor = (workout: Workout, athlete: Athlete): string =>
@@ -25,13 +25,16 @@ export const titleFor = (workout: Workout, athlete: Athlete): string =>
 
 /** The workout as it would be saved, or else nothing and a word on what is missing. */
 export function readyWorkout(editor: Editor): (Workout & { estDurationSec: number }) | undefined {
-  const user = currentUser();
+  const { athlete } = editor;
   const workout = finishedWorkout(
     withExerciseCopies(
-      { ...withoutChangedBenchmark(editor.workout, editor.original), title: titleFor(editor.workout, user) },
+      {
+        ...withoutChangedBenchmark(editor.workout, editor.original),
+        title: titleFor(editor.workout, athlete),
+      },
       ownExercises(),
     ),
-    user,
+    athlete,
   );
   const hasProblems = editor.store.getState().problems.length > 0;
   if (hasProblems) editor.showText(true);
@@ -79,10 +82,7 @@ export function save(editor: Editor, purpose: Purpose, today: LocalDate): void {
   const workout = readyWorkout(editor);
   if (!workout) return;
   editor.forget();
-  if (purpose.isLent) {
-    lender.giveBack?.(workout);
-    return goBack();
-  }
+  if (purpose.loan) return giveBack(purpose.loan, workout);
   showToast(t('saved', { title: workout.title }));
   if (purpose.plan) {
     savePlan(purpose.plan, workout);

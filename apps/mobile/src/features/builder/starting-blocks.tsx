@@ -11,9 +11,8 @@ import type { ReactNode } from 'react';
 import { Box, Icon, Tappable, Text, type IconName } from '@/components/ui';
 import { workoutSizeText, ZoneProfile } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
-import { useUser } from '@/store';
 import { radii, space, themedStyles } from '@/theme';
-import { useEditor, useEditorState } from './editor';
+import { useAthlete, useEditor, useEditorState } from './editor';
 
 const PICTURE_HEIGHT = 24;
 const ICONS = {
@@ -49,7 +48,7 @@ const useStyles = themedStyles((palette) => ({
 
 function Tile({ name, blank }: { name: StartingBlock; blank: Workout }): ReactNode {
   const editor = useEditor();
-  const user = useUser();
+  const athlete = useAthlete();
   const styles = useStyles();
   const sample = addStartingBlock(blank, name);
   const choose = (): void => {
@@ -63,11 +62,13 @@ function Tile({ name, blank }: { name: StartingBlock; blank: Workout }): ReactNo
         {isFilledByUser(name) ? (
           <Icon name={ICONS[name]} size={PICTURE_HEIGHT} tone={blank.sport} />
         ) : (
-          <ZoneProfile steps={workoutTimeline(sample, user)} athlete={user} height={PICTURE_HEIGHT} />
+          <ZoneProfile steps={workoutTimeline(sample, athlete)} athlete={athlete} height={PICTURE_HEIGHT} />
         )}
       </Box>
       <Text kind="strong">{t(name)}</Text>
-      <Text kind="caption">{isFilledByUser(name) ? t(`about_${name}`) : workoutSizeText(sample, user)}</Text>
+      <Text kind="caption">
+        {isFilledByUser(name) ? t(`about_${name}`) : workoutSizeText(sample, athlete)}
+      </Text>
     </Tappable>
   );
 }

@@ -1,4 +1,4 @@
-import type { User, Workout } from '@multisport/shared/records';
+import type { Athlete, Workout } from '@multisport/shared/records';
 import { durationQuantity, quantityText } from '@multisport/shared/units';
 import {
   totalsOfTimeline,
@@ -10,9 +10,8 @@ import type { ReactNode } from 'react';
 import { Box, Column, Text } from '@/components/ui';
 import { WorkoutFigures, ZoneProfile } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
-import { useUser } from '@/store';
 import { radii, themedStyles, useSurroundings } from '@/theme';
-import { useEditorState } from './editor';
+import { useAthlete, useEditorState } from './editor';
 
 const useStyles = themedStyles((palette) => ({
   blank: {
@@ -24,14 +23,14 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-const measures = new WeakMap<Workout, { user: User; steps: TimedStep[]; totals: WorkoutTotals }>();
+const measures = new WeakMap<Workout, { athlete: Athlete; steps: TimedStep[]; totals: WorkoutTotals }>();
 
 /** Worked out once for both of the views below. */
-function measure(workout: Workout, user: User): { steps: TimedStep[]; totals: WorkoutTotals } {
+function measure(workout: Workout, athlete: Athlete): { steps: TimedStep[]; totals: WorkoutTotals } {
   const known = measures.get(workout);
-  if (known?.user === user) return known;
-  const steps = workoutTimeline(workout, user);
-  const measured = { user, steps, totals: totalsOfTimeline(steps, workout) };
+  if (known?.athlete === athlete) return known;
+  const steps = workoutTimeline(workout, athlete);
+  const measured = { athlete, steps, totals: totalsOfTimeline(steps, workout) };
   measures.set(workout, measured);
   return measured;
 }
@@ -39,23 +38,23 @@ function measure(workout: Workout, user: User): { steps: TimedStep[]; totals: Wo
 /** The duration in a line, for a sheet that covers the totals. */
 export function SizeLine(): ReactNode {
   const workout = useEditorState((state) => state.workout);
-  const { durationSec } = measure(workout, useUser()).totals;
+  const { durationSec } = measure(workout, useAthlete()).totals;
   const size = quantityText(durationQuantity(durationSec));
   return <Text kind="caption">{t('wholeWorkout', { size })}</Text>;
 }
 
 /** The totals and the profile, which follow every keystroke. */
 export function Summary(): ReactNode {
-  const user = useUser();
+  const athlete = useAthlete();
   const workout = useEditorState((state) => state.workout);
   const styles = useStyles();
   const height = useSurroundings().hasTwoPanes ? 120 : 48;
-  const { steps, totals } = measure(workout, user);
+  const { steps, totals } = measure(workout, athlete);
   return (
     <Column gap="sm">
-      <WorkoutFigures workout={workout} steps={steps} totals={totals} athlete={user} />
+      <WorkoutFigures workout={workout} steps={steps} totals={totals} athlete={athlete} />
       {steps.length > 0 ? (
-        <ZoneProfile steps={steps} athlete={user} height={height} />
+        <ZoneProfile steps={steps} athlete={athlete} height={height} />
       ) : (
         <Box style={[styles.blank, { minHeight: height }]}>
           <Text kind="caption" tone="faintInk" centred>

@@ -6,8 +6,8 @@ import { memo, type ReactNode } from 'react';
 import { Chip, ChipGroup, DurationField, NumberField, PaceField, Row, Section, Text } from '@/components/ui';
 import { effortQuantity } from '@/features/workout-view';
 import { builderText as t } from '@/i18n/en/builder';
-import { useUser } from '@/store';
 import { zoneTone } from '@/theme';
+import { useAthlete } from './editor';
 import type { StepFieldsProps } from './form-fields';
 
 const ERG_SPLIT_M = 500;
@@ -26,7 +26,7 @@ const TargetChips = memo(function TargetChips({
   setting,
   update,
 }: TargetChipsProps): ReactNode {
-  const user = useUser();
+  const athlete = useAthlete();
   return (
     <ChipGroup label={t('targets')}>
       {metrics.map((metric) => (
@@ -35,7 +35,7 @@ const TargetChips = memo(function TargetChips({
           role="checkbox"
           label={t(metric)}
           selected={targets.some((target) => target.metric === metric)}
-          onPress={() => update((step) => withTargetToggled(step, metric, setting, user))}
+          onPress={() => update((step) => withTargetToggled(step, metric, setting, athlete))}
         />
       ))}
     </ChipGroup>
@@ -48,13 +48,13 @@ export function TargetFields({
   setting,
   offersTargets,
 }: StepFieldsProps & { offersTargets: boolean }): ReactNode {
-  const user = useUser();
+  const athlete = useAthlete();
   const { value, change, update } = form;
   const { zone: chosenZone, targets = NO_TARGETS } = value;
   const { sport } = options;
-  const context = { sport, pool: setting.pool, units: user.units };
-  const effort = form.errorAt('targets.0.low') ? undefined : stepEffort(value, sport, user);
-  const put = (next: Target[]): void => update((step) => withTargets(step, next, user));
+  const context = { sport, pool: setting.pool, units: athlete.units };
+  const effort = form.errorAt('targets.0.low') ? undefined : stepEffort(value, sport, athlete);
+  const put = (next: Target[]): void => update((step) => withTargets(step, next, athlete));
 
   const poolUnit = lengthUnitFor(100, context);
   const [paceUnit, paceM] =
@@ -62,7 +62,7 @@ export function TargetFields({
       ? [`100 ${poolUnit}`, 100 * METRES_PER[poolUnit]]
       : value.kind === 'exercise'
         ? [`${ERG_SPLIT_M} m`, ERG_SPLIT_M]
-        : [roadUnitOf(user.units), METRES_PER[roadUnitOf(user.units)]];
+        : [roadUnitOf(athlete.units), METRES_PER[roadUnitOf(athlete.units)]];
 
   const field = (target: Target, index: number, end: 'low' | 'high'): ReactNode => {
     const name = t(target.metric);

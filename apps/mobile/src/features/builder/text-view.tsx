@@ -5,7 +5,7 @@ import { Card, Item, Notice, Section, Text } from '@/components/ui';
 import { translateMessage } from '@/i18n';
 import { builderText as t } from '@/i18n/en/builder';
 import { FACES, radii, space, themedStyles, tint, usePalette } from '@/theme';
-import { Editor, useEditor, useEditorState } from './editor';
+import { useEditor, useEditorState } from './editor';
 
 const MAX_LISTED_PROBLEMS = 5;
 /** Long enough for the view to be painted first. */
@@ -69,7 +69,7 @@ function Examples(): ReactNode {
   const editor = useEditor();
   const sport = useEditorState((state) => state.workout.sport);
   const add = (example: string): void =>
-    editor.type(`${Editor.textOf(editor.store.getState()).trimEnd()}\n${example}`.trimStart());
+    editor.type(`${editor.textOf(editor.store.getState()).trimEnd()}\n${example}`.trimStart());
   return (
     <Section title={t('examples')}>
       <Card flush>
@@ -89,7 +89,7 @@ export function TextView(): ReactNode {
   const typed = useEditorState((state) => state.text);
   const workout = useEditorState((state) => state.workout);
   const problems = useEditorState((state) => state.problems);
-  const text = Editor.textOf({ text: typed, workout });
+  const text = editor.textOf({ text: typed, workout });
 
   useEffect(() => {
     const timer = setTimeout(() => editor.prepareToType(), PREPARE_AFTER_MS);

@@ -2,7 +2,7 @@ import { changedSteps, isSameWorkout, percentTargetOf } from '@multisport/shared
 import type { Athlete, Step, Workout } from '@multisport/shared/records';
 import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
 import {
-  athleteLoadKg,
+  resolveStep,
   isEnduranceSport,
   isWorkStep,
   volumeDials,
@@ -36,18 +36,19 @@ export function amountOf(workout: Workout, athlete: Athlete): string {
 }
 
 /** In this athlete's kilograms where they have a max, else as the percentage. */
-export function stepLoadText(step: Step, athlete: Athlete): string | undefined {
+export function stepLoadText(step: Step, workout: Workout, athlete: Athlete): string | undefined {
   const percent = percentTargetOf(step);
-  const load = loadText({ ...step, loadKg: athleteLoadKg(step, athlete) }, athlete);
+  const load = loadText(resolveStep(step, workout, athlete), athlete);
   return joinParts(percent && t('percent', { value: percent.low }), load) || undefined;
 }
 
-function stepFacts(step: Step, { sport, pool }: Workout, athlete: Athlete): (string | undefined)[] {
+function stepFacts(step: Step, workout: Workout, athlete: Athlete): (string | undefined)[] {
+  const { sport, pool } = workout;
   const zone = zoneOfStep(step, athlete);
-  const load = loadText({ ...step, loadKg: athleteLoadKg(step, athlete) }, athlete);
+  const load = loadText(resolveStep(step, workout, athlete), athlete);
   return [
     load,
-    stepLoadText(step, athlete),
+    stepLoadText(step, workout, athlete),
     zone && t('zone', { zone }),
     amountText(step, { sport, pool, units: athlete.units }),
   ];

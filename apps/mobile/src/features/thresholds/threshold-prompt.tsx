@@ -1,4 +1,4 @@
-import type { Workout } from '@multisport/shared/records';
+import type { Athlete, Workout } from '@multisport/shared/records';
 import { missingSettings, targetOf } from '@multisport/shared/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,9 +6,10 @@ import { Notice } from '@/components/ui';
 import { thresholdsText as t } from '@/i18n/en/thresholds';
 import { useUser } from '@/store';
 
-/** Offers the settings that a workout's targets need. It never stands in the way. */
-export function ThresholdPrompt({ workout }: { workout: Workout }): ReactNode {
-  const names = missingSettings(workout, useUser()).map((setting) => t(`missing_${setting}`));
+/** Offers the settings that a workout's targets need. It never stands in the way. A coach is only told what is missing. */
+export function ThresholdPrompt({ workout, coached }: { workout: Workout; coached?: Athlete }): ReactNode {
+  const user = useUser();
+  const names = missingSettings(workout, coached ?? user).map((setting) => t(`missing_${setting}`));
   const last = names.at(-1);
   if (!last) return null;
 
@@ -19,6 +20,8 @@ export function ThresholdPrompt({ workout }: { workout: Workout }): ReactNode {
     router.push({ pathname: '/zones', params: ids ? { lifts: ids } : {} });
   };
   const settings = names.length > 1 ? t('both', { first: names.slice(0, -1).join(', '), last }) : last;
+  if (coached)
+    return <Notice icon="speedometer" text={t('unsetBy', { name: coached.displayName, settings })} />;
   return (
     <Notice icon="speedometer" text={t('prompt', { settings })} action={{ label: t('set'), onPress: open }} />
   );

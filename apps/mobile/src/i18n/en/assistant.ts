@@ -70,6 +70,7 @@ export const assistantText = defineText('assistant', {
   race: 'Race week',
   planWeek: 'Plan my week',
   planWeekDetail: 'Free, and uses no AI message',
+  weekIsFull: 'Your next seven days are already planned, so this week is for {{dates}}.',
   days: 'Training days',
   timeEach: 'Time for each workout',
   suggested: 'Suggested',

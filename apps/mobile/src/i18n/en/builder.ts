@@ -2,6 +2,7 @@ import { defineText } from '../define-text';
 
 export const builderText = defineText('builder', {
   newWorkout: 'New workout',
+  forAthlete: 'For {{name}}',
   name: 'Workout name',
   details: 'Notes and benchmark',
   note: 'Note',

@@ -45,6 +45,7 @@ export const thresholdsText = defineText('thresholds', {
   trainingMax: 'Training max',
   removeLift: 'Remove {{name}}',
   prompt: 'Set your {{settings}} to see your own targets.',
+  unsetBy: '{{name}} has not set their {{settings}}, so some targets and totals are estimates.',
   both: '{{first}} and {{last}}',
   set: 'Set',
   missing_maxHr: 'max heart rate',

@@ -1,6 +1,15 @@
 import type { ChatCard, Sport } from '../../records';
-import { formatClock, paceQuantity, quantityText } from '../../units';
+import {
+  datesFrom,
+  formatClock,
+  paceQuantity,
+  quantityText,
+  shiftDate,
+  weekdayOf,
+  type LocalDate,
+} from '../../units';
 import { isEnduranceSport, type EnduranceSport } from '../../workout';
+import { PLAN_WEEKS_MAX } from '../brief';
 import { sumOf } from '../numbers';
 import {
   currentHabit,
@@ -181,19 +190,26 @@ function titleOf({ aiming, weeks, sports }: Plan, { brief }: Setting): string {
   return `${weeks.length}-week ${subject} plan`;
 }
 
+/** A week without a free day gives way to the seven days from the next one. */
+function laterWeekReply({ span }: Plan, setting: Setting, trainee: Trainee, notes: string[]): Reply {
+  const { brief } = setting;
+  const taken = new Set(trainee.planned.flatMap(({ date, status }) => (status === 'skipped' ? [] : date)));
+  const isFree = (date: LocalDate): boolean => !taken.has(date) && !brief.restDays?.includes(weekdayOf(date));
+  const isBlocked = brief.scope === 'week' && datesFrom(span.firstDay, 7).some((date) => taken.has(date));
+  const date = isBlocked && datesFrom(shiftDate(span.firstDay, 7), 7 * PLAN_WEEKS_MAX).find(isFree);
+  const isFull = 'Every one of those days is already planned or set aside for rest';
+  if (!date)
+    return said([`${isFull}. Free a day in the Calendar, or ask for another week.`], ['Plan next week']);
+  const reply = planReply({ ...setting, brief: { ...brief, date } }, trainee, notes);
+  return { ...reply, text: `${isFull}, so this starts on your next free day.\n\n${reply.text}` };
+}
+
 export function planReply(setting: Setting, trainee: Trainee, notes: string[]): Reply {
   const { brief, today } = setting;
   const plan = writePlan(setting, trainee);
   const { slots, span, sports } = plan;
   const days = plan.weeks.flatMap((week) => week.days);
-  if (days.length === 0) {
-    return said(
-      [
-        'Every one of those days is already planned or set aside for rest. Free a day in the Calendar, or ask for another week.',
-      ],
-      ['Plan next week'],
-    );
-  }
+  if (days.length === 0) return laterWeekReply(plan, setting, trainee, notes);
   const title = titleOf(plan, setting);
   const warning = raceWarning(plan, setting);
   const leftOut = sports.filter(

@@ -4,19 +4,21 @@ import {
   reviewDays,
   standingPlans,
   suggestionsFor,
-  withAdded,
   withAllSuggestions,
   withItem,
+  withPlaced,
   withSuggestion,
+  type DraftSlot,
 } from '@multisport/shared/coaching';
+import { blankWorkout } from '@multisport/shared/editing';
 import { visitsByExercise } from '@multisport/shared/progression';
-import type { Sport, Workout } from '@multisport/shared/records';
+import type { Workout } from '@multisport/shared/records';
 import { datesFrom, shiftDate, type LocalDate } from '@multisport/shared/units';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { DragArea } from '@/components/drag';
 import { Button, Chip, ChipGroup, Column, IconButton, Row, Text } from '@/components/ui';
-import { editWorkout } from '@/features/builder';
+import { lendToBuilder, useGivenBack } from '@/features/builder';
 import { TemplatePicker } from '@/features/workouts';
 import { dateRangeText, dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
@@ -27,14 +29,12 @@ import { ItemEditor } from './item-editor';
 import { SuggestionLine } from './suggestion-line';
 import type { DraftEditor } from './use-draft';
 
-/** Where a picked workout goes: on a day, or in another's place. */
-type Slot = { date: LocalDate; itemId?: string; sport?: Sport };
-
 export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
   const { draft, log, context, edit } = editor;
   const { athlete, today } = log;
   const [openId, setOpenId] = useState<string>();
-  const [slot, setSlot] = useState<Slot>();
+  const [slot, setSlot] = useState<DraftSlot>();
+  const { week } = useLocalSearchParams<{ week?: string }>();
   const dates = datesFrom(draft.weekStart, 7);
   const standing = standingPlans(log.plans, draft.weekStart);
   const open = draft.items.find(({ id }) => id === openId);
@@ -46,20 +46,20 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
   const facts = { athlete, today, entries, visits: visitsByExercise(log.sessions) };
   const suggestions = suggestionsFor(draft, facts);
 
-  const put = ({ date, itemId }: Slot, workout: Workout): void =>
-    edit(
-      itemId
-        ? withItem(draft, itemId, { workout, isByHand: true })
-        : withAdded(draft, [{ date, workout }], context.newId),
-    );
-  const build = async (target: Slot): Promise<void> => {
+  const put = (workout: Workout, target: DraftSlot): void =>
+    edit(withPlaced(draft, target, workout, context.newId));
+  const lender = `${athlete.id}:${draft.weekStart}`;
+  useGivenBack(lender, put);
+  const build = (target: DraftSlot, workout: Workout): void => {
     setSlot(undefined);
-    const built = await editWorkout({
-      sport: target.sport ?? athlete.sports[0] ?? 'run',
-      title: '',
-      blocks: [],
+    lendToBuilder({
+      lender,
+      lenderHref: { pathname: '/athlete/[id]', params: { id: athlete.id, week } },
+      name: `${target.date}:${workout.title}`,
+      place: target,
+      workout,
+      coached: athlete,
     });
-    if (built) put(target, built);
   };
 
   const renderDay = (date: LocalDate): ReactNode => {
@@ -97,7 +97,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
         size={18}
         tone="faintInk"
         label={t('addOn', { day: dateText(date, 'EEEE') })}
-        onPress={() => setSlot({ date, sport: athlete.sports.length === 1 ? athlete.sports[0] : undefined })}
+        onPress={() => setSlot({ date })}
       />
     );
     return (
@@ -143,7 +143,8 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
                   item={open}
                   editor={editor}
                   dates={dates.filter((date) => date >= today)}
-                  onSwap={() => setSlot({ date: open.date, itemId: open.id, sport: open.workout.sport })}
+                  onSwap={() => setSlot({ date: open.date, replaced: open })}
+                  onBuild={() => build({ date: open.date, replaced: open }, open.workout)}
                 />
               ),
             }
@@ -171,11 +172,22 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
       )}
       {slot && (
         <TemplatePicker
-          sport={slot.sport}
-          onPick={(workout) => put(slot, workout)}
+          sport={
+            slot.replaced?.workout.sport ?? (athlete.sports.length === 1 ? athlete.sports[0] : undefined)
+          }
+          onPick={(workout) => put(workout, slot)}
           onClose={() => setSlot(undefined)}
         >
-          <Button icon="pencil-outline" label={t('buildNew')} onPress={() => build(slot)} />
+          <Button
+            icon="pencil-outline"
+            label={t('buildNew')}
+            onPress={() =>
+              build(
+                slot,
+                blankWorkout(slot.replaced?.workout.sport ?? athlete.sports[0] ?? 'run', athlete.units),
+              )
+            }
+          />
         </TemplatePicker>
       )}
     </Column>

@@ -3,7 +3,6 @@ import type { LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Chip, ChipGroup, Row } from '@/components/ui';
-import { editWorkout } from '@/features/builder';
 import { workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { coachingText as t } from '@/i18n/en/coaching';
@@ -19,6 +18,7 @@ interface ItemEditorProps {
   /** The days that it can move to. */
   dates: readonly LocalDate[];
   onSwap: () => void;
+  onBuild: () => void;
 }
 
 export function ItemEditor({
@@ -26,13 +26,10 @@ export function ItemEditor({
   editor: { draft, edit, log },
   dates,
   onSwap,
+  onBuild,
 }: ItemEditorProps): ReactNode {
   const { workout, before } = item;
   const set = (fields: Partial<DraftItem>): void => edit(withItem(draft, item.id, fields));
-  const build = async (): Promise<void> => {
-    const edited = await editWorkout(workout);
-    if (edited) set({ workout: edited, isByHand: true });
-  };
   const restore = before && isChanged(item) && (
     <Button
       icon="restore"
@@ -71,7 +68,7 @@ export function ItemEditor({
         {!item.isRemoved && (
           <>
             <Button label={t('swap')} onPress={onSwap} />
-            <Button label={t('openBuilder')} onPress={build} />
+            <Button label={t('openBuilder')} onPress={onBuild} />
             <Button kind="danger" label={t('remove')} onPress={() => set({ isRemoved: true })} />
           </>
         )}

@@ -32,7 +32,7 @@ function valueOf(stepper: WorkoutStepper, workout: Workout, athlete: Athlete): s
   const { value = 0, step } = stepper;
   const field = fieldOf(stepper);
   if (field === 'sets' || field === 'repeats') return t(field, { count: value });
-  if (field === 'load') return step && stepLoadText(step, athlete);
+  if (field === 'load') return step && stepLoadText(step, workout, athlete);
   if (field !== 'distanceM') return formatDuration(value);
   return formatDistance(value, {
     sport: step && sportOfStep(step, workout.sport),
