@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   answer,
   isHealthTopic,
@@ -44,6 +45,12 @@ const UNSTORABLE = /[\u0000\ud800-\udfff]/gu;
 
 /** Sentence by sentence, as a model's text would arrive. */
 const chunksOf = (text: string): string[] => text.split(/(?<=[.:?]\s)(?=\S)/);
+
+/** The first turn may come before the event loop has looked at its sockets. */
+async function otherRequests(): Promise<void> {
+  await setImmediate();
+  await setImmediate();
+}
 
 @Injectable()
 export class Assistant {
@@ -98,6 +105,8 @@ export class Assistant {
           (other) => other.athleteId === athleteId && other.id !== question.id && other.id !== message.id,
         );
         await this.write(message, { user, subject, trainee, request, earlier, say, signal: stream.closed });
+        // Writing a year's plan and checking it for storage each take a while, so other requests go between them.
+        await otherRequests();
         await this.keep(message);
       }
       const { cards, ...rest } = answered ?? message;

@@ -5,6 +5,13 @@ const MAX_DEPTH = 32;
 
 const isAbsent = (value: unknown): boolean => value === null || value === undefined;
 
+function cleanChild(child: unknown, key: string | number, path: (string | number)[]): unknown {
+  path.push(key);
+  const cleaned = clean(child, path);
+  path.pop();
+  return cleaned;
+}
+
 function clean(value: unknown, path: (string | number)[]): unknown {
   if (typeof value === 'string') {
     if (isStorableText(value)) return value;
@@ -21,18 +28,12 @@ function clean(value: unknown, path: (string | number)[]): unknown {
     throw new Refused('invalid', `${path[0]}: Nested more than ${MAX_DEPTH} levels deep.`);
   }
 
-  const cleanChild = (child: unknown, key: string | number): unknown => {
-    path.push(key);
-    const cleaned = clean(child, path);
-    path.pop();
-    return cleaned;
-  };
-  if (Array.isArray(value)) return value.map(cleanChild);
+  if (Array.isArray(value)) return value.map((child, index) => cleanChild(child, index, path));
   const fields: Fields = {};
   for (const [key, child] of Object.entries(value)) {
     if (!isStorableText(key))
       throw new Refused('invalid', 'The name of a field has an unreadable character.');
-    if (!isAbsent(child)) fields[key] = cleanChild(child, key);
+    if (!isAbsent(child)) fields[key] = cleanChild(child, key, path);
   }
   return fields;
 }

@@ -9,7 +9,12 @@ export interface Mention extends Meaning {
   range: [from: number, to: number];
 }
 
-const TERM = new RegExp(`\\b(?:${VOCABULARY.map(([words]) => `(${words})`).join('|')})\\b`, 'g');
+/** One pattern for the whole vocabulary takes 200 ms to compile, and `matchAll` compiles its copy again after a garbage collection. */
+const TERMS_PER_PATTERN = 24;
+const TERM_LISTS = Array.from({ length: Math.ceil(VOCABULARY.length / TERMS_PER_PATTERN) }, (_, at) => {
+  const terms = VOCABULARY.slice(at * TERMS_PER_PATTERN, (at + 1) * TERMS_PER_PATTERN);
+  return { terms, pattern: new RegExp(`(?:${terms.map(([words]) => `(${words})`).join('|')})\\b`, 'y') };
+});
 const FILLER = String.raw`(?: +(?:a|an|the|any|my|to|do|doing|use|using|have|want|like|need|go|get|on|more|all|of|out|access|train|training|for|include|really|much|able|be|take|handle|stand|enjoy|fan|manage|make|workout|own|allowed))*`;
 const REFUSING = String.raw`\b(?:no|not|non|zero|low|without|skip|skipping|avoid|avoiding|except|dont|cant|wont|unable|neither|havent got|hate|dislike|drop|remove|ditch|exclude|excluding|take out|leave out|cut out|instead of|rather than|other than|apart from|(?:anything|everything|any day) but|nothing (?:with|for)|(?:sick|tired|bored) of|break from|get rid of|stopped|quit|minus|swap|replace|switch|rest|off)${FILLER}`;
 const REFUSAL = new RegExp(`${REFUSING} +$`);
@@ -41,14 +46,24 @@ function continuesList(previous: Meaning, meaning: Meaning, before: string, afte
   return Boolean(meaning.movement) && /^[a-z ]* n?or (?:[a-z]+ )?$/.test(before);
 }
 
+function termAt(text: string, start: number): { meaning: Meaning; end: number } | undefined {
+  for (const { terms, pattern } of TERM_LISTS) {
+    pattern.lastIndex = start;
+    const at = pattern.exec(text)?.findIndex((group, index) => index > 0 && group !== undefined);
+    if (at) return { meaning: terms[at - 1]?.[1] ?? {}, end: pattern.lastIndex };
+  }
+  return undefined;
+}
+
 export function mentionsIn(text: string): Mention[] {
   const mentions: Mention[] = [];
   let readTo = 0;
-  for (const match of text.matchAll(TERM)) {
-    const meaning =
-      VOCABULARY[match.findIndex((group, index) => index > 0 && group !== undefined) - 1]?.[1] ?? {};
-    const before = text.slice(readTo, match.index);
-    readTo = match.index + match[0].length;
+  for (const { index: start } of text.matchAll(/\b\w/g)) {
+    const term = start >= readTo && termAt(text, start);
+    if (!term) continue;
+    const { meaning } = term;
+    const before = text.slice(readTo, start);
+    readTo = term.end;
     const after = text.slice(readTo);
     const previous = mentions.at(-1);
     // "No long runs" refuses the length, not the sport.
@@ -75,7 +90,7 @@ export function mentionsIn(text: string): Mention[] {
       ...meaning,
       refused: Boolean(meaning.isRefusal ?? wordsBefore ?? wordsAfter ?? (isListed && previous.refused)),
       lean: /\b(?:less|fewer) $/.test(before) ? -1 : Number(/\b(?:more|extra|another) $/.test(before)),
-      range: [match.index - (wordsBefore?.length ?? 0), readTo + (wordsAfter?.length ?? 0)],
+      range: [start - (wordsBefore?.length ?? 0), readTo + (wordsAfter?.length ?? 0)],
     });
   }
   return mentions;

@@ -37,6 +37,8 @@ export interface Setting {
   variant: number;
   pool: Pool;
   visits: VisitsByExercise;
+  /** What `secondsOf` has found, since every week of a plan tries the same parts for size. */
+  measuredSec: Map<string, number>;
   canRun: boolean;
   canUse: (exerciseId: string) => boolean;
 }
@@ -66,6 +68,7 @@ export function settingFor(brief: Brief, { athlete, sessions, today }: Trainee):
         unit: athlete.units === 'imperial' ? 'yd' : 'm',
       },
     visits: visitsByExercise(sessions),
+    measuredSec: new Map(),
     canRun: !brief.avoidSports?.includes('run'),
     canUse: (id) => {
       const exercise = findExercise(id);
@@ -84,5 +87,10 @@ export const byLevel = <T>(level: Experience, [beginner, intermediate, advanced]
 export const once = (name: string, ...steps: Block['steps']): Block => ({ name, repeats: 1, steps });
 
 /** By the same estimate that the card, the calendar and the player show. */
-export const secondsOf = (blocks: Block[], sport: Sport, { athlete, pool }: Setting): number =>
-  workoutTotals({ sport, title: '', blocks, pool }, athlete).durationSec;
+export function secondsOf(blocks: Block[], sport: Sport, { athlete, pool, measuredSec }: Setting): number {
+  const key = sport + JSON.stringify(blocks);
+  const seconds =
+    measuredSec.get(key) ?? workoutTotals({ sport, title: '', blocks, pool }, athlete).durationSec;
+  measuredSec.set(key, seconds);
+  return seconds;
+}
