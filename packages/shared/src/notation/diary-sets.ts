@@ -7,6 +7,8 @@ import { Unreadable } from './problems';
 
 /** Among loads, a greater number before the `x` is one more load. */
 const MOST_SETS_AMONG_LOADS = 10;
+/** A smaller number is in doubt only near the loads: the 10 of `10x12, 12.5x10`, not the 3 of `100x5, 3x8`. */
+const LEAST_LOAD_SHARE = 1 / 4;
 const MOST_LIFTED_REPS = 50;
 
 const namesNothing = ({ step, sportWord }: StepDraft): boolean => !step.exerciseId && !sportWord;
@@ -27,6 +29,10 @@ export function asDiarySets(drafts: readonly StepDraft[], { athlete }: ReadingCo
       loadKg: loadToKg(amount, loadUnit ?? ownUnit),
       ...(loadUnit && { loadUnit }),
     });
+    const lightest = loadFromKg(
+      Math.min(...lift.map(({ step }) => step.loadKg ?? Infinity)),
+      loadUnit ?? ownUnit,
+    );
     let load: Partial<Step> | undefined;
     return lift.map((draft) => {
       const {
@@ -43,9 +49,12 @@ export function asDiarySets(drafts: readonly StepDraft[], { athlete }: ReadingCo
           : { loadKg, ...(once.loadUnit && { loadUnit: once.loadUnit }) };
         return { ...draft, step: { ...draft.step, ...load } };
       }
-      if (!count || (once.loadKg ?? percent) !== undefined || /\bsets\b/i.test(text)) return draft;
+      if (!count || (once.loadKg ?? percent) !== undefined || /\b(?:sets|bw|body ?weight)\b/i.test(text))
+        return draft;
       if (sets !== undefined && sets <= MOST_SETS_AMONG_LOADS)
-        return { ...draft, flags: { ...flags, amongLoads: true as const } };
+        return sets < lightest * LEAST_LOAD_SHARE
+          ? draft
+          : { ...draft, flags: { ...flags, amongLoads: true as const } };
       if (sets !== undefined) load = loadOf(sets);
       return { ...draft, step: { ...once, ...load } };
     });

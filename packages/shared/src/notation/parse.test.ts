@@ -97,7 +97,8 @@ describe('the notation', () => {
     ['gym', 'Bench 225 x 5, 245 x 3 @8', 'Bench 5 @225kg, Bench 3 @245kg rpe 8'],
     ['gym', 'Squat\n20x10\n62.5x5 80x3', 'Squat 10 @20kg, Squat 5 @62.5kg, Squat 3 @80kg'],
     ['gym', 'Bench 135lb x 5, 5, 95x8', 'Bench 5 @135lb, Bench 5 @135lb, Bench 8 @95lb'],
-    ['gym', 'Pull-up +25x5, Dip 3x8', 'Pull-up 5 @25kg, Dip 3x8'],
+    ['gym', 'Bench 100x5, 3x8', 'Bench 5 @100kg, Bench 3x8'],
+    ['gym', 'Pull-up +25x5, 10 bw, Dip 3x8', 'Pull-up 5 @25kg, Pull-up 10, Dip 3x8'],
   ] as const)('reads a %s “%s” as “%s”', (sport, typed, plain) => {
     expect(blocksOf(typed, sport)).toEqual(blocksOf(plain, sport));
   });

@@ -138,8 +138,11 @@ export function compareToPlan(workout: Workout, session: Session, athlete: Athle
 
   const asked = stepsAskedFor(timeline, workout, answers);
   const work = workKeys(asked, then);
+  // A transition that nobody timed was not skipped.
+  const isUntimed = ({ key, step }: TimedStep): boolean =>
+    step.role === 'transition' && session.source !== 'guided' && !answers.byStepKey.has(key);
   const steps = (hasSteps ? asked : [])
-    .filter(({ step }) => step.kind !== 'rest')
+    .filter((planned) => planned.step.kind !== 'rest' && !isUntimed(planned))
     .map((planned): StepReview => ({
       planned,
       isWork: work.has(planned.key),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { knownWorkout, sessionOn } from '../fixtures';
+import { compareToPlan } from '../review';
 import { complianceOf, joinLegSessions, linkChoices, linkedTo, nearMissOf, settlePlans, unlinked } from '.';
 
 const DAY = '2026-03-10';
@@ -129,6 +130,8 @@ describe('legs recorded apart', () => {
     const brick = { ...race[0], templateSnapshot: knownWorkout('T1') };
     const day = [untimed('a', 'run', 45), untimed('b', 'bike', 88), untimed('c', 'run', 21)];
     expect(linksOf([brick, planOf('q', 'run', 40)], day)).toEqual([['b', 'c'], 'a']);
+    const { steps } = compareToPlan(brick.templateSnapshot, joinLegSessions([day[1], day[2]]));
+    expect(steps.map(({ outcome }) => outcome)).toEqual(['met', 'met']);
   });
 
   test('complete one triathlon when in order and under 30 min apart', () => {
