@@ -8,6 +8,7 @@ register();
 export default defineConfig({
   build: { external: ['**/apps/api/**', '**/packages/shared/**'] },
   testDir: 'e2e',
+  globalSetup: './e2e/support/build-app.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -231,12 +231,12 @@ test('History is filtered, searched and totalled by week', async ({ page, athlet
   await expect(rows).toHaveText([/Legs/]);
 });
 
-test('a search from far down the list starts at the top and keeps the keyboard', async ({
+test('a long history scrolls to its end, and a search from there starts at the top and keeps the keyboard', async ({
   page,
   athlete,
   openApp,
 }) => {
-  const runs = Array.from({ length: 60 }, (_, at) =>
+  const runs = Array.from({ length: 150 }, (_, at) =>
     sessionOn(shiftDate(TODAY, -at), 'run', {
       id: randomUUID(),
       athleteId: athlete.user.id,
@@ -246,8 +246,10 @@ test('a search from far down the list starts at the top and keeps the keyboard',
   await athlete.save('session', ...runs);
   await openApp('/history');
   await page.getByRole('button', { name: /Loop 0/ }).hover();
-  await page.mouse.wheel(0, 2500);
-  await expect(page.getByRole('button', { name: /Loop 0/ })).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 6000);
+    await expect(page.getByRole('button', { name: /Loop 149/ })).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
   await page.getByRole('searchbox').pressSequentially('loop', { delay: 100 });
   await expect(page.getByRole('searchbox')).toHaveValue('loop');
   await expect(page.getByRole('button', { name: /Loop 0/ })).toBeInViewport();

@@ -50,7 +50,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@maplibre/maplibre-react-native',
     'expo-sqlite',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -7,17 +7,12 @@ const PAGE_ROWS = 200;
 const SUMMARY = `json_remove(data, ${SESSION_DETAIL_FIELDS.map((field) => `'$.${field}'`).join(', ')})`;
 
 /** Rows leave SQLite as one JSON text, which crosses to JavaScript far faster than a row at a time. */
-async function readJson<T>(
-  disk: DiskQueue,
-  element: string,
-  source: string,
-  params: SqlValue[],
-): Promise<T[]> {
-  const [row] = await disk.read<{ list: string | null }>(
-    `SELECT group_concat(${element}, ',') AS list FROM (${source})`,
-    params,
-  );
-  return JSON.parse(`[${row?.list ?? ''}]`) as T[];
+const jsonList = (element: string, source: string): string =>
+  `(SELECT '[' || coalesce(group_concat(${element}, ','), '') || ']' FROM (${source}))`;
+
+async function readJson<T>(disk: DiskQueue, expression: string, params: SqlValue[] = []): Promise<T> {
+  const [row] = await disk.read<{ json: string }>(`SELECT ${expression} AS json`, params);
+  return JSON.parse(row?.json ?? '') as T;
 }
 
 const asChange = (data = 'data'): string =>
@@ -33,7 +28,7 @@ const AS_UNSENT_CHANGE = `CASE collection
   ELSE ${asChange()} END`;
 
 export function readEverythingToSend(disk: DiskQueue): Promise<Change[]> {
-  return readJson(disk, AS_UNSENT_CHANGE, 'SELECT * FROM records', []);
+  return readJson(disk, jsonList(AS_UNSENT_CHANGE, 'SELECT * FROM records'));
 }
 
 export async function readRoute(disk: DiskQueue, id: string): Promise<Route | undefined> {
@@ -41,8 +36,10 @@ export async function readRoute(disk: DiskQueue, id: string): Promise<Route | un
   return stored?.data as Route | undefined;
 }
 
+const recordList = (where: string): string => jsonList(asChange(), `SELECT * FROM records WHERE ${where}`);
+
 export function readRecords(disk: DiskQueue, where: string, params: SqlValue[] = []): Promise<Change[]> {
-  return readJson(disk, asChange(), `SELECT * FROM records WHERE ${where}`, params);
+  return readJson(disk, recordList(where), params);
 }
 
 /** A dated collection from `from` up to but not including `until`, in pages, so that no step blocks the screen. */
@@ -56,10 +53,12 @@ export async function readDated(
   const changes: Change[] = [];
   let after = [from, ''];
   for (;;) {
-    const page = await readJson<[date: string, change: Change]>(
+    const page = await readJson<[date: string, change: Change][]>(
       disk,
-      `'[' || json_quote(date) || ',' || ${asChange(shape === 'summary' ? SUMMARY : 'data')} || ']'`,
-      `SELECT * FROM records WHERE collection = ? AND (date, id) > (?, ?) AND date < ? ORDER BY date, id LIMIT ${PAGE_ROWS}`,
+      jsonList(
+        `'[' || json_quote(date) || ',' || ${asChange(shape === 'summary' ? SUMMARY : 'data')} || ']'`,
+        `SELECT * FROM records WHERE collection = ? AND (date, id) > (?, ?) AND date < ? ORDER BY date, id LIMIT ${PAGE_ROWS}`,
+      ),
       [collection, ...after, until],
     );
     for (const [, change] of page) changes.push(change);
@@ -69,32 +68,38 @@ export async function readDated(
   }
 }
 
-export async function readOutboxEntries(disk: DiskQueue): Promise<OutboxEntry[]> {
-  const rows = await readJson<[Change, string | null, Change | null]>(
+const OUTBOX_LIST = jsonList(
+  `'[' || ${AS_UNSENT_CHANGE} || ',' || json_quote(refusal) || ',' || coalesce(server_copy, 'null') || ']'`,
+  'SELECT * FROM outbox JOIN records USING (collection, id) ORDER BY outbox.rowid',
+);
+const DEVICE_VALUE_LIST = jsonList(
+  `'[' || json_quote(key) || ',' || value || ']'`,
+  'SELECT * FROM device_values',
+);
+
+/** The records that match `where`, with the outbox and the device's values. One query, since each costs four trips to SQLite. */
+export async function readForLaunch(
+  disk: DiskQueue,
+  where: string,
+  params: SqlValue[],
+): Promise<{ changes: Change[]; entries: OutboxEntry[]; deviceValues: Record<string, unknown> }> {
+  const [changes, unsent, values] = await readJson<
+    [Change[], [Change, string | null, Change | null][], [string, unknown][]]
+  >(
     disk,
-    `'[' || ${AS_UNSENT_CHANGE} || ',' || json_quote(refusal) || ',' || coalesce(server_copy, 'null') || ']'`,
-    'SELECT * FROM outbox JOIN records USING (collection, id) ORDER BY outbox.rowid',
-    [],
+    `'[' || ${recordList(where)} || ',' || ${OUTBOX_LIST} || ',' || ${DEVICE_VALUE_LIST} || ']'`,
+    params,
   );
-  return rows.map(([change, refusal, serverCopy]) => ({
+  const entries = unsent.map(([change, refusal, serverCopy]) => ({
     change,
     refusal: refusal ?? undefined,
     serverCopy: serverCopy ?? undefined,
   }));
-}
-
-export async function readDeviceValues(disk: DiskQueue): Promise<Record<string, unknown>> {
-  const pairs = await readJson<[string, unknown]>(
-    disk,
-    `'[' || json_quote(key) || ',' || value || ']'`,
-    'SELECT * FROM device_values',
-    [],
-  );
-  return Object.fromEntries(pairs);
+  return { changes, entries, deviceValues: Object.fromEntries(values) };
 }
 
 export function readJournalEntries<Entry>(disk: DiskQueue, name: string): Promise<Entry[]> {
-  return readJson(disk, 'entry', 'SELECT entry FROM journal WHERE name = ? ORDER BY seq', [name]);
+  return readJson(disk, jsonList('entry', 'SELECT entry FROM journal WHERE name = ? ORDER BY seq'), [name]);
 }
 
 export async function hasJournalEntries(disk: DiskQueue): Promise<boolean> {

@@ -9,13 +9,7 @@ import { shiftDate, type LocalDate } from '@multisport/shared/units';
 import type { StoreApi } from 'zustand';
 import { DiskQueue } from '@/db/disk-queue';
 import type { SqlDriver } from '@/db/driver';
-import {
-  readDated,
-  readDeviceValues,
-  readEverythingToSend,
-  readOutboxEntries,
-  readRecords,
-} from '@/db/queries';
+import { readDated, readEverythingToSend, readForLaunch, readRecords } from '@/db/queries';
 import { migrateSchema } from '@/db/schema';
 import { deleteRows, putDeviceValue, putOutbox, putRecords, type OutboxEntry } from '@/db/statements';
 import {
@@ -71,15 +65,11 @@ export class Replica {
     const since = shiftDate(new Date(deviceNowMs()).toISOString().slice(0, 10), -LAUNCH_DAYS);
     const undated = COLLECTION_NAMES.filter((name) => !DATED_COLLECTIONS.includes(name as DatedCollection));
     const among = 'collection IN (SELECT value FROM json_each(?))';
-    const [changes, entries, deviceValues] = await Promise.all([
-      readRecords(replica.disk, `${among} OR (${among} AND date >= ?)`, [
-        JSON.stringify(undated),
-        JSON.stringify(DATED_COLLECTIONS),
-        since,
-      ]),
-      readOutboxEntries(replica.disk),
-      readDeviceValues(replica.disk),
-    ]);
+    const { changes, entries, deviceValues } = await readForLaunch(
+      replica.disk,
+      `${among} OR (${among} AND date >= ?)`,
+      [JSON.stringify(undated), JSON.stringify(DATED_COLLECTIONS), since],
+    );
     const from = changes.length > 0 ? since : BEGINNING;
     const outbox = new Map(entries.map((entry) => [keyOf(entry.change), entry]));
     store.setState(

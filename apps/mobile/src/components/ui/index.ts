@@ -20,3 +20,4 @@ export * from './navigation';
 export { Scroller, ScrollingContext, type Scrolling } from './scroller';
 export { Box, Tappable } from '@/platform/elements';
 export type { BoxProps, TappableProps } from '@/platform/elements-contract';
+export * from './use-row-limit';

@@ -6,16 +6,14 @@ import {
   use,
   useImperativeHandle,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from 'react';
+import { useRowLimit } from '@/components/ui';
 import { libraryText as t } from '@/i18n/en/library';
 import { LibraryRow } from './library-row';
 
-/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
-const FIRST_ROWS = 60;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface Rows {
@@ -78,12 +76,11 @@ export function LibraryRows({
   empty,
   ref,
 }: Rows & { empty: ReactElement; ref: Ref<LibraryRowsHandle> }): ReactNode {
-  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
+  const rowLimit = useRowLimit(exercises.length);
   const list = useRef<FlashListRef<number>>(null);
-  const showMore = (): void => setRowLimit(2 * rowLimit);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => {
-      setRowLimit(FIRST_ROWS);
+      rowLimit.reset();
       if (list.current?.getAbsoluteLastScrollOffset())
         list.current.scrollToOffset({ offset: 0, animated: false });
     },
@@ -92,9 +89,9 @@ export function LibraryRows({
     <RowsContext value={{ exercises, chosen, onPress }}>
       <Positions
         listRef={list}
-        count={Math.min(exercises.length, rowLimit)}
+        count={rowLimit.count}
         empty={exercises.length === 0 ? empty : undefined}
-        onMore={exercises.length > rowLimit ? showMore : undefined}
+        onMore={rowLimit.showMore}
       />
     </RowsContext>
   );
