@@ -169,7 +169,10 @@ test('axe finds nothing serious on any route or main sheet, in either theme', as
   await page.setViewportSize({ width: 1280, height: 800 });
   await goWithinApp(page, '/roster');
   await page.getByRole('group', { name: 'Next week' }).waitFor();
+  await expect(page.getByRole('main')).toHaveCount(1);
   await auditor.check('the roster beside an athlete');
+  await goWithinApp(page, '/calendar');
+  await checkControl(page, auditor, 'the wide calendar', { radio: 'Month' });
 });
 
 test('axe finds nothing serious in signing up', async ({ page, server }) => {

@@ -43,7 +43,7 @@ test('the week shows plan and actual with totals, filters by sport, and widens t
   await expect(
     day(page, 'Tuesday 5 January').getByRole('button', { name: /StrongLifts.*Missed/ }),
   ).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Time' })).toHaveText('Time42 minof 89 min planned');
+  await expect(page.getByRole('group', { name: 'Time' })).toHaveText('Time42 min89 min planned');
   await page.getByRole('radio', { name: 'Gym' }).click();
   await expect(button(page, /Norwegian/)).toHaveCount(0);
 

@@ -277,7 +277,7 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   await button(page, 'Move it').click();
   await expect(button(page, 'Move it')).toBeHidden();
   await button(page, /6 × 800 m · Missed/).click();
-  await button(page, 'Link a Session').click();
+  await button(page, 'Link a session').click();
   await button(page.getByRole('dialog'), /Track/).click();
   await button(page, 'All details').click();
   await expect(page.getByRole('dialog').getByText('6 of 6 repeats')).toBeVisible();

@@ -163,7 +163,7 @@ test('Log as done prefills the plan, completes it and shows what differed', asyn
   await press(page, 'Use lb for Barbell row');
   await fill(page, { 'Barbell row set 1 Load': '135' });
   await press(page, 'Save session');
-  await expect(figure(page, 'Actual against plan')).toContainText('14 of 15 sets, 1 under target');
+  await expect(figure(page, 'Actual against plan')).toContainText('14 of 15 sets, 1 short of target');
   await expect(page.getByRole('table', { name: 'Barbell row' })).toContainText('135 lb × 5');
   await stored(athlete, 'plannedWorkout').toMatchObject([{ status: 'completed' }]);
 });

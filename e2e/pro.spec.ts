@@ -197,6 +197,7 @@ test('a started workout does not adapt', async ({ page, pro, openApp }) => {
 
 test('a free account is offered Pro', async ({ page, openApp }) => {
   await openApp('/connections');
+  await expect(page.getByRole('group', { name: 'Polar' })).toContainText('This server has no credentials');
   await page.getByRole('button', { name: 'Connect WHOOP' }).click();
   await expect(page).toHaveURL(/paywall\?feature=deviceSync/);
 });

@@ -94,6 +94,14 @@ test('while it runs, the operator can grant Pro and back up, but not restore', a
   await expect(multisport('restore', 'monday', '--force')).rejects.toThrow('server is using');
 });
 
+test.each([
+  ['data', 'is a folder'],
+  ['nowhere/monday', 'There is no folder'],
+  ['data/secret', "the server's own data"],
+])('a backup to %s is refused even with --force', async (file, cause) => {
+  await expect(multisport('backup', file, '--force')).rejects.toThrow(cause);
+});
+
 test('on SIGTERM it ends its streams, finishes an upload under way and exits with 0', async () => {
   const authorization = `Bearer ${athlete.token}`;
   const events = await fetch(`${server.url}/api/events`, { headers: { authorization } });
@@ -116,7 +124,9 @@ test('a restore must be told to overwrite, and brings back the data and the secr
   rmSync(secretFile);
   await expect(multisport('restore', 'monday')).rejects.toThrow('--force');
   expect(existsSync(secretFile)).toBe(false);
-  expect(await multisport('restore', 'monday', '--force')).toContain('Restored');
+  expect(await multisport('restore', 'monday', '--force')).toMatch(
+    /^Restored .* into (DATABASE_URL|.*data)\. /,
+  );
   expect(readFileSync(secretFile, 'utf8')).toBe(secret);
   expect(await multisport('pro', 'end', 'kim@example.com')).toContain('free tier');
 

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, statSync } from 'node:fs';
+import { dirname, resolve, sep } from 'node:path';
 import { accounts } from '../auth/tables';
 import { openBackup } from '../backup/backup-file';
 import { loadBackup } from '../backup/load-backup';
@@ -7,6 +7,7 @@ import { orderSchema } from '../billing/orders';
 import { secretFileOf, writeSecret } from '../core/secret';
 import { type Settings, StartupError } from '../core/settings';
 import type { Db } from '../db/database';
+import { databaseFolderIn } from '../db/embedded';
 import { openDatabase } from '../db/open-database';
 import { renewEpoch } from '../sync/epoch';
 import { handOver } from './errand-box';
@@ -21,7 +22,7 @@ async function withDatabase<T>(settings: Settings, work: (db: Db) => Promise<T>)
 
 /** Run in the wrong folder, a command would otherwise make an empty database and report success. */
 function requireData({ DATA_DIR, DATABASE_URL }: Settings): void {
-  if (DATABASE_URL || existsSync(join(DATA_DIR, 'database'))) return;
+  if (DATABASE_URL || existsSync(databaseFolderIn(DATA_DIR))) return;
   throw new StartupError(
     `There is no database in ${resolve(DATA_DIR)}. Set DATA_DIR or DATABASE_URL as the server has them.`,
   );
@@ -42,7 +43,20 @@ export async function setPro(settings: Settings, given: object): Promise<void> {
   await runErrand(settings, order);
 }
 
+/** Why no backup can go to this absolute path, even with `--force`. */
+function obstacleAt(path: string, settings: Settings): string | undefined {
+  const isFolder = (one: string): boolean => existsSync(one) && statSync(one).isDirectory();
+  if (isFolder(path)) return `${path} is a folder. Name a file in it.`;
+  if (!isFolder(dirname(path))) return `There is no folder ${dirname(path)}.`;
+  const isServers =
+    path === resolve(secretFileOf(settings)) ||
+    path.startsWith(resolve(databaseFolderIn(settings.DATA_DIR)) + sep);
+  return isServers ? `${path} is part of the server's own data. Name another file.` : undefined;
+}
+
 export async function backUp(settings: Settings, file: string, mayReplace: boolean): Promise<void> {
+  const obstacle = obstacleAt(resolve(file), settings);
+  if (obstacle) throw new StartupError(obstacle);
   if (!mayReplace && existsSync(file)) throw new StartupError(`${file} exists. Add --force to replace it.`);
   await runErrand(settings, { action: 'backup', file: resolve(file) });
 }
@@ -60,7 +74,8 @@ export async function restore(settings: Settings, file: string, mayReplace: bool
     return loadBackup(db, backup);
   });
   if (settings.SECRET !== secret) writeSecret(settings, secret);
-  console.log(`Restored ${rows} rows from the backup of ${createdAt}. ${RESEND_NOTE}`);
+  const place = settings.DATABASE_URL ? 'DATABASE_URL' : resolve(settings.DATA_DIR);
+  console.log(`Restored ${rows} rows from the backup of ${createdAt} into ${place}. ${RESEND_NOTE}`);
   if (settings.SECRET && settings.SECRET !== secret) {
     console.log(
       `SECRET differs from the backup's, which is now in ${secretFileOf(settings)}. ` +

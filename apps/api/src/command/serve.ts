@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { Subscriptions } from '../billing/subscriptions';
 import { Clock } from '../core/clock';
@@ -5,6 +7,7 @@ import { log } from '../core/log';
 import { logFault } from '../core/log-fault';
 import { createMailer } from '../core/mailer';
 import type { Settings } from '../core/settings';
+import { databaseFolderIn } from '../db/embedded';
 import { openDatabase } from '../db/open-database';
 import { Jobs } from '../jobs/jobs';
 import { type Server, startServer } from '../server';
@@ -32,6 +35,12 @@ export async function serve(settings: Settings): Promise<void> {
     process.exit(1);
   });
 
+  // Started from another folder than last time, the server would otherwise seem to have lost everything.
+  if (!settings.DATABASE_URL && !existsSync(databaseFolderIn(settings.DATA_DIR))) {
+    console.log(
+      `Making a new, empty database in ${resolve(settings.DATA_DIR)}. Set DATA_DIR to use another folder.`,
+    );
+  }
   const database = await openDatabase(settings);
   const server = await startServer({
     settings,

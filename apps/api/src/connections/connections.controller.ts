@@ -37,6 +37,15 @@ export class ConnectionsController {
     return this.connections.list(userId);
   }
 
+  @Get('offered')
+  @Endpoint({
+    summary: 'Every source, with whether this server is set up for it, on any tier',
+    reply: z.array(sourceSchema),
+  })
+  offered(): Source[] {
+    return this.connections.offered();
+  }
+
   @Post(':provider')
   @Requires('deviceSync')
   @Endpoint({

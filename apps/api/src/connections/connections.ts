@@ -42,6 +42,10 @@ export class Connections {
     @Inject(Clock) private readonly clock: Clock,
   ) {}
 
+  offered(): Source[] {
+    return PROVIDERS.map((provider) => this.sourceOf(provider, undefined));
+  }
+
   async list(userId: string): Promise<Source[]> {
     const rows = await this.rows.of(userId);
     return PROVIDERS.map((provider) =>

@@ -18,6 +18,7 @@ import {
   insightsOf,
   readinessOf,
   readinessScore,
+  wholeTerms,
   type AdaptationDay,
   type RecoveryLog,
 } from '.';
@@ -53,6 +54,11 @@ const squat = (loadKg: number, fields: Partial<Step> = {}): Step => ({
 const REPEATS: Step = { kind: 'interval', sets: 5, distanceM: 400, zone: 4, restSec: 90 };
 
 describe('readiness', () => {
+  it('shows whole terms that add up to the score', () => {
+    expect(wholeTerms({ hrv: -7.6, sleep: -1.7, load: -0.9 })).toEqual({ hrv: -8, sleep: -1, load: -1 });
+    expect(wholeTerms({ hrv: null, sleep: 0.4, load: 0.4 })).toEqual({ hrv: null, sleep: 0, load: 1 });
+  });
+
   it('acceptance 5: HRV 2 SD low and 300 min of sleep score 19', () => {
     expect(readinessScore({ hrvMs: 50, hrvBaselineMs: BASELINE, sleepMin: 300 })).toEqual({
       score: 19,

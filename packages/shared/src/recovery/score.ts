@@ -48,6 +48,18 @@ export function readinessScore(inputs: ReadinessInputs): ReadinessScore {
   return { score, terms: { hrv, sleep, load } };
 }
 
+/** The terms in whole points that add up to the score, as each rounded by itself would not. */
+export function wholeTerms({ hrv, sleep, load }: ReadinessScore['terms']): ReadinessScore['terms'] {
+  let total = NEUTRAL_READINESS;
+  const add = (points: number | null): number | null => {
+    if (points === null) return null;
+    const before = Math.round(total);
+    total += points;
+    return Math.round(total) - before;
+  };
+  return { hrv: add(hrv), sleep: add(sleep), load: add(load) };
+}
+
 export type ReadinessBand = 'low' | 'steady' | 'high';
 
 /** 40 and 70 are both steady. */

@@ -22,6 +22,7 @@ export interface StationTile {
   raceLoadShare?: number;
   /** Nothing if it is not in the last 365 days of training. */
   daysSinceTrained?: number;
+  lastTrainedOn?: LocalDate;
 }
 
 export interface HyroxWeek extends WeekBase {
@@ -66,36 +67,38 @@ function racesByStation(session: Session): Amounts<string> {
   return shares;
 }
 
-function daysSinceEachStation(log: TrainingLog, asOf: LocalDate): Map<HyroxStation, number> {
-  const daysSince = new Map<HyroxStation, number>();
+function lastDayAtEachStation(log: TrainingLog, asOf: LocalDate): Map<HyroxStation, LocalDate> {
+  const lastDays = new Map<HyroxStation, LocalDate>();
   const pastDates = log.dates.filter((date) => date <= asOf).slice(-LOOK_BACK_DAYS);
   for (const date of pastDates.reverse()) {
-    if (daysSince.size === HYROX_STATIONS.length) break;
+    if (lastDays.size === HYROX_STATIONS.length) break;
     for (const { station } of log.sessionsOn(date).flatMap(stationEfforts)) {
-      if (!daysSince.has(station)) daysSince.set(station, daysBetween(date, asOf));
+      if (!lastDays.has(station)) lastDays.set(station, date);
     }
   }
-  return daysSince;
+  return lastDays;
 }
 
 function tilesOf(span: WeekSpan): StationTile[] {
   const ids = HYROX_STATIONS.map(({ exerciseId }) => exerciseId);
   const tallies = talliesOf(span, ids, racesByStation);
   const efforts = span.done.flatMap(({ session }) => stationEfforts(session));
-  const daysSince = daysSinceEachStation(span.log, span.asOf);
+  const lastDays = lastDayAtEachStation(span.log, span.asOf);
   return HYROX_STATIONS.map((station, index) => {
     const loadKg = largestOf(
       efforts,
       (effort) => (effort.station === station && effort.loadKg) || undefined,
     )?.loadKg;
     const raceLoadKg = raceLoadKgOf(station, span.log.athlete);
+    const lastTrainedOn = lastDays.get(station);
     return {
       station,
       done: tallies[index]?.done ?? 0,
       planned: tallies[index]?.planned ?? 0,
       loadKg,
       raceLoadShare: loadKg && raceLoadKg && loadKg / raceLoadKg,
-      daysSinceTrained: daysSince.get(station),
+      lastTrainedOn,
+      daysSinceTrained: lastTrainedOn === undefined ? undefined : daysBetween(lastTrainedOn, span.asOf),
     };
   });
 }

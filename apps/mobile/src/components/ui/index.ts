@@ -11,6 +11,7 @@ export * from './notice';
 export * from './number-fields';
 export * from './on-demand';
 export * from './pager';
+export * from './panes';
 export * from './screen';
 export * from './sheet';
 export { Text, type TextProps } from './text';

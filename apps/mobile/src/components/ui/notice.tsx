@@ -10,6 +10,7 @@ const styles = StyleSheet.create({
   notice: { minHeight: TARGET_SIZE, paddingHorizontal: space.md, borderRadius: radii.sm },
   text: { paddingVertical: space.sm },
   empty: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  detail: { maxWidth: 400 },
 });
 
 export interface Action {
@@ -64,7 +65,7 @@ export function EmptyState({
         {title}
       </Text>
       {detail ? (
-        <Text tone="softInk" centred>
+        <Text tone="softInk" centred style={styles.detail}>
           {detail}
         </Text>
       ) : null}

@@ -15,7 +15,7 @@ const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.canvas },
   measure: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   header: { minHeight: 60, paddingVertical: space.sm },
-  tabHeader: { paddingTop: space.lg },
+  tabHeader: { minHeight: 68, paddingTop: space.lg },
   back: { marginLeft: -10 },
   scrolled: { flexGrow: 1, gap: space.lg, paddingTop: space.xs },
   fixed: { flex: 1, gap: space.md },
@@ -27,6 +27,8 @@ export interface ScreenProps {
   subtitle?: string;
   /** A tab has a large title and no Back; `first` is the same with no tab bar under it. */
   place?: 'tab' | 'first' | 'pushed';
+  /** Beside another screen, which is the window's main one. */
+  isSidePane?: boolean;
   back?: { icon?: IconName; label?: string; onPress?: () => void };
   /** Controls at the end of the header. */
   actions?: ReactNode;
@@ -43,6 +45,7 @@ export function Screen({
   title,
   subtitle,
   place = 'pushed',
+  isSidePane,
   back,
   actions,
   width = 'list',
@@ -58,7 +61,11 @@ export function Screen({
   const isPushed = place === 'pushed';
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      role={isSidePane ? 'complementary' : 'main'}
+      behavior="padding"
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <Row gap="xs" style={[measure, styles.header, !isPushed && styles.tabHeader]}>
         {isPushed && (
           <IconButton

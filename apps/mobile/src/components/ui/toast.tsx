@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { commonText } from '@/i18n';
-import { MAX_WIDTHS, radii, space, themedStyles } from '@/theme';
+import { MAX_WIDTHS, radii, space, RAIL_WIDTH, themedStyles, useSurroundings } from '@/theme';
 import { Button } from './button';
 import { Row } from './layout';
 import type { Action } from './notice';
@@ -12,7 +12,7 @@ import { Text } from './text';
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
 /** Clear of the tab bar, a docked workout and a screen's footer. */
-const BOTTOM_GAP = 120;
+const BOTTOM_GAP = 148;
 
 const useToast = create<{ toast?: { text: string; action?: Action } }>(() => ({}));
 const hideToast = (): void => useToast.setState({ toast: undefined });
@@ -26,8 +26,8 @@ export const showUndo = (text: string, undo: () => void): void =>
 const useStyles = themedStyles((palette) => ({
   frame: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    right: 0,
+    paddingHorizontal: space.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -47,6 +47,7 @@ const useStyles = themedStyles((palette) => ({
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const styles = useStyles();
+  const { isWide } = useSurroundings();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -61,7 +62,10 @@ export function ToastHost(): ReactNode {
   };
 
   return (
-    <View aria-live="polite" style={[styles.frame, { bottom: bottom + BOTTOM_GAP }]}>
+    <View
+      aria-live="polite"
+      style={[styles.frame, { left: isWide ? RAIL_WIDTH : 0, bottom: bottom + BOTTOM_GAP }]}
+    >
       {toast && (
         <Row role="status" style={styles.toast}>
           <Text style={styles.text}>{toast.text}</Text>

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { Notice, Screen, Section, SwitchRow, Text } from '@/components/ui';
+import { Card, Notice, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useCoachSettings } from '@/features/coaching';
 import { usePlayerSettings } from '@/features/player';
 import { accountDataText as t } from '@/i18n/en/account-data';
@@ -36,18 +36,20 @@ export function NotificationsScreen(): ReactNode {
     <Screen width="form" title={t('notifications')}>
       <AccessNotice />
       <Section title={t('onThisDevice')}>
-        <SwitchRow
-          label={t('timers')}
-          hint={t('timersHint')}
-          value={alerts}
-          onChange={(isOn) => usePlayerSettings.setState({ alerts: isOn })}
-        />
-        <SwitchRow
-          label={t('coachNews')}
-          hint={t('coachNewsHint')}
-          value={notifies}
-          onChange={(isOn) => useCoachSettings.setState({ notifies: isOn })}
-        />
+        <Card gap="sm">
+          <SwitchRow
+            label={t('timers')}
+            hint={t('timersHint')}
+            value={alerts}
+            onChange={(isOn) => usePlayerSettings.setState({ alerts: isOn })}
+          />
+          <SwitchRow
+            label={t('coachNews')}
+            hint={t('coachNewsHint')}
+            value={notifies}
+            onChange={(isOn) => useCoachSettings.setState({ notifies: isOn })}
+          />
+        </Card>
         <Text kind="caption">{t('notificationsHint')}</Text>
       </Section>
     </Screen>

@@ -38,7 +38,6 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    maxWidth: '50%',
     padding: space.md,
     borderRadius: radii.md,
     backgroundColor: palette.field,

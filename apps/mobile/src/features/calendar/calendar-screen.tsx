@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   view: { width: 150 },
   stacked: { gap: space.lg },
   panes: { flexDirection: 'row', gap: space.xl },
-  sidePane: { width: 380 },
+  sidePane: { width: 360 },
   copy: { alignSelf: 'center' },
 });
 

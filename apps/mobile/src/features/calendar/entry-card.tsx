@@ -44,6 +44,9 @@ function amountsText({ plan, sessions, sport }: DayEntry, athlete: Athlete): str
   );
 }
 
+export const entryTitle = ({ plan, sessions, sport }: DayEntry): string =>
+  workoutTitle(plan?.templateSnapshot ?? { sport, title: sessions[0]?.title ?? sportName(sport) });
+
 export interface EntryActions {
   athlete: Athlete;
   onOpen: (entry: DayEntry) => void;
@@ -56,14 +59,12 @@ export function EntryCard({
   onOpen,
   isNarrow,
 }: EntryActions & { entry: DayEntry; isNarrow?: boolean }): ReactNode {
-  const { plan, sessions, sport } = entry;
+  const { plan, sport } = entry;
   const color = usePalette()[sport];
   const coachLabel = useCoachLabel({ assignedBy: plan?.assignedBy });
   const status = plan?.status ?? 'completed';
   const mark = STATUS_MARKS[status];
-  const title = workoutTitle(
-    plan?.templateSnapshot ?? { sport, title: sessions[0]?.title ?? sportName(sport) },
-  );
+  const title = entryTitle(entry);
   const detail = joinParts(
     mark && status !== 'completed' && statusName(status),
     amountsText(entry, athlete),

@@ -1,14 +1,15 @@
-import { agendaTotals, type AgendaDay } from '@multisport/shared/calendar';
-import { SPORTS, type Athlete, type PlannedWorkout, type Sport } from '@multisport/shared/records';
+import { agendaTotals, type AgendaDay, type DayEntry } from '@multisport/shared/calendar';
+import { SPORTS, type Athlete } from '@multisport/shared/records';
 import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useDropZone } from '@/components/drag';
-import { Box, Icon, Tappable, Text } from '@/components/ui';
+import { Box, Icon, Row, Tappable, Text } from '@/components/ui';
 import { SPORT_ICONS } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
 import { radii, space, themedStyles, tint, useSurroundings } from '@/theme';
+import { entryTitle } from './entry-card';
 
 const MARKS_SHOWN = 4;
 
@@ -31,7 +32,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.xs,
     borderRadius: radii.sm,
   },
-  wideCell: { minHeight: 88, rowGap: space.xs },
+  wideCell: { minHeight: 88, paddingHorizontal: 2 },
   day: { width: '100%' },
   chosen: { backgroundColor: palette.field },
   mark: {
@@ -41,11 +42,19 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  titledMark: {
+    width: '100%',
+    paddingHorizontal: 3,
+    borderRadius: radii.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   dropped: { opacity: 0.4 },
+  struck: { color: palette.faintInk, textDecorationLine: 'line-through' },
   total: { minWidth: 44, alignSelf: 'center', alignItems: 'flex-end', justifyContent: 'center' },
 }));
 
-const useMarks = themedStyles((palette): Record<string, TextStyle> =>
+const useMarks = themedStyles((palette): Record<string, ViewStyle> =>
   Object.fromEntries(
     SPORTS.flatMap((sport) => [
       [`${sport}Done`, { backgroundColor: tint(palette[sport], 0.28) }],
@@ -75,9 +84,10 @@ function DayCell({
   const { isWide } = useSurroundings();
   const shown = entries.length > MARKS_SHOWN ? entries.slice(0, MARKS_SHOWN - 1) : entries;
   const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
-  const markOf = (sport: Sport, plan: PlannedWorkout | undefined): TextStyle | undefined => {
+  /** A plan that was missed or skipped has neither fill nor outline. */
+  const markOf = ({ sport, plan }: DayEntry): ViewStyle | undefined => {
     if (!plan || plan.status === 'completed') return marks[`${sport}Done`];
-    return plan.status === 'planned' || plan.status === 'adapted' ? marks[`${sport}Open`] : styles.dropped;
+    return plan.status === 'planned' || plan.status === 'adapted' ? marks[`${sport}Open`] : undefined;
   };
   return (
     <Tappable
@@ -89,15 +99,24 @@ function DayCell({
       <Text kind="captionStrong" tone={tone} centred style={styles.day}>
         {Number(date.slice(8))}
       </Text>
-      {shown.map(({ sport, plan }, index) => (
-        <Icon
-          key={index}
-          name={SPORT_ICONS[sport]}
-          tone={sport}
-          size={isWide ? 18 : 13}
-          style={[styles.mark, markOf(sport, plan)]}
-        />
-      ))}
+      {shown.map((entry, index) =>
+        isWide ? (
+          <Row key={index} gap="xs" style={[styles.titledMark, markOf(entry)]}>
+            <Icon name={SPORT_ICONS[entry.sport]} tone={entry.sport} size={14} />
+            <Text kind="caption" tone="ink" numberOfLines={1} grow style={!markOf(entry) && styles.struck}>
+              {entryTitle(entry)}
+            </Text>
+          </Row>
+        ) : (
+          <Icon
+            key={index}
+            name={SPORT_ICONS[entry.sport]}
+            tone={entry.sport}
+            size={13}
+            style={[styles.mark, markOf(entry) ?? styles.dropped]}
+          />
+        ),
+      )}
       {shown.length < entries.length && (
         <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
       )}

@@ -34,7 +34,7 @@ function SignInResult(): ReactNode {
 export function ConnectionsScreen(): ReactNode {
   const isPro = useAllows('deviceSync');
   const records = useRecords('deviceConnection');
-  const listed = useServerValue<Source[]>(isPro ? '/connections' : undefined, records);
+  const listed = useServerValue<Source[]>(isPro ? '/connections' : '/connections/offered', records);
   const wanted = providerField.safeParse(useLocalSearchParams().connect).data;
   const [connecting, setConnecting] = useState(isPro ? wanted : undefined);
   const [leaving, setLeaving] = useState<Provider>();

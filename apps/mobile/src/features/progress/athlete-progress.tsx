@@ -110,7 +110,7 @@ export function AthleteProgress({
             onChange={setView}
             onAll={() => setView('all')}
           />
-          <Controls gap={isWide ? 'lg' : 'xs'}>
+          <Controls gap={isWide ? 'lg' : 'sm'}>
             <Column grow={isWide}>
               <Segments
                 label={t('period')}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
-import { Box, Button, Card, Column, Icon, Later, Row, Text } from '@/components/ui';
+import { Box, Button, Card, Column, Icon, Later, Panes, Row, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { progressText } from '@/i18n/en/progress';
 import { space, TARGET_SIZE, useSurroundings } from '@/theme';
@@ -12,12 +12,13 @@ const styles = StyleSheet.create({
   meterRow: { minHeight: 26 },
   name: { width: '31%', maxWidth: 140 },
   amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  titleBesideAction: { marginTop: space.xs },
   hintIcon: { marginTop: 1 },
   action: {
     minHeight: TARGET_SIZE,
     justifyContent: 'center',
-    marginTop: -14,
-    marginBottom: -space.sm,
+    marginTop: -10,
+    marginBottom: -space.xs,
     marginRight: -space.sm,
   },
   hintAction: { alignSelf: 'flex-start', marginLeft: space.lg, marginVertical: -space.sm },
@@ -35,7 +36,13 @@ export function Panel({
   return (
     <Card role="region" aria-label={title}>
       <Row top>
-        <Text kind="label" role="heading" aria-level={2} grow>
+        <Text
+          kind="label"
+          role="heading"
+          aria-level={2}
+          grow
+          style={action ? styles.titleBesideAction : undefined}
+        >
           {title}
         </Text>
         {action ? <Box style={styles.action}>{action}</Box> : null}
@@ -54,26 +61,14 @@ export function LaterPanels({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Two children side by side on a wide window, and one under the other on a phone. */
-export function Panes({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
+/** `Panes` whose second, which on a phone starts below the fold, is drawn later there. */
+export function PanelPanes({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
   const { hasTwoPanes } = useSurroundings();
-  if (!hasTwoPanes) {
-    return (
-      <>
-        {first}
-        <LaterPanels>{second}</LaterPanels>
-      </>
-    );
-  }
   return (
-    <Row top gap="lg">
-      <Column grow gap="lg">
-        {first}
-      </Column>
-      <Column grow gap="lg">
-        {second}
-      </Column>
-    </Row>
+    <Panes>
+      {first}
+      {hasTwoPanes ? second : <LaterPanels>{second}</LaterPanels>}
+    </Panes>
   );
 }
 

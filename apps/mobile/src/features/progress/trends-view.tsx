@@ -28,7 +28,7 @@ import { progressText as t } from '@/i18n/en/progress';
 import { paceScale, swimPaceScale, type Scale } from './figure-wording';
 import { MarkChart, MarkSheet, markTitle } from './mark-sheet';
 import { markKindName, markName, markQuantity } from './mark-wording';
-import { Gap, LaterPanels, Panel, Panes } from './panels';
+import { Gap, LaterPanels, Panel, PanelPanes } from './panels';
 import { useViewer } from './viewer';
 import { useUsualPoolUnit, VolumeTrendPanel } from './volume-trend';
 
@@ -136,7 +136,7 @@ function SportTrends({ sport, range }: { sport: Sport; range: Range }): ReactNod
   // A sport without a threshold leads with its first record that has a line to show.
   const lead = !THRESHOLDS_OF_VIEW[sport] && series.find(({ marks }) => marks.length > 1);
   return (
-    <Panes>
+    <PanelPanes>
       <>
         <VolumeTrendPanel view={sport} range={range} />
         <LaterPanels>
@@ -166,7 +166,7 @@ function SportTrends({ sport, range }: { sport: Sport; range: Range }): ReactNod
         )}
         {open && <MarkSheet series={open} tone={sport} onClose={() => setOpenKey(undefined)} />}
       </>
-    </Panes>
+    </PanelPanes>
   );
 }
 
@@ -174,7 +174,7 @@ function OverallTrends({ range }: { range: Range }): ReactNode {
   const { log, today, onOpenSession } = useViewer();
   const records = latestRecords(rangeStartOf(range, log, today), log);
   return (
-    <Panes>
+    <PanelPanes>
       <VolumeTrendPanel view="all" range={range} />
       <Section title={t('recentRecords')}>
         <Card flush={records.length > 0}>
@@ -195,7 +195,7 @@ function OverallTrends({ range }: { range: Range }): ReactNode {
           {records.length === 0 && <Gap text={t('noRecentRecords')} />}
         </Card>
       </Section>
-    </Panes>
+    </PanelPanes>
   );
 }
 

@@ -1,4 +1,9 @@
-import { BASELINE_READINGS, NEUTRAL_READINESS, type Readiness } from '@multisport/shared/recovery';
+import {
+  BASELINE_READINGS,
+  NEUTRAL_READINESS,
+  wholeTerms,
+  type Readiness,
+} from '@multisport/shared/recovery';
 import type { ReactNode } from 'react';
 import { Card, Column, Item, Text } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
@@ -15,13 +20,12 @@ function Input({
   detail: string;
   points: number | null;
 }): ReactNode {
-  const whole = Math.round(points ?? 0);
   const trailing =
     points === null ? (
       <Text kind="caption">{t('missing')}</Text>
     ) : (
-      <Text kind="lead" tone={whole < 0 ? 'bad' : whole > 0 ? 'good' : 'softInk'}>
-        {whole < 0 ? `−${-whole}` : `+${Math.abs(whole)}`}
+      <Text kind="lead" tone={points < 0 ? 'bad' : points > 0 ? 'good' : 'softInk'}>
+        {points < 0 ? `−${-points}` : `+${points}`}
       </Text>
     );
   return <Item bare icon={MEASURE_ICONS[measure]} title={t(measure)} detail={detail} trailing={trailing} />;
@@ -39,7 +43,8 @@ function hrvDetail({ hrv, terms }: Readiness): string {
 
 /** The score, and what each input added to it. */
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactNode {
-  const { score, terms, sleep, load } = readiness;
+  const { score, sleep, load } = readiness;
+  const terms = wholeTerms(readiness.terms);
   return (
     <Card role="group" aria-label={t('readiness')}>
       <Text kind="label">{t('readiness')}</Text>

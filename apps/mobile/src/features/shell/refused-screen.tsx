@@ -34,7 +34,7 @@ export function RefusedScreen(): ReactNode {
       {refused.length > 0 ? (
         <Text tone="softInk">{t('refusedDetail')}</Text>
       ) : (
-        <EmptyState icon="cloud-check-outline" title={t('noneRefused')} />
+        <EmptyState icon="cloud-check-outline" title={t('noneRefused')} detail={t('noneRefusedDetail')} />
       )}
       {refused.map(([key, { change, refusal = '' }]) => {
         const editor = change.deleted ? undefined : EDITORS[change.collection]?.(change.id);

@@ -9,7 +9,18 @@ import {
 } from '@multisport/shared/units';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, EmptyState, IconButton, Item, Row, Screen, Section } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  IconButton,
+  Item,
+  Panes,
+  Row,
+  Screen,
+  Section,
+} from '@/components/ui';
 import { CoachNews } from '@/features/coaching';
 import { ReconnectBanners } from '@/features/connections';
 import { RecoveryCard } from '@/features/recovery';
@@ -24,6 +35,7 @@ import {
 import { dateText } from '@/i18n';
 import { todayText as t } from '@/i18n/en/today';
 import { usePlans, useSessionsBetween, useToday, useUser } from '@/store';
+import { useSurroundings } from '@/theme';
 import { isToDo, PlanCard } from './plan-card';
 import { WeekStrip } from './week-strip';
 
@@ -62,6 +74,7 @@ function ComingItem({ plan: { id, date, templateSnapshot: workout } }: { plan: P
 export function TodayScreen(): ReactNode {
   const user = useUser();
   const today = useToday();
+  const { hasTwoPanes } = useSurroundings();
   const weekStart = weekStartOf(today, user.weekStartsOn);
   const plans = usePlans(weekStart, shiftDate(today, AHEAD_DAYS)) ?? [];
   const sessions = useSessionsBetween(weekStart, shiftDate(weekStart, 6)) ?? [];
@@ -84,62 +97,74 @@ export function TodayScreen(): ReactNode {
   );
 
   return (
-    <Screen place="tab" title={t('title')} subtitle={dateText(today, 'EEEE d MMMM')} actions={settings}>
+    <Screen
+      place="tab"
+      width={hasTwoPanes ? 'full' : 'list'}
+      title={t('title')}
+      subtitle={dateText(today, 'EEEE d MMMM')}
+      actions={settings}
+    >
       <ReconnectBanners />
       <WeekStrip days={days} today={today} />
-      {todaysPlans.map((plan, index) => (
-        <PlanCard key={plan.id} plan={plan} isNext={index === 0} />
-      ))}
-      <CoachNews />
-      {todaysPlans.length === 0 && (
-        <Card flush>
-          <EmptyState icon="calendar-blank-outline" title={t('empty')}>
-            <Column gap="sm">
-              {coming.length === 0 && (
-                <Button
-                  kind="main"
-                  icon="calendar-star"
-                  label={t('planWeek')}
-                  onPress={() => router.push('/plan-week')}
-                />
-              )}
-              <Button
-                kind={coming.length === 0 ? 'plain' : 'main'}
-                icon="plus"
-                label={t('build')}
-                onPress={() => router.push(`/builder?date=${today}`)}
-              />
-            </Column>
-          </EmptyState>
-        </Card>
-      )}
-      <RecoveryCard />
-      <Column gap="sm">
-        <Button icon="creation" label={t('askAi')} onPress={() => router.push('/assistant')} />
-        <Row>
-          <Button grow icon="pencil-outline" label={t('log')} onPress={() => router.push('/log')} />
-          <Button grow icon="history" label={t('history')} onPress={() => router.push('/history')} />
-        </Row>
-        <Button icon="play-outline" label={t('startEmpty')} onPress={() => router.push('/player')} />
-      </Column>
-      {unplanned.length > 0 && (
-        <Section title={t('alsoDone')}>
-          <Card flush>
-            {unplanned.map((session) => (
-              <DoneItem key={session.id} session={session} />
-            ))}
-          </Card>
-        </Section>
-      )}
-      {coming.length > 0 && (
-        <Section title={t('next')}>
-          <Card flush>
-            {coming.map((plan) => (
-              <ComingItem key={plan.id} plan={plan} />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <Panes>
+        <>
+          {todaysPlans.map((plan, index) => (
+            <PlanCard key={plan.id} plan={plan} isNext={index === 0} />
+          ))}
+          <CoachNews />
+          {todaysPlans.length === 0 && (
+            <Card flush>
+              <EmptyState icon="calendar-blank-outline" title={t('empty')}>
+                <Column gap="sm">
+                  {coming.length === 0 && (
+                    <Button
+                      kind="main"
+                      icon="calendar-star"
+                      label={t('planWeek')}
+                      onPress={() => router.push('/plan-week')}
+                    />
+                  )}
+                  <Button
+                    kind={coming.length === 0 ? 'plain' : 'main'}
+                    icon="plus"
+                    label={t('build')}
+                    onPress={() => router.push(`/builder?date=${today}`)}
+                  />
+                </Column>
+              </EmptyState>
+            </Card>
+          )}
+        </>
+        <>
+          <RecoveryCard />
+          <Column gap="sm">
+            <Button icon="creation" label={t('askAi')} onPress={() => router.push('/assistant')} />
+            <Row>
+              <Button grow icon="pencil-outline" label={t('log')} onPress={() => router.push('/log')} />
+              <Button grow icon="history" label={t('history')} onPress={() => router.push('/history')} />
+            </Row>
+            <Button icon="play-outline" label={t('startEmpty')} onPress={() => router.push('/player')} />
+          </Column>
+          {unplanned.length > 0 && (
+            <Section title={t('alsoDone')}>
+              <Card flush>
+                {unplanned.map((session) => (
+                  <DoneItem key={session.id} session={session} />
+                ))}
+              </Card>
+            </Section>
+          )}
+          {coming.length > 0 && (
+            <Section title={t('next')}>
+              <Card flush>
+                {coming.map((plan) => (
+                  <ComingItem key={plan.id} plan={plan} />
+                ))}
+              </Card>
+            </Section>
+          )}
+        </>
+      </Panes>
     </Screen>
   );
 }

@@ -4,22 +4,22 @@ import type { ReactNode } from 'react';
 import { Icon, openTab, Row, Tappable, Text } from '@/components/ui';
 import { SportIcon, sportName, STATUS_MARKS, statusName } from '@/features/workout-view';
 import { dateText } from '@/i18n';
+import { calendarText } from '@/i18n/en/calendar';
 import { todayText as t } from '@/i18n/en/today';
-import { radii, space, themedStyles } from '@/theme';
-
-const ICONS_SHOWN = 2;
+import { radii, space, themedStyles, useSurroundings } from '@/theme';
 
 const useStyles = themedStyles((palette) => ({
-  day: { flex: 1, minHeight: 68, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radii.sm },
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radii.sm },
   today: { backgroundColor: palette.field },
   icons: { minHeight: 20 },
-  strip: { marginHorizontal: -space.xs },
+  strip: { alignItems: 'stretch', marginHorizontal: -space.xs },
 }));
 
 export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: LocalDate }): ReactNode {
   const styles = useStyles();
+  const mostIcons = useSurroundings().isWide ? 4 : 2;
   return (
-    <Row top gap="none" role="group" aria-label={t('thisWeek')} style={styles.strip}>
+    <Row gap="none" role="group" aria-label={t('thisWeek')} style={styles.strip}>
       {days.map(({ date, entries }) => {
         const statuses = entries.map(({ plan }) => plan?.status ?? 'completed');
         // The day's mark is that of its worst outcome, once nothing on it is still to do.
@@ -27,6 +27,7 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
           ? undefined
           : (['missed', 'completed', 'skipped'] as const).find((status) => statuses.includes(status));
         const mark = outcome && STATUS_MARKS[outcome];
+        const shown = entries.length > mostIcons ? entries.slice(0, mostIcons - 1) : entries;
         const spoken = entries
           .map(({ sport }, index) => `${sportName(sport)} ${statusName(statuses[index] ?? 'planned')}`)
           .join(', ');
@@ -40,10 +41,17 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
             <Text kind="caption" tone={date === today ? 'ink' : 'softInk'}>
               {dateText(date, 'EEE')}
             </Text>
+            <Text kind="strong" tone={date === today ? 'accent' : 'ink'}>
+              {Number(date.slice(8))}
+            </Text>
             <Row gap="none" style={styles.icons}>
-              {entries.slice(0, ICONS_SHOWN).map(({ id, sport }) => (
+              {entries.length === 0 && <Icon name="minus" tone="faintInk" size={14} />}
+              {shown.map(({ id, sport }) => (
                 <SportIcon key={id} sport={sport} size={entries.length > 1 ? 17 : 20} />
               ))}
+              {shown.length < entries.length && (
+                <Text kind="caption">{calendarText('more', { count: entries.length - shown.length })}</Text>
+              )}
             </Row>
             {mark && <Icon name={mark.icon} tone={mark.tone} size={14} />}
           </Tappable>

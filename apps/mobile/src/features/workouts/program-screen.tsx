@@ -83,7 +83,6 @@ function ProgramEditor({ program }: { program: Program }): ReactNode {
           <Button
             grow
             kind="main"
-            icon="calendar-plus"
             label={t('putOnCalendar')}
             disabled={days.length === 0}
             onPress={() => setSheet({ isScheduling: true })}

@@ -12,7 +12,7 @@ export const calendarText = defineText('calendar', {
   time: 'Time',
   distance: 'Distance',
   load: 'Load',
-  ofPlanned: 'of {{amount}} planned',
+  ofPlanned: '{{amount}} planned',
   nonePlanned: 'none planned',
   weekTotal: 'Week: {{done}} done of {{planned}} planned',
   addTo: 'Add to {{day}}',

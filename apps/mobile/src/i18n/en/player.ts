@@ -217,7 +217,7 @@ export const playerText = defineText('player', {
   note: 'Note',
   notePlaceholder: 'How did it go?',
   done: 'Done',
-  sessionGone: 'This Session no longer exists',
+  sessionGone: 'This session no longer exists',
   ftpW: 'FTP',
   cssSecPer100m: 'CSS',
   thresholdPaceSecPerKm: 'threshold pace',

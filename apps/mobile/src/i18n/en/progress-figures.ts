@@ -3,26 +3,26 @@ import { defineText } from '../define-text';
 /** Each figure's name, and under `How` the way that it is computed. */
 export const figureText = defineText('progressFigures', {
   time: 'Time',
-  timeHow: 'The time of every Session, without pauses.',
+  timeHow: 'The time of every session, without pauses.',
   load: 'Load',
   loadHow:
-    'Minutes × RPE for each Session. Without an RPE it comes from heart rate, and without either it is estimated. A Session counts once, however many sports it holds.',
+    'Minutes × RPE for each session. Without an RPE it comes from heart rate, and without either it is estimated. A session counts once, however many sports it holds.',
   workouts: 'Workouts',
   workoutsHow:
-    'The number of Sessions. Legs that were recorded apart and complete one planned triathlon count once.',
+    'The number of sessions. Legs that were recorded apart and complete one planned triathlon count once.',
   hardSets: 'Hard sets',
-  hardSetsHow: 'The sets of gym Sessions, without warm-ups and drop sets.',
+  hardSetsHow: 'The sets of gym sessions, without warm-ups and drop sets.',
   tonnage: 'Volume',
   tonnageHow:
     'Reps × load for every set, warm-ups included. A pair of dumbbells and both sides count twice. Bodyweight, assistance, carries and sleds count nothing.',
   liftRecords: 'Records',
   liftRecordsHow:
-    'Lifts in which a Session beat every earlier estimated max, heaviest set or most reps. A first attempt is no record. The estimate is load × (1 + reps ÷ 30), from work sets of up to 10 reps.',
+    'Lifts in which a session beat every earlier estimated max, heaviest set or most reps. A first attempt is no record. The estimate is load × (1 + reps ÷ 30), from work sets of up to 10 reps.',
   runDistance: 'Distance',
   runDistanceHow:
     'All running, including a brick’s run and the runs inside HYROX and CrossFit workouts. A planned step that is timed counts the distance that its pace implies.',
   longRun: 'Long run',
-  longRunHow: 'The most running in one Session.',
+  longRunHow: 'The most running in one session.',
   easyShare: 'Easy share',
   easyShareHow:
     'Distance in zones 1 and 2, out of all distance whose zone is known. Zones come from pace where a threshold pace is set, else from heart rate, else from RPE.',
@@ -37,7 +37,7 @@ export const figureText = defineText('progressFigures', {
   swimDistanceHow:
     'All swimming, including a triathlon’s. It is shown in the unit of the pool where most of the week was swum.',
   swims: 'Swims',
-  swimsHow: 'The number of Sessions with swimming in them.',
+  swimsHow: 'The number of sessions with swimming in them.',
   mainSetPace: 'Main-set pace',
   mainSetPaceHow:
     'Time ÷ distance over timed freestyle laps, without warm-ups, cool-downs, kick, pull, drills and rests. A swim without laps counts whole.',
@@ -56,12 +56,12 @@ export const figureText = defineText('progressFigures', {
   workTimeHow:
     'The time of the work sets, without rests and warm-ups. A set that was not timed counts 3 s a rep.',
   triathlonTime: 'Hours',
-  triathlonTimeHow: 'Swims, rides, runs and triathlon Sessions, with their transitions.',
+  triathlonTimeHow: 'Swims, rides, runs and triathlon sessions, with their transitions.',
   swimShare: 'Swim/bike/run',
   swimShareHow: 'Each discipline’s share of the time spent swimming, riding and running.',
   bricks: 'Bricks',
   bricksHow:
-    'One discipline straight into the next: in one Session, or in Sessions less than 30 minutes apart in race order.',
+    'One discipline straight into the next: in one session, or in sessions less than 30 minutes apart in race order.',
   hoursUnit: 'h',
   minutesUnit: 'min',
   kilojoulesUnit: 'kJ',

@@ -33,7 +33,7 @@ export const progressText = defineText('progress', {
   emptyhyrox: 'No HYROX training this week',
   emptyfunctional: 'No functional training this week',
   emptytriathlon: 'No swim, ride or run this week',
-  promiseall: 'Each Session adds to the time and load of its sport and day.',
+  promiseall: 'Each session adds to the time and load of its sport and day.',
   promisegym: 'Logged sets show here as sets per muscle, top sets and records.',
   promiserun: 'Runs show here as distance by zone, the long run and the easy share.',
   promisebike: 'Rides show here as time in power zones and best power.',

@@ -22,7 +22,7 @@ export const sessionText = defineText('session', {
   setsDone: '{{done}} of {{planned}} sets',
   stepsDone: '{{done}} of {{planned}} steps',
   measure: '{{actual}} of {{planned}}',
-  under: '{{count}} under target',
+  under: '{{count}} short of target',
   swapped_one: '{{count}} exercise swapped',
   swapped_other: '{{count}} exercises swapped',
   added_one: '{{count}} set added',

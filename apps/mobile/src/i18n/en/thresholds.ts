@@ -18,7 +18,7 @@ export const thresholdsText = defineText('thresholds', {
   ftp: 'FTP',
   ftpHint: '95% of your best average power for 20 minutes.',
   css: 'Critical swim speed',
-  cssHint: 'The pace that you could hold for about 1,500.',
+  cssHint: 'The pace that you could hold for about 1,500 metres.',
   fromTest: 'Work it out from a test',
   testTime: '{{distance}} {{unit}} time',
   testRefused: 'The 200 must be at a faster pace than the 400.',

@@ -1,7 +1,7 @@
 import type { CoachLink } from '@multisport/shared/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Item, Screen, Section, Sheet, showToast, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, EmptyState, Item, Screen, Sheet, showToast, SwitchRow, Text } from '@/components/ui';
 import { coachedText as t } from '@/i18n/en/coached';
 import { api, syncNow, updateUser, useUser } from '@/store';
 import { ConfirmSheet } from '../confirm-sheet';
@@ -57,15 +57,17 @@ export function CoachScreen(): ReactNode {
   return (
     <Screen width="form" title={t('yourCoach')}>
       {link && <PresentCoach link={link} />}
-      <Section title={t(link ? 'changeCoach' : 'enterCode')}>
-        <Text tone="softInk">{t('shared')}</Text>
-        <InviteCodeField
-          value={code}
-          error={isAsking ? undefined : refusal?.message}
-          onChange={setCode}
-          onSubmitEditing={() => join(false)}
-        />
-      </Section>
+      {link ? (
+        <Text kind="lead">{t('changeCoach')}</Text>
+      ) : (
+        <EmptyState icon="whistle-outline" title={t('enterCode')} detail={t('whereCode')} />
+      )}
+      <InviteCodeField
+        value={code}
+        error={isAsking ? undefined : refusal?.message}
+        onChange={setCode}
+        onSubmitEditing={() => join(false)}
+      />
       <Button kind={link ? 'plain' : 'main'} label={t('join')} busy={isBusy} onPress={() => join(false)} />
       {isAsking && (
         <Sheet

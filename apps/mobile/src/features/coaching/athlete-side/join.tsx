@@ -30,7 +30,7 @@ export function InviteCodeField({
   return (
     <TextField
       label={t(isOptional ? 'optionalCode' : 'code')}
-      hint={isOptional ? t('shared') : undefined}
+      hint={t('shared')}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -127,6 +127,11 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
             />
           ))}
         </ChipGroup>
+        {draft.preset && standing.length > 0 && (
+          <Text kind="caption" role="status">
+            {t('standingStays')}
+          </Text>
+        )}
       </Column>
       <DragArea onDrop={(itemId, date) => date >= today && edit(withItem(draft, itemId, { date }))}>
         <WeekList

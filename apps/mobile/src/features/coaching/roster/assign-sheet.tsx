@@ -172,16 +172,18 @@ export function AssignFlow(props: AssignProps): ReactNode {
   return (
     <TemplatePicker staysOpen onPick={(workout) => setSubject({ workout })} onClose={props.onClose}>
       {programs.length > 0 && (
-        <ChipGroup scroll label={t('programs')}>
-          {programs.map((program) => (
-            <Chip
-              key={program.id}
-              icon="calendar-range"
-              label={program.title}
-              onPress={() => setSubject({ program })}
-            />
-          ))}
-        </ChipGroup>
+        <Section title={t('programs')}>
+          <ChipGroup scroll label={t('programs')}>
+            {programs.map((program) => (
+              <Chip
+                key={program.id}
+                icon="calendar-range"
+                label={program.title}
+                onPress={() => setSubject({ program })}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
       )}
     </TemplatePicker>
   );

@@ -96,6 +96,7 @@ export function RosterList({
   return (
     <Screen
       place="tab"
+      isSidePane={currentId !== undefined}
       scroll={false}
       title={t('roster')}
       subtitle={subtitle}

@@ -71,7 +71,7 @@ export function SetsSection({
               label={name}
               rows={foldedRows(sets, textOf)}
               columns={[
-                { heading: t('set'), cell: ({ mark }) => mark, share: 0.7, isLeft: true },
+                { heading: t('set'), cell: ({ mark }) => mark, share: 0, isLeft: true },
                 {
                   heading: t('done'),
                   cell: ({ set }) => textOf(set),

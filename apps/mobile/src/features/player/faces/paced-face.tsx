@@ -42,7 +42,7 @@ export function PacedFace(): ReactNode {
       <Row>
         <PauseButton />
         {!isResting && !isTimed(slot.step) && (
-          <Button grow tall icon="check" label={t('workDone')} onPress={() => act({ type: 'next' })} />
+          <Button grow tall label={t('workDone')} onPress={() => act({ type: 'next' })} />
         )}
         <Button
           grow

@@ -1,6 +1,6 @@
 import type { Sensor } from '@multisport/shared/player';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, Item, Notice, Screen, Section, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Column, Item, Notice, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { playerText as t } from '@/i18n/en/player';
 import { sensors } from '@/platform/sensors';
 import { CUE_SWITCHES, usePlayerSettings } from '../engine/settings';
@@ -53,26 +53,30 @@ export function CueSettings(): ReactNode {
   return (
     <>
       <Section title={t('cues')}>
-        {CUE_SWITCHES.map((name) => (
-          <SwitchRow
-            key={name}
-            label={t(name)}
-            hint={name === 'alerts' ? t('alertsHint') : undefined}
-            value={settings[name]}
-            onChange={(isOn) => usePlayerSettings.setState({ [name]: isOn })}
-          />
-        ))}
+        <Card gap="xs">
+          {CUE_SWITCHES.map((name) => (
+            <SwitchRow
+              key={name}
+              label={t(name)}
+              hint={name === 'alerts' ? t('alertsHint') : undefined}
+              value={settings[name]}
+              onChange={(isOn) => usePlayerSettings.setState({ [name]: isOn })}
+            />
+          ))}
+        </Card>
         <Text kind="caption">{t('cuesHint')}</Text>
       </Section>
       <Section title={t('sensors')}>
-        {sensors.isSupported ? (
-          <>
-            <SensorRow sensor="hr" />
-            <SensorRow sensor="watts" />
-          </>
-        ) : (
-          <Text tone="softInk">{t('sensorsUnsupported')}</Text>
-        )}
+        <Card gap="sm">
+          {sensors.isSupported ? (
+            <>
+              <SensorRow sensor="hr" />
+              <SensorRow sensor="watts" />
+            </>
+          ) : (
+            <Text tone="softInk">{t('sensorsUnsupported')}</Text>
+          )}
+        </Card>
       </Section>
     </>
   );

@@ -7,7 +7,7 @@ import { Column, Figure, Row, Text } from '@/components/ui';
 import { progressText } from '@/i18n/en/progress';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { hoursScale } from '../figure-wording';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, TallyRows, zoneLook, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -70,7 +70,7 @@ export function BikeBody({ week }: { week: BikeWeek }): ReactNode {
   const hasZones =
     week.zoneBasis !== undefined || (week.done.length === 0 && week.zones.some(({ planned }) => planned > 0));
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {(hasZones || week.done.length > 0) && (
           <Panel title={t(week.zoneBasis === 'heartRate' ? 'heartZones' : 'powerZones')}>
@@ -98,6 +98,6 @@ export function BikeBody({ week }: { week: BikeWeek }): ReactNode {
         />
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

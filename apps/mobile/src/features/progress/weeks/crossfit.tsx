@@ -13,7 +13,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { space, TARGET_SIZE } from '@/theme';
 import { COUNT_SCALE, minutesScale } from '../figure-wording';
 import { scoreQuantity } from '../mark-wording';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, oneLook, TallyRows } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -92,7 +92,7 @@ function Line({ line }: { line: BoardLine }): ReactNode {
 export function CrossfitBody({ week }: { week: CrossfitWeek }): ReactNode {
   const hasMovements = week.modalities.some(({ done, planned }) => done + planned > 0);
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {week.board.length > 0 && (
           <Panel title={t('whiteboard')}>
@@ -134,6 +134,6 @@ export function CrossfitBody({ week }: { week: CrossfitWeek }): ReactNode {
         />
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -7,7 +7,7 @@ import { dateText } from '@/i18n';
 import { termText } from '@/i18n/en/library';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { radii, themedStyles, tint } from '@/theme';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { WeekSessions } from '../week-sessions';
 
@@ -79,7 +79,7 @@ export function FunctionalBody({ week }: { week: FunctionalWeek }): ReactNode {
   const { today } = useViewer();
   const hasSets = week.patterns.some(({ done, planned }) => done + planned > 0);
   return (
-    <Panes>
+    <PanelPanes>
       <Panel title={t('patternsByDay')}>
         {hasSets && (
           <>
@@ -111,6 +111,6 @@ export function FunctionalBody({ week }: { week: FunctionalWeek }): ReactNode {
         {week.sessionsWithoutSets > 0 && <Gap text={t('withoutSets', { count: week.sessionsWithoutSets })} />}
       </Panel>
       <WeekSessions week={week} />
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -12,7 +12,7 @@ import { weekText as t } from '@/i18n/en/progress-weeks';
 import { updateUser } from '@/store';
 import { COUNT_SCALE } from '../figure-wording';
 import { markKindName, markName, markQuantity, setText } from '../mark-wording';
-import { Gap, LaterPanels, MeterRows, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, MeterRows, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, oneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -157,7 +157,7 @@ function TopSets({ topSets }: Pick<GymWeek, 'topSets'>): ReactNode {
 export function GymBody({ week }: { week: GymWeek }): ReactNode {
   const hasSets = week.planned.length > 0 || week.done.length > week.sessionsWithoutSets;
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {(week.muscles.length > 0 || week.sessionsWithoutSets > 0) && <Muscles week={week} />}
         <LaterPanels>{week.topSets.length > 0 && <TopSets topSets={week.topSets} />}</LaterPanels>
@@ -175,6 +175,6 @@ export function GymBody({ week }: { week: GymWeek }): ReactNode {
         )}
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -1,4 +1,11 @@
-import { formatClock, formatDecimal, formatLoad, loadUnitOf, paceQuantity } from '@multisport/shared/units';
+import {
+  daysBetween,
+  formatClock,
+  formatDecimal,
+  formatLoad,
+  loadUnitOf,
+  paceQuantity,
+} from '@multisport/shared/units';
 import {
   STATIONS_NEEDED,
   type HyroxProjection,
@@ -14,7 +21,7 @@ import { joinParts } from '@/features/workout-view';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { space } from '@/theme';
 import { roadScale } from '../figure-wording';
-import { Gap, LaterPanels, MeterRows, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, MeterRows, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -33,14 +40,16 @@ const stationName = ({ exerciseId }: HyroxStation): string => t(exerciseId as 's
 const signedClock = (seconds: number): string => (seconds < 0 ? '−' : '+') + formatClock(Math.abs(seconds));
 
 function Tile({ tile, max }: { tile: StationTile; max: number }): ReactNode {
-  const { log } = useViewer();
-  const { station, done, planned, loadKg, raceLoadShare, daysSinceTrained: days } = tile;
+  const { log, today } = useViewer();
+  const { station, done, planned, loadKg, raceLoadShare, daysSinceTrained = 0, lastTrainedOn } = tile;
   const shareText =
     raceLoadShare &&
     (Math.abs(raceLoadShare - 1) <= RACE_LOAD_TOLERANCE
       ? t('atRaceLoad')
       : t('ofRaceLoad', { percent: Math.round(100 * raceLoadShare) }));
-  const isStale = days !== undefined && days >= STALE_DAYS;
+  const isStale = daysSinceTrained >= STALE_DAYS;
+  // In an earlier week, "ago" still counts from today.
+  const days = lastTrainedOn === undefined ? undefined : daysBetween(lastTrainedOn, today);
   const lastTrained =
     days === undefined
       ? !log.isPartial && t('notTrained')
@@ -121,7 +130,7 @@ export function HyroxBody({ week }: { week: HyroxWeek }): ReactNode {
     week.sessionsWithoutSplits > 0 && week.tiles.every(({ done, planned }) => done + planned === 0);
   const hasRunning = week.headlines[0]?.some(({ value, planned }) => value || planned);
   return (
-    <Panes>
+    <PanelPanes>
       <>
         <Column gap="sm" role="region" aria-label={t('stations')}>
           {!isUnknown && (
@@ -156,6 +165,6 @@ export function HyroxBody({ week }: { week: HyroxWeek }): ReactNode {
         )}
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

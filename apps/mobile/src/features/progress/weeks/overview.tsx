@@ -9,7 +9,7 @@ import { dateText } from '@/i18n';
 import { figureText } from '@/i18n/en/progress-figures';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { scaleOf } from '../figure-wording';
-import { Gap, LaterPanels, Panel, Panes } from '../panels';
+import { Gap, LaterPanels, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -67,7 +67,7 @@ export function OverviewBody({ week }: { week: OverviewWeek }): ReactNode {
     </ChipGroup>
   );
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {week.time.sports.length > 0 && (
           <DaysPanel
@@ -85,6 +85,6 @@ export function OverviewBody({ week }: { week: OverviewWeek }): ReactNode {
         <LaterPanels>{!log.isPartial && <Balance balance={week.balance} />}</LaterPanels>
       </>
       <WeekSessions week={week} />
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -7,7 +7,7 @@ import { dateText } from '@/i18n';
 import { progressText } from '@/i18n/en/progress';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { roadScale } from '../figure-wording';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, zoneLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -33,7 +33,7 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
     };
   });
   return (
-    <Panes>
+    <PanelPanes>
       <>
         <DaysPanel
           title={t('distanceByZone', { unit })}
@@ -71,6 +71,6 @@ export function RunBody({ week }: { week: RunWeek }): ReactNode {
         )}
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -10,7 +10,7 @@ import { dateText } from '@/i18n';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { radii, space, TARGET_SIZE, themedStyles, type Tone } from '@/theme';
 import { poolScale, scaledText, swimPaceScale } from '../figure-wording';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel, type KindLook } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -138,7 +138,7 @@ export function SwimBody({ week }: { week: SwimWeek }): ReactNode {
   const scale = poolScale(week.unit);
   const hasUnstated = week.strokes.some(({ kind }) => kind === 'unstated');
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {week.strokes.length > 0 && (
           <DaysPanel
@@ -160,6 +160,6 @@ export function SwimBody({ week }: { week: SwimWeek }): ReactNode {
         {week.done.length > 0 && <Paces week={week} />}
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }

@@ -18,7 +18,7 @@ import { progressText } from '@/i18n/en/progress';
 import { weekText as t } from '@/i18n/en/progress-weeks';
 import { space, TARGET_SIZE } from '@/theme';
 import { hoursScale } from '../figure-wording';
-import { Gap, Panel, Panes } from '../panels';
+import { Gap, Panel, PanelPanes } from '../panels';
 import { useViewer } from '../viewer';
 import { DaysPanel } from '../week-charts';
 import { WeekSessions } from '../week-sessions';
@@ -146,7 +146,7 @@ function BrickRow({ brick }: { brick: Brick }): ReactNode {
 export function TriathlonBody({ week }: { week: TriathlonWeek }): ReactNode {
   const hasLegs = week.lanes.some(({ durationSec, plannedSec }) => durationSec + plannedSec > 0);
   return (
-    <Panes>
+    <PanelPanes>
       <>
         {hasLegs ? (
           <Lanes week={week} />
@@ -173,6 +173,6 @@ export function TriathlonBody({ week }: { week: TriathlonWeek }): ReactNode {
         )}
         <WeekSessions week={week} />
       </>
-    </Panes>
+    </PanelPanes>
   );
 }
