@@ -2,10 +2,10 @@ import { agendaTotals, type AgendaDay, type DayEntry } from '@multisport/shared/
 import { SPORTS, type Athlete } from '@multisport/shared/records';
 import { durationQuantity, quantityText, type LocalDate } from '@multisport/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { useDropZone } from '@/components/drag';
 import { Box, Icon, Row, Tappable, Text } from '@/components/ui';
-import { SPORT_ICONS } from '@/features/workout-view';
+import { joinParts, SPORT_ICONS } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { calendarText as t } from '@/i18n/en/calendar';
 import { radii, space, themedStyles, tint, useSurroundings } from '@/theme';
@@ -54,7 +54,9 @@ const useStyles = themedStyles((palette) => ({
   total: { minWidth: 44, alignSelf: 'center', alignItems: 'flex-end', justifyContent: 'center' },
 }));
 
-const useMarks = themedStyles((palette): Record<string, ViewStyle> =>
+type Mark = Pick<TextStyle, 'backgroundColor' | 'borderColor'>;
+
+const useMarks = themedStyles((palette): Record<string, Mark> =>
   Object.fromEntries(
     SPORTS.flatMap((sport) => [
       [`${sport}Done`, { backgroundColor: tint(palette[sport], 0.28) }],
@@ -85,14 +87,20 @@ function DayCell({
   const shown = entries.length > MARKS_SHOWN ? entries.slice(0, MARKS_SHOWN - 1) : entries;
   const tone = date === today ? 'accent' : date.slice(0, 7) === chosen.slice(0, 7) ? 'ink' : 'faintInk';
   /** A plan that was missed or skipped has neither fill nor outline. */
-  const markOf = ({ sport, plan }: DayEntry): ViewStyle | undefined => {
+  const markOf = ({ sport, plan }: DayEntry): Mark | undefined => {
     if (!plan || plan.status === 'completed') return marks[`${sport}Done`];
     return plan.status === 'planned' || plan.status === 'adapted' ? marks[`${sport}Open`] : undefined;
   };
+  const more = shown.length < entries.length && t('more', { count: entries.length - shown.length });
+  // For voice control, the name holds the words that are shown, in their order.
+  const label =
+    isWide && entries.length > 0
+      ? `${dateText(date, 'MMMM, EEEE d')}: ${joinParts(...shown.map(entryTitle), more)}`
+      : t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length });
   return (
     <Tappable
       ref={ref}
-      aria-label={t('dayCell', { day: dateText(date, 'EEEE d MMMM'), count: entries.length })}
+      aria-label={label}
       onPress={() => onChoose(date)}
       style={[styles.cell, isWide && styles.wideCell, date === chosen && styles.chosen, overStyle]}
     >
@@ -117,9 +125,7 @@ function DayCell({
           />
         ),
       )}
-      {shown.length < entries.length && (
-        <Text kind="caption">{t('more', { count: entries.length - shown.length })}</Text>
-      )}
+      {more ? <Text kind="caption">{more}</Text> : null}
     </Tappable>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { Icon, openTab, Row, Tappable, Text } from '@/components/ui';
 import { SportIcon, sportName, STATUS_MARKS, statusName } from '@/features/workout-view';
 import { dateText } from '@/i18n';
-import { calendarText } from '@/i18n/en/calendar';
 import { todayText as t } from '@/i18n/en/today';
 import { radii, space, themedStyles, useSurroundings } from '@/theme';
 
@@ -27,14 +26,13 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
           ? undefined
           : (['missed', 'completed', 'skipped'] as const).find((status) => statuses.includes(status));
         const mark = outcome && STATUS_MARKS[outcome];
-        const shown = entries.length > mostIcons ? entries.slice(0, mostIcons - 1) : entries;
         const spoken = entries
           .map(({ sport }, index) => `${sportName(sport)} ${statusName(statuses[index] ?? 'planned')}`)
           .join(', ');
         return (
           <Tappable
             key={date}
-            aria-label={`${dateText(date, 'EEE')}: ${spoken || t('restDay')}`}
+            aria-label={`${dateText(date, 'EEE d')}: ${spoken || t('restDay')}`}
             onPress={() => openTab(`/calendar?date=${date}`)}
             style={[styles.day, date === today && styles.today]}
           >
@@ -46,12 +44,10 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
             </Text>
             <Row gap="none" style={styles.icons}>
               {entries.length === 0 && <Icon name="minus" tone="faintInk" size={14} />}
-              {shown.map(({ id, sport }) => (
+              {entries.slice(0, mostIcons).map(({ id, sport }) => (
                 <SportIcon key={id} sport={sport} size={entries.length > 1 ? 17 : 20} />
               ))}
-              {shown.length < entries.length && (
-                <Text kind="caption">{calendarText('more', { count: entries.length - shown.length })}</Text>
-              )}
+{entries.length > mostIcons && <Icon name="plus" tone="softInk" size={11} />}
             </Row>
             {mark && <Icon name={mark.icon} tone={mark.tone} size={14} />}
           </Tappable>
