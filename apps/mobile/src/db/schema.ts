@@ -28,6 +28,8 @@ const MIGRATIONS = [
 
 export async function migrateSchema(driver: SqlDriver): Promise<void> {
   const [row] = await driver.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  // A browser pays for each page that it writes, and a Session is about as large as a default one.
+  if (!row?.user_version) await driver.execAsync('PRAGMA page_size = 16384');
   for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version++) {
     await driver.execAsync(`BEGIN; ${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}; COMMIT;`);
   }

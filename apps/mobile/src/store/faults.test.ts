@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { linkCoach, startTestServer } from '@multisport/api/testing';
 import { knownWorkout, sessionOn, setOf } from '@multisport/shared/fixtures';
 import { COLLECTIONS } from '@multisport/shared/records';
@@ -168,7 +169,7 @@ test('on a full disk a write stays in memory and is reported, and it lands by it
   await phone.replica.disk.flush();
   // SQLite raises a limit below the file's size to that size.
   await phone.file.execAsync('PRAGMA max_page_count = 1');
-  const setsLogged = Array.from({ length: 200 }, () => setOf('deadlift', 5, 100));
+  const setsLogged = Array.from({ length: 600 }, () => setOf('deadlift', 5, 100));
   const session = sessionOn(MONDAY, 'gym', { athleteId: account.user.id, setsLogged });
   phone.replica.disk.write(appendJournal('player', [{ set: 1 }]));
   phone.put('session', session);
@@ -184,6 +185,39 @@ test('on a full disk a write stays in memory and is reported, and it lands by it
   expect(phone.held('session')).toEqual({ [session.id]: session });
   expect(phone.replica.state.outbox.size).toBe(1);
   expect(await readJournalEntries(phone.replica.disk, 'player')).toEqual([{ set: 1 }, { set: 2 }]);
+});
+
+test('a first pull runs at most one page ahead of a slow disk', async () => {
+  const account = await signUp();
+  const curl = {
+    name: 'Curl',
+    muscleGroups: [],
+    sports: [],
+    equipment: [],
+    imageUrls: [],
+    instructions: '',
+    formCues: [],
+  };
+  for (let batch = 0; batch < 5; batch++)
+    await account.save(
+      'exercise',
+      ...Array.from({ length: 500 }, () => ({ ...curl, id: crypto.randomUUID(), ownerId: account.user.id })),
+    );
+  const phone = await deviceOn(server, account);
+  const { runAsync } = phone.file;
+  let unblock;
+  const blocked = new Promise((resolve) => (unblock = resolve));
+  phone.file.runAsync = async (sql, params) => {
+    if (sql.includes('INTO records')) await blocked;
+    return runAsync(sql, params);
+  };
+  const synced = phone.sync();
+  await expect.poll(() => phone.replica.position.cursor).toBeGreaterThan(0);
+  await setTimeout(300);
+  expect(phone.replica.position.hasCaughtUp).toBe(false);
+  unblock();
+  await synced;
+  expect(Object.keys(phone.held('exercise'))).toHaveLength(2500);
 });
 
 test('a record stays the same object when a pull returns it unchanged', async () => {

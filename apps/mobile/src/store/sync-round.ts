@@ -80,6 +80,8 @@ async function pullRecords({ replica, http }: SyncParts): Promise<boolean> {
   for (;;) {
     const params = { cursor: replica.position.cursor, limit: PULL_PAGE };
     const reply = pullReplySchema.parse((await http.get('/sync/pull', { params })).data);
+    // The network outruns the disk, and what the user saves meanwhile would wait behind every unwritten page.
+    await replica.disk.flush();
     if (await noteServer(replica, reply)) return false;
     const { position } = replica;
     const hasCaughtUp = position.hasCaughtUp || !reply.hasMore;
