@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { commonText } from '@/i18n';
-import { MAX_WIDTHS, radii, space, RAIL_WIDTH, themedStyles, useSurroundings } from '@/theme';
+import { MAX_WIDTHS, radii, space, SIDE_NAVIGATION_WIDTH, themedStyles, useSurroundings } from '@/theme';
 import { Button } from './button';
 import { Row } from './layout';
 import type { Action } from './notice';
@@ -64,7 +64,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       aria-live="polite"
-      style={[styles.frame, { left: isWide ? RAIL_WIDTH : 0, bottom: bottom + BOTTOM_GAP }]}
+      style={[styles.frame, { left: isWide ? SIDE_NAVIGATION_WIDTH : 0, bottom: bottom + BOTTOM_GAP }]}
     >
       {toast && (
         <Row role="status" style={styles.toast}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Icon, openTab, Tappable, Text } from '@/components/ui';
 import { shellText } from '@/i18n/en/shell';
-import { radii, RAIL_WIDTH, space, TARGET_SIZE, themedStyles } from '@/theme';
+import { radii, SIDE_NAVIGATION_WIDTH, space, TARGET_SIZE, themedStyles } from '@/theme';
 import { useDestinations } from './destinations';
 
 const useStyles = themedStyles((palette) => ({
@@ -16,7 +16,7 @@ const useStyles = themedStyles((palette) => ({
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   tabLabel: { fontSize: 11, lineHeight: 14 },
   rail: {
-    width: RAIL_WIDTH,
+    width: SIDE_NAVIGATION_WIDTH,
     padding: space.md,
     backgroundColor: palette.canvas,
     borderRightWidth: StyleSheet.hairlineWidth,
