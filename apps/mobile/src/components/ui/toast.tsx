@@ -15,7 +15,7 @@ const SHOWN_WITH_ACTION_MS = 8000;
 const BOTTOM_GAP = 148;
 
 const useToast = create<{ toast?: { text: string; action?: Action } }>(() => ({}));
-const hideToast = (): void => useToast.setState({ toast: undefined });
+export const hideToast = (): void => useToast.setState({ toast: undefined });
 
 export const showToast = (text: string, action?: Action): void =>
   useToast.setState({ toast: { text, action } });

@@ -10,6 +10,8 @@ import { ExercisePicture } from './exercise-picture';
 import { ExerciseVideo } from './exercise-video';
 import { useGuides } from './use-guides';
 
+const LABEL_BAND = 18;
+
 const styles = StyleSheet.create({
   // Twice the pictures' column and the gap between them, so that the two sides are of one height.
   video: {
@@ -22,23 +24,21 @@ const styles = StyleSheet.create({
   },
   pictures: { flexGrow: 1, flexBasis: 0 },
   half: { flex: 1 },
-  moment: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    paddingHorizontal: 6,
-    paddingTop: 2,
+  // The label has a band of its own above the figure, and the tile stays square.
+  tile: {
+    paddingTop: LABEL_BAND,
+    paddingHorizontal: LABEL_BAND / 2,
     borderRadius: radii.sm,
-    color: PALETTES.dark.softInk,
     backgroundColor: PALETTES.dark.field,
   },
+  moment: { position: 'absolute', top: 2, left: 6, color: PALETTES.dark.softInk },
 });
 
 export function Demonstration({ exercise: { id, name } }: { exercise: ExerciseFacts }): ReactNode {
   const guides = useGuides();
   const [hasVideoFailed, setVideoFailed] = useState(false);
   const pictures = (['start', 'end'] as const).map((moment) => (
-    <View key={moment} style={hasVideoFailed && styles.half}>
+    <View key={moment} style={[styles.tile, hasVideoFailed && styles.half]}>
       <ExercisePicture exerciseId={id} moment={moment} label={t(`${moment}Picture`, { name })} />
       <Text kind="label" aria-hidden style={styles.moment}>
         {t(moment)}

@@ -5,6 +5,7 @@ import { localDateAt } from '@multisport/shared/units';
 import { isEnduranceSport } from '@multisport/shared/workout';
 import { router } from 'expo-router';
 import { create } from 'zustand';
+import { hideToast } from '@/components/ui';
 import { newId } from '@/platform/ids';
 import {
   currentUser,
@@ -86,6 +87,8 @@ export function beginWorkout(source: WorkoutSource): void {
       entries.push({ type: 'addStep', atMs, step: { kind: 'interval', open: true } });
     }
     storePlay(entries);
+    // It would cover the main button, and a discarded workout's Undo no longer applies.
+    hideToast();
     if ('plan' in source) holdStill(source.plan);
   }
   router.navigate('/player');
