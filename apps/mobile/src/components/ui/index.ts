@@ -21,4 +21,3 @@ export * from './navigation';
 export { Scroller, ScrollingContext, type Scrolling } from './scroller';
 export { Box, Tappable } from '@/platform/elements';
 export type { BoxProps, TappableProps } from '@/platform/elements-contract';
-export * from './use-row-limit';

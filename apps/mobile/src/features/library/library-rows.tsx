@@ -6,14 +6,16 @@ import {
   use,
   useImperativeHandle,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from 'react';
-import { useRowLimit } from '@/components/ui';
 import { libraryText as t } from '@/i18n/en/library';
 import { LibraryRow } from './library-row';
 
+/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
+const FIRST_ROWS = 60;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface Rows {
@@ -76,11 +78,12 @@ export function LibraryRows({
   empty,
   ref,
 }: Rows & { empty: ReactElement; ref: Ref<LibraryRowsHandle> }): ReactNode {
-  const rowLimit = useRowLimit(exercises.length);
+  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
   const list = useRef<FlashListRef<number>>(null);
+  const showMore = (): void => setRowLimit(2 * rowLimit);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => {
-      rowLimit.reset();
+      setRowLimit(FIRST_ROWS);
       if (list.current?.getAbsoluteLastScrollOffset())
         list.current.scrollToOffset({ offset: 0, animated: false });
     },
@@ -89,9 +92,9 @@ export function LibraryRows({
     <RowsContext value={{ exercises, chosen, onPress }}>
       <Positions
         listRef={list}
-        count={rowLimit.count}
+        count={Math.min(exercises.length, rowLimit)}
         empty={exercises.length === 0 ? empty : undefined}
-        onMore={rowLimit.showMore}
+        onMore={exercises.length > rowLimit ? showMore : undefined}
       />
     </RowsContext>
   );

@@ -19,17 +19,7 @@ import {
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import {
-  Box,
-  Button,
-  EmptyState,
-  IconButton,
-  Row,
-  Screen,
-  SearchField,
-  Text,
-  useRowLimit,
-} from '@/components/ui';
+import { Box, Button, EmptyState, IconButton, Row, Screen, SearchField, Text } from '@/components/ui';
 import { joinParts, SportChips, sportName } from '@/features/workout-view';
 import { dateRangeText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
@@ -99,8 +89,8 @@ export function HistoryScreen(): ReactNode {
   const sessions = useDeferredValue(latest, latest.slice(0, SESSIONS_AT_ONCE));
   const hasCaughtUp = useHasCaughtUp();
   const isOffline = useIsOffline();
-  const [filter, setFilter] = useState<{ sport?: Sport; query: string }>({ query: '' });
-  const { sport, query } = filter;
+  const [sport, setSport] = useState<Sport>();
+  const [query, setQuery] = useState('');
   const list = useRef<FlashListRef<HistoryWeek | HistoryRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sport, query]);
   const isSearching = query.trim() !== '';
@@ -113,12 +103,11 @@ export function HistoryScreen(): ReactNode {
   const search = useMemo(() => historySearch(labelOf, exercises), [exercises]);
   const questions = useMemo(() => mergeQuestions(sessions), [sessions]);
   const items = historyItems(rows, { sport, matches: isSearching ? search(query) : undefined });
-  const rowLimit = useRowLimit(items.length);
-  const narrow = (next: typeof filter): void => {
-    setFilter(next);
-    rowLimit.reset();
-  };
   const log = (): void => router.push({ pathname: '/log', params: sport && { sport } });
+  const showEverything = (): void => {
+    setSport(undefined);
+    setQuery('');
+  };
   const actions = (
     <>
       <IconButton icon="tray-arrow-down" label={t('import')} onPress={() => router.push('/import')} />
@@ -141,18 +130,12 @@ export function HistoryScreen(): ReactNode {
   return (
     <Screen title={t('history')} scroll={false} actions={actions}>
       <Box>
-        <SearchField label={t('search')} value={query} onChange={(text) => narrow({ sport, query: text })} />
+        <SearchField label={t('search')} value={query} onChange={setQuery} />
       </Box>
-      <SportChips
-        value={sport}
-        onChange={(chosen) => narrow({ sport: chosen, query })}
-        onAll={() => narrow({ query })}
-      />
+      <SportChips value={sport} onChange={setSport} onAll={() => setSport(undefined)} />
       <FlashList
         ref={list}
-        data={items.slice(0, rowLimit.count)}
-        onEndReached={rowLimit.showMore}
-        onEndReachedThreshold={2}
+        data={items}
         maintainVisibleContentPosition={NOT_ANCHORED}
         keyboardShouldPersistTaps="handled"
         drawDistance={DRAWN_AHEAD_PX}
@@ -167,7 +150,7 @@ export function HistoryScreen(): ReactNode {
         ListEmptyComponent={
           isComplete && sessions === latest ? (
             <EmptyState icon="magnify" title={t('noMatch')}>
-              <Button label={t('showEverything')} onPress={() => narrow({ query: '' })} />
+              <Button label={t('showEverything')} onPress={showEverything} />
             </EmptyState>
           ) : null
         }
