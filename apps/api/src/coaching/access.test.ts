@@ -80,6 +80,7 @@ const ROUTES: Record<string, Trial> = {
   }),
   'GET /connections': OWN,
   'GET /connections/callback': PUBLIC,
+  'GET /connections/offered': OWN,
   'POST /connections/grants': { body: () => ({ code: 'none', state: 'none' }) },
   'POST /connections/{provider}': onPhone({ body: () => ({}) }),
   'POST /connections/{provider}/authorize': onPhone({ body: () => ({ returnTo: 'web' }) }),

@@ -189,20 +189,8 @@ test('on a full disk a write stays in memory and is reported, and it lands by it
 
 test('a first pull runs at most one page ahead of a slow disk', async () => {
   const account = await signUp();
-  const curl = {
-    name: 'Curl',
-    muscleGroups: [],
-    sports: [],
-    equipment: [],
-    imageUrls: [],
-    instructions: '',
-    formCues: [],
-  };
-  for (let batch = 0; batch < 5; batch++)
-    await account.save(
-      'exercise',
-      ...Array.from({ length: 500 }, () => ({ ...curl, id: crypto.randomUUID(), ownerId: account.user.id })),
-    );
+  const run = () => sessionOn(MONDAY, 'run', { id: crypto.randomUUID(), athleteId: account.user.id });
+  for (let batch = 0; batch < 3; batch++) await account.save('session', ...Array.from({ length: 400 }, run));
   const phone = await deviceOn(server, account);
   const { runAsync } = phone.file;
   let unblock;
@@ -217,7 +205,7 @@ test('a first pull runs at most one page ahead of a slow disk', async () => {
   expect(phone.replica.position.hasCaughtUp).toBe(false);
   unblock();
   await synced;
-  expect(Object.keys(phone.held('exercise'))).toHaveLength(2500);
+  expect(Object.keys(phone.held('session'))).toHaveLength(1200);
 });
 
 test('a record stays the same object when a pull returns it unchanged', async () => {

@@ -123,7 +123,12 @@ describe('the HYROX week', () => {
 
   it('case 7: a sled push is station volume in any sport', () => {
     expect(week.tiles[1]).toMatchObject({ done: 2, loadKg: 190, raceLoadShare: 1.25, daysSinceTrained: 1 });
-    expect(week.tiles[7]).toMatchObject({ done: 1, raceLoadShare: 1, daysSinceTrained: 3, lastTrainedOn: '2025-01-07' });
+    expect(week.tiles[7]).toMatchObject({
+      done: 1,
+      raceLoadShare: 1,
+      daysSinceTrained: 3,
+      lastTrainedOn: '2025-01-07',
+    });
   });
 
   it('projects a finish from the splits and names the weakest station', () => {

@@ -47,7 +47,7 @@ export function WeekStrip({ days, today }: { days: readonly AgendaDay[]; today: 
               {entries.slice(0, mostIcons).map(({ id, sport }) => (
                 <SportIcon key={id} sport={sport} size={entries.length > 1 ? 17 : 20} />
               ))}
-{entries.length > mostIcons && <Icon name="plus" tone="softInk" size={11} />}
+              {entries.length > mostIcons && <Icon name="plus" tone="softInk" size={11} />}
             </Row>
             {mark && <Icon name={mark.icon} tone={mark.tone} size={14} />}
           </Tappable>
