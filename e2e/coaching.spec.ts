@@ -353,7 +353,7 @@ test('on a desktop workouts are dragged, added and swapped, the week is publishe
   await expect.poll(() => calendarOf(athlete)).toEqual(['2027-01-15 7 × 800 m', '2027-01-17 Track']);
 
   await page.getByRole('radio', { name: 'Calendar' }).click();
-  await button(page, /17 January/).click();
+  await button(page, /Sunday 17: Track/).click();
   await expect(button(page, /^Track.*To do/)).toBeVisible();
   await button(page, 'More about this athlete').click();
   await pick(page, 'Remove from roster');
