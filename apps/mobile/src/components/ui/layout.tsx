@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, drawBox } from '@/platform/elements';
 import type { BoxProps } from '@/platform/elements-contract';
@@ -89,5 +89,15 @@ export function Section({
       </Row>
       {children}
     </Column>
+  );
+}
+
+/** A titled card of `Item` rows. With no rows it is left out. */
+export function ListSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  if (Children.toArray(children).length === 0) return null;
+  return (
+    <Section title={title}>
+      <Card flush>{children}</Card>
+    </Section>
   );
 }

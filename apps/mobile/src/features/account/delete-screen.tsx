@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button, Card, Item, Notice, Screen, Section, Text, TextField } from '@/components/ui';
+import { Button, Card, Item, ListSection, Notice, Screen, Text, TextField } from '@/components/ui';
 import { useIsCoach } from '@/features/coaching';
 import { usePlaying } from '@/features/player';
 import { accountDataText as t } from '@/i18n/en/account-data';
@@ -31,21 +31,19 @@ export function DeleteScreen(): ReactNode {
       <Card flush>
         <ExportItem title={t('exportFirst')} />
       </Card>
-      <Section title={t('whatHappens')}>
-        <Card flush>
-          <Item
-            icon="delete-outline"
-            title={t('erased')}
-            detail={t(tier === 'pro' ? 'erasedPro' : 'erasedDetail')}
-          />
-          <Item icon="cellphone-remove" title={t('signedOut')} detail={t('signedOutDetail')} />
-          <Item
-            icon="link-variant-off"
-            title={t('unlinked')}
-            detail={t(isCoach ? 'unlinkedCoach' : 'unlinkedDetail')}
-          />
-        </Card>
-      </Section>
+      <ListSection title={t('whatHappens')}>
+        <Item
+          icon="delete-outline"
+          title={t('erased')}
+          detail={t(tier === 'pro' ? 'erasedPro' : 'erasedDetail')}
+        />
+        <Item icon="cellphone-remove" title={t('signedOut')} detail={t('signedOutDetail')} />
+        <Item
+          icon="link-variant-off"
+          title={t('unlinked')}
+          detail={t(isCoach ? 'unlinkedCoach' : 'unlinkedDetail')}
+        />
+      </ListSection>
       <TextField
         label={t('confirm', { word })}
         error={error}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Card, Item, Screen, Section, Segments, Text } from '@/components/ui';
+import { Button, Card, Item, ListSection, Screen, Section, Segments, Text } from '@/components/ui';
 import { SubscriptionItem } from '@/features/billing';
 import { CoachItem } from '@/features/coaching';
 import { usePlaying } from '@/features/player';
@@ -36,47 +36,45 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen width="form" title={t('settings')} subtitle={user.email}>
-      <Section title={t('training')}>
-        <Card flush>
-          <Item
-            icon="account-outline"
-            title={t('profile')}
-            detail={joinParts(t(user.role), user.sports.map(sportName).join(', '))}
-            onPress={() => router.push('/profile')}
-          />
-          <Item
-            icon="speedometer"
-            title={thresholdsText('title')}
-            detail={thresholdsText('summary')}
-            onPress={() => router.push('/zones')}
-          />
-          <CoachItem />
-          <Item
-            icon="volume-high"
-            title={t('cues')}
-            detail={t('cuesDetail')}
-            onPress={() => router.push('/cues')}
-          />
-          <Item
-            icon="bell-outline"
-            title={dataText('notifications')}
-            detail={dataText('notificationsDetail')}
-            onPress={() => router.push('/notifications')}
-          />
-          <Item
-            icon="heart-pulse"
-            title={t('recovery')}
-            detail={t('recoveryDetail')}
-            onPress={() => router.push('/recovery')}
-          />
-          <Item
-            icon="watch"
-            title={t('connections')}
-            detail={t('connectionsDetail')}
-            onPress={() => router.push('/connections')}
-          />
-        </Card>
-      </Section>
+      <ListSection title={t('training')}>
+        <Item
+          icon="account-outline"
+          title={t('profile')}
+          detail={joinParts(t(user.role), user.sports.map(sportName).join(', '))}
+          onPress={() => router.push('/profile')}
+        />
+        <Item
+          icon="speedometer"
+          title={thresholdsText('title')}
+          detail={thresholdsText('summary')}
+          onPress={() => router.push('/zones')}
+        />
+        <CoachItem />
+        <Item
+          icon="volume-high"
+          title={t('cues')}
+          detail={t('cuesDetail')}
+          onPress={() => router.push('/cues')}
+        />
+        <Item
+          icon="bell-outline"
+          title={dataText('notifications')}
+          detail={dataText('notificationsDetail')}
+          onPress={() => router.push('/notifications')}
+        />
+        <Item
+          icon="heart-pulse"
+          title={t('recovery')}
+          detail={t('recoveryDetail')}
+          onPress={() => router.push('/recovery')}
+        />
+        <Item
+          icon="watch"
+          title={t('connections')}
+          detail={t('connectionsDetail')}
+          onPress={() => router.push('/connections')}
+        />
+      </ListSection>
       <Section title={t('units')}>
         <Segments
           label={t('units')}
@@ -101,17 +99,15 @@ export function SettingsScreen(): ReactNode {
           onChange={(chosen) => useAppearance.setState({ appearance: chosen })}
         />
       </Section>
-      <Section title={dataText('yourData')}>
-        <Card flush>
-          <ExportItem title={dataText('export')} />
-          <Item
-            icon="tray-arrow-down"
-            title={dataText('import')}
-            detail={dataText('importDetail')}
-            onPress={() => router.push('/import')}
-          />
-        </Card>
-      </Section>
+      <ListSection title={dataText('yourData')}>
+        <ExportItem title={dataText('export')} />
+        <Item
+          icon="tray-arrow-down"
+          title={dataText('import')}
+          detail={dataText('importDetail')}
+          onPress={() => router.push('/import')}
+        />
+      </ListSection>
       <Section title={t('account')}>
         <Card flush>
           <SubscriptionItem />

@@ -8,7 +8,7 @@ import type { Measurement, Units } from '@multisport/shared/records';
 import { formatDecimal } from '@multisport/shared/units';
 import { useState, type ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Button, Card, EmptyState, Figure, Item, Row, Section, Text } from '@/components/ui';
+import { Button, Card, EmptyState, Figure, Item, ListSection, Row, Text } from '@/components/ui';
 import { dateText } from '@/i18n';
 import { goalText as t } from '@/i18n/en/goals';
 import { measuredText } from './goal-wording';
@@ -72,24 +72,22 @@ export function MeasurementHistory({
           height={180}
         />
       </Card>
-      <Section title={t('entries')}>
-        <Card flush>
-          {readings
-            .slice(-rowCount)
-            .reverse()
-            .map(({ measurement, date, value }) => (
-              <Item
-                key={measurement.id}
-                title={dateText(date, 'EEE d MMM yyyy')}
-                trailing={<Text kind="strong">{measuredText(value, unit)}</Text>}
-                onPress={() => onEdit(measurement)}
-              />
-            ))}
-          {rowCount < readings.length && (
-            <Button kind="link" label={t('showMore')} onPress={() => setRowCount(rowCount + 5 * PAGE_ROWS)} />
-          )}
-        </Card>
-      </Section>
+      <ListSection title={t('entries')}>
+        {readings
+          .slice(-rowCount)
+          .reverse()
+          .map(({ measurement, date, value }) => (
+            <Item
+              key={measurement.id}
+              title={dateText(date, 'EEE d MMM yyyy')}
+              trailing={<Text kind="strong">{measuredText(value, unit)}</Text>}
+              onPress={() => onEdit(measurement)}
+            />
+          ))}
+        {rowCount < readings.length && (
+          <Button kind="link" label={t('showMore')} onPress={() => setRowCount(rowCount + 5 * PAGE_ROWS)} />
+        )}
+      </ListSection>
     </>
   );
 }

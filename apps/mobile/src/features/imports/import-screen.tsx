@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Card, EmptyState, Item, Row, Screen, Section, showToast } from '@/components/ui';
+import { Button, EmptyState, Item, ListSection, Row, Screen, showToast } from '@/components/ui';
 import { importText as t } from '@/i18n/en/imports';
 import { FileCard } from './file-card';
 import {
@@ -60,14 +60,12 @@ function Introduction(): ReactNode {
   return (
     <>
       <EmptyState icon="tray-arrow-down" title={t('intro')} detail={t('introDetail')} />
-      <Section title={t('sources')}>
-        <Card flush>
-          <Item icon="watch" title={t('devices')} detail={t('devicesHint')} />
-          <Item icon="folder-zip-outline" title={t('strava')} detail={t('stravaHint')} />
-          <Item icon="dumbbell" title={t('logs')} detail={t('logsHint')} />
-          <Item icon="backup-restore" title={t('ownExport')} detail={t('ownExportHint')} />
-        </Card>
-      </Section>
+      <ListSection title={t('sources')}>
+        <Item icon="watch" title={t('devices')} detail={t('devicesHint')} />
+        <Item icon="folder-zip-outline" title={t('strava')} detail={t('stravaHint')} />
+        <Item icon="dumbbell" title={t('logs')} detail={t('logsHint')} />
+        <Item icon="backup-restore" title={t('ownExport')} detail={t('ownExportHint')} />
+      </ListSection>
     </>
   );
 }

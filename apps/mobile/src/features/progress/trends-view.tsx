@@ -20,7 +20,7 @@ import {
 } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Button, Card, Icon, Item, Row, Section, Text } from '@/components/ui';
+import { Button, Card, Icon, Item, ListSection, Row, Section, Text } from '@/components/ui';
 import { joinParts, SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';
@@ -88,41 +88,36 @@ function SeriesGroup({
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? series : series.slice(0, ROWS_SHOWN);
   return (
-    <Section title={t(`group${kind}`)}>
-      <Card flush>
-        {shown.map(({ key, best, bestInRange }) => {
-          const mark = bestInRange ?? best;
-          const ever =
-            beats(best, mark) && t('bestEver', { amount: quantityText(markQuantity(best, athlete)) });
-          return (
-            <Item
-              key={key}
-              title={joinParts(
-                markName(best, exercises),
-                best.result?.rx !== undefined && markKindName(best),
-              )}
-              detail={joinParts(dateText(mark.date, 'd MMM yyyy'), bestInRange ? ever : t('notInRange'))}
-              trailing={
-                <Row gap="xs">
-                  <Text kind="lead" tone={bestInRange ? 'ink' : 'softInk'}>
-                    {quantityText(markQuantity(mark, athlete))}
-                  </Text>
-                  <Icon name="chevron-right" tone="faintInk" />
-                </Row>
-              }
-              onPress={() => onOpen(key)}
-            />
-          );
-        })}
-        {shown.length < series.length && (
-          <Button
-            kind="link"
-            label={t('showAll', { count: series.length })}
-            onPress={() => setShowsAll(true)}
+    <ListSection title={t(`group${kind}`)}>
+      {shown.map(({ key, best, bestInRange }) => {
+        const mark = bestInRange ?? best;
+        const ever =
+          beats(best, mark) && t('bestEver', { amount: quantityText(markQuantity(best, athlete)) });
+        return (
+          <Item
+            key={key}
+            title={joinParts(markName(best, exercises), best.result?.rx !== undefined && markKindName(best))}
+            detail={joinParts(dateText(mark.date, 'd MMM yyyy'), bestInRange ? ever : t('notInRange'))}
+            trailing={
+              <Row gap="xs">
+                <Text kind="lead" tone={bestInRange ? 'ink' : 'softInk'}>
+                  {quantityText(markQuantity(mark, athlete))}
+                </Text>
+                <Icon name="chevron-right" tone="faintInk" />
+              </Row>
+            }
+            onPress={() => onOpen(key)}
           />
-        )}
-      </Card>
-    </Section>
+        );
+      })}
+      {shown.length < series.length && (
+        <Button
+          kind="link"
+          label={t('showAll', { count: series.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </ListSection>
   );
 }
 

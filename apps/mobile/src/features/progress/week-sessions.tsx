@@ -3,7 +3,7 @@ import { planCompletedBy } from '@multisport/shared/training';
 import { durationQuantity, quantityText } from '@multisport/shared/units';
 import { recordsSetIn, type Entry, type WeekBase } from '@multisport/shared/weeks';
 import type { ReactNode } from 'react';
-import { Card, Item, Section, Tag } from '@/components/ui';
+import { Item, ListSection, Tag } from '@/components/ui';
 import { ADHERENCE_MARKS, adherenceName, sessionLine, sessionTitle } from '@/features/log';
 import { joinParts, PlanStatusTag, SportIcon, workoutTitle } from '@/features/workout-view';
 import { dateText } from '@/i18n';
@@ -42,30 +42,24 @@ export function WeekSessions({ week }: { week: WeekBase }): ReactNode {
   return (
     <>
       {week.done.length > 0 && (
-        <Section title={t('sessions')}>
-          <Card flush>
-            {week.done.map((entry) => (
-              <DoneRow key={entry.session.id} entry={entry} />
-            ))}
-          </Card>
-        </Section>
+        <ListSection title={t('sessions')}>
+          {week.done.map((entry) => (
+            <DoneRow key={entry.session.id} entry={entry} />
+          ))}
+        </ListSection>
       )}
-      {open.length > 0 && (
-        <Section title={t('stillToDo')}>
-          <Card flush>
-            {open.map(({ plan, session, date }) => (
-              <Item
-                key={plan.id}
-                leading={<SportIcon sport={session.sport} />}
-                title={workoutTitle(session)}
-                detail={joinParts(dateText(date, 'EEE'), quantityText(durationQuantity(session.durationSec)))}
-                trailing={plan.status === 'planned' ? undefined : <PlanStatusTag status={plan.status} />}
-                onPress={onOpenPlan && (() => onOpenPlan(plan))}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <ListSection title={t('stillToDo')}>
+        {open.map(({ plan, session, date }) => (
+          <Item
+            key={plan.id}
+            leading={<SportIcon sport={session.sport} />}
+            title={workoutTitle(session)}
+            detail={joinParts(dateText(date, 'EEE'), quantityText(durationQuantity(session.durationSec)))}
+            trailing={plan.status === 'planned' ? undefined : <PlanStatusTag status={plan.status} />}
+            onPress={onOpenPlan && (() => onOpenPlan(plan))}
+          />
+        ))}
+      </ListSection>
     </>
   );
 }

@@ -16,10 +16,10 @@ import {
   EmptyState,
   IconButton,
   Item,
+  ListSection,
   Panes,
   Row,
   Screen,
-  Section,
 } from '@/components/ui';
 import { CoachNews } from '@/features/coaching';
 import { ReconnectBanners } from '@/features/connections';
@@ -145,24 +145,16 @@ export function TodayScreen(): ReactNode {
             </Row>
             <Button icon="play-outline" label={t('startEmpty')} onPress={() => router.push('/player')} />
           </Column>
-          {unplanned.length > 0 && (
-            <Section title={t('alsoDone')}>
-              <Card flush>
-                {unplanned.map((session) => (
-                  <DoneItem key={session.id} session={session} />
-                ))}
-              </Card>
-            </Section>
-          )}
-          {coming.length > 0 && (
-            <Section title={t('next')}>
-              <Card flush>
-                {coming.map((plan) => (
-                  <ComingItem key={plan.id} plan={plan} />
-                ))}
-              </Card>
-            </Section>
-          )}
+          <ListSection title={t('alsoDone')}>
+            {unplanned.map((session) => (
+              <DoneItem key={session.id} session={session} />
+            ))}
+          </ListSection>
+          <ListSection title={t('next')}>
+            {coming.map((plan) => (
+              <ComingItem key={plan.id} plan={plan} />
+            ))}
+          </ListSection>
         </>
       </Panes>
     </Screen>

@@ -3,7 +3,7 @@ import type { GymWeek, TopSet } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Legend, type LegendEntry } from '@/components/charts';
-import { Button, Card, Column, Icon, Item, Row, Section, Sheet, Stepper, Text } from '@/components/ui';
+import { Button, Column, Icon, Item, ListSection, Row, Sheet, Stepper, Text } from '@/components/ui';
 
 import { joinParts } from '@/features/workout-view';
 import { termText } from '@/i18n/en/library';
@@ -137,20 +137,18 @@ function TopSets({ topSets }: Pick<GymWeek, 'topSets'>): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const shown = topSets.filter(({ isRecord }, index) => showsAll || isRecord || index < TOP_SETS_SHOWN);
   return (
-    <Section title={t('topSets')}>
-      <Card flush>
-        {shown.map((top) => (
-          <TopSetRow key={top.mark.subject} top={top} />
-        ))}
-        {shown.length < topSets.length && (
-          <Button
-            kind="link"
-            label={progressText('showAll', { count: topSets.length })}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Card>
-    </Section>
+    <ListSection title={t('topSets')}>
+      {shown.map((top) => (
+        <TopSetRow key={top.mark.subject} top={top} />
+      ))}
+      {shown.length < topSets.length && (
+        <Button
+          kind="link"
+          label={progressText('showAll', { count: topSets.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </ListSection>
   );
 }
 
