@@ -24,8 +24,7 @@ test('a card shows overload from the log, and is edited, saved and started', asy
 
   await card.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('textbox', { name: 'Workout name' }).fill('Squat day');
-  // With the draft on disk the app starts again, first on the chat, as a phone would, and then on the builder itself.
-  await page.waitForTimeout(500);
+  // The app starts again, first on the chat, as a phone would, and then on the builder itself.
   await page.goto('/assistant');
   await card.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByText('This is your unsaved draft.')).toBeVisible();

@@ -299,7 +299,6 @@ test('on a phone the coach answers a request, fixes a link, edits the draft, pub
   await page.getByRole('radio', { name: 'Tue' }).click();
   await button(page, 'Open in builder').click();
   await page.getByRole('textbox', { name: 'Workout name' }).fill('Short reps');
-  await page.waitForTimeout(500);
   await page.reload();
   await expect(page.getByText('For Runner')).toBeVisible();
   // Zone 4 by the athlete's threshold pace. The coach has none.

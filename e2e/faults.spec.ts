@@ -25,14 +25,14 @@ test('a full disk is reported, the set stays on screen, and it is written once t
 });
 
 test('a workout that was finished on a full disk does not come back', async ({
+  athlete,
   page,
   context,
   server,
   player,
 }) => {
   await player.start(knownWorkout('G2'));
-  // It survives a reload, so its start is on disk.
-  await page.waitForTimeout(500);
+  // After a reload its start is in the file.
   await page.reload();
   await player.button('Finish').waitFor();
   const browser = await context.newCDPSession(page);
@@ -43,6 +43,8 @@ test('a workout that was finished on a full disk does not come back', async ({
   expect((await player.storedSession()).rpe).toBe(7);
 
   await page.goto('/api/health');
+  // As on a phone, nothing but the server knows that it was finished.
+  await page.evaluate((key) => localStorage.removeItem(key), `multisport.unwritten.${athlete.user.id}`);
   await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
   await page.goto('/player');
   await expect(page.getByText('No workout in progress')).toBeVisible();
@@ -90,4 +92,23 @@ test('an account deleted while a device was signed out leaves nothing to the nex
   await signInByMail(page, server, gone.user.email);
   await expect(page.getByRole('heading', { name: 'Set up your training' })).toBeVisible();
   expect(await (await server.signIn(gone.user.email)).records('session')).toEqual([]);
+});
+
+test('a set ticked in the instant of a reload is there afterwards, once', async ({ page, player }) => {
+  await player.start(knownWorkout('G2'));
+  for (const [number, volume] of [
+    [1, '400 kg'],
+    [2, '800 kg'],
+  ]) {
+    await Promise.all([
+      page.waitForEvent('load'),
+      player.set(number).evaluate((box) => {
+        // The disk is given no chance.
+        Worker.prototype.postMessage = () => undefined;
+        box.click();
+        location.reload();
+      }),
+    ]);
+    await expect(player.figure('Volume')).toContainText(volume);
+  }
 });

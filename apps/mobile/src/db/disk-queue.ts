@@ -1,4 +1,5 @@
-import type { SqlDriver, SqlValue, Statement } from './driver';
+import { inTransaction, type SqlDriver, type SqlValue, type Statement } from './driver';
+import { withMark, type WriteMark, type WriteStash } from './write-stash';
 
 const RETRY_MS = 3000;
 
@@ -10,11 +11,16 @@ export class DiskQueue {
   private unwritten: Statement[] = [];
   private tail: Promise<unknown> = Promise.resolve();
   private retry: ReturnType<typeof setTimeout> | undefined;
+  private readonly written: WriteMark = { queueId: Math.floor(Math.random() * 2 ** 48), count: 0 };
+  private readonly stopStashing: (() => void) | undefined;
 
   constructor(
     private readonly driver: SqlDriver,
     private readonly onOutcome: (failure: string | undefined) => void,
-  ) {}
+    private readonly stash?: WriteStash,
+  ) {
+    this.stopStashing = stash?.onLeave(() => this.stashUnwritten());
+  }
 
   write(...statements: Statement[]): void {
     this.unwritten.push(...statements);
@@ -28,17 +34,17 @@ export class DiskQueue {
       const batch = [...this.unwritten];
       if (batch.length === 0) return true;
       try {
-        await this.driver.execAsync('BEGIN');
-        for (const { sql, params } of batch) await this.driver.runAsync(sql, params);
-        await this.driver.execAsync('COMMIT');
+        await inTransaction(
+          this.driver,
+          this.stash ? withMark({ after: this.written, statements: batch }) : batch,
+        );
       } catch (error) {
-        // SQLite has already rolled back after some faults, a full disk among them.
-        await this.driver.execAsync('ROLLBACK').catch(() => undefined);
         this.onOutcome(error instanceof Error ? error.message : String(error));
         this.retry = setTimeout(() => void this.flush(), RETRY_MS);
         return false;
       }
       this.unwritten.splice(0, batch.length);
+      this.written.count += batch.length;
       this.onOutcome(undefined);
       return true;
     });
@@ -51,10 +57,17 @@ export class DiskQueue {
 
   async close(): Promise<void> {
     await this.flush();
+    this.stopStashing?.();
+    this.stashUnwritten();
     await this.inTurn(() => {
       clearTimeout(this.retry);
       return this.driver.closeAsync();
     });
+  }
+
+  private stashUnwritten(): void {
+    if (this.unwritten.length === 0) this.stash?.clear();
+    else this.stash?.keep({ after: this.written, statements: this.unwritten });
   }
 
   private inTurn<T>(job: () => Promise<T>): Promise<T> {

@@ -12,3 +12,15 @@ export interface SqlDriver {
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }
+
+export async function inTransaction(driver: SqlDriver, statements: readonly Statement[]): Promise<void> {
+  try {
+    await driver.execAsync('BEGIN');
+    for (const { sql, params } of statements) await driver.runAsync(sql, params);
+    await driver.execAsync('COMMIT');
+  } catch (error) {
+    // SQLite has already rolled back after some faults, a full disk among them.
+    await driver.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -5,6 +5,7 @@ import { hasJournalEntries } from '@/db/queries';
 import { credentialVault } from '@/platform/credentials';
 import { newId } from '@/platform/ids';
 import { claimStorage, takeOverStorage, whenFilesAreFree, type StorageClaim } from '@/platform/storage-claim';
+import { writeStashOf } from '@/platform/write-stash';
 import { api, authorization, useConnection, watchForRefusal, type Credentials, type Refusal } from './api';
 import { reclaimLapsed, rememberLapsed } from './lapsed-accounts';
 import { Replica } from './replica';
@@ -52,7 +53,7 @@ export function onAccountClose(listener: () => void): void {
 
 async function open({ token, userId, serverUrl }: Credentials, user?: SignInReply['user']): Promise<void> {
   const file = await whenFilesAreFree(() => openAccountFile(userId));
-  const replica = await Replica.open(file, useReplicaState, () => Date.now());
+  const replica = await Replica.open(file, useReplicaState, () => Date.now(), writeStashOf(userId));
   if (user && !replica.state.records.user.has(userId))
     replica.adoptPulled([{ collection: 'user', id: userId, updatedAt: 0, data: user }], replica.position);
   const deviceId = (replica.state.deviceValues.deviceId as string | undefined) ?? newId();

@@ -12,6 +12,7 @@ import type { SqlDriver } from '@/db/driver';
 import { readDated, readEverythingToSend, readForLaunch, readRecords } from '@/db/queries';
 import { migrateSchema } from '@/db/schema';
 import { deleteRows, putDeviceValue, putOutbox, putRecords, type OutboxEntry } from '@/db/statements';
+import { finishStashedWrites, type WriteStash } from '@/db/write-stash';
 import {
   BEGINNING,
   DATED_COLLECTIONS,
@@ -49,19 +50,23 @@ export class Replica {
     driver: SqlDriver,
     readonly store: StoreApi<ReplicaState>,
     readonly deviceNowMs: () => number,
+    stash?: WriteStash,
   ) {
-    this.disk = new DiskQueue(driver, (diskFailure) => {
+    const report = (diskFailure: string | undefined): void => {
       if (diskFailure !== this.state.diskFailure) store.setState({ diskFailure });
-    });
+    };
+    this.disk = new DiskQueue(driver, report, stash);
   }
 
   static async open(
     driver: SqlDriver,
     store: StoreApi<ReplicaState>,
     deviceNowMs: () => number,
+    stash?: WriteStash,
   ): Promise<Replica> {
+    if (stash) await finishStashedWrites(driver, stash);
     await migrateSchema(driver);
-    const replica = new Replica(driver, store, deviceNowMs);
+    const replica = new Replica(driver, store, deviceNowMs, stash);
     const since = shiftDate(new Date(deviceNowMs()).toISOString().slice(0, 10), -LAUNCH_DAYS);
     const undated = COLLECTION_NAMES.filter((name) => !DATED_COLLECTIONS.includes(name as DatedCollection));
     const among = 'collection IN (SELECT value FROM json_each(?))';

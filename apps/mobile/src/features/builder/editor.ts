@@ -19,6 +19,7 @@ import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { showToast, showUndo } from '@/components/ui';
 import { translateMessage } from '@/i18n';
+import { onLeave } from '@/platform/leaving';
 import { currentUser, listOf, useReplicaState, useUser } from '@/store';
 import { keepDraft, type Draft, type DraftKey } from './drafts';
 
@@ -52,7 +53,7 @@ export class Editor {
   /** The athlete whom a coach writes for, in the coach's units. */
   readonly coached: Athlete | undefined;
   private readonly memory = new NotationMemory();
-  private keepTimer: ReturnType<typeof setTimeout> | undefined;
+  private cancelKeep: (() => void) | undefined;
   private lastGroup: string | undefined;
   private nameable: { own: readonly Exercise[]; all: readonly Exercise[] } | undefined;
 
@@ -200,12 +201,21 @@ export class Editor {
       past: isSameGroup ? past : [...past.slice(1 - MAX_UNDO_STEPS), { workout, text, problems }],
     });
     if (!isSameGroup) this.keep();
-    else this.keepTimer ??= setTimeout(() => this.keep(), KEEP_TYPING_AFTER_MS);
+    else this.cancelKeep ??= this.keepSoon();
+  }
+
+  private keepSoon(): () => void {
+    const timer = setTimeout(() => this.keep(), KEEP_TYPING_AFTER_MS);
+    const stopListening = onLeave(() => this.keep());
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
   }
 
   private write(draft: Draft | undefined): void {
-    clearTimeout(this.keepTimer);
-    this.keepTimer = undefined;
+    this.cancelKeep?.();
+    this.cancelKeep = undefined;
     keepDraft(this.key, draft);
   }
 
