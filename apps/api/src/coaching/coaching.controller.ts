@@ -7,6 +7,7 @@ import {
   publishReplySchema,
   redeemRequestSchema,
   type RosterRow,
+  weekOffsetField,
 } from '@multisport/shared/coaching';
 import { type CoachLink, coachLinkSchema, idField } from '@multisport/shared/records';
 import { Body, Controller, Delete, Get, Inject, Param, Post, Query } from '@nestjs/common';
@@ -19,7 +20,7 @@ import { Roster } from './roster';
 
 const params = z.object({ id: idField });
 const rosterQuery = z.object({
-  weekOffset: z.coerce.number('Send a whole number of weeks.').int().min(-520).max(520).default(0),
+  weekOffset: weekOffsetField,
 });
 
 @Controller()

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { PALETTES } from './palettes';
+import { inksOf, PALETTES } from './palettes';
 
-const SURFACES = ['canvas', 'card', 'sheet', 'field'];
+const SURFACES = ['canvas', 'card', 'sheet', 'floating', 'field'];
 const NOT_TEXT = [...SURFACES, 'line', 'scrim', 'onAccent'];
 
 function luminance(hex) {
@@ -17,5 +17,26 @@ test.each(Object.entries(PALETTES))('every text colour of the %s theme reaches 4
     NOT_TEXT.includes(tone) ? [] : SURFACES.map((surface) => [tone, surface]),
   );
   const pairs = [...onSurfaces, ['onAccent', 'accent'], ['onAccent', 'good']];
-  expect(pairs.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5)).toEqual([]);
+  expect(pairs.filter(([text, ground]) => contrast(inksOf(palette)[text], palette[ground]) < 4.5)).toEqual(
+    [],
+  );
 });
+
+test.each(Object.entries(PALETTES))(
+  'every fill of the %s theme reaches 3:1 where charts are drawn',
+  (_, palette) => {
+    const fills = Object.keys(palette).filter((tone) => !NOT_TEXT.includes(tone));
+    const isFaint = (tone) =>
+      ['canvas', 'card', 'sheet'].some((ground) => contrast(palette[tone], palette[ground]) < 3);
+    expect(fills.filter(isFaint)).toEqual([]);
+  },
+);
+
+test.each(Object.entries(PALETTES))(
+  'a card of the %s theme stands out from a screen and a sheet',
+  (_, palette) => {
+    expect(
+      Math.min(contrast(palette.card, palette.canvas), contrast(palette.card, palette.sheet)),
+    ).toBeGreaterThan(1.05);
+  },
+);

@@ -2,6 +2,7 @@ const dark = {
   canvas: '#000000',
   card: '#0D0E11',
   sheet: '#16171B',
+  floating: '#16171B',
   field: '#1D1E23',
   line: '#24252B',
   ink: '#F4F5F7',
@@ -35,7 +36,8 @@ export type Palette = Record<Tone, string>;
 const light: Palette = {
   canvas: '#F4F5F7',
   card: '#FFFFFF',
-  sheet: '#FFFFFF',
+  sheet: '#F4F5F7',
+  floating: '#FFFFFF',
   field: '#EBECEF',
   line: '#DFE0E5',
   ink: '#111216',
@@ -44,7 +46,7 @@ const light: Palette = {
   accent: '#5A7209',
   onAccent: '#FFFFFF',
   good: '#23782A',
-  caution: '#985B0C',
+  caution: '#D17700',
   bad: '#D21118',
   scrim: '#11121666',
   gym: '#7445F0',
@@ -52,17 +54,21 @@ const light: Palette = {
   bike: '#197662',
   swim: '#0D70A3',
   crossfit: '#CD115A',
-  hyrox: '#80660A',
+  hyrox: '#B58600',
   functional: '#556B8A',
   triathlon: '#3259EE',
   zone1: '#606A7B',
   zone2: '#1167CE',
   zone3: '#247842',
-  zone4: '#925D0C',
+  zone4: '#DE6C00',
   zone5: '#D21118',
 };
 
 export const PALETTES = { dark, light };
+
+/** Yellow and orange turn brown before they reach 4.5:1 on white, so only words take those shades. */
+export const inksOf = (palette: Palette): Palette =>
+  palette === light ? { ...light, caution: '#A35400', hyrox: '#80660A', zone4: '#A85000' } : palette;
 
 export const zoneTone = (zone: number): Tone =>
   `zone${Math.min(5, Math.max(1, Math.round(zone))) as 1 | 2 | 3 | 4 | 5}`;

@@ -98,3 +98,11 @@ export const commentRequestSchema = commentSchema
 
 export const answerSchema = z.object({ isAccepted: z.boolean() });
 export const sessionLinkSchema = z.object({ plannedWorkoutId: idField.nullable() });
+
+/** Weeks after the one under review, as an address carries them. */
+export const weekOffsetField = z.coerce
+  .number('Send a whole number of weeks.')
+  .int()
+  .min(-520)
+  .max(520)
+  .default(0);

@@ -2,10 +2,12 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { drawWords } from '@/platform/elements';
-import type { Tone } from '@/theme';
-import { useTones } from './text';
+import { themedStyles, type Tone } from '@/theme';
+import { colorStyles } from './text';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+const useTones = themedStyles(colorStyles);
 
 const stylesBySize = new Map<number, TextStyle>();
 function glyphStyle(size: number): TextStyle {

@@ -7,6 +7,7 @@ export * from './icon';
 export * from './item';
 export * from './later';
 export * from './layout';
+export * from './not-found';
 export * from './notice';
 export * from './number-fields';
 export * from './on-demand';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { drawWords } from '@/platform/elements';
 import type { WordsProps } from '@/platform/elements-contract';
-import { FACES, themedStyles, type Tone } from '@/theme';
+import { FACES, inksOf, themedStyles, type Palette, type Tone } from '@/theme';
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily,
@@ -26,13 +26,13 @@ const kinds = StyleSheet.create({
 });
 export type TextKind = keyof typeof kinds;
 
-export const useTones = themedStyles(
-  (palette) =>
-    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
-      Tone,
-      TextStyle
-    >,
-);
+export const colorStyles = (palette: Palette): Record<Tone, TextStyle> =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
+    Tone,
+    TextStyle
+  >;
+
+const useTones = themedStyles((palette) => colorStyles(inksOf(palette)));
 
 const layout = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
 

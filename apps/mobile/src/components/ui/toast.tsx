@@ -38,7 +38,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: palette.faintInk,
-    backgroundColor: palette.sheet,
+    backgroundColor: palette.floating,
     pointerEvents: 'box-none',
   },
   text: { flexShrink: 1, paddingVertical: space.sm, pointerEvents: 'none' },

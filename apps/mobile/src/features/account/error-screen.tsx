@@ -38,7 +38,7 @@ export function ErrorScreen(props: ErrorBoundaryProps): ReactNode {
   return (
     <Apology {...props}>
       {offersWorkout && <Button label={t('toWorkout')} onPress={() => router.navigate('/player')} />}
-      {path !== '/' && <Button label={t('toToday')} onPress={() => openTab('/')} />}
+      {path !== '/' && <Button label={commonText('toToday')} onPress={() => openTab('/')} />}
     </Apology>
   );
 }

@@ -2,7 +2,7 @@ import { blankWorkout } from '@multisport/shared/editing';
 import { dateField, sportField, type PlannedWorkout } from '@multisport/shared/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, NotFound, Screen } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
 import { useHasCaughtUp, usePlan, useRecord, useUser } from '@/store';
 import { Builder } from './builder';
@@ -15,15 +15,11 @@ type BuilderParams = Partial<
 >;
 
 function Unavailable({ plan }: { plan?: PlannedWorkout }): ReactNode {
+  if (!plan) return <NotFound text={t('gone')} />;
   return (
     <Screen title={t('newWorkout')}>
-      <EmptyState
-        icon={plan ? 'lock-outline' : 'file-question-outline'}
-        title={t(plan ? 'coachOwns' : 'gone')}
-      >
-        {plan && (
-          <Button kind="main" label={t('copyIt')} onPress={() => openBuilderOn(plan.templateSnapshot)} />
-        )}
+      <EmptyState icon="lock-outline" title={t('coachOwns')}>
+        <Button kind="main" label={t('copyIt')} onPress={() => openBuilderOn(plan.templateSnapshot)} />
       </EmptyState>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { PlannedWorkout } from '@multisport/shared/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Notice, Row, Screen, Tag } from '@/components/ui';
+import { Button, NotFound, Notice, Row, Screen, Tag } from '@/components/ui';
 import { WorkoutComments } from '@/features/coaching';
 import { beginWorkout } from '@/features/player';
 import { PlanAdaptation } from '@/features/recovery';
@@ -68,10 +68,6 @@ function PlanDetail({ plan }: { plan: PlannedWorkout }): ReactNode {
 
 export function PlanScreen(): ReactNode {
   const plan = usePlan(useLocalSearchParams<{ id: string }>().id);
-  if (plan) return <PlanDetail plan={plan} />;
-  return (
-    <Screen title={t('workout')}>
-      {plan === null && <EmptyState icon="calendar-blank-outline" title={t('gone')} />}
-    </Screen>
-  );
+  if (plan === null) return <NotFound text={t('gone')} />;
+  return plan ? <PlanDetail plan={plan} /> : <Screen title={t('workout')} />;
 }

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
-  EmptyState,
   Icon,
   IconButton,
+  NotFound,
   Notice,
   Row,
   Screen,
@@ -96,13 +96,7 @@ export function ExerciseScreen(): ReactNode {
   const exercise = own ?? findExercise(id);
   const entries = history && entriesOfExercise(id, history);
 
-  if (!exercise) {
-    return (
-      <Screen title={t('exercise')}>
-        {history && <EmptyState icon="dumbbell" title={t('notFound')} detail={t('notFoundDetail')} />}
-      </Screen>
-    );
-  }
+  if (!exercise) return history && <NotFound text={t('notFound')} detail={t('notFoundDetail')} />;
   const actions = own && (
     <>
       <IconButton icon="pencil-outline" label={commonText('edit')} onPress={() => setEditing(true)} />

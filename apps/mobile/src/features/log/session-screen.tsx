@@ -12,9 +12,20 @@ import {
 import { shiftDate, wallClockAt } from '@multisport/shared/units';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Card, Column, goBack, IconButton, MenuSheet, Screen, showUndo, Text } from '@/components/ui';
+import {
+  Card,
+  Column,
+  goBack,
+  IconButton,
+  MenuSheet,
+  NotFound,
+  Screen,
+  showUndo,
+  Text,
+} from '@/components/ui';
 import { WorkoutComments } from '@/features/coaching';
 import { dayName, joinParts } from '@/features/workout-view';
+import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
 import {
   removeRecords,
@@ -29,7 +40,6 @@ import {
   useWholeHistory,
 } from '@/store';
 import { SessionBody } from './detail/session-body';
-import { GoneScreen } from './gone-screen';
 import { MergeCard } from './merge-card';
 import { LinkSheet, NearMissCard, unlink } from './plan-links';
 import { RpePicker } from './rpe-picker';
@@ -135,6 +145,6 @@ function OwnSession({ session }: { session: Session }): ReactNode {
 
 export function SessionScreen(): ReactNode {
   const session = useSession(useLocalSearchParams<{ id: string }>().id);
-  if (session === null) return <GoneScreen message={t('gone')} />;
+  if (session === null) return <NotFound text={commonText('sessionGone')} />;
   return session && <OwnSession session={session} />;
 }

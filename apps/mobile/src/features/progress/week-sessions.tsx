@@ -41,13 +41,11 @@ export function WeekSessions({ week }: { week: WeekBase }): ReactNode {
   const open = week.planned.filter(({ plan }) => plan.status !== 'completed');
   return (
     <>
-      {week.done.length > 0 && (
-        <ListSection title={t('sessions')}>
-          {week.done.map((entry) => (
-            <DoneRow key={entry.session.id} entry={entry} />
-          ))}
-        </ListSection>
-      )}
+      <ListSection title={t('sessions')}>
+        {week.done.map((entry) => (
+          <DoneRow key={entry.session.id} entry={entry} />
+        ))}
+      </ListSection>
       <ListSection title={t('stillToDo')}>
         {open.map(({ plan, session, date }) => (
           <Item

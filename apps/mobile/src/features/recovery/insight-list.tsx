@@ -7,7 +7,6 @@ import { amountText, MEASURE_ICONS } from './wording';
 const TREND_ICONS = { up: 'trending-up', level: 'trending-neutral', down: 'trending-down' } as const;
 
 export function InsightList({ insights }: { insights: readonly Insight[] }): ReactNode {
-  if (insights.length === 0) return null;
   return (
     <ListSection title={t('insights')}>
       {insights.map(({ about, trend, recent, usual }) => (

@@ -2,7 +2,7 @@ import type { Session, User } from '@multisport/shared/records';
 import { sessionDate } from '@multisport/shared/training';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EmptyState, Notice, Screen } from '@/components/ui';
+import { EmptyState, NotFound, Notice, Screen } from '@/components/ui';
 import { sessionTitle } from '@/features/log';
 import { joinParts } from '@/features/workout-view';
 import { commonText, dateText } from '@/i18n';
@@ -25,6 +25,7 @@ interface SessionReplayProps {
 
 export function SessionReplay({ session, athlete }: SessionReplayProps): ReactNode {
   const { scenery, retry } = useScenery(session?.routeId, athlete.id);
+  if (session === null) return <NotFound text={commonText('sessionGone')} />;
   const subtitle = session
     ? joinParts(sessionTitle(session), dateText(sessionDate(session), 'EEE d MMM yyyy'))
     : undefined;
@@ -32,12 +33,12 @@ export function SessionReplay({ session, athlete }: SessionReplayProps): ReactNo
   let content: ReactNode = (
     <EmptyState icon="map-marker-off-outline" title={t('noRoute')} detail={t('noRouteDetail')} />
   );
-  if (session === undefined || (session?.routeId && !scenery)) content = <Notice text={t('loading')} />;
+  if (session === undefined || (session.routeId && !scenery)) content = <Notice text={t('loading')} />;
   else if (scenery?.failure)
     content = (
       <Notice tone="bad" text={scenery.failure} action={{ label: commonText('retry'), onPress: retry }} />
     );
-  else if (session && scenery?.track)
+  else if (scenery?.track)
     content = (
       <Replay session={session} athlete={athlete} track={scenery.track} styleUrl={scenery.styleUrl} />
     );

@@ -1,14 +1,14 @@
 import { programFrom, programWeekCount, withWeekCopies } from '@multisport/shared/calendar';
-import { LIMITS, type Program } from '@multisport/shared/records';
+import { idField, LIMITS, type Program } from '@multisport/shared/records';
 import { shiftDate, weekStartOf, type LocalDate } from '@multisport/shared/units';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
   Button,
-  EmptyState,
   goBack,
   IconButton,
   MenuSheet,
+  NotFound,
   Row,
   Screen,
   showToast,
@@ -176,11 +176,8 @@ export function ProgramScreen(): ReactNode {
   const user = useUser();
   const program =
     useRecord('program', id) ??
-    (isNew ? { id, ownerId: user.id, title: t('untitledProgram'), days: [] } : undefined);
-  if (program) return <ProgramEditor program={program} />;
-  return (
-    <Screen title={t('program')}>
-      <EmptyState icon="calendar-range" title={t('programGone')} />
-    </Screen>
-  );
+    (isNew && idField.safeParse(id).success
+      ? { id, ownerId: user.id, title: t('untitledProgram'), days: [] }
+      : undefined);
+  return program ? <ProgramEditor program={program} /> : <NotFound text={t('programGone')} />;
 }

@@ -6,10 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
-  EmptyState,
   goBack,
   IconButton,
   MenuSheet,
+  NotFound,
   Row,
   Screen,
   showToast,
@@ -61,13 +61,7 @@ export function TemplateScreen(): ReactNode {
   const [sheet, setSheet] = useState<'menu' | 'schedule' | 'export'>();
   const close = (): void => setSheet(undefined);
 
-  if (!workout) {
-    return (
-      <Screen title={t('template')}>
-        <EmptyState icon="view-agenda-outline" title={t('gone')} />
-      </Screen>
-    );
-  }
+  if (!workout) return <NotFound text={t('gone')} />;
 
   const remove = (): void => {
     goBack();

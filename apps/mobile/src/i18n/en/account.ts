@@ -81,7 +81,6 @@ export const accountText = defineText('account', {
   workoutSafeDetail: 'Everything that you have logged is kept, and the clock runs on.',
   tryAgain: 'Try again',
   toWorkout: 'Back to the workout',
-  toToday: 'Go to Today',
   signOut: 'Sign out',
   signOutUnsent_one:
     '{{count}} change has not been sent. It stays on this device and is sent when you sign in again.',

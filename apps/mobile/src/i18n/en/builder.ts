@@ -25,7 +25,7 @@ export const builderText = defineText('builder', {
   openWater: 'Open water',
   restored: 'This is your unsaved draft.',
   discard: 'Discard',
-  gone: 'This workout is no longer here.',
+  gone: 'This workout is no longer here',
   coachOwns: 'Only your coach can change this workout.',
   copyIt: 'Edit a copy',
   schedule: 'Schedule',

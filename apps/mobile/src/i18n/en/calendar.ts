@@ -39,7 +39,7 @@ export const calendarText = defineText('calendar', {
   added_one: '{{count}} workout added.',
   added_other: '{{count}} workouts added.',
   workout: 'Workout',
-  gone: 'This workout is no longer on the calendar.',
+  gone: 'This workout is no longer on the calendar',
   actions: 'More actions',
   start: 'Start workout',
   viewSession: 'View session',

@@ -26,9 +26,7 @@ export const logText = defineText('log', {
   keptBoth: 'Both kept',
 
   session: 'Session',
-  gone: 'This session is no longer here',
   planGone: 'This planned workout is no longer here',
-  openHistory: 'Open History',
   more: 'More actions',
   delete: 'Delete session',
   deleted: 'Session deleted',

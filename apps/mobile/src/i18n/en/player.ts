@@ -217,7 +217,6 @@ export const playerText = defineText('player', {
   note: 'Note',
   notePlaceholder: 'How did it go?',
   done: 'Done',
-  sessionGone: 'This session no longer exists',
   ftpW: 'FTP',
   cssSecPer100m: 'CSS',
   thresholdPaceSecPerKm: 'threshold pace',

@@ -21,7 +21,5 @@ export const shellText = defineText('shell', {
   fix: 'Fix',
   discard: 'Discard',
   record: 'Record',
-  notFound: 'Not found',
   notFoundDetail: 'There is nothing at this address.',
-  toToday: 'Go to Today',
 });

@@ -19,14 +19,18 @@ export interface Fetched<Data> {
   /** Absent until it has first arrived. */
   data: Data | undefined;
   failure: string | undefined;
+  /** The server does not let this account see it, so trying again is of no use. */
+  isRefused: boolean;
   retry: () => void;
 }
 
 function useFetched<Data>(options: UseQueryOptions<Data>): Fetched<Data> {
   const { data, error, refetch } = useQuery(options, cache);
   const failure = error ? describeApiError(error) : undefined;
+  const isRefused = failure?.status === 403;
   return {
-    data: failure?.status === 403 ? undefined : data,
+    isRefused,
+    data: isRefused ? undefined : data,
     failure: failure?.message,
     retry: () => void refetch(),
   };

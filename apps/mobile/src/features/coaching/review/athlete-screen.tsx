@@ -2,17 +2,18 @@ import { SPORTS } from '@multisport/shared/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen } from '@/components/ui';
+import { NotFound, Screen } from '@/components/ui';
 import { coachingText as t } from '@/i18n/en/coaching';
 import { useRoster } from '../data/queries';
 import { FetchState } from '../fetch-state';
+import { useWeekOffset } from '../week-offset';
 import { AthletePane } from './athlete-pane';
 
 const styles = StyleSheet.create({ frame: { flex: 1 } });
 
 export function AthleteScreen(): ReactNode {
-  const { id, week, sport } = useLocalSearchParams<{ id: string; week?: string; sport?: string }>();
-  const roster = useRoster(Number(week) || 0);
+  const { id, sport } = useLocalSearchParams<{ id: string; sport?: string }>();
+  const roster = useRoster(useWeekOffset());
   const frame = useRef<View>(null);
   const rows = roster.data ?? [];
   const row = rows.find(({ athleteId }) => athleteId === id);
@@ -30,10 +31,10 @@ export function AthleteScreen(): ReactNode {
         />
       </View>
     );
+  if (roster.isRefused || (roster.data && !roster.failure)) return <NotFound text={t('gone')} />;
   return (
     <Screen title={t('athlete')}>
       <FetchState of={roster} />
-      {roster.data && <EmptyState icon="account-off-outline" title={t('gone')} />}
     </Screen>
   );
 }

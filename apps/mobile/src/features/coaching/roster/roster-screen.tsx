@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles, useSurroundings } from '@/theme';
 import { useRoster } from '../data/queries';
 import { AthletePane } from '../review/athlete-pane';
+import { useWeekOffset } from '../week-offset';
 import { RosterList } from './roster-list';
 
 const useStyles = themedStyles((palette) => ({
@@ -17,8 +18,8 @@ const useStyles = themedStyles((palette) => ({
 export function RosterScreen(): ReactNode {
   const styles = useStyles();
   const { hasTwoPanes } = useSurroundings();
-  const params = useLocalSearchParams<{ athleteId?: string; week?: string }>();
-  const week = Number(params.week) || 0;
+  const params = useLocalSearchParams<{ athleteId?: string }>();
+  const week = useWeekOffset();
   const roster = useRoster(week);
   const rows = roster.data ?? [];
   const [sport, setSport] = useState<Sport>();

@@ -2,17 +2,18 @@ import { sessionToConfirm, unwrittenSession } from '@multisport/shared/logbook';
 import { dateField, sportField, type PlannedWorkout } from '@multisport/shared/records';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { NotFound } from '@/components/ui';
+import { commonText } from '@/i18n';
 import { logText as t } from '@/i18n/en/log';
 import { newId } from '@/platform/ids';
 import { usePlan, useSession, useToday, useUser } from '@/store';
-import { GoneScreen } from '../gone-screen';
 import { EntryScreen } from './entry-screen';
 
 type Params = Partial<Record<'planId' | 'sessionId' | 'date' | 'sport', string>>;
 
 function EditSession({ id }: { id: string }): ReactNode {
   const session = useSession(id);
-  if (session === null) return <GoneScreen message={t('gone')} />;
+  if (session === null) return <NotFound text={commonText('sessionGone')} />;
   return session && <EntryScreen title={t('edit')} base={session} isStored draftKey={`log.session.${id}`} />;
 }
 
@@ -28,7 +29,7 @@ function ConfirmPlan({ plan }: { plan: PlannedWorkout }): ReactNode {
 
 function LogAsDone({ id }: { id: string }): ReactNode {
   const plan = usePlan(id);
-  if (plan === null) return <GoneScreen message={t('planGone')} />;
+  if (plan === null) return <NotFound text={t('planGone')} />;
   return plan && <ConfirmPlan plan={plan} />;
 }
 

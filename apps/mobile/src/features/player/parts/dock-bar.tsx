@@ -12,7 +12,7 @@ import { readElapsed, readPhaseClock } from './live-text';
 const useStyles = themedStyles((palette) => ({
   dock: {
     paddingRight: space.sm,
-    backgroundColor: palette.sheet,
+    backgroundColor: palette.floating,
     borderTopWidth: 1,
     borderTopColor: palette.line,
   },

@@ -9,7 +9,7 @@ const REST_STEP_SEC = 15;
 const REST_LABELS = { plan: 'rest', usual: 'restUsual', sendOff: 'restSendOff' } as const;
 
 const useStyles = themedStyles((palette) => ({
-  bar: { borderRadius: radii.md, backgroundColor: palette.sheet, overflow: 'hidden' },
+  bar: { borderRadius: radii.md, backgroundColor: palette.floating, overflow: 'hidden' },
   left: { height: 3, backgroundColor: palette.accent, transformOrigin: 'left' },
   content: { paddingHorizontal: space.md, paddingVertical: space.sm },
   digits: { fontVariant: ['tabular-nums'] },

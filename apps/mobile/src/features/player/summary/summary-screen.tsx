@@ -1,9 +1,10 @@
 import { isStorableText, LIMITS, type Session } from '@multisport/shared/records';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, openTab, Screen, Tag, TextField } from '@/components/ui';
+import { Button, NotFound, openTab, Screen, Tag, TextField } from '@/components/ui';
 import { SessionBody } from '@/features/log';
 import { workoutTitle } from '@/features/workout-view';
+import { commonText } from '@/i18n';
 import { playerText as t } from '@/i18n/en/player';
 import { saveRecord, usePlan, useRecords, useSession, useUser, useWholeHistory } from '@/store';
 import { DistancePrompt } from './distance-prompt';
@@ -67,10 +68,6 @@ function Summary({ session }: { session: Session }): ReactNode {
 
 export function SummaryScreen(): ReactNode {
   const session = useSession(useLocalSearchParams<{ id: string }>().id);
-  if (session !== null) return session && <Summary session={session} />;
-  return (
-    <Screen title={t('title')}>
-      <EmptyState icon="history" title={t('sessionGone')} />
-    </Screen>
-  );
+  if (session === null) return <NotFound text={commonText('sessionGone')} />;
+  return session && <Summary session={session} />;
 }
