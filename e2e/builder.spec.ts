@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TestClient } from '@multisport/api/testing';
 import { KNOWN_ATHLETE, KNOWN_WORKOUTS, knownWorkout } from '@multisport/shared/fixtures';
+import { parseWorkout } from '@multisport/shared/notation';
 import type { Workout, WorkoutTemplate } from '@multisport/shared/records';
 import { workoutTotals } from '@multisport/shared/workout';
 import type { Locator, Page } from '@playwright/test';
@@ -354,4 +355,18 @@ test('adds an exercise from the library once', async ({ page, openApp }) => {
   await expect(page).not.toHaveURL(/exerciseId/);
   await restart(page);
   await expect(page.getByRole('button', { name: /^Deadlift/ })).toHaveCount(1);
+});
+
+test.describe('in pounds', () => {
+  test.use({ profile: { units: 'imperial' } });
+
+  test('edits an Rx that was written in kg as the customary pair', async ({ page, openApp, athlete }) => {
+    const { template } = parseWorkout('3 rounds: 10 thrusters 43/29kg', { sport: 'crossfit' });
+    const { id } = await seedTemplate(athlete, { ...template, title: 'Thrusters' });
+    await openApp(`/builder?templateId=${id}`);
+    await press(page, /^Thruster.*95.lb/);
+    await expect(field(page, 'Men')).toHaveValue('95');
+    await fill(page, { Men: '115' });
+    await expect(field(page, 'Women')).toHaveValue('65');
+  });
 });

@@ -1,12 +1,16 @@
-import { LIMITS, type Sport, type Step, type Units } from '../records';
+import type { ExerciseFacts } from '../exercises';
+import { LIMITS, type Sport, type Step } from '../records';
 import { loadUnitOf, roundTo } from '../units';
 import type { StepDraft } from './draft';
+import type { ReadingContext } from './lexicon';
 import { Unreadable } from './problems';
 
 /** Seconds per km that a coach might set for a repeat, and the slowest that anyone calls a running pace. */
 const PACE = { fastest: 140, slowestRepeat: 480, slowest: 720 };
 const MAX_LIKELY_SETS = 20;
-const SHORTEST_M = { ride: 200, run: 15, steadyRun: 100 };
+/** In a gym, more sets of that many reps are more likely a pair of dumbbells: `Curl 20x12`. */
+export const LIFTED = { mostSets: 10, leastReps: 6 };
+const SHORTEST_M = { ride: 200, run: 15, steadyRun: 100, bareEasyRun: 200 };
 
 const isBetween = (value: number, low: number, high: number): boolean => value >= low && value <= high;
 
@@ -40,11 +44,11 @@ export function settleBareClock(step: Step, { text, bareClock }: StepDraft): voi
     throw new Unreadable(
       `“${text}” could state a pace or the time of each repeat.`,
       'Write “in” before a time, or /km or /mi after a pace.',
-      { wrong: /(?:@|\bat) ?(?=\d+:)/i.exec(text)?.[0] ?? '@', right: 'in ' },
+      { wrong: /(?:@|\bat) ?(?=\d+:)/i.exec(text)?.[0] ?? '@', right: 'in ', within: text },
     );
 }
 
-/** Some training sites write minutes as `m`, and nobody rides 8 metres. */
+/** Some training sites write minutes as `m`, and nobody rides 8 metres or goes for a run of 60. */
 export function refuseMinutesAsMetres(step: Step, draft: StepDraft, sport: Sport, isRepeated: boolean): void {
   const { distanceM, kind, exerciseId, zone = 5, sets } = step;
   if (!distanceM || kind !== 'interval' || exerciseId || sport === 'swim') return;
@@ -55,23 +59,33 @@ export function refuseMinutesAsMetres(step: Step, draft: StepDraft, sport: Sport
     throw new Unreadable(
       `“m” is metres, and ${distanceM} m is very short.`,
       `Write ${distanceM}min, or ${distanceM} metres if you mean it.`,
-      { wrong, right: `${distanceM}min` },
+      { wrong, right: `${distanceM}min`, within: draft.text },
+    );
+  const isBareOuting = isSteady && zone <= 3 && draft.count && !/\d[-/]\d/.test(draft.text);
+  if (isBareOuting && distanceM < SHORTEST_M.bareEasyRun)
+    throw new Unreadable(
+      `“${distanceM}” could be minutes or metres.`,
+      `Write ${distanceM}min or ${distanceM} metres.`,
+      { wrong: String(distanceM), right: `${distanceM}min`, within: draft.text },
     );
 }
 
 /** `Curl 45x10` may be a load and its reps, as in a training diary. */
 export function refuseLoadAsSets(
   { sets = 1, reps = 0, loadKg }: Step,
-  { flags }: StepDraft,
-  units?: Units,
+  { flags, text }: StepDraft,
+  { sport, athlete: { units } }: ReadingContext,
+  exercise: ExerciseFacts | undefined,
 ): void {
-  const isLikely = !flags.amongLoads && sets <= (reps > 2 ? MAX_LIKELY_SETS : LIMITS.repeats);
+  const isLifted = sport === 'gym' && exercise?.measure === 'loadReps' && reps >= LIFTED.leastReps;
+  const mostSets = isLifted ? LIFTED.mostSets : reps > 2 ? MAX_LIKELY_SETS : LIMITS.repeats;
+  const isLikely = !flags.amongLoads && sets <= mostSets;
   if (loadKg !== undefined || !reps || isLikely) return;
   const load = `${sets}${loadUnitOf(units)} `;
   throw new Unreadable(
     sets > LIMITS.repeats ? `Enter 1 to ${LIMITS.repeats} repeats.` : `“${sets}” could be sets or a load.`,
     `If it is a load, write ${load}x ${reps}${sets > LIMITS.repeats ? '' : `, or else ${sets} sets of ${reps}`}.`,
-    { wrong: String(sets), right: load },
+    { wrong: String(sets), right: load, within: text },
   );
 }
 
@@ -96,6 +110,6 @@ export function refuseHoursAsMinutes(step: Step, { text }: StepDraft, sport: Spo
     throw new Unreadable(
       `“${wrong}” could be hours or minutes.`,
       `Write ${hours}h${minutes} or ${step.durationSec}s.`,
-      { wrong, right: `${hours}h${minutes}` },
+      { wrong, right: `${hours}h${minutes}`, within: text },
     );
 }

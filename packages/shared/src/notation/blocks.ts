@@ -82,10 +82,13 @@ export class SectionReader {
     return this.section.children.some((child) => isGroup(child) && child.head.isExact);
   }
 
-  private stepsOf({ line, draft }: WrittenStep, head: Head, previous?: Step): Step[] {
+  private stepsOf({ line, draft }: WrittenStep, head: Head, earlier: readonly Step[]): Step[] {
+    const previous = earlier.at(-1);
+    const restedFrom = previous?.kind === 'rest' ? earlier.at(-2) : undefined;
     const around: Surroundings = {
       ...this.around,
       previous,
+      restedFrom,
       isRepeated: isRepeating(head),
       rounds: head.counts.reduce((product, count) => product * count, 1),
       hasOwnAmounts: givesAmounts(head),
@@ -108,6 +111,7 @@ export class SectionReader {
       role,
       subject?.text,
       before,
+      restedFrom?.kind === 'exercise' && restedFrom.exerciseId,
       isRepeated,
       rounds,
       hasOwnAmounts,
@@ -153,7 +157,7 @@ export class SectionReader {
         placed.push(...this.blocksOf(child));
         continue;
       }
-      const steps = this.stepsOf(child, head, run.at(-1));
+      const steps = this.stepsOf(child, head, run);
       const opensAnotherPart = run[0]?.kind === 'interval' && nameFor(head, steps) !== nameFor(head, run);
       if (this.section.name === undefined && steps.length > 0 && opensAnotherPart) closeRun();
       if (run.length === 0) runLine = child.line;
@@ -179,7 +183,7 @@ export class SectionReader {
     if (isSetsOfRepeats && isRepeating(inner.head) && others.length === 0 && second === closing) {
       const parts = this.partsOf(inner);
       const written = closing ?? group.between;
-      const [between] = written ? this.stepsOf(written, head, parts.steps[0]) : [];
+      const [between] = written ? this.stepsOf(written, head, parts.steps.slice(0, 1)) : [];
       const isCounted =
         inner.head.counts.length > 0 || (inner.head.totalSec ?? inner.head.repScheme ?? inner.head.isTabata);
       const counts = [...head.counts, ...(isCounted ? inner.head.counts : [1])];
@@ -190,14 +194,14 @@ export class SectionReader {
 
     const steps: Step[] = [];
     for (const child of children) {
-      steps.push(...(isGroup(child) ? this.writtenOut(child) : this.stepsOf(child, head, steps.at(-1))));
+      steps.push(...(isGroup(child) ? this.writtenOut(child) : this.stepsOf(child, head, steps)));
       if (steps.length > LIMITS.authoredSteps)
         throw new Unreadable(
           `A workout holds at most ${LIMITS.authoredSteps} steps.`,
           'Use fewer levels of repeats.',
         );
     }
-    const [between] = group.between ? this.stepsOf(group.between, head, steps[0]) : [];
+    const [between] = group.between ? this.stepsOf(group.between, head, steps.slice(0, 1)) : [];
     const turns = children.filter(
       (child, index) => index === 0 || (!isGroup(child) && child.joint === 'slash'),
     );

@@ -1,5 +1,5 @@
 import { parseDecimal } from '../units';
-import { FIRST_QUOTE, LENGTH_UNIT, LOAD_UNIT, MAX_QUOTES, QUOTE } from './lexicon';
+import { FIRST_QUOTE, LENGTH_UNIT, LOAD_UNIT, MAX_QUOTES, QUOTE, TIME_UNIT } from './lexicon';
 import { Unreadable } from './problems';
 
 const r = String.raw;
@@ -15,6 +15,15 @@ const COMPLEX = /^((?:\d [a-z -]{1,40} \+ ){1,6}\d [a-z -]{1,40}) x ?(\d+) sets(
 /** A `"` straight after a digit is seconds or inches. */
 const QUOTED = /(?<![\d\\])"((?:[^"\\]|\\.)*)"|“([^“”]*)”|\{([^{}]*)\}|(?:^|\s)\/\/\s*(.*)$/g;
 const AFTER_DECIMAL = new RegExp(r`^ ?(?:${LOAD_UNIT}|${LENGTH_UNIT}|%|pood|h(?:ours?|rs?)?\b|/)`, 'i');
+
+/** In `100x5,110x5` a comma follows a set's reps, and the next set's load follows it. */
+const BETWEEN_SETS = new RegExp(
+  r`,(?<=\d ?${LOAD_UNIT}? ?x ?\d\d?(?:,\d\d?){0,20},)(?=[1-9]\d\d?(?:[.,]\d\d?)? ?${LOAD_UNIT}? ?x ?\d)`,
+  'gi',
+);
+/** What stands before and after the `,5` of `102,5x5`. */
+const WHOLE_LOAD = /(?<![\d,]|x ?)(?:\d?[27]|[2-9]\d|\d{3})$/i;
+const TIMES_REPS = new RegExp(r`^ ?x ?(?:1?\d|20)(?![\d:]| ?(?:${TIME_UNIT}|${LENGTH_UNIT}))`, 'i');
 
 export function unescaped(quoted: string): string {
   try {
@@ -33,7 +42,7 @@ function isInsideNumber(before: string, digits: string, after: string): boolean 
   const isFraction = /^(?:5|25|75)$/.test(digits);
   if (/(?:rpe|rir|@) ?\d+$/i.test(before) && isFraction && /^(?: ?(?:[,;)]|$|rest))/i.test(after))
     return true;
-  if (/^ ?min/i.test(after)) return isFraction;
+  if (/^ ?min/i.test(after) || (WHOLE_LOAD.test(before) && TIMES_REPS.test(after))) return isFraction;
   return AFTER_DECIMAL.test(after) && (isFraction || !/^ ?m\b/i.test(after));
 }
 
@@ -100,7 +109,7 @@ export function tidyLine(line: string, quotes: string[]): Line {
     throw new Unreadable('A line is at most 6,000 characters.', 'Give each block a line of its own.');
   return {
     indent: line.length - line.trimStart().length + (bullet ? 2 : 0),
-    text: settleCommas(text).trim(),
+    text: settleCommas(text.replace(BETWEEN_SETS, ', ')).trim(),
     isNumbered: /\d/.test(bullet),
   };
 }

@@ -49,7 +49,11 @@ export function asDiarySets(drafts: readonly StepDraft[], { athlete }: ReadingCo
           : { loadKg, ...(once.loadUnit && { loadUnit: once.loadUnit }) };
         return { ...draft, step: { ...draft.step, ...load } };
       }
-      if (!count || (once.loadKg ?? percent) !== undefined || /\b(?:sets|bw|body ?weight)\b/i.test(text))
+      if (
+        !count ||
+        (once.loadKg ?? percent) !== undefined ||
+        /\b(?:sets|bwx?|body ?weight)(?![a-z])/i.test(text)
+      )
         return draft;
       if (sets !== undefined && sets <= MOST_SETS_AMONG_LOADS)
         return sets < lightest * LEAST_LOAD_SHARE
@@ -61,7 +65,7 @@ export function asDiarySets(drafts: readonly StepDraft[], { athlete }: ReadingCo
   });
 }
 
-/** `Push-ups 100x5` is no load, and `Bench 5x135` is no 135 reps. */
+/** `Push-ups 100x5` is no load, `Bench 5x135` is no 135 reps, and `Dumbbell press 60s x 10` no ten minutes. */
 export function refuseLoadOrReps(
   { reps = 0, loadKg, loadKgBy, targets }: Step,
   { text, flags }: StepDraft,
@@ -74,7 +78,9 @@ export function refuseLoadOrReps(
     isUnloaded &&
     reps > MOST_LIFTED_REPS &&
     /x ?\d+(?!\d| ?reps)/i.test(text);
-  if (isTooMany || (flags.bareLoad && exercise.measure?.startsWith('load') === false))
+  const mayBePair =
+    exercise.implements === 2 && exercise.measure === 'loadReps' && isUnloaded && /\d'?s ?x ?\d/i.test(text);
+  if (isTooMany || mayBePair || (flags.bareLoad && exercise.measure?.startsWith('load') === false))
     throw new Unreadable(
       `“${text}” could state a load, or reps or seconds.`,
       'Add kg or lb to a load, or else write it like “3x60 reps” or “8x30s rest 15s”.',

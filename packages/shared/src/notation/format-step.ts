@@ -2,6 +2,7 @@ import { findExercise, matchExerciseName } from '../exercises';
 import { DIVISIONS, type LoadUnit, type Step, type StepRole, type Target } from '../records';
 import { formatClock, KG_PER_LB, loadToKg, loadUnitOf, METRES_PER, roundTo } from '../units';
 import { isEnduranceSport, sportOfStep, zoneOfStep } from '../workout';
+import { LIFTED } from './ambiguities';
 import { metresOf, type ReadingContext } from './lexicon';
 import { isWayToMove } from './settle-step';
 
@@ -138,7 +139,10 @@ function amountWords(step: Step, context: WritingContext, isExact: boolean): str
   if (calories !== undefined) words.push(`${calories} cal`);
   if (open && !isPlus && (isExact || step.role !== 'transition' || words.length > 0))
     words.push(step.kind === 'exercise' ? 'max' : 'open');
-  if (sets !== undefined) words[0] = words[0] ? `${sets}x${words[0]}` : `${sets} sets`;
+  const looksLikeLoad =
+    !isExact && context.sport === 'gym' && step.loadKg === undefined && (sets ?? 0) > LIFTED.mostSets;
+  const times = looksLikeLoad && reps !== undefined ? ' sets of ' : 'x';
+  if (sets !== undefined) words[0] = words[0] ? `${sets}${times}${words[0]}` : `${sets} sets`;
   return reps === undefined && repsMax !== undefined ? [...words, `up to ${repsMax} reps`] : words;
 }
 

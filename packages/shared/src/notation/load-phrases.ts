@@ -1,3 +1,4 @@
+import { matchExerciseName } from '../exercises';
 import { DIVISIONS, LIMITS, type LoadUnit } from '../records';
 import { loadToKg, loadUnitOf } from '../units';
 import { isEnduranceSport } from '../workout';
@@ -17,6 +18,9 @@ import {
 const r = String.raw;
 const KG_PER_POOD = 16;
 const MIN_UNMARKED_LOAD = 20;
+const EMPTY_BAR = { kg: '20', lb: '45' };
+/** Under these, the number of `Row 225x5` is on a barbell. */
+const LEAST_ROWED_M = { gym: 500, elsewhere: 250 };
 const REPS = r`amrap|max|\d+(?![\d.:]| ?(?:%|sets|${LOAD_UNIT}|${LENGTH_UNIT}|${TIME_UNIT}))`;
 /** `30/15` may be seconds of work and of rest. */
 const LIKE_SECONDS = /^[1-9][05]\/[1-9][05]$/;
@@ -42,7 +46,46 @@ function statePair(reading: StepReading, pro: string, first: string, second: str
   };
 }
 
+/** Whether the number before an `x` is the distance of each repeat: `400x8` on a run, `Row 500x4`. */
+function isRepeatedDistance({ draft, context }: StepReading, amount: number): boolean {
+  const sport = draft.sportWord ?? context.sport;
+  if (hasAmount(draft) || amount % 25 !== 0) return false;
+  if (sport === 'run' || sport === 'swim') return true;
+  const name = draft.words.join(' ');
+  if (/^rows?$/i.test(name)) return amount >= LEAST_ROWED_M[sport === 'gym' ? 'gym' : 'elsewhere'];
+  return amount > LIMITS.repeats && (draft.exercise ?? matchExerciseName(name, []))?.measure === 'distance';
+}
+
 export const LOAD_PHRASES: readonly Phrase<StepReading>[] = [
+  phrase(
+    r`(50|75|[1-9]\d{2,3}) ?x ?(1?\d|2[0-4])(?![\d.:]| ?(?:x|%|reps?|${TIME_UNIT}|${LENGTH_UNIT}))`,
+    (reading, distance, sets) => {
+      if (!isRepeatedDistance(reading, Number(distance))) return false;
+      stateCount(reading.draft, distance, '', '');
+      return state(reading.draft, 'sets', Number(sets));
+    },
+  ),
+  // `BWx8` and `bar x 10`, among a diary's loads.
+  phrase(r`bw(?=x ?\d)`, () => true),
+  phrase(r`(?:empty )?bar(?= ?x ?\d)`, (reading) => {
+    if (hasAmount(reading.draft)) throw NEXT_STEP;
+    reading.draft.flags.loadByReps = true;
+    const bar = EMPTY_BAR[loadUnitOf(reading.context.athlete.units)];
+    return state(reading.draft, 'loadKg', kilograms(reading, bar, ''));
+  }),
+  // `Squat 225 3x5` and `Dips +10 3x8`
+  phrase(
+    r`(\+ ?)?(${N})(?= \d\d? ?x ?\d\d?(?![\d.:]| ?(?:${TIME_UNIT}|${LENGTH_UNIT})))`,
+    (reading, plus, amount) => {
+      const { draft, context } = reading;
+      const isLift =
+        (draft.exercise ?? draft.words[0]) && !isEnduranceSport(draft.sportWord ?? context.sport);
+      const isLoad = plus !== '' || Number(amount) >= MIN_UNMARKED_LOAD;
+      if (!isLift || !isLoad || hasAmount(draft)) return false;
+      if (!plus) draft.flags.bareLoad = true;
+      return state(draft, 'loadKg', kilograms(reading, amount, ''));
+    },
+  ),
   phrase(r`((?:\d(?:\.\d+)? ?x|\d\.\d+|\d/\d) ?(?:body ?weight|bw))${END}`, ({ draft }, load) =>
     draft.notes.push(load),
   ),

@@ -99,8 +99,24 @@ describe('the notation', () => {
     ['gym', 'Bench 135lb x 5, 5, 95x8', 'Bench 5 @135lb, Bench 5 @135lb, Bench 8 @95lb'],
     ['gym', 'Bench 100x5, 3x8', 'Bench 5 @100kg, Bench 3x8'],
     ['gym', 'Pull-up +25x5, 10 bw, Dip 3x8', 'Pull-up 5 @25kg, Pull-up 10, Dip 3x8'],
+    ['gym', 'Squat 60x5, 102,5x5', 'Squat 5 @60kg, Squat 5 @102.5kg'],
+    ['gym', 'Squat 100x5,5,110x3,112,5x1', 'Squat 5 @100kg, 5 @100kg, 3 @110kg, 1 @112.5kg'],
+    ['gym', 'Squat 100kg x 5,80kg x 8', 'Squat 5 @100kg, Squat 8 @80kg'],
+    ['gym', 'Bench bar x 10, 60x5, 80xAMRAP', 'Bench 10 @20kg, Bench 5 @60kg, Bench max @80kg'],
+    ['gym', 'Bench 100x5, rest 2min, 90x8', 'Bench 5 @100kg, rest 2min, Bench 8 @90kg'],
+    ['gym', 'Dips +7,5x8, BWx12', 'Dips 8 @7.5kg, Dips 12'],
+    ['gym', 'Bench 80 3x5, Dips +10 3x8', 'Bench 3x5 @80kg, Dips 3x8 @10kg'],
+    ['crossfit', 'Row 500x4, Ski 250x6, Row 95x10', 'Row 4x500m, Ski 6x250m, Barbell row 10 @95kg'],
+    ['run', '400x8 z5', '8x400m z5'],
+    ['swim', '100x4 free, 200,5x50 kick', '4x100m free, 200m, 5x50m kick'],
+    ['bike', 'Warm-up: 15', 'Warm-up: 15min'],
   ] as const)('reads a %s “%s” as “%s”', (sport, typed, plain) => {
     expect(blocksOf(typed, sport)).toEqual(blocksOf(plain, sport));
+  });
+
+  it('writes many sets so that they are not taken for a load', () => {
+    const text = 'Main: Dumbbell curl 12 sets of 8';
+    expect(formatBlocks(parseWorkout(text, { sport: 'gym' }).template)).toBe(text);
   });
 
   it('case 8: 1,500m is 1,500 m', () => {
@@ -154,6 +170,10 @@ describe('what cannot be read', () => {
     ['bike', '- 8m 105%', '8min 105%'],
     ['run', '6 x 800m @ 3:10', '6 x 800m in 3:10'],
     ['run', '1:30 long run', '1h30 long run'],
+    ['gym', 'Dips 3x25, Curl 25x12', 'Dips 3x25, Curl 25kg x12'],
+    ['triathlon', 'bike 60 z2, run 60 z3', 'bike 60 z2, run 60min z3'],
+    ['run', '1060m z4, 60m easy', '1060m z4, 60min easy'],
+    ['run', '5km @4:30, 800m @3:10', '5km @4:30, 800m in 3:10'],
   ] as const)('offers the likely reading of a %s “%s”', (sport, text, fixed) => {
     expect(problemsOf(text, sport)[0]?.fixedLine?.trim()).toBe(fixed);
     expect(problemsOf(fixed, sport)).toEqual([]);
@@ -165,6 +185,11 @@ describe('what cannot be read', () => {
     ['bike', '8x(20 hard, 10 easy)', /minutes, seconds/],
     ['bike', '8x30s hard, 30 easy', /minutes, seconds/],
     ['bike', '200 endurance', /or a distance/],
+    ['bike', '3 endurance', /hours or minutes/],
+    ['run', '60 easy', /minutes or metres/],
+    ['triathlon', 'bike 90 z2, run 120 z3', /minutes or metres/],
+    ['gym', 'Curl 20x12', /sets or a load/],
+    ['gym', 'DB bench 60s x 10', /a load, or reps/],
     ['bike', '2x20', /no unit/],
     ['bike', '2x20 SST rest 10', /rest of “10” has no unit/],
     ['bike', '2x(20 SST, 10 rest)', /rest of “10” has no unit/],

@@ -18,7 +18,7 @@ import { freeRestsBetweenClocks } from './groups';
 import type { ReadingContext } from './lexicon';
 import { NotationMemory } from './memory';
 import { isSectionName, Outline } from './outline';
-import { checked, Unreadable, type Attempt, type NotationProblem } from './problems';
+import { checked, repaired, Unreadable, type Attempt, type NotationProblem } from './problems';
 
 export const MAX_TEXT_CHARS = 100_000;
 const MAX_LINES = 1000;
@@ -98,7 +98,7 @@ export function parseWorkout(text: string, options: NotationOptions): ParsedWork
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
       const { indent = 0, text: lineText = '' } = lines.get(line) ?? {};
-      const fixed = error.repair && lineText.replace(error.repair.wrong, () => error.repair?.right ?? '');
+      const fixed = error.repair && repaired(lineText, error.repair);
       const fixedLine = fixed && fixed !== lineText && ' '.repeat(indent) + withQuotes(fixed, quotes);
       problems.push({
         line,

@@ -8,12 +8,31 @@ export interface NotationProblem {
   fixedLine?: string;
 }
 
+interface Repair {
+  wrong: string;
+  right: string;
+  /** The step that holds it, since another step of the line may have the same number. */
+  within?: string;
+}
+
+/** Where `part` stands in `text`, other than as the tail of a longer number. */
+function wholeIndexOf(text: string, part: string, from = 0): number {
+  let at = text.indexOf(part, from);
+  while (at > 0 && /^[\d.]\d/.test(text.slice(at - 1, at + 1))) at = text.indexOf(part, at + 1);
+  return at;
+}
+
+export function repaired(line: string, { wrong, right, within = '' }: Repair): string | undefined {
+  const at = wholeIndexOf(line, wrong, wholeIndexOf(line, within));
+  return at < 0 ? undefined : line.slice(0, at) + right + line.slice(at + wrong.length);
+}
+
 /** Ends the reading of one clause. The rest of the text is still read. */
 export class Unreadable extends Error {
   constructor(
     message: string,
     readonly suggestion: string,
-    readonly repair?: { wrong: string; right: string },
+    readonly repair?: Repair,
   ) {
     super(message);
   }

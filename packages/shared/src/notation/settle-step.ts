@@ -1,5 +1,5 @@
 import { findExercise, type ExerciseFacts } from '../exercises';
-import { type Sport, type Step, type StepRole, type TargetMetric, type Units } from '../records';
+import { type Sport, type Step, type StepRole, type TargetMetric } from '../records';
 import { roundTo } from '../units';
 import { HYROX_STATIONS, isEnduranceSport, zoneOfStep } from '../workout';
 import {
@@ -23,6 +23,8 @@ export interface Surroundings {
   /** From a block that is named after an exercise or a sport. */
   subject?: StepDraft;
   previous?: Step;
+  /** The step before `previous`, where that is a rest. */
+  restedFrom?: Step;
   isRepeated?: boolean;
   /** How many times the block goes through its steps. */
   rounds?: number;
@@ -80,7 +82,7 @@ function percentMetric(step: Step, sport: Sport, draft: StepDraft): TargetMetric
   );
 }
 
-function settleLoad(step: Step, draft: StepDraft, isExact: boolean, units?: Units): void {
+function settleLoad(step: Step, draft: StepDraft, isExact: boolean, context: ReadingContext): void {
   if (draft.timesLoad !== undefined) {
     const isPair = draft.timesLoad === 2 && (hasAmount(draft) || draft.exercise?.implements === 2);
     if (!isPair) step[hasAmount(draft) ? 'sets' : 'reps'] = draft.timesLoad;
@@ -97,7 +99,8 @@ function settleLoad(step: Step, draft: StepDraft, isExact: boolean, units?: Unit
       `“${draft.text}” could state a load or an RPE.`,
       'Add kg or lb, or write rpe before the number.',
     );
-  if (!/\bsets\b/i.test(draft.text)) refuseLoadAsSets(step, draft, units);
+  if (!/\bsets\b/i.test(draft.text))
+    refuseLoadAsSets(step, draft, context, findExercise(step.exerciseId, context.exercises));
   if (step.loadKg === undefined && step.loadKgBy) step.loadKg = Object.values(step.loadKgBy)[0];
   if (draft.step.loadKg === undefined && step.loadKgBy?.men !== undefined) step.loadKg = step.loadKgBy.men;
   if (step.loadKg && (draft.flags.assisted || step.exerciseId?.startsWith('assisted-')))
@@ -125,7 +128,7 @@ function settleEffort(step: Step, draft: StepDraft, around: Surroundings): void 
 
 function subjectOf(
   draft: StepDraft,
-  { subject, previous, isExact }: Surroundings,
+  { subject, previous, restedFrom, isExact }: Surroundings,
   sport: Sport,
 ): Partial<Step> {
   const { step, sportWord } = draft;
@@ -135,13 +138,18 @@ function subjectOf(
   if (subject?.sportWord) return subject.sportWord === sport ? {} : { sport: subject.sportWord };
   const isSet =
     (step.reps ?? draft.count ?? draft.ladder ?? step.loadKg ?? draft.percent ?? step.open) !== undefined;
+  const lift = (draft.flags.loadByReps && restedFrom) || previous;
   const exerciseId =
-    subject?.step.exerciseId ?? (isSet && previous?.kind === 'exercise' ? previous.exerciseId : undefined);
+    subject?.step.exerciseId ?? (isSet && lift?.kind === 'exercise' ? lift.exerciseId : undefined);
   return exerciseId ? { exerciseId } : {};
 }
 
 function settleOne(written: StepDraft, context: ReadingContext, around: Surroundings): Step {
-  const draft = withBareMinutes(written, written.sportWord ?? around.subject?.sportWord ?? context.sport);
+  const draft = withBareMinutes(
+    written,
+    written.sportWord ?? around.subject?.sportWord ?? context.sport,
+    around.role,
+  );
   const stated = { ...subjectOf(draft, around, context.sport), ...draft.step };
   const exercise = findExercise(stated.exerciseId, context.exercises);
   const step: Step = { ...stated, kind: kindOf(stated, draft, exercise) };
@@ -161,7 +169,7 @@ function settleOne(written: StepDraft, context: ReadingContext, around: Surround
   if (draft.notes.length > 0) step.note = draft.notes.join(', ');
   if (!around.isExact) settleBareNumber(step, draft, sport);
   settleBareClock(step, draft);
-  settleLoad(step, draft, around.isExact === true, context.athlete.units);
+  settleLoad(step, draft, around.isExact === true, context);
   settleEffort(step, draft, around);
   if (around.isExact) return step;
   if (!around.isRepeated && !around.previous) refuseHoursAsMinutes(step, draft, sport);

@@ -34,6 +34,8 @@ const REPS_AT_LOADS = everywhere(
 const FAST_FINISH = everywhere(
   r`(?<![\d.:]|x ?)(${N}) ?(k|mi|min)(?:m|les?|utes?|s)?\b([^,;()]{0,60}?)(?:,| with| w/) ?(?:the )?(?:last|final) (${N}) ?\2(?:m|les?|utes?|s)?\b`,
 );
+/** The AMRAP of `185xAMRAP` is one set, and no block. */
+const LOAD_TO_FAILURE = everywhere(r`amrap(?<=\d\d ?${LOAD_UNIT}? ?x ?amrap)(?! ?[\d:])`);
 const SWIM_MAKE_UP = /\bas (\d+ ?[a-z ]+(?:\/ ?\d+ ?[a-z ]*[a-z])+)/gi;
 const UNPUNCTUATED_REST = everywhere(r`(?:, ?|\bwith |\bw/ ?)?(?:\((${RELATIVE_REST})\)|(${RELATIVE_REST}))`);
 
@@ -105,7 +107,10 @@ function spellOutForSport(text: string, sport: Sport): string {
   if (sport === 'triathlon' && /^run\b(?!.*\b(?:bike|ride|swim))/i.test(text))
     return spellOutForSport(text, 'run');
   if (!isEnduranceSport(sport))
-    return text.replace(CIRCUIT_PAIR, spellOutCircuit).replace(REPS_AT_LOADS, spellOutLoads);
+    return text
+      .replace(CIRCUIT_PAIR, spellOutCircuit)
+      .replace(REPS_AT_LOADS, spellOutLoads)
+      .replace(LOAD_TO_FAILURE, 'max');
   const paced = (sport === 'run' ? spellOutPaces(text) : text)
     .replace(PAIR_TIMES, '$2x$1')
     .replace(TIMED_PAIR, spellOutTimedPair);

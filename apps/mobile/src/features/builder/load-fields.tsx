@@ -1,6 +1,7 @@
 import { findExercise } from '@multisport/shared/exercises';
 import type { Division, LoadUnit } from '@multisport/shared/records';
 import { loadFromKg, loadToKg, loadUnitOf } from '@multisport/shared/units';
+import { withRxIn } from '@multisport/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { LoadField, Row, SwitchRow } from '@/components/ui';
 import { builderText as t } from '@/i18n/en/builder';
@@ -12,8 +13,11 @@ import { UnitToggle } from './unit-toggle';
 const LOAD_UNITS: readonly LoadUnit[] = ['kg', 'lb'];
 
 export function LoadFields({ form, options, setting }: StepFieldsProps): ReactNode {
-  const { value, change, errorAt } = form;
-  const ownUnit = loadUnitOf(useUser().units);
+  const { value: written, change, errorAt } = form;
+  const { units } = useUser();
+  const ownUnit = loadUnitOf(units);
+  // The customary Rx that the step's line shows, and not its exact conversion.
+  const value = written.loadUnit ? written : withRxIn(written, units);
   const unit = value.loadUnit ?? ownUnit;
   const exercise = findExercise(value.exerciseId, setting.exercises);
   const [isByDivision, setByDivision] = useState(value.loadKgBy !== undefined);
@@ -26,10 +30,10 @@ export function LoadFields({ form, options, setting }: StepFieldsProps): ReactNo
     // The number stays while it was typed by hand, since the unit is then being corrected.
     const moved = (loadKg: number): number => (isTyped ? loadToKg(loadFromKg(loadKg, unit), next) : loadKg);
     const byDivision =
-      value.loadKgBy && Object.entries(value.loadKgBy).map(([division, kg]) => [division, moved(kg)]);
+      written.loadKgBy && Object.entries(written.loadKgBy).map(([division, kg]) => [division, moved(kg)]);
     change({
       loadUnit: kept(next),
-      loadKg: value.loadKg && moved(value.loadKg),
+      loadKg: written.loadKg && moved(written.loadKg),
       loadKgBy: byDivision && Object.fromEntries(byDivision),
     });
   };
