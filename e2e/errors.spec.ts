@@ -1,6 +1,6 @@
 import type { Workout } from '@multisport/shared/records';
 import type { Page } from '@playwright/test';
-import { expect } from './support';
+import { expect, goWithinApp } from './support';
 import { test } from './support/player';
 
 const SQUATS: Workout = {
@@ -76,4 +76,20 @@ test('a screen whose code failed to load comes on Retry, and after a restart', a
   await page.getByRole('button', { name: /^Profile/ }).click();
   await player.tap('Restart the app');
   await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+});
+
+test('an address that names nothing says so, and leads back to Today', async ({ page, player, openApp }) => {
+  await openApp('/athlete-replay');
+  const id = crypto.randomUUID();
+  for (const [path, text] of [
+    ['/athlete-replay?athleteId=1&sessionId=2&date=3', 'This session is no longer here'],
+    [`/athlete-replay?athleteId=${id}&sessionId=${id}&date=2027-01-04`, 'This athlete is not on your roster'],
+    ['/program/1?isNew=1', 'This program is no longer here'],
+    ['/plan/1', 'This workout is no longer on the calendar'],
+  ]) {
+    await goWithinApp(page, path);
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  await player.tap('Go to Today');
+  await expect(page.getByRole('heading', { name: 'Today', level: 1 })).toBeVisible();
 });

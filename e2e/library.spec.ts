@@ -92,6 +92,7 @@ test('a mistyped search leads to an exercise whose video plays and which starts 
 
 test('the most used exercise comes first and shows its history', async ({ page, athlete, openLibrary }) => {
   const setsLogged = [
+    { ...setOf('front-squat', 5, 40), role: 'warmup' },
     setOf('front-squat', 5, 100),
     setOf('front-squat', 5, 100),
     setOf('front-squat', 8, 80),
@@ -102,7 +103,7 @@ test('the most used exercise comes first and shows its history', async ({ page, 
   await page.getByRole('button', { name: /^Front squat,/ }).click();
   await expect(page.getByRole('group', { name: 'Est. 1RM' })).toContainText('116.7 kg');
   await expect(page.getByRole('button', { name: /Mon 4 Jan 2027/ })).toContainText(
-    '2 × 5 reps at 100 kg, 8 reps at 80 kg',
+    '2 × 5 reps at 100 kg, 8 reps at 80 kg · 1 warm-up set',
   );
 });
 

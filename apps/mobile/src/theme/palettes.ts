@@ -50,7 +50,7 @@ const light: Palette = {
   bad: '#D21118',
   scrim: '#11121666',
   gym: '#7445F0',
-  run: '#BA3F0F',
+  run: '#E8541A',
   bike: '#197662',
   swim: '#0D70A3',
   crossfit: '#CD115A',
@@ -68,7 +68,9 @@ export const PALETTES = { dark, light };
 
 /** Yellow and orange turn brown before they reach 4.5:1 on white, so only words take those shades. */
 export const inksOf = (palette: Palette): Palette =>
-  palette === light ? { ...light, caution: '#A35400', hyrox: '#80660A', zone4: '#A85000' } : palette;
+  palette === light
+    ? { ...light, caution: '#A35400', run: '#BA3F0F', hyrox: '#80660A', zone4: '#A85000' }
+    : palette;
 
 export const zoneTone = (zone: number): Tone =>
   `zone${Math.min(5, Math.max(1, Math.round(zone))) as 1 | 2 | 3 | 4 | 5}`;

@@ -28,6 +28,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const { width } = useWindowDimensions();
+  const isNarrow = width < 375;
   const isWide = width >= 840;
   const hasTwoPanes = width >= 1180;
   const canDrawText = useFontFiles(FONT_FILES);
@@ -35,7 +36,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => applySystemScheme(appearance, PALETTES[scheme].canvas), [appearance, scheme]);
 
   return (
-    <SurroundingsContext value={{ scheme, isWide, hasTwoPanes }}>
+    <SurroundingsContext value={{ scheme, isNarrow, isWide, hasTwoPanes }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {canDrawText && children}
     </SurroundingsContext>

@@ -4,6 +4,8 @@ import { PALETTES, type Palette } from './palettes';
 
 export interface Surroundings {
   scheme: keyof typeof PALETTES;
+  /** Under 375 wide. */
+  isNarrow: boolean;
   /** From 840 wide: a side rail and centred dialogs. */
   isWide: boolean;
   /** From 1180 wide. */
@@ -12,6 +14,7 @@ export interface Surroundings {
 
 export const SurroundingsContext = createContext<Surroundings>({
   scheme: 'dark',
+  isNarrow: false,
   isWide: false,
   hasTwoPanes: false,
 });

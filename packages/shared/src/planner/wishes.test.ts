@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { knownWorkout } from '../fixtures';
 import { answer, understand, type Brief, type Reply, type Trainee } from '.';
 
 const trainee: Trainee = {
@@ -115,4 +116,19 @@ describe('no part of a request is dropped in silence', () => {
   it('does not answer a change that it cannot make with another workout', () => {
     expect(chat('leg day > remove the last exercise').cards).toEqual([]);
   });
+});
+
+it('calls the days that it adds to a partly planned week more days, not all that can be trained', () => {
+  const planned = ['2026-03-05', '2026-03-06', '2026-03-08'].map((date) => ({
+    id: date,
+    athleteId: 'a',
+    date,
+    status: 'planned' as const,
+    templateSnapshot: knownWorkout('R2'),
+  }));
+  const busy = { ...trainee, planned };
+  expect(answer(understand('plan my week', busy, []), busy).text).toContain(
+    'You have room for 1 more day of training',
+  );
+  expect(chat('plan my week').text).toContain('You can train on 4 days a week');
 });

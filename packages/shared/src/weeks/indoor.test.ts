@@ -201,6 +201,22 @@ describe('all sports', () => {
     ]);
   });
 
+  it('splits the volume of all sports by sport', () => {
+    const log = logOf([
+      sessionOn('2025-01-06', 'run', { durationSec: 1800 }),
+      sessionOn('2025-01-07', 'gym', { durationSec: 3600 }),
+      sessionOn('2025-01-08', 'run', { durationSec: 600 }),
+    ]);
+    expect(volumeTrend('all', VIEWS.all.trends[0], 'year', log, '2025-01-12').periods.at(-1)).toEqual({
+      start: '2025-01-01',
+      value: 6000,
+      bySport: [
+        { sport: 'gym', value: 3600 },
+        { sport: 'run', value: 2400 },
+      ],
+    });
+  });
+
   it('traces CSS through the Sessions to today', () => {
     const log = logOf(sessions, { athlete: { cssSecPer100m: 102 } });
     expect(

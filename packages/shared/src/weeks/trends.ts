@@ -1,5 +1,5 @@
 import { beats, type DatedMark, type MarkKind, type NewBest } from '../bests';
-import type { Thresholds } from '../records';
+import { SPORTS, type Sport, type Thresholds } from '../records';
 import { shiftDate, weekStartOf, type LocalDate } from '../units';
 import { readGauge, type FigureId, type Gauge } from './figure';
 import { RACES } from './races';
@@ -10,11 +10,16 @@ import { VIEWS, type View } from './views';
 export const RANGES = ['twelveWeeks', 'year', 'allTime'] as const;
 export type Range = (typeof RANGES)[number];
 
+interface SportAmount {
+  sport: Sport;
+  value: number;
+}
+
 export interface VolumeTrend {
   id: FigureId;
   step: 'week' | 'month' | 'year';
   /** Oldest first, each from its `start` to the next one's. */
-  periods: { start: LocalDate; value?: number }[];
+  periods: { start: LocalDate; value?: number; bySport?: SportAmount[] }[];
 }
 
 /** All time is by month while that makes no more bars than this. */
@@ -54,6 +59,17 @@ function periodsOf(
 export const rangeStartOf = (range: Range, log: TrainingLog, today: LocalDate): LocalDate =>
   periodsOf(range, log, today).starts[0] ?? today;
 
+const amountsBySport = (gauge: Gauge, entries: readonly Entry[], log: TrainingLog): SportAmount[] =>
+  SPORTS.flatMap((sport) => {
+    const value = readGauge(
+      gauge,
+      entries.filter(({ session }) => session.sport === sport),
+      log,
+    );
+    return value ? { sport, value } : [];
+  });
+
+/** In the view of all sports, each period is also split by sport. */
 export function volumeTrend(
   view: View,
   gauge: Gauge,
@@ -67,7 +83,9 @@ export function volumeTrend(
     // Before the log began nothing is known, which is not the same as no training.
     if (end <= (log.dates[0] ?? end)) return { start };
     const dates = log.dates.filter((date) => date >= start && date < end);
-    return { start, value: readGauge(gauge, entriesOn(dates, log, VIEWS[view].belongs), log) };
+    const entries = entriesOn(dates, log, VIEWS[view].belongs);
+    const bySport = view === 'all' ? amountsBySport(gauge, entries, log) : undefined;
+    return { start, value: readGauge(gauge, entries, log), bySport };
   });
   return { id: gauge.id, step, periods };
 }

@@ -2,9 +2,9 @@ import { changedSteps, isSameWorkout, percentTargetOf } from '@multisport/shared
 import type { Athlete, Step, Workout } from '@multisport/shared/records';
 import { durationQuantity, formatDistance, quantityText } from '@multisport/shared/units';
 import {
-  resolveStep,
   isEnduranceSport,
   isWorkStep,
+  resolveStep,
   volumeDials,
   workoutTotals,
   zoneOfStep,
@@ -35,19 +35,21 @@ export function amountOf(workout: Workout, athlete: Athlete): string {
   return isByDistance && distanceM ? formatDistance(distanceM, context) : timeText(totals.durationSec);
 }
 
+const resolvedLoadText = (step: Step, workout: Workout, athlete: Athlete): string | undefined =>
+  loadText(resolveStep(step, workout, athlete), athlete);
+
 /** In this athlete's kilograms where they have a max, else as the percentage. */
 export function stepLoadText(step: Step, workout: Workout, athlete: Athlete): string | undefined {
   const percent = percentTargetOf(step);
-  const load = loadText(resolveStep(step, workout, athlete), athlete);
+  const load = resolvedLoadText(step, workout, athlete);
   return joinParts(percent && t('percent', { value: percent.low }), load) || undefined;
 }
 
 function stepFacts(step: Step, workout: Workout, athlete: Athlete): (string | undefined)[] {
   const { sport, pool } = workout;
   const zone = zoneOfStep(step, athlete);
-  const load = loadText(resolveStep(step, workout, athlete), athlete);
   return [
-    load,
+    resolvedLoadText(step, workout, athlete),
     stepLoadText(step, workout, athlete),
     zone && t('zone', { zone }),
     amountText(step, { sport, pool, units: athlete.units }),

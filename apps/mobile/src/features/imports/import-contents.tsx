@@ -89,7 +89,9 @@ export function ImportContents({
           )}
         </Column>
       )}
-      {exercises.length > 0 && <Notice text={t('ownExercises', { count: exercises.length, names })} />}
+      {exercises.length > 0 && (
+        <Notice text={t(isImported ? 'madeExercises' : 'ownExercises', { count: exercises.length, names })} />
+      )}
       <RestoredContents restored={restored} isImported={isImported} />
       {files.length > (restored ? 0 : 1) && <ArchiveResults files={files} isImported={isImported} />}
     </>

@@ -6,7 +6,7 @@ import { formatDecimal, loadFromKg, loadQuantity, loadUnitOf } from '@multisport
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Figure, Item, Row, Text, type FigureProps } from '@/components/ui';
-import { amountText, loadText } from '@/features/workout-view';
+import { amountText, joinParts, loadText } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { libraryText as t } from '@/i18n/en/library';
 import { useRecords, useUser } from '@/store';
@@ -15,7 +15,7 @@ const PAGE_SIZE = 5;
 
 type Entry = ExerciseEntry<Session>;
 
-/** `3 × 5 reps at 100 kg, 8 reps at 80 kg`: equal sets in a row are said once. */
+/** `3 × 5 reps at 100 kg, 8 reps at 80 kg`: equal sets in a row are said once, and warm-ups are only counted. */
 function entryText({ session, sets, laps }: Entry, user: User, exercise: ExerciseFacts): string {
   const context = { units: user.units, sport: session.sport, pool: session.performed?.pool };
   const textOf = (done: Partial<SetLog> | Lap): string => {
@@ -33,13 +33,19 @@ function entryText({ session, sets, laps }: Entry, user: User, exercise: Exercis
     const load = loadText({ loadKg, loadUnit }, user, exercise);
     return amount && load ? t('loaded', { amount, load }) : (amount ?? load ?? '–');
   };
+  const working = sets.filter(({ role }) => role !== 'warmup');
+  const listed = working.length > 0 ? working : sets;
+  const warmUpCount = sets.length - listed.length;
   const runs: { set: string; times: number }[] = [];
-  for (const set of [...sets, ...laps].map(textOf)) {
+  for (const set of [...listed, ...laps].map(textOf)) {
     const last = runs.at(-1);
     if (last?.set === set) last.times += 1;
     else runs.push({ set, times: 1 });
   }
-  return runs.map((run) => (run.times > 1 ? t('repeated', run) : run.set)).join(', ');
+  const parts = runs.map((run) => (run.times > 1 ? t('repeated', run) : run.set));
+  // A line breaks between two sets, and never between a load and its unit.
+  const work = parts.map((part) => part.replaceAll(' ', '\u00A0')).join(', ');
+  return joinParts(work, warmUpCount && t('warmUps', { count: warmUpCount }));
 }
 
 function useBestFigures(exerciseId: string, entries: readonly Entry[]): FigureProps[] {

@@ -8,10 +8,11 @@ import {
   type View,
   type VolumeTrend,
 } from '@multisport/shared/weeks';
-import type { Pool } from '@multisport/shared/records';
+import { SPORTS, type Pool } from '@multisport/shared/records';
 import { useState, type ReactNode } from 'react';
-import { BarChart, dateOfX, LineChart, xOfDate } from '@/components/charts';
+import { BarChart, dateOfX, Legend, LineChart, xOfDate } from '@/components/charts';
 import { Chip, ChipGroup } from '@/components/ui';
+import { sportName } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { progressText as t } from '@/i18n/en/progress';
 import { figureName, scaleOf } from './figure-wording';
@@ -49,7 +50,16 @@ export function VolumeTrendPanel({ view, range }: { view: View; range: Range }):
       ? t('weekOf', { date: dateText(start, PATTERNS.week.name) })
       : dateText(start, PATTERNS[step].name);
   const shared = { label: title, unit: scale.unit, ticks: scale.ticks };
+  const sports = SPORTS.filter((sport) =>
+    periods.some(({ bySport }) => bySport?.some((part) => part.sport === sport)),
+  );
 
+  if (log.dates.length === 0)
+    return (
+      <Panel title={title}>
+        <Gap text={t('noLog')} />
+      </Panel>
+    );
   return (
     <Panel title={title}>
       <ChipGroup label={t('figure')}>
@@ -84,12 +94,20 @@ export function VolumeTrendPanel({ view, range }: { view: View; range: Range }):
         <BarChart
           {...shared}
           format={scale.format}
-          bars={periods.map(({ start, value }) => ({
+          bars={periods.map(({ start, value, bySport }) => ({
             label: dateText(start, PATTERNS[step].label),
             name: nameOf(start),
-            parts: value === undefined ? undefined : [{ value: scale.convert(value), tone }],
+            parts:
+              value === undefined
+                ? undefined
+                : (bySport?.map((part) => ({ value: scale.convert(part.value), tone: part.sport })) ?? [
+                    { value: scale.convert(value), tone },
+                  ]),
           }))}
         />
+      )}
+      {sports.length > 0 && (
+        <Legend entries={sports.map((sport) => ({ label: sportName(sport), tone: sport }))} />
       )}
     </Panel>
   );

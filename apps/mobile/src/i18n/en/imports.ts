@@ -55,6 +55,8 @@ export const importText = defineText('imports', {
   completes_one: 'adds detail to {{count}} session',
   completes_other: 'adds detail to {{count}} sessions',
   more: 'and {{count}} more',
+  madeExercises_one: 'Not in the library, so it is now your own exercise: {{names}}',
+  madeExercises_other: 'Not in the library, so these {{count}} are now your own exercises: {{names}}',
   ownExercises_one: 'Not in the library, so it becomes your own exercise: {{names}}',
   ownExercises_other: 'Not in the library, so these {{count}} become your own exercises: {{names}}',
   showFiles_one: 'Show the result for {{count}} file',

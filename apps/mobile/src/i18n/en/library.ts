@@ -56,6 +56,8 @@ export const libraryText = defineText('library', {
   mostReps: 'Most reps',
   showMore: 'Show more',
   repeated: '{{times}} × {{set}}',
+  warmUps_one: '1 warm-up set',
+  warmUps_other: '{{count}} warm-up sets',
   loaded: '{{amount}} at {{load}}',
 
   editTitle: 'Edit exercise',

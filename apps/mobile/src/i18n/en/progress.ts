@@ -55,6 +55,7 @@ export const progressText = defineText('progress', {
   bymonth: '{{figure}} by month',
   byyear: '{{figure}} by year',
   weekOf: 'Week of {{date}}',
+  noLog: 'Finish, log or import a session, and your training is charted here.',
   noVolume: 'Nothing is logged in this range yet.',
   records: 'Records',
   recentRecords: 'Latest records',

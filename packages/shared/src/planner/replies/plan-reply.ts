@@ -152,7 +152,14 @@ function calendarComment(plan: Plan, setting: Setting, trainee: Trainee): string
   return `Your calendar already holds ${counted(existing.length, 'workout')} in this time${setting.brief.scope === 'week' && !setting.brief.weekdays ? ', and I planned around that' : '. This plan does not allow for that'}.`;
 }
 
-function assumptionsOf(plan: Plan, setting: Setting): (string | false | undefined)[] {
+function daysAssumption({ slots, habits, span }: Plan, { brief }: Setting, trainee: Trainee): string {
+  if (brief.scope === 'week' && plannedWithin(trainee, span).length > 0)
+    return `you have room for ${counted(slots.length, 'more day')} of training`;
+  const isAsLogged = Math.round(habits.daysPerWeek ?? 0) === slots.length;
+  return `you can train on ${counted(slots.length, 'day')} a week${isAsLogged ? ', as in your log' : ''}`;
+}
+
+function assumptionsOf(plan: Plan, setting: Setting, trainee: Trainee): (string | false | undefined)[] {
   const { brief, level, today } = setting;
   const { slots, habits, span, aiming } = plan;
   if (isOnlyTaper(plan) && brief.raceDate) return [];
@@ -169,8 +176,7 @@ function assumptionsOf(plan: Plan, setting: Setting): (string | false | undefine
   return [
     span.raceDay && !brief.raceDate && `the race is on ${dayWords(span.raceDay, today)}`,
     !span.raceDay && brief.scope === 'plan' && !brief.weeks && `${span.weeks} weeks is the length you want`,
-    !(brief.daysPerWeek ?? brief.weekdays ?? brief.daysBySport) &&
-      `you can train on ${counted(slots.length, 'day')} a week${habits.daysPerWeek ? ', as in your log' : ''}`,
+    !(brief.daysPerWeek ?? brief.weekdays ?? brief.daysBySport) && daysAssumption(plan, setting, trainee),
     !brief.experience && `your level is ${level}, as in your profile`,
     abilities.length > 0 && `you can already ${listed(abilities)}; your log does not say`,
     aiming.runWalkRung !== undefined &&
@@ -241,7 +247,7 @@ export function planReply(setting: Setting, trainee: Trainee, notes: string[]): 
       avoidedWords(brief),
       restDayWords(brief),
       calendarComment(plan, setting, trainee),
-      assumed([...notes, ...assumptionsOf(plan, setting)]),
+      assumed([...notes, ...assumptionsOf(plan, setting, trainee)]),
     ],
     [
       ...(warning?.choice ? [warning.choice] : []),

@@ -39,6 +39,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
   const dates = datesFrom(draft.weekStart, 7);
   const standing = standingPlans(log.plans, draft.weekStart);
   const open = draft.items.find(({ id }) => id === openId);
+  const replacedSport = slot?.replaced?.workout.sport;
   const isLive = draft.items.length > 0 && !hasUnpublished(draft);
   const title = t(isLive ? 'liveTitle' : 'draftTitle', {
     dates: dateRangeText(draft.weekStart, shiftDate(draft.weekStart, 6)),
@@ -178,9 +179,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
       )}
       {slot && (
         <TemplatePicker
-          sport={
-            slot.replaced?.workout.sport ?? (athlete.sports.length === 1 ? athlete.sports[0] : undefined)
-          }
+          sport={replacedSport ?? (athlete.sports.length === 1 ? athlete.sports[0] : undefined)}
           onPick={(workout) => put(workout, slot)}
           onClose={() => setSlot(undefined)}
         >
@@ -188,10 +187,7 @@ export function DraftWeek({ editor }: { editor: DraftEditor }): ReactNode {
             icon="pencil-outline"
             label={t('buildNew')}
             onPress={() =>
-              build(
-                slot,
-                blankWorkout(slot.replaced?.workout.sport ?? athlete.sports[0] ?? 'run', athlete.units),
-              )
+              build(slot, blankWorkout(replacedSport ?? athlete.sports[0] ?? 'run', athlete.units))
             }
           />
         </TemplatePicker>

@@ -39,8 +39,15 @@ function Work({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNod
   );
 }
 
+interface EntryFocusProps {
+  entry: ReviewEntry;
+  log: AthleteLog;
+  /** Another workout of its day stands between it and its own card. */
+  showsTitle: boolean;
+}
+
 /** One workout opened: each repeat or set against its target, beside what the two of them said of it. */
-export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog }): ReactNode {
+export function EntryFocus({ entry, log, showsTitle }: EntryFocusProps): ReactNode {
   const [sheet, setSheet] = useState<'details' | 'link'>();
   const close = (): void => setSheet(undefined);
   const { plan, session, review, thread } = entry;
@@ -53,6 +60,7 @@ export function EntryFocus({ entry, log }: { entry: ReviewEntry; log: AthleteLog
 
   return (
     <Card gap="xs" role="region" aria-label={title} style={styles.card}>
+      {showsTitle && <Text kind="strong">{title}</Text>}
       {entry.crossedEdit && <Notice tone="caution" text={t('crossedEdit', { title })} />}
       <Work entry={entry} log={log} />
       <Row wrap gap="none" style={styles.links}>

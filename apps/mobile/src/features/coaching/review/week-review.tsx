@@ -90,7 +90,14 @@ export function WeekReview({ row, log }: { row: RosterRow; log: AthleteLog }): R
             opened && {
               id: opened.id,
               date: opened.date,
-              content: <EntryFocus key={opened.id} entry={opened} log={log} />,
+              content: (
+                <EntryFocus
+                  key={opened.id}
+                  entry={opened}
+                  log={log}
+                  showsTitle={opened !== shown.findLast(({ date }) => date === opened.date)}
+                />
+              ),
             }
           }
           renderDay={(date) => {
