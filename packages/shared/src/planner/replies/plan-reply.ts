@@ -203,7 +203,7 @@ function laterWeekReply({ span }: Plan, setting: Setting, trainee: Trainee, note
   const isFree = (date: LocalDate): boolean => !taken.has(date) && !brief.restDays?.includes(weekdayOf(date));
   const isBlocked = brief.scope === 'week' && datesFrom(span.firstDay, 7).some((date) => taken.has(date));
   const date = isBlocked && datesFrom(shiftDate(span.firstDay, 7), 7 * PLAN_WEEKS_MAX).find(isFree);
-  const isFull = 'Every one of those days is already planned or set aside for rest';
+  const isFull = 'Every day that you asked for is already planned or set aside for rest';
   if (!date)
     return said([`${isFull}. Free a day in the Calendar, or ask for another week.`], ['Plan next week']);
   const reply = planReply({ ...setting, brief: { ...brief, date } }, trainee, notes);

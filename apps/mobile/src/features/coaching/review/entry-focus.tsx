@@ -43,7 +43,7 @@ interface EntryFocusProps {
   entry: ReviewEntry;
   log: AthleteLog;
   /** Another workout of its day stands between it and its own card. */
-  showsTitle: boolean;
+  showsTitle?: boolean;
 }
 
 /** One workout opened: each repeat or set against its target, beside what the two of them said of it. */
