@@ -109,12 +109,17 @@ test("the operator's map lies under the route, and the grid stands in when it ca
   await openApp(await replayPath(athlete));
   await expect.poll(() => drawnOf(page, [GROUND, zone2, line])).toEqual([GROUND, zone2]);
 
+  // The failed map is replaced by a new one, which may happen in the middle of a screenshot.
+  const expectGrid = (): Promise<void> =>
+    expect(async () => expect(await drawnOf(page, [GROUND, zone2, line])).toEqual([zone2, line])).toPass({
+      timeout: 15_000,
+    });
   await page.route('**/style.json', (route) => route.abort());
   await page.reload();
-  await expect.poll(() => drawnOf(page, [GROUND, zone2, line])).toEqual([zone2, line]);
+  await expectGrid();
 
   // With no server either, the route comes from this device.
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
-  await expect.poll(() => drawnOf(page, [GROUND, zone2, line])).toEqual([zone2, line]);
+  await expectGrid();
 });
