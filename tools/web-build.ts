@@ -11,6 +11,7 @@ const SOURCE_FOLDERS = ['apps/mobile/src', 'apps/mobile/assets', 'apps/mobile/pu
 const SOURCE_FILES = [
   'pnpm-lock.yaml',
   'apps/mobile/app.config.ts',
+  'apps/mobile/babel.config.js',
   'apps/mobile/index.ts',
   'apps/mobile/metro.config.js',
   'tools/web-build.ts',

@@ -1,3 +1,5 @@
 import '@expo/metro-runtime';
-import './src/features/account/start-launch';
-import 'expo-router/entry';
+import { startLaunch } from './src/features/account/start-launch';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run at once.
+startLaunch(() => require('expo-router/entry'));

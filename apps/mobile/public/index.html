@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="dark light" />
-    <link rel="manifest" href="/app.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Multisport</title>
     <style>

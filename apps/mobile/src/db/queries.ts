@@ -82,20 +82,22 @@ export async function readForLaunch(
   disk: DiskQueue,
   where: string,
   params: SqlValue[],
-): Promise<{ changes: Change[]; entries: OutboxEntry[]; deviceValues: Record<string, unknown> }> {
-  const [changes, unsent, values] = await readJson<
-    [Change[], [Change, string | null, Change | null][], [string, unknown][]]
-  >(
-    disk,
-    `'[' || ${recordList(where)} || ',' || ${OUTBOX_LIST} || ',' || ${DEVICE_VALUE_LIST} || ']'`,
-    params,
-  );
+): Promise<{
+  changes: Change[];
+  entries: OutboxEntry[];
+  deviceValues: Record<string, unknown>;
+  schemaVersion: number;
+}> {
+  const parts = [recordList(where), OUTBOX_LIST, DEVICE_VALUE_LIST, '(SELECT * FROM pragma_user_version)'];
+  const [changes, unsent, values, schemaVersion] = await readJson<
+    [Change[], [Change, string | null, Change | null][], [string, unknown][], number]
+  >(disk, `'[' || ${parts.join(" || ',' || ")} || ']'`, params);
   const entries = unsent.map(([change, refusal, serverCopy]) => ({
     change,
     refusal: refusal ?? undefined,
     serverCopy: serverCopy ?? undefined,
   }));
-  return { changes, entries, deviceValues: Object.fromEntries(values) };
+  return { changes, entries, deviceValues: Object.fromEntries(values), schemaVersion };
 }
 
 export function readJournalEntries<Entry>(disk: DiskQueue, name: string): Promise<Entry[]> {

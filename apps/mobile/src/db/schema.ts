@@ -34,3 +34,14 @@ export async function migrateSchema(driver: SqlDriver): Promise<void> {
     await driver.execAsync(`BEGIN; ${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}; COMMIT;`);
   }
 }
+
+/** For a read that also gives the file's version. Nearly every file is current, so the check costs no trip of its own. */
+export async function readMigrated<T extends { schemaVersion: number }>(
+  driver: SqlDriver,
+  read: () => Promise<T>,
+): Promise<T> {
+  const early = await read().catch(() => undefined);
+  if (early && early.schemaVersion >= MIGRATIONS.length) return early;
+  await migrateSchema(driver);
+  return read();
+}

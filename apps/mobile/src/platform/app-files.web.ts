@@ -23,6 +23,10 @@ async function install(): Promise<void> {
     return waiting.postMessage({ type: 'SKIP_WAITING' });
   }
   await pause(REGISTER_AFTER_MS);
+  // In the page from the start, it would have the browser fetch and decode the icons during the launch.
+  document.head.append(
+    Object.assign(document.createElement('link'), { rel: 'manifest', href: '/app.webmanifest' }),
+  );
   await navigator.serviceWorker.register('/sw.js');
   await pause(PICTURES_AFTER_MS);
   await keepPictures();

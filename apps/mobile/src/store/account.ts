@@ -121,10 +121,13 @@ async function resume(claim: StorageClaim): Promise<void> {
   }
 }
 
+let claimed: Promise<StorageClaim> | undefined;
 let launched: Promise<void> | undefined;
 
+export const claimThisDevice = (): Promise<StorageClaim> => (claimed ??= claimStorage(flushDisk));
+
 /** Opens the account that was signed in. A background task awaits this before it writes. */
-export const launchAccount = (): Promise<void> => (launched ??= claimStorage(flushDisk).then(resume));
+export const launchAccount = (): Promise<void> => (launched ??= claimThisDevice().then(resume));
 
 export const retryLaunch = (): Promise<void> => resume('granted');
 

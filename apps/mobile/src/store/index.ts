@@ -1,4 +1,5 @@
 export {
+  claimThisDevice,
   completeSignIn,
   deleteAccount,
   launchAccount,

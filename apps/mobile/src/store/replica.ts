@@ -10,7 +10,7 @@ import type { StoreApi } from 'zustand';
 import { DiskQueue } from '@/db/disk-queue';
 import type { SqlDriver } from '@/db/driver';
 import { readDated, readEverythingToSend, readForLaunch, readRecords } from '@/db/queries';
-import { migrateSchema } from '@/db/schema';
+import { readMigrated } from '@/db/schema';
 import { deleteRows, putDeviceValue, putOutbox, putRecords, type OutboxEntry } from '@/db/statements';
 import { finishStashedWrites, type WriteStash } from '@/db/write-stash';
 import {
@@ -65,15 +65,16 @@ export class Replica {
     stash?: WriteStash,
   ): Promise<Replica> {
     if (stash) await finishStashedWrites(driver, stash);
-    await migrateSchema(driver);
     const replica = new Replica(driver, store, deviceNowMs, stash);
     const since = shiftDate(new Date(deviceNowMs()).toISOString().slice(0, 10), -LAUNCH_DAYS);
     const undated = COLLECTION_NAMES.filter((name) => !DATED_COLLECTIONS.includes(name as DatedCollection));
     const among = 'collection IN (SELECT value FROM json_each(?))';
-    const { changes, entries, deviceValues } = await readForLaunch(
-      replica.disk,
-      `${among} OR (${among} AND date >= ?)`,
-      [JSON.stringify(undated), JSON.stringify(DATED_COLLECTIONS), since],
+    const { changes, entries, deviceValues } = await readMigrated(driver, () =>
+      readForLaunch(replica.disk, `${among} OR (${among} AND date >= ?)`, [
+        JSON.stringify(undated),
+        JSON.stringify(DATED_COLLECTIONS),
+        since,
+      ]),
     );
     const from = changes.length > 0 ? since : BEGINNING;
     const outbox = new Map(entries.map((entry) => [keyOf(entry.change), entry]));

@@ -1,5 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { Navigator, TabRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/ui';
 import { PlayerDock } from '@/features/player';
@@ -7,31 +7,47 @@ import { OUT_OF_VIEW } from '@/platform/out-of-view';
 import { useSurroundings } from '@/theme';
 import { NavigationBar } from './navigation-bars';
 
-const styles = StyleSheet.create({ tab: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  tabs: { flex: 1, position: 'relative', overflow: 'hidden' },
+  tab: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  current: { zIndex: 1 },
+});
 
-function BelowTabs({ jumpTo }: { jumpTo: (route: string) => void }): ReactNode {
+/** A tab is drawn at its first visit, and then kept as it was left. */
+function VisitedTabs(): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
   const { isWide } = useSurroundings();
+  const currentKey = state.routes[state.index]?.key ?? '';
+  const [visitedKeys, setVisitedKeys] = useState([currentKey]);
+  if (!visitedKeys.includes(currentKey)) setVisitedKeys([...visitedKeys, currentKey]);
+
   return (
-    <Box>
-      <PlayerDock />
-      {!isWide && <NavigationBar shape="tabs" jumpTo={jumpTo} />}
-    </Box>
+    <NavigationContent>
+      <Box style={styles.frame}>
+        <Box style={styles.tabs}>
+          {visitedKeys.map((key) => (
+            <Box
+              key={key}
+              aria-hidden={key !== currentKey}
+              style={[styles.tab, key === currentKey ? styles.current : OUT_OF_VIEW.hidden]}
+            >
+              {descriptors[key]?.render()}
+            </Box>
+          ))}
+        </Box>
+        <PlayerDock />
+        {!isWide && <NavigationBar shape="tabs" jumpTo={navigation.navigate} />}
+      </Box>
+    </NavigationContent>
   );
 }
 
+/** The router's own tab view would load its animations and headers at launch, and draw twice at every change. */
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      // A browser leaves the other tabs laid out behind this one, where the keyboard would still reach them.
-      screenLayout={({ children, route, navigation }) => {
-        const { routes, index } = navigation.getState();
-        return (
-          <Box style={[styles.tab, routes[index]?.key !== route.key && OUT_OF_VIEW.hidden]}>{children}</Box>
-        );
-      }}
-      tabBar={({ navigation }) => <BelowTabs jumpTo={navigation.navigate} />}
-    />
+    <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
+      <VisitedTabs />
+    </Navigator>
   );
 }
