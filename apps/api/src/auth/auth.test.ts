@@ -7,6 +7,7 @@ import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Mailer } from '../core/mailer';
 import { startTestServer, type TestServer } from '../testing';
+import { callApi } from '../testing/test-client';
 
 const DAY_MS = 86_400_000;
 const providerKey = await generateKeyPair('RS256');
@@ -131,6 +132,18 @@ describe('a token', () => {
     expect((await phone.request('POST', '/auth/signout')).status).toBe(204);
     expect(await phone.request('GET', '/sync/pull')).toMatchObject(refusal(401, 'unauthorized'));
     expect((await laptop.request('GET', '/sync/pull')).status).toBe(200);
+  });
+
+  test('stands for its own account among others that arrive at once, good or bad', async () => {
+    const clients = [await server.signIn(), await server.signIn(), await server.signIn()];
+    const bad = ['', 'NULL', '{a,b}', 'a"\\', `${clients[0].token}","${clients[1].token}`];
+    const ownerOf = async (token) => {
+      const { status, body } = await callApi({ url: server.url, token }, 'GET', '/sync/pull');
+      return status === 200 ? body.changes[0].id : status;
+    };
+    const tokens = [...clients.map(({ token }) => token), ...bad];
+    const owners = [...clients.map(({ user }) => user.id), ...bad.map(() => 401)];
+    expect(await Promise.all([...tokens, ...tokens].map(ownerOf))).toEqual([...owners, ...owners]);
   });
 
   test('lasts while it is used, and ends after 90 days without', async () => {
