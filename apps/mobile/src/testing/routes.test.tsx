@@ -2,6 +2,7 @@ import { demoAthlete } from '@multisport/shared/demo';
 import { knownWorkout } from '@multisport/shared/fixtures';
 import { SPORTS } from '@multisport/shared/records';
 import { localDateAt } from '@multisport/shared/units';
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -106,6 +107,25 @@ describe('with three weeks of training', () => {
       [],
     );
     errors.mockRestore();
+  });
+
+  test('only the current tab is on show, and Back retraces the tabs', async () => {
+    renderRouter(APP_DIR);
+    const expectOnly = (title) =>
+      waitFor(() =>
+        expect(
+          ['Today', 'Calendar', 'Workouts'].filter((name) => screen.queryByRole('heading', { name })),
+        ).toEqual([title]),
+      );
+    await expectOnly('Today');
+    for (const name of ['Workouts', 'Calendar']) {
+      fireEvent.press(screen.getByRole('tab', { name }));
+      await expectOnly(name);
+    }
+    for (const name of ['Workouts', 'Today']) {
+      act(() => router.back());
+      await expectOnly(name);
+    }
   });
 
   test.each([
