@@ -133,6 +133,7 @@ test.describe('with the service worker', () => {
   }) => {
     await openApp();
     await waitUntilKeptOffline(page);
+    await expect(page.locator('link[rel=manifest]')).toHaveCount(1);
     await context.setOffline(true);
     await page.goto('/workouts');
     await expect(page.getByRole('heading', { name: 'Starter workouts' })).toBeVisible();

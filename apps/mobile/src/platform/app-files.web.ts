@@ -32,7 +32,9 @@ async function install(): Promise<void> {
   await keepPictures();
 }
 
+let installing: Promise<void> | undefined;
+
 /** Installs the service worker that lets the app open with no network. What fails is tried again at the next launch. */
 export function keepAppFiles(): void {
-  if (!__DEV__) install().catch(() => undefined);
+  if (!__DEV__) installing ??= install().catch(() => undefined);
 }
