@@ -3,6 +3,7 @@ export * from './chip';
 export * from './choice';
 export * from './date-fields';
 export * from './figure';
+export * from './first-few';
 export * from './icon';
 export * from './item';
 export * from './later';

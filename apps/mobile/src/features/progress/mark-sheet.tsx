@@ -3,9 +3,9 @@ import type { ExerciseFacts } from '@multisport/shared/exercises';
 import type { Athlete, Sport } from '@multisport/shared/records';
 import { formatClock, formatDecimal, loadFromKg, loadUnitOf, quantityText } from '@multisport/shared/units';
 import type { MarkSeries } from '@multisport/shared/weeks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Button, Column, Figure, Icon, Item, Row, Section, Sheet, Text } from '@/components/ui';
+import { Column, Figure, Icon, Item, Row, Section, Sheet, Text, useFirstFew } from '@/components/ui';
 import { joinParts } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';
@@ -75,9 +75,9 @@ export function MarkSheet({
   onClose: () => void;
 }): ReactNode {
   const { log, onOpenSession } = useViewer();
-  const [showsAll, setShowsAll] = useState(false);
   const { best, bestInRange, marks } = series;
-  const attempts = marks.length > 0 ? marks.slice(showsAll ? 0 : -ATTEMPTS_SHOWN).reverse() : [best];
+  const newestFirst = marks.length > 0 ? [...marks].reverse() : [best];
+  const [attempts, showAllButton] = useFirstFew(newestFirst, (_, index) => index < ATTEMPTS_SHOWN);
   const open = ({ date, sessionId }: DatedMark): void => {
     const session = log.sessionsOn(date).find(({ id }) => id === sessionId);
     onClose();
@@ -120,13 +120,7 @@ export function MarkSheet({
               onPress={() => open(mark)}
             />
           ))}
-          {attempts.length < marks.length && (
-            <Button
-              kind="link"
-              label={t('showAll', { count: marks.length })}
-              onPress={() => setShowsAll(true)}
-            />
-          )}
+          {showAllButton}
         </Column>
       </Section>
     </Sheet>

@@ -20,7 +20,7 @@ import {
 } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { dateAxisFor, LineChart, xOfDate } from '@/components/charts';
-import { Button, Card, Icon, Item, ListSection, Row, Section, Text } from '@/components/ui';
+import { Card, Icon, Item, ListSection, Row, Section, Text, useFirstFew } from '@/components/ui';
 import { joinParts, SportIcon } from '@/features/workout-view';
 import { dateText } from '@/i18n';
 import { markText } from '@/i18n/en/marks';
@@ -85,8 +85,7 @@ function SeriesGroup({
   onOpen: (key: string) => void;
 }): ReactNode {
   const { athlete, exercises } = useViewer().log;
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? series : series.slice(0, ROWS_SHOWN);
+  const [shown, showAllButton] = useFirstFew(series, (_, index) => index < ROWS_SHOWN);
   return (
     <ListSection title={t(`group${kind}`)}>
       {shown.map(({ key, best, bestInRange }) => {
@@ -110,13 +109,7 @@ function SeriesGroup({
           />
         );
       })}
-      {shown.length < series.length && (
-        <Button
-          kind="link"
-          label={t('showAll', { count: series.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showAllButton}
     </ListSection>
   );
 }

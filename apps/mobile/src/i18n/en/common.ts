@@ -14,6 +14,7 @@ export const commonText = defineText('common', {
   notFound: 'Not found',
   sessionGone: 'This session is no longer here',
   toToday: 'Go to Today',
+  showAll: 'Show all {{count}}',
   all: 'All',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -120,7 +120,6 @@ export const logText = defineText('log', {
   roundLine: '{{number}}. {{name}}',
   wasBefore: 'was {{value}}',
   power: 'Power',
-  showAll: 'Show all {{count}}',
   zones: 'Time in zones',
   heartRate: 'Heart rate',
   zoneShort: 'Z{{zone}}',

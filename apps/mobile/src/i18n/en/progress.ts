@@ -66,7 +66,6 @@ export const progressText = defineText('progress', {
   attempts: 'Attempts',
   readingHistory: 'Reading the whole history…',
   inRange: 'In this range',
-  showAll: 'Show all {{count}}',
   scoreAxis: 'Capped attempts are listed and not drawn.',
   thresholdPaceSecPerKm: 'Threshold pace',
   ftpW: 'FTP',

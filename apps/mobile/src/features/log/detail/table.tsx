@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Box, Button, Column, Row, Text } from '@/components/ui';
-import { logText as t } from '@/i18n/en/log';
+import { Box, Column, Row, Text, useFirstFew } from '@/components/ui';
 import { space } from '@/theme';
 
 const ROWS_AT_FIRST = 24;
@@ -55,8 +54,7 @@ export function Table<T>({
   rows: readonly T[];
   columns: readonly TableColumn<T>[];
 }): ReactNode {
-  const [showsAll, setShowsAll] = useState(false);
-  const shownRows = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
+  const [shownRows, showAllButton] = useFirstFew(rows, (_, index) => index < ROWS_AT_FIRST);
   const textScale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
   const shown = columns
     .filter(({ cell }) => rows.some((row, index) => cell(row, index)))
@@ -103,9 +101,7 @@ export function Table<T>({
           ))}
         </Column>
       </ScrollView>
-      {shownRows.length < rows.length && (
-        <Button label={t('showAll', { count: rows.length })} onPress={() => setShowsAll(true)} />
-      )}
+      {showAllButton}
     </>
   );
 }

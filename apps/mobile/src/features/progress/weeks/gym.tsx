@@ -3,7 +3,18 @@ import type { GymWeek, TopSet } from '@multisport/shared/weeks';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Legend, type LegendEntry } from '@/components/charts';
-import { Button, Column, Icon, Item, ListSection, Row, Sheet, Stepper, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  Icon,
+  Item,
+  ListSection,
+  Row,
+  Sheet,
+  Stepper,
+  Text,
+  useFirstFew,
+} from '@/components/ui';
 
 import { joinParts } from '@/features/workout-view';
 import { termText } from '@/i18n/en/library';
@@ -134,20 +145,16 @@ function TopSetRow({ top: { mark, isRecord, previous } }: { top: TopSet }): Reac
 }
 
 function TopSets({ topSets }: Pick<GymWeek, 'topSets'>): ReactNode {
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = topSets.filter(({ isRecord }, index) => showsAll || isRecord || index < TOP_SETS_SHOWN);
+  const [shown, showAllButton] = useFirstFew(
+    topSets,
+    ({ isRecord }, index) => isRecord || index < TOP_SETS_SHOWN,
+  );
   return (
     <ListSection title={t('topSets')}>
       {shown.map((top) => (
         <TopSetRow key={top.mark.subject} top={top} />
       ))}
-      {shown.length < topSets.length && (
-        <Button
-          kind="link"
-          label={progressText('showAll', { count: topSets.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showAllButton}
     </ListSection>
   );
 }
