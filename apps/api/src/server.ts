@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { Eraser } from './account/eraser';
 import { AppModule } from './app.module';
 import { Tokens } from './auth/tokens';
 import { CoreModule, type Surroundings } from './core/core.module';
@@ -62,6 +63,7 @@ export async function startServer(
   await app.init();
   await serveWebApp(fastify, settings);
   await app.get(Jobs).start();
+  await app.get(Eraser).eraseRevived();
 
   async function close(): Promise<void> {
     // First, since a request under way may need the job queue or the file reader.

@@ -33,6 +33,11 @@ export class Eraser {
     } while (!(await this.links.change((tx) => this.eraseRows(userId, tx))));
   }
 
+  /** Call before the server listens, so that nobody sees an account that a restore brought back. */
+  async eraseRevived(): Promise<void> {
+    for (const userId of await this.tokens.revivedAccountIds()) await this.erase(userId);
+  }
+
   /** False when another of the user's devices has connected a provider meanwhile, which must be told first. */
   private async eraseRows(userId: string, tx: Db): Promise<boolean> {
     const [account] = await tx.select().from(accounts).where(eq(accounts.id, userId));

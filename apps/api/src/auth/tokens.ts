@@ -8,7 +8,7 @@ import { Database, type Db } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { API_BASE } from '../http/endpoint';
 import { Jobs } from '../jobs/jobs';
-import { deletedSignIns, signInCodes, signIns } from './tables';
+import { accounts, deletedSignIns, signInCodes, signIns } from './tables';
 
 const DAY_MS = 86_400_000;
 /** Counted from the token's last use. */
@@ -104,6 +104,16 @@ export class Tokens {
       .from(deletedSignIns)
       .where(inArray(deletedSignIns.tokenDigest, keys.map(digestOf)));
     return keys.filter((key) => notes.some(({ tokenDigest }) => tokenDigest === digestOf(key)));
+  }
+
+  /** Accounts that were noted as deleted and are here all the same, as after a restore. */
+  async revivedAccountIds(): Promise<string[]> {
+    const digestOfId = sql`encode(sha256(${accounts.id}::text::bytea), 'hex')`;
+    const revived = await this.database.db
+      .select({ id: accounts.id })
+      .from(accounts)
+      .innerJoin(deletedSignIns, eq(deletedSignIns.tokenDigest, digestOfId));
+    return revived.map(({ id }) => id);
   }
 
   /** A device clears its copy only when told of a deletion: after any other refusal that copy may be the only one. */

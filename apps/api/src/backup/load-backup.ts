@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { MigrationMeta } from 'drizzle-orm/migrator';
+import { deletedSignIns } from '../auth/tables';
 import { causeOf } from '../core/log-fault';
 import { StartupError } from '../core/settings';
 import type { Db } from '../db/database';
@@ -42,6 +43,8 @@ async function loadRows(tx: Db, { batches }: Backup): Promise<number> {
 async function replaceTables(tx: Db, backup: Backup, known: Map<string, MigrationMeta[]>): Promise<number> {
   const countOf = (module: string): number => backup.header.migrations[module] ?? 0;
   await keepServersOut(tx);
+  // The notes of deleted accounts outlive the restore, so that the next start erases those accounts again.
+  await tx.execute(sql`create temporary table deletions on commit drop as table ${deletedSignIns}`);
   const tablesBefore = await listTables(tx);
   for (const table of tablesBefore) await tx.execute(sql`drop table ${sql.identifier(table)} cascade`);
   // Waiting jobs concern the data that is being replaced.
@@ -53,6 +56,7 @@ async function replaceTables(tx: Db, backup: Backup, known: Map<string, Migratio
   }
   const rowCount = await loadRows(tx, backup);
   for (const [module, migrations] of known) await migrate(tx, module, migrations.slice(countOf(module)));
+  await tx.execute(sql`insert into ${deletedSignIns} table deletions on conflict do nothing`);
 
   const tablesAfter = await listTables(tx);
   const stranger = tablesBefore.find((table) => !tablesAfter.includes(table));

@@ -23,6 +23,7 @@ const settings = { DATA_DIR: join(folder, 'data'), DATABASE_URL: scratch?.url ??
 const RUN = { startMs: Date.parse('2026-01-05T07:00:00Z'), durationSec: 300, mPerSec: 3 };
 let server: ServerProcess;
 let athlete: TestClient;
+let leaver: TestClient;
 
 /** Gives what it printed, or rejects with its complaint. */
 const multisport = async (...args: string[]): Promise<string> =>
@@ -33,6 +34,7 @@ beforeAll(async () => {
   await buildServer();
   server = await startServerProcess(settings, [COMMAND_FILE]);
   athlete = await server.signIn('kim@example.com');
+  leaver = await server.signIn('leaver@example.com');
 });
 afterAll(async () => {
   await server.stop();
@@ -102,6 +104,10 @@ test.each([
   await expect(multisport('backup', file, '--force')).rejects.toThrow(cause);
 });
 
+test('an account is deleted after the backup', async () => {
+  expect((await leaver.request('DELETE', '/account')).status).toBe(204);
+});
+
 test('on SIGTERM it ends its streams, finishes an upload under way and exits with 0', async () => {
   const authorization = `Bearer ${athlete.token}`;
   const events = await fetch(`${server.url}/api/events`, { headers: { authorization } });
@@ -118,7 +124,7 @@ test('on SIGTERM it ends its streams, finishes an upload under way and exits wit
   expect(await exitCode).toBe(0);
 });
 
-test('a restore must be told to overwrite, and brings back the data and the secret', async () => {
+test('a restore must be told to overwrite, and brings back all but the deleted account', async () => {
   const secretFile = join(settings.DATA_DIR, 'secret');
   const secret = readFileSync(secretFile, 'utf8');
   rmSync(secretFile);
@@ -133,4 +139,9 @@ test('a restore must be told to overwrite, and brings back the data and the secr
   const again = await startServerProcess(settings, [COMMAND_FILE]);
   onTestFinished(async () => void (await again.stop()));
   expect(await new TestClient(again.url, athlete).records('session')).toHaveLength(2);
+  expect(await new TestClient(again.url, leaver).request('GET', '/sync/pull')).toMatchObject({
+    status: 401,
+    body: { error: { code: 'account_deleted' } },
+  });
+  expect((await again.signIn('leaver@example.com')).user.id).not.toBe(leaver.user.id);
 });

@@ -218,6 +218,8 @@ test('a record stays the same object when a pull returns it unchanged', async ()
 });
 
 describe('after the server is restored from an older backup', () => {
+  const rosterOf = async (coach) => (await coach.request('GET', '/roster')).body.map((row) => row.athleteId);
+
   test('devices bring back new, edited and deleted records, and upload only the routes that it lacks', async () => {
     const account = await signUp();
     const [phone, tablet] = [await syncedDevice(account), await syncedDevice(account)];
@@ -280,6 +282,45 @@ describe('after the server is restored from an older backup', () => {
     expect(Object.values(phone.held('comment'))).toMatchObject([
       { authorId: coach.user.id, text: 'Good run' },
     ]);
+  });
+
+  test.each(['athlete', 'coach'])("a link that had ended is ended again by the %s's device", async (side) => {
+    const [coach, athlete] = [await signUp({ role: 'coach' }), await signUp()];
+    const [other, later] = [await signUp(), await signUp()];
+    for (const member of [athlete, other]) await linkCoach(coach, member);
+    const phone = await syncedDevice({ coach, athlete }[side]);
+    const backup = await server.backUp();
+    await linkCoach(coach, later);
+    for (const leaver of [athlete, later])
+      await leaver.request('DELETE', `/links/${(await leaver.records('coachLink'))[0].id}`);
+    await phone.sync();
+
+    await backup.restore();
+    expect(await rosterOf(coach)).toHaveLength(2);
+    // The first try fails and the app is closed, by when the device has let go of its copy of the link.
+    server.faults.add({ kind: 'fail', path: '/links/' });
+    await expect(phone.sync()).rejects.toMatchObject({ status: 503 });
+    server.faults.clear();
+    await phone.replica.disk.flush();
+    const reopened = await syncedDevice({ coach, athlete }[side], phone.file);
+    expect(await rosterOf(coach)).toEqual([other.user.id]);
+    expect(await athlete.records('coachLink')).toMatchObject([{ status: 'revoked' }]);
+    const calls = watchCalls(reopened);
+    await reopened.sync();
+    expect(calls).toEqual(['get /sync/pull']);
+  });
+
+  test('a deleted coach whom the backup brings back loses the athlete again', async () => {
+    const [coach, athlete] = [await signUp({ role: 'coach' }), await signUp()];
+    await linkCoach(coach, athlete);
+    const phone = await syncedDevice(athlete);
+    const backup = await server.backUp();
+    await coach.request('DELETE', '/account');
+    await phone.sync();
+    await backup.restore();
+    expect(await rosterOf(coach)).toEqual([athlete.user.id]);
+    await phone.sync();
+    expect(await rosterOf(coach)).toEqual([]);
   });
 
   test('a device whose sign-in is newer than the backup sends everything once it signs in again', async () => {

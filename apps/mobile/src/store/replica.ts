@@ -36,6 +36,7 @@ export interface SyncPosition {
   hasCaughtUp?: boolean;
 }
 export const SYNC_POSITION = 'syncPosition';
+export const LINKS_TO_END = 'linksToEnd';
 
 export type Edit = Omit<Change, 'updatedAt'>;
 
@@ -94,6 +95,10 @@ export class Replica {
     return (
       (this.state.deviceValues[SYNC_POSITION] as SyncPosition | undefined) ?? { cursor: 0, clockOffsetMs: 0 }
     );
+  }
+
+  get linkIdsToEnd(): string[] {
+    return (this.state.deviceValues[LINKS_TO_END] as string[] | undefined) ?? [];
   }
 
   setDeviceValue(key: string, value: unknown): void {
@@ -164,7 +169,8 @@ export class Replica {
 
   /** After the server was restored from a backup: offers it everything, under the stamps that it had. */
   async resendEverything(epoch: string): Promise<void> {
-    const { offered, withdrawn } = sortAfterRestore(await readEverythingToSend(this.disk));
+    const { offered, withdrawn, endedLinkIds } = sortAfterRestore(await readEverythingToSend(this.disk));
+    this.setDeviceValue(LINKS_TO_END, [...this.linkIdsToEnd, ...endedLinkIds]);
     const unqueued = offered.filter((change) => !this.state.outbox.has(keyOf(change)));
     this.commit({ changes: withdrawn, queued: unqueued.map((change) => ({ change })) });
     this.setDeviceValue(SYNC_POSITION, { ...this.position, cursor: 0, epoch });

@@ -2,7 +2,7 @@ import { LIMITS, pullReplySchema, pushReplySchema, type Change } from '@multispo
 import type { AxiosInstance } from 'axios';
 import { readRoute, ROUTES } from '@/db/queries';
 import { describeApiError } from './api-error';
-import { SYNC_POSITION, type Replica } from './replica';
+import { LINKS_TO_END, SYNC_POSITION, type Replica } from './replica';
 
 /** Small enough to cross a poor mobile connection before the request times out. */
 const BATCH_CHARS = 1_000_000;
@@ -45,11 +45,21 @@ async function holdIfRefused(replica: Replica, changes: Change[], send: () => Pr
   }
 }
 
+/** Before any more is pushed, since a link that a restore revived would show it to a former coach. */
+async function endLinksAgain({ replica, http }: SyncParts): Promise<void> {
+  for (const id of replica.linkIdsToEnd) {
+    // 403 and 404 are links that were made after the backup.
+    await http.delete(`/links/${id}`, { validateStatus: (status) => [200, 403, 404].includes(status) });
+    replica.setDeviceValue(LINKS_TO_END, replica.linkIdsToEnd.slice(1));
+  }
+}
+
 /** True when the server turns out to have been restored, and everything has been queued again. */
 async function noteServer(
-  replica: Replica,
+  parts: SyncParts,
   { serverTime, epoch, cursor = Infinity }: { serverTime: number; epoch: string; cursor?: number },
 ): Promise<boolean> {
+  const { replica } = parts;
   const { position } = replica;
   const clockOffsetMs = serverTime - replica.deviceNowMs();
   if (position.epoch === undefined || Math.abs(clockOffsetMs - position.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
@@ -58,31 +68,34 @@ async function noteServer(
   // A cursor goes back only where a backup was restored without a new epoch.
   if (replica.position.epoch === epoch && cursor >= position.cursor) return false;
   await replica.resendEverything(epoch);
+  await endLinksAgain(parts);
   return true;
 }
 
 const sendableRecords = (replica: Replica): Change[] =>
   sendableChanges(replica).filter(({ collection }) => collection !== ROUTES);
 
-async function pushRecords({ replica, http, deviceId }: SyncParts): Promise<void> {
+async function pushRecords(parts: SyncParts): Promise<void> {
+  const { replica, http, deviceId } = parts;
   for (let waiting = sendableRecords(replica); waiting.length > 0; waiting = sendableRecords(replica)) {
     const changes = nextBatch(waiting);
     await holdIfRefused(replica, changes, async () => {
       const reply = pushReplySchema.parse((await http.post('/sync/push', { deviceId, changes })).data);
       replica.settle(changes, reply.rejected);
-      await noteServer(replica, { ...reply, cursor: reply.cursorBefore });
+      await noteServer(parts, { ...reply, cursor: reply.cursorBefore });
     });
   }
 }
 
 /** Stops early where the server turns out to have been restored, and then gives false. */
-async function pullRecords({ replica, http }: SyncParts): Promise<boolean> {
+async function pullRecords(parts: SyncParts): Promise<boolean> {
+  const { replica, http } = parts;
   for (;;) {
     const params = { cursor: replica.position.cursor, limit: PULL_PAGE };
     const reply = pullReplySchema.parse((await http.get('/sync/pull', { params })).data);
     // The network outruns the disk, and what the user saves meanwhile would wait behind every unwritten page.
     await replica.disk.flush();
-    if (await noteServer(replica, reply)) return false;
+    if (await noteServer(parts, reply)) return false;
     const { position } = replica;
     const hasCaughtUp = position.hasCaughtUp || !reply.hasMore;
     if (reply.cursor !== position.cursor || hasCaughtUp !== position.hasCaughtUp) {
@@ -111,6 +124,7 @@ function uploadRoute({ replica, http }: SyncParts, change: Change): Promise<void
  * up no record.
  */
 export async function syncRound(parts: SyncParts): Promise<void> {
+  await endLinksAgain(parts);
   for (;;) {
     await pushRecords(parts);
     if (!(await pullRecords(parts))) continue;
