@@ -3,9 +3,7 @@ import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { ROOT_DIR } from './paths';
 
-const API_DIST = join(ROOT_DIR, 'apps/api/dist');
 const RULES_DIST = join(ROOT_DIR, 'packages/shared/dist');
-export const COMMAND_FILE = join(API_DIST, 'command/main.js');
 
 /** Nest and pg try these only for features that the server does not use. */
 const NEVER_LOADED = [
@@ -37,15 +35,16 @@ const LEFT_OUT = /\.(map|[cm]?ts|tar\.gz)$/;
 
 /**
  * Compiles the command with its libraries at the lockfile's versions. It is not split into chunks, which would run
- * Nest ahead of reflect-metadata.
+ * Nest ahead of reflect-metadata. Gives its file. `folder` must lie three below the root, where the command finds its media.
  */
-export async function buildServer(): Promise<void> {
-  await rm(API_DIST, { recursive: true, force: true });
+export async function buildServer(folder = 'apps/api/dist'): Promise<string> {
+  const dist = join(ROOT_DIR, folder);
+  await rm(dist, { recursive: true, force: true });
   await build({
     ...COMMON,
     platform: 'node',
     entryPoints: { main: 'apps/api/src/main.ts', 'read-file.worker': 'apps/api/src/imports/read-file.ts' },
-    outdir: join(API_DIST, 'command'),
+    outdir: join(dist, 'command'),
     external: [...COPIED, ...NEVER_LOADED],
     // Libraries tell errors and providers apart by their classes' names.
     keepNames: true,
@@ -54,11 +53,12 @@ export async function buildServer(): Promise<void> {
     },
   });
   for (const name of COPIED) {
-    await cp(join(ROOT_DIR, 'node_modules', name), join(API_DIST, 'node_modules', name), {
+    await cp(join(ROOT_DIR, 'node_modules', name), join(dist, 'node_modules', name), {
       recursive: true,
       filter: (file) => !LEFT_OUT.test(file),
     });
   }
+  return join(dist, 'command/main.js');
 }
 
 /** The rules that other programs may import, as the root's `exports`. */

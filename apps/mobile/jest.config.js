@@ -14,6 +14,8 @@ const COMPILED_FROM_SOURCE = [
 // Rules and sync run under vitest. jest-expo is here to run the app's screens on the phones' own code paths.
 module.exports = {
   testTimeout: 120_000,
+  // One for each platform. On two cores the default would run them in turn.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -8,7 +8,7 @@ import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import manifest from '../../../../package.json';
-import { buildServer, COMMAND_FILE } from '../../../../tools/server-build';
+import { buildServer } from '../../../../tools/server-build';
 import { createScratchDatabase, gpxActivity, type ServerProcess, startServerProcess } from '../testing';
 import { aMeasurement, aSession } from '../testing/sample-records';
 import { TestClient } from '../testing/test-client';
@@ -21,18 +21,19 @@ const scratch = clusterUrl ? await createScratchDatabase(clusterUrl) : undefined
 const folder = mkdtempSync(join(tmpdir(), 'multisport-command-'));
 const settings = { DATA_DIR: join(folder, 'data'), DATABASE_URL: scratch?.url ?? '', LOG_LEVEL: 'debug' };
 const RUN = { startMs: Date.parse('2026-01-05T07:00:00Z'), durationSec: 300, mPerSec: 3 };
+let commandFile: string;
 let server: ServerProcess;
 let athlete: TestClient;
 let leaver: TestClient;
 
 /** Gives what it printed, or rejects with its complaint. */
 const multisport = async (...args: string[]): Promise<string> =>
-  (await promisify(execFile)(process.execPath, [COMMAND_FILE, ...args], { cwd: folder, env: settings }))
+  (await promisify(execFile)(process.execPath, [commandFile, ...args], { cwd: folder, env: settings }))
     .stdout;
 
 beforeAll(async () => {
-  await buildServer();
-  server = await startServerProcess(settings, [COMMAND_FILE]);
+  commandFile = await buildServer();
+  server = await startServerProcess(settings, [commandFile]);
   athlete = await server.signIn('kim@example.com');
   leaver = await server.signIn('leaver@example.com');
 });
@@ -136,7 +137,7 @@ test('a restore must be told to overwrite, and brings back all but the deleted a
   expect(readFileSync(secretFile, 'utf8')).toBe(secret);
   expect(await multisport('pro', 'end', 'kim@example.com')).toContain('free tier');
 
-  const again = await startServerProcess(settings, [COMMAND_FILE]);
+  const again = await startServerProcess(settings, [commandFile]);
   onTestFinished(async () => void (await again.stop()));
   expect(await new TestClient(again.url, athlete).records('session')).toHaveLength(2);
   expect(await new TestClient(again.url, leaver).request('GET', '/sync/pull')).toMatchObject({

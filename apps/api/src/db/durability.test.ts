@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { buildServer } from '../../../../tools/server-build';
 import { createScratchDatabase, startServerProcess } from '../testing';
 import { aMeasurement, aPlan } from '../testing/sample-records';
 import { TestClient } from '../testing/test-client';
@@ -15,8 +16,12 @@ vi.setConfig({ testTimeout: 600_000 });
 const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'multisport-data-'));
 afterAll(() => fs.rmSync(DATA_DIR, { recursive: true }));
 
+// Compiled, it starts in a fraction of the time. The folder is its own, since the command's tests build beside these.
+let commandFile: string;
+beforeAll(async () => void (commandFile = await buildServer('node_modules/.cache/multisport-server')));
+
 async function start(settings: Record<string, string> = {}) {
-  const server = await startServerProcess({ DATA_DIR, ...settings });
+  const server = await startServerProcess({ DATA_DIR, ...settings }, [commandFile]);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }
