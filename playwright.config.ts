@@ -16,7 +16,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: browserPath(), args: BROWSER_ARGS },
+    // With no graphics card, drawing through an emulated one only costs time.
+    launchOptions: { executablePath: browserPath(), args: [...BROWSER_ARGS, '--disable-gpu-compositing'] },
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-GB',

@@ -6,7 +6,19 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
-    include: ['{apps,packages}/*/src/**/*.test.ts', 'tools/**/*.test.ts'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'api and rules',
+          include: ['{apps/api,packages/*}/src/**/*.test.ts', 'tools/**/*.test.ts'],
+          // These mock no module, so a worker loads the server once and not for each file.
+          isolate: false,
+          restoreMocks: true,
+        },
+      },
+      { extends: true, test: { name: 'app', include: ['apps/mobile/src/**/*.test.ts'] } },
+    ],
     // The default leaves a core idle, which on two cores is half the machine. Each API file holds a database in memory.
     maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
