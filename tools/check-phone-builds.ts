@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runExpo } from './expo';
 import { APP_DIR } from './paths';
@@ -20,11 +20,7 @@ try {
     'dist/phone',
     ...bytecode,
   ]);
-  const manifest = await readFile(join(APP_DIR, 'package.json'));
-  // Prebuild adds scripts to package.json that would call Gradle and Xcode.
-  await runExpo(['prebuild', '--no-install'], { CI: '1' }).finally(() =>
-    writeFile(join(APP_DIR, 'package.json'), manifest),
-  );
+  await runExpo(['prebuild', '--no-install'], { CI: '1' });
 } finally {
   await Promise.all(scratch.map((folder) => rm(folder, { recursive: true, force: true })));
 }
