@@ -16,29 +16,39 @@ const styles = StyleSheet.create({
 
 /** A tab is drawn at its first visit, and then kept as it was left. */
 function VisitedTabs(): ReactNode {
-  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  const { state, descriptors, navigation } = Navigator.useContext();
   const { isWide } = useSurroundings();
   const currentKey = state.routes[state.index]?.key ?? '';
   const [visitedKeys, setVisitedKeys] = useState([currentKey]);
   if (!visitedKeys.includes(currentKey)) setVisitedKeys([...visitedKeys, currentKey]);
 
   return (
-    <NavigationContent>
-      <Box style={styles.frame}>
-        <Box style={styles.tabs}>
-          {visitedKeys.map((key) => (
-            <Box
-              key={key}
-              aria-hidden={key !== currentKey}
-              style={[styles.tab, key === currentKey ? styles.current : OUT_OF_VIEW.hidden]}
-            >
-              {descriptors[key]?.render()}
-            </Box>
-          ))}
-        </Box>
-        <PlayerDock />
-        {!isWide && <NavigationBar shape="tabs" jumpTo={navigation.navigate} />}
+    <Box style={styles.frame}>
+      <Box style={styles.tabs}>
+        {visitedKeys.map((key) => (
+          <Box
+            key={key}
+            aria-hidden={key !== currentKey}
+            style={[styles.tab, key === currentKey ? styles.current : OUT_OF_VIEW.hidden]}
+          >
+            {descriptors[key]?.render()}
+          </Box>
+        ))}
       </Box>
+      <PlayerDock />
+      {!isWide && <NavigationBar shape="tabs" jumpTo={navigation.navigate} />}
+    </Box>
+  );
+}
+
+/** `NavigationContent` throws unless it is drawn along with its navigator, so this must use no other state. */
+function TabsContent(): ReactNode {
+  // Memoised, it would go on telling screens that the first tab has the focus.
+  'use no memo';
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <VisitedTabs />
     </NavigationContent>
   );
 }
@@ -47,7 +57,7 @@ function VisitedTabs(): ReactNode {
 export function TabsLayout(): ReactNode {
   return (
     <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
-      <VisitedTabs />
+      <TabsContent />
     </Navigator>
   );
 }
