@@ -131,8 +131,13 @@ test('acceptance 6 and the whole cycle: invite, assign, play, review live, deloa
   await expect(button(nextWeek(desk), /6 × 800 m → 5 × 800 m/)).toBeVisible();
   await button(desk, 'Undo the last edit').click();
   await focus.getByRole('textbox').fill('Easier next week');
-  await desk.keyboard.press('Enter');
+  // A narrow window has no room for the review, and the unsent reply must outlast that.
+  await desk.setViewportSize({ width: 820, height: 800 });
+  await expect(focus).toBeHidden();
+  await desk.setViewportSize(DESKTOP);
+  await focus.getByRole('textbox').press('Enter');
   await expect(page.getByText('Easier next week')).toBeVisible();
+  await expect(focus.getByRole('textbox')).toHaveValue('');
 
   const saved = desk.waitForResponse((response) => response.request().postDataJSON()?.preset === 'deload');
   await desk.getByRole('checkbox', { name: 'Deload' }).click();

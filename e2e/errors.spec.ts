@@ -1,6 +1,7 @@
+import { linkCoach } from '@multisport/api/testing';
 import type { Workout } from '@multisport/shared/records';
 import type { Page } from '@playwright/test';
-import { expect, goWithinApp } from './support';
+import { expect, goWithinApp, newAthlete } from './support';
 import { test } from './support/player';
 
 const SQUATS: Workout = {
@@ -92,4 +93,46 @@ test('an address that names nothing says so, and leads back to Today', async ({ 
   }
   await player.tap('Go to Today');
   await expect(page.getByRole('heading', { name: 'Today', level: 1 })).toBeVisible();
+});
+
+async function turnTablet(page: Page, side: 'landscape' | 'portrait'): Promise<void> {
+  const [width, height] = side === 'landscape' ? [1180, 820] : [820, 1180];
+  await page.setViewportSize({ width, height });
+  const tabs = page.getByRole('tablist', { includeHidden: true });
+  const isRail = async () => (await tabs.boundingBox())?.height === height;
+  await expect.poll(isRail).toBe(side === 'landscape');
+}
+
+test.describe('turning a tablet', () => {
+  test.use({ profile: { role: 'coach' } });
+
+  test('keeps each tab as it was left, and what was typed in a sheet', async ({
+    page,
+    server,
+    athlete,
+    openApp,
+  }) => {
+    await linkCoach(athlete, await newAthlete(server));
+    await openApp('/calendar');
+    const month = page.getByRole('radio', { name: 'Month' });
+    await month.click();
+    for (const name of ['Today', 'Workouts', 'Progress', 'Calendar']) {
+      await page.getByRole('tab', { name }).click();
+      for (const side of ['landscape', 'portrait'] as const) {
+        await turnTablet(page, side);
+        await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+      }
+    }
+    await expect(month).toBeChecked();
+
+    await page.getByRole('tab', { name: 'Roster' }).click();
+    await page
+      .getByRole('button', { name: /^Invite/ })
+      .first()
+      .click();
+    const email = page.getByRole('dialog').getByRole('textbox');
+    await email.fill('runner@exam');
+    await turnTablet(page, 'landscape');
+    await expect(email).toHaveValue('runner@exam');
+  });
 });

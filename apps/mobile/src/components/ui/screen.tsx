@@ -61,48 +61,47 @@ export function Screen({
   const isPushed = place === 'pushed';
 
   return (
-    <KeyboardAvoidingView
-      role={isSidePane ? 'complementary' : 'main'}
-      behavior="padding"
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
-      <Row gap="xs" style={[measure, styles.header, !isPushed && styles.tabHeader]}>
-        {isPushed && (
-          <IconButton
-            icon="arrow-left"
-            label={commonText('back')}
-            onPress={goBack}
-            {...back}
-            style={styles.back}
-          />
+    // In a browser a View with a new role is a new element, and what was typed inside it would be lost.
+    <Column grow role={isSidePane ? 'complementary' : 'main'}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+        <Row gap="xs" style={[measure, styles.header, !isPushed && styles.tabHeader]}>
+          {isPushed && (
+            <IconButton
+              icon="arrow-left"
+              label={commonText('back')}
+              onPress={goBack}
+              {...back}
+              style={styles.back}
+            />
+          )}
+          <Column gap="none" grow>
+            <Text kind={isPushed ? 'heading' : 'title'} role="heading" aria-level={1}>
+              {title}
+            </Text>
+            {subtitle ? <Text kind="caption">{subtitle}</Text> : null}
+          </Column>
+          {actions}
+        </Row>
+        {scroll ? (
+          <Scroller
+            ref={scrollRef}
+            contentContainerStyle={[
+              measure,
+              styles.scrolled,
+              { paddingBottom: space.xl + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </Scroller>
+        ) : (
+          <Box style={[measure, styles.fixed, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</Box>
         )}
-        <Column gap="none" grow>
-          <Text kind={isPushed ? 'heading' : 'title'} role="heading" aria-level={1}>
-            {title}
-          </Text>
-          {subtitle ? <Text kind="caption">{subtitle}</Text> : null}
-        </Column>
-        {actions}
-      </Row>
-      {scroll ? (
-        <Scroller
-          ref={scrollRef}
-          contentContainerStyle={[
-            measure,
-            styles.scrolled,
-            { paddingBottom: space.xl + (footer ? 0 : bottomInset) },
-          ]}
-        >
-          {children}
-        </Scroller>
-      ) : (
-        <Box style={[measure, styles.fixed, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</Box>
-      )}
-      {footer ? (
-        <Column gap="sm" style={[measure, styles.footer, { paddingBottom: space.md + bottomInset }]}>
-          {footer}
-        </Column>
-      ) : null}
-    </KeyboardAvoidingView>
+        {footer ? (
+          <Column gap="sm" style={[measure, styles.footer, { paddingBottom: space.md + bottomInset }]}>
+            {footer}
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { MAX_WIDTHS, radii, space, themedStyles, useSurroundings } from '@/theme';
 import { Item, type ItemProps } from './item';
@@ -51,7 +51,8 @@ function Dialog({ title, onClose, tall, footer, children }: SheetContent): React
 /** A bottom sheet on a phone and a centred dialog on a wide window. It is open while it is rendered. */
 export function Sheet(content: SheetContent): ReactNode {
   const styles = useStyles();
-  const { isWide } = useSurroundings();
+  // A change of shape while it is open would lose what was typed in it.
+  const [isDialog] = useState(useSurroundings().isWide);
   return (
     <Modal
       transparent
@@ -61,7 +62,7 @@ export function Sheet(content: SheetContent): ReactNode {
       onRequestClose={content.onClose}
     >
       <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={content.onClose} />
-      {isWide ? <Dialog {...content} /> : <BottomPanel {...content} />}
+      {isDialog ? <Dialog {...content} /> : <BottomPanel {...content} />}
     </Modal>
   );
 }

@@ -1,32 +1,37 @@
 import { LIMITS, type Comment } from '@multisport/shared/records';
 import { localDateAt } from '@multisport/shared/units';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Column, IconButton, Text, TextField } from '@/components/ui';
 import { dayName, joinParts } from '@/features/workout-view';
 import { coachedText as t } from '@/i18n/en/coached';
 import { newId } from '@/platform/ids';
-import { useToday, useUser, useCall } from '@/store';
+import { setDeviceValue, useCall, useDeviceValue, useToday, useUser } from '@/store';
+
+type TypedComment = Pick<Comment, 'id' | 'text'>;
 
 interface CommentThreadProps {
+  /** Of the plan, or else of the Session. An unsent comment is kept under it. */
+  subjectId: string | undefined;
   thread: readonly Comment[];
   nameOf: (authorId: string) => string;
   /** The workout has a note, which a first comment answers. */
   hasNote?: boolean;
   /** Absent where nobody would read it. The id stays the same for a second try. */
-  onSend?: (comment: { id: string; text: string }) => Promise<unknown>;
+  onSend?: (comment: TypedComment) => Promise<unknown>;
 }
 
-export function CommentThread({ thread, nameOf, hasNote, onSend }: CommentThreadProps): ReactNode {
+export function CommentThread({ subjectId, thread, nameOf, hasNote, onSend }: CommentThreadProps): ReactNode {
   const user = useUser();
   const today = useToday();
-  const [typed, setTyped] = useState(() => ({ id: newId(), text: '' }));
+  const draftKey = `comment:${subjectId}`;
+  const typed = useDeviceValue<TypedComment>(draftKey);
   const { isBusy, failure, run } = useCall();
-  const text = typed.text.trim();
+  const text = typed?.text.trim();
   const label = t(hasNote || thread.length > 0 ? 'reply' : 'comment');
 
   const send = async (): Promise<void> => {
-    if (!text || isBusy || !onSend) return;
-    if (await run(() => onSend({ id: typed.id, text }))) setTyped({ id: newId(), text: '' });
+    if (!typed || !text || isBusy || !onSend) return;
+    if (await run(() => onSend({ id: typed.id, text }))) setDeviceValue(draftKey, undefined);
   };
 
   return (
@@ -51,8 +56,8 @@ export function CommentThread({ thread, nameOf, hasNote, onSend }: CommentThread
           error={failure}
           maxLength={LIMITS.noteChars}
           returnKeyType="send"
-          value={typed.text}
-          onChange={(next) => setTyped({ ...typed, text: next })}
+          value={typed?.text ?? ''}
+          onChange={(next) => setDeviceValue(draftKey, next ? { id: newId(), text: next } : undefined)}
           onSubmitEditing={send}
           trailing={
             <IconButton

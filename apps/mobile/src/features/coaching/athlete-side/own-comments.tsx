@@ -84,6 +84,7 @@ export function OwnComments({ plan, sessionId }: OwnCommentsProps): ReactNode {
       {isOpen && <WhatChanged plan={plan} />}
       <Card>
         <CommentThread
+          subjectId={plan?.id ?? sessionId}
           thread={thread}
           nameOf={(authorId) => (authorId === link?.coachId && link.coachName) || t('earlierCoach')}
           onSend={link && (async (comment) => saveComment({ ...comment, ...subject }))}

@@ -76,6 +76,7 @@ export function EntryFocus({ entry, log, showsTitle }: EntryFocusProps): ReactNo
         </Text>
         {note ? <Text selectable>{t('need.note', { text: note })}</Text> : null}
         <CommentThread
+          subjectId={plan?.id ?? session?.id}
           thread={thread}
           hasNote={Boolean(note)}
           nameOf={() => nameOf(athlete)}
