@@ -1,7 +1,8 @@
 import { linkCoach } from '@multisport/api/testing';
+import { demoAthlete, demoChanges } from '@multisport/shared/demo';
 import type { Workout } from '@multisport/shared/records';
 import type { Page } from '@playwright/test';
-import { expect, goWithinApp, newAthlete } from './support';
+import { expect, goWithinApp, newAthlete, TEST_NOW } from './support';
 import { test } from './support/player';
 
 const SQUATS: Workout = {
@@ -135,4 +136,25 @@ test.describe('turning a tablet', () => {
     await turnTablet(page, 'landscape');
     await expect(email).toHaveValue('runner@exam');
   });
+});
+
+test("turning a tablet keeps Progress's sheets open", async ({ page, athlete, openApp }) => {
+  const { id, email } = athlete.user;
+  const today = TEST_NOW.slice(0, 10);
+  const demo = demoAthlete({ seed: 4, today, sports: ['gym'], weeks: 3, user: { id, email } });
+  await athlete.push(demoChanges(demo, Date.parse(TEST_NOW) + 60_000));
+  await openApp('/progress');
+  await page.getByRole('radio', { name: 'Gym', exact: true }).click();
+  await page.getByRole('button', { name: 'Previous week' }).click();
+
+  await page.getByRole('button', { name: 'Change aim' }).click();
+  await turnTablet(page, 'landscape');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Go to a week' }).click();
+  const date = page.getByLabel('Date', { exact: true });
+  await date.fill('2025-01-04');
+  await turnTablet(page, 'portrait');
+  await expect(date).toHaveValue('2025-01-04');
 });

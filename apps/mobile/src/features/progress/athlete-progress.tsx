@@ -18,7 +18,10 @@ import { TrendsView } from './trends-view';
 import { ViewerContext, type Viewer } from './viewer';
 import { WeekView } from './week-view';
 
-const styles = StyleSheet.create({ picker: { marginRight: -10 } });
+const styles = StyleSheet.create({
+  picker: { marginRight: -10 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+});
 
 function WeekPager({
   weekStart,
@@ -98,7 +101,6 @@ export function AthleteProgress({
   );
   const log = indexTraining(records);
   const weekStart = weekStartOf(date, log.athlete.weekStartsOn);
-  const Controls = isWide ? Row : Column;
 
   return (
     <ViewerContext value={{ log, today, isOwn, onOpenSession, onOpenPlan }}>
@@ -110,7 +112,7 @@ export function AthleteProgress({
             onChange={setView}
             onAll={() => setView('all')}
           />
-          <Controls gap={isWide ? 'lg' : 'sm'}>
+          <Column gap={isWide ? 'lg' : 'sm'} style={isWide && styles.sideBySide}>
             <Column grow={isWide}>
               <Segments
                 label={t('period')}
@@ -131,7 +133,7 @@ export function AthleteProgress({
                 />
               )}
             </Column>
-          </Controls>
+          </Column>
         </Column>
         {period === 'week' ? (
           <WeekView view={view} weekStart={weekStart} />

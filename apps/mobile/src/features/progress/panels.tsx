@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Meter, type MeterProps } from '@/components/charts';
 import { Box, Button, Card, Column, Icon, Later, Panes, Row, Text } from '@/components/ui';
@@ -63,11 +63,12 @@ export function LaterPanels({ children }: { children: ReactNode }): ReactNode {
 
 /** `Panes` whose second, which on a phone starts below the fold, is drawn later there. */
 export function PanelPanes({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { hasTwoPanes } = useSurroundings();
+  // Decided once: wrapping it later would close a sheet that it has open.
+  const [startsInView] = useState(useSurroundings().hasTwoPanes);
   return (
     <Panes>
       {first}
-      {hasTwoPanes ? second : <LaterPanels>{second}</LaterPanels>}
+      {startsInView ? second : <LaterPanels>{second}</LaterPanels>}
     </Panes>
   );
 }
